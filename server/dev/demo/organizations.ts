@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import type { Role, Schemas } from '../../src/api.js';
+import { updatePasswordHash } from '../../src/modules/accounts/account/queries.js';
+import { acceptInvitations, addMember } from '../../src/modules/organization/members/service.js';
+import { createOrganization, saveOrganization } from '../../src/modules/organization/profile/service.js';
+import { saveUnit } from '../../src/modules/organization/units/service.js';
+import type { Runtime } from '../../src/runtime.js';
+import type { WriteContext } from '../../src/sync/context.js';
+import { executeWrite } from '../../src/sync/write-path.js';
+import { DEMO_LOGINS, DEMO_PASSWORD, NEW_ADMIN_LOGIN, SECOND_ADMIN_LOGIN } from '../logins.js';
+import type { Demo } from './demo.js';
+
+async function addUnit(context: WriteContext, fields: Schemas['UnitFields']): Promise<string> {
+  const id = randomUUID();
+  await saveUnit(context, id, { ...fields, updatedAt: context.now.toISOString() });
+  return id;
+}
+
+async function addDemoMember(context: WriteContext, role: Role, unitScope: string[] = []): Promise<string> {
+  return (await addMember(context, { ...DEMO_LOGINS[role], language: 'tr' }, { role, unitScope })).id;
+}
+
+async function seedManufacturer(context: WriteContext): Promise<Pick<Demo, 'unitIds' | 'userIds'>> {
+  await saveOrganization(context, {
+    name: 'Marmara Kimya A.Ş.',
+    taxOffice: 'İlyasbey',
+    taxNo: '1234567890',
+    sgkNo: '22059010112345670410712000',
+    address: 'Organize Sanayi Bölgesi, 1600. Sokak No: 12',
+    district: 'Gebze',
+    province: 'Kocaeli',
+    phone: '0262 000 00 00',
+    email: 'info@example.com',
+    hazardClass: 'veryHazardous',
+    updatedAt: context.now.toISOString(),
+  });
+  const gebze = await addUnit(context, { name: 'Gebze fabrikası', type: 'branch' });
+  const production = await addUnit(context, { name: 'Üretim', type: 'department', parentId: gebze });
+  const unitIds = {
+    gebze,
+    production,
+    filling: await addUnit(context, { name: 'Dolum hattı', type: 'department', parentId: production }),
+    tankFarm: await addUnit(context, { name: 'Tank sahası', type: 'department', parentId: production }),
+    warehouse: await addUnit(context, { name: 'Depo', type: 'department', parentId: gebze }),
+    laboratory: await addUnit(context, { name: 'Laboratuvar', type: 'department', parentId: gebze }),
+    maintenance: await addUnit(context, { name: 'Bakım', type: 'department', parentId: gebze }),
+    canteen: await addUnit(context, { name: 'Yemekhane', type: 'annex', parentId: gebze }),
+    izmir: await addUnit(context, {
+      name: 'İzmir deposu',
+      type: 'branch',
+      hazardClass: 'hazardous',
+      sgkNo: '25210010176543210350934000',
+    }),
+  };
+  const userIds = {
+    admin: context.member.userId,
+    safety: await addDemoMember(context, 'safety'),
+    hazmat: await addDemoMember(context, 'hazmat'),
+    hr: await addDemoMember(context, 'hr'),
+    ops: await addDemoMember(context, 'ops', [gebze]),
+    field: await addDemoMember(context, 'field', [gebze]),
+    physician: await addDemoMember(context, 'physician'),
+  };
+  return { unitIds, userIds };
+}
+
+async function seedCarrier(context: WriteContext): Promise<void> {
+  await saveOrganization(context, {
+    name: 'Ege Lojistik Ltd. Şti.',
+    district: 'Kemalpaşa',
+    province: 'İzmir',
+    hazardClass: 'hazardous',
+    updatedAt: context.now.toISOString(),
+  });
+  await addUnit(context, { name: 'Aktarma merkezi', type: 'department' });
+  await addUnit(context, { name: 'Araç bakım', type: 'department' });
+  await addDemoMember(context, 'safety');
+}
+
+export async function seedOrganizations(runtime: Runtime): Promise<Demo> {
+  const admin = await createOrganization(runtime, { ...DEMO_LOGINS.admin, language: 'tr' });
+  const secondAdmin = await createOrganization(runtime, { ...SECOND_ADMIN_LOGIN, language: 'tr' });
+  const newAdmin = await createOrganization(runtime, { ...NEW_ADMIN_LOGIN, language: 'tr' });
+  const ids = await executeWrite(runtime, { orgId: admin.orgId, userId: admin.id }, seedManufacturer);
+  await executeWrite(runtime, { orgId: secondAdmin.orgId, userId: secondAdmin.id }, seedCarrier);
+
+  const passwordHash = await hash(DEMO_PASSWORD);
+  for (const userId of [...Object.values(ids.userIds), secondAdmin.id, newAdmin.id]) {
+    await updatePasswordHash(runtime.database, userId, passwordHash);
+    await acceptInvitations(runtime, userId);
+  }
+  return { runtime, orgId: admin.orgId, ...ids };
+}

@@ -1,0 +1,34 @@
+import type { Pool } from 'pg';
+import sql from 'sql-template-tag';
+import { createDatabase, type Database } from './database.js';
+
+const BEGIN_STATEMENTS = {
+  write: `BEGIN; SET LOCAL lock_timeout = '3s'`,
+  snapshot: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+};
+
+export async function runTransaction<Result>(
+  pool: Pool,
+  mode: keyof typeof BEGIN_STATEMENTS,
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query(BEGIN_STATEMENTS[mode]);
+    const result = await callback(createDatabase(client));
+    const { command } = await client.query('COMMIT');
+    // PostgreSQL answers COMMIT with ROLLBACK, and no error, when the callback swallowed a failed statement.
+    if (command !== 'COMMIT') throw new Error(`COMMIT ended as ${command}.`);
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isConnectionBroken = true));
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await database.execute(sql`SELECT 1`);
+}

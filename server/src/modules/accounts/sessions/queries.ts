@@ -1,0 +1,42 @@
+import sql from 'sql-template-tag';
+import type { Database } from '../../../database/database.js';
+
+export interface Session {
+  id: string;
+  userId: string;
+  method: 'password' | 'code';
+  createdAt: string;
+  lastUsedAt: string;
+}
+
+interface NewSession extends Pick<Session, 'userId' | 'method'> {
+  tokenHash: string;
+  deviceName: string | null;
+  now: Date;
+  expiresAt: Date;
+}
+
+export async function insertSession(database: Database, session: NewSession): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO sessions (user_id, token_hash, method, device_name, created_at, last_used_at, expires_at)
+    VALUES (${session.userId}, ${session.tokenHash}, ${session.method}, ${session.deviceName}, ${session.now},
+      ${session.now}, ${session.expiresAt})`);
+}
+
+export function findUnexpiredSession(database: Database, tokenHash: string, now: Date): Promise<Session | undefined> {
+  return database.findRow(sql`
+    SELECT id, user_id AS "userId", method, created_at AS "createdAt", last_used_at AS "lastUsedAt"
+    FROM sessions WHERE token_hash = ${tokenHash} AND expires_at > ${now}`);
+}
+
+export async function extendSession(database: Database, id: string, now: Date, expiresAt: Date): Promise<void> {
+  await database.execute(sql`UPDATE sessions SET last_used_at = ${now}, expires_at = ${expiresAt} WHERE id = ${id}`);
+}
+
+export async function deleteSession(database: Database, id: string): Promise<void> {
+  await database.execute(sql`DELETE FROM sessions WHERE id = ${id}`);
+}
+
+export async function deleteOtherSessions(database: Database, session: Session): Promise<void> {
+  await database.execute(sql`DELETE FROM sessions WHERE user_id = ${session.userId} AND id <> ${session.id}`);
+}

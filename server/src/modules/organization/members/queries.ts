@@ -1,0 +1,75 @@
+import sql from 'sql-template-tag';
+import { isPermitted } from '../../../access/queries.js';
+import type { Schemas } from '../../../api.js';
+import type { Database } from '../../../database/database.js';
+import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import {
+  EDIT_COLUMNS,
+  listEditAssignments,
+  listEditValues,
+  listMetadataColumns,
+  type RecordEdit,
+} from '../../../sync/queries.js';
+import type { RecordType } from '../../../sync/record-type.js';
+
+export const memberType: RecordType<Schemas['Member']> = {
+  name: 'member',
+  table: 'memberships',
+  getTitle: (member) => member.name,
+  selectVisible: (member) => sql`
+    SELECT ${listMetadataColumns('memberships')}, memberships.name, role, unit_scope AS "unitScope", firm_id AS "firmId",
+      status, CASE WHEN ${isPermitted(member, 'member:write')} OR users.id = ${member.userId} THEN users.email END AS email,
+      EXISTS (SELECT FROM active_members AS active WHERE active.org_id = memberships.org_id AND active.user_id = memberships.id) AS "hasAccess"
+    FROM memberships
+    JOIN users ON users.id = memberships.id
+    WHERE org_id = ${member.orgId}`,
+};
+
+/** Resolves to false if the user already has a membership. */
+export async function insertMembership(
+  { database }: WriteContext,
+  edit: RecordEdit,
+  name: string,
+  fields: Schemas['MemberFields'],
+): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    INSERT INTO memberships (${EDIT_COLUMNS}, name, role, unit_scope, firm_id)
+    VALUES (${listEditValues(edit)}, ${name}, ${fields.role}, ${fields.unitScope}, ${fields.firmId})
+    ON CONFLICT (org_id, id) DO NOTHING`);
+  return rowCount === 1;
+}
+
+export async function updateMembership(
+  { database }: WriteContext,
+  edit: RecordEdit,
+  fields: Schemas['MemberFields'],
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE memberships
+    SET ${listEditAssignments(edit)}, role = ${fields.role}, unit_scope = ${fields.unitScope}, firm_id = ${fields.firmId}
+    WHERE org_id = ${edit.orgId} AND id = ${edit.id}`);
+}
+
+export async function updateMembershipStatus(
+  { database, member }: WriteContext,
+  userId: string,
+  status: Schemas['Member']['status'],
+): Promise<void> {
+  await database.execute(
+    sql`UPDATE memberships SET status = ${status} WHERE org_id = ${member.orgId} AND id = ${userId}`,
+  );
+}
+
+export async function hasOtherActiveAdmin({ database, member }: ReadContext, userId: string): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    SELECT 1 FROM memberships WHERE org_id = ${member.orgId} AND id <> ${userId} AND role = 'admin' AND status = 'active'`);
+  return rowCount > 0;
+}
+
+export function listOpenInvitations(database: Database, userId: string): Promise<{ orgId: string }[]> {
+  return database.listRows(sql`
+    SELECT memberships.org_id AS "orgId"
+    FROM memberships
+    JOIN active_members ON active_members.org_id = memberships.org_id AND active_members.user_id = memberships.id
+    WHERE memberships.id = ${userId} AND memberships.status = 'invited'`);
+}

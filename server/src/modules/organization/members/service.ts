@@ -1,0 +1,90 @@
+import { requirePermission } from '../../../access/permissions.js';
+import { requireWritableUnit } from '../../../access/scope.js';
+import type { Schemas } from '../../../api.js';
+import { ConflictError, ValidationError } from '../../../http/errors.js';
+import { enqueueJob } from '../../../jobs/queries.js';
+import type { Runtime } from '../../../runtime.js';
+import { addAuditEvent, calculateFieldChanges } from '../../../sync/audit.js';
+import type { WriteContext } from '../../../sync/context.js';
+import { applyCommand, createRecordEdit, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { executeWrite } from '../../../sync/write-path.js';
+import { normalizeEmail } from '../../../utils/text.js';
+import { findOrCreateUser, type NewUser } from '../../accounts/account/queries.js';
+import { invitationMailJob } from './invitation-mail.js';
+import {
+  hasOtherActiveAdmin,
+  insertMembership,
+  listOpenInvitations,
+  memberType,
+  updateMembership,
+  updateMembershipStatus,
+} from './queries.js';
+
+async function requireValidAccess(
+  context: WriteContext,
+  { role, unitScope, firmId }: Schemas['MemberFields'],
+): Promise<void> {
+  // An admin could lift their own restriction, so it would only mislead.
+  if (role === 'admin' && (unitScope.length > 0 || firmId)) {
+    throw new ValidationError({
+      field: 'role',
+      code: 'admin_restricted',
+      message: 'admin admits no unitScope or firmId',
+    });
+  }
+  for (const unitId of unitScope) await requireWritableUnit(context, unitId);
+}
+
+/** Creates the membership, and the account if `invitee.email` has none. */
+export async function addMember(
+  context: WriteContext,
+  invitee: NewUser,
+  fields: Schemas['MemberFields'],
+): Promise<Schemas['Member']> {
+  await requireValidAccess(context, fields);
+  const name = invitee.name.trim();
+  const user = await findOrCreateUser(context.database, { ...invitee, name, email: normalizeEmail(invitee.email) });
+  if (!(await insertMembership(context, createRecordEdit(context, user.id), name, fields))) {
+    throw new ConflictError('already_member', `User ${user.id} already has a membership.`);
+  }
+  const member = await getRecord(context, memberType, user.id);
+  addAuditEvent(context, memberType, member, 'invite', calculateFieldChanges(undefined, member));
+  context.accessChangedUserIds.push(user.id);
+  return member;
+}
+
+export async function inviteMember(
+  context: WriteContext,
+  input: Schemas['InvitationInput'],
+): Promise<Schemas['Member']> {
+  requirePermission(context.member, 'member:write');
+  const { email, name, ...fields } = input;
+  const member = await addMember(context, { email, name, language: context.member.language }, fields);
+  await enqueueJob(context, invitationMailJob, member.id);
+  return member;
+}
+
+export async function saveMember(
+  context: WriteContext,
+  id: string,
+  input: Schemas['MemberInput'],
+): Promise<Saved<Schemas['Member']>> {
+  requirePermission(context.member, 'member:write');
+  const member = await getRecord(context, memberType, id);
+  await requireValidAccess(context, input);
+  if (member.role === 'admin' && input.role !== 'admin' && !(await hasOtherActiveAdmin(context, id))) {
+    throw new ConflictError('last_admin', `Member ${id} is the only active admin.`);
+  }
+  context.accessChangedUserIds.push(id);
+  return saveRecord(context, memberType, id, input, (edit) => updateMembership(context, edit, input));
+}
+
+export async function acceptInvitations(runtime: Runtime, userId: string): Promise<void> {
+  for (const { orgId } of await listOpenInvitations(runtime.database, userId)) {
+    await executeWrite(runtime, { orgId, userId }, async (context) => {
+      const member = await getRecord(context, memberType, userId);
+      if (member.status !== 'invited') return;
+      await applyCommand(context, memberType, member, 'join', () => updateMembershipStatus(context, userId, 'active'));
+    });
+  }
+}

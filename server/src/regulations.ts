@@ -1,0 +1,47 @@
+import type { Schemas } from './api.js';
+
+/** The only table of legal figures. The app receives it with the account. */
+export const REGULATIONS: Schemas['Regulations'] = {
+  checkedOn: '2027-01',
+
+  // Law 6331 and its regulations.
+  drillIntervalMonths: 12,
+  hazardClasses: {
+    low: {
+      hazardClass: 'low',
+      firstTrainingHours: 8,
+      repeatTrainingHours: 8,
+      trainingRenewalYears: 3,
+      riskReviewYears: 6,
+      examinationYears: 5,
+      employeesPerTeamMember: 50,
+      employeesPerFirstAider: 20,
+      specialistMinutesPerEmployee: 10,
+      physicianMinutesPerEmployee: 5,
+    },
+    hazardous: {
+      hazardClass: 'hazardous',
+      firstTrainingHours: 12,
+      repeatTrainingHours: 8,
+      trainingRenewalYears: 2,
+      riskReviewYears: 4,
+      examinationYears: 3,
+      employeesPerTeamMember: 40,
+      employeesPerFirstAider: 15,
+      specialistMinutesPerEmployee: 20,
+      physicianMinutesPerEmployee: 10,
+    },
+    veryHazardous: {
+      hazardClass: 'veryHazardous',
+      firstTrainingHours: 16,
+      repeatTrainingHours: 8,
+      trainingRenewalYears: 1,
+      riskReviewYears: 2,
+      examinationYears: 1,
+      employeesPerTeamMember: 30,
+      employeesPerFirstAider: 10,
+      specialistMinutesPerEmployee: 40,
+      physicianMinutesPerEmployee: 15,
+    },
+  },
+};

@@ -1,0 +1,38 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { createDatabase, createPool, type Database } from './database/database.js';
+import type { Clock } from './gateways/clock.js';
+import type { FileStorage } from './gateways/file-storage.js';
+import type { Mailer } from './gateways/mailer.js';
+import type { Registry } from './modules/manifest.js';
+import { REGISTRY } from './modules/registry.js';
+import type { Settings } from './settings.js';
+import { createRealtime, type Realtime } from './sync/realtime.js';
+
+/** What an entry point hands in. */
+export interface Dependencies {
+  settings: Settings;
+  logger: Logger;
+  clock: Clock;
+  mailer: Mailer;
+  fileStorage: FileStorage;
+}
+
+/** The dependencies and open connections that requests, jobs and commands share. */
+export interface Runtime extends Dependencies {
+  pool: Pool;
+  database: Database;
+  registry: Registry;
+  realtime: Realtime;
+}
+
+export function createRuntime(dependencies: Dependencies): Runtime {
+  const pool = createPool(dependencies.settings.databaseUrl, dependencies.logger);
+  const realtime = createRealtime(pool, dependencies.logger);
+  return { ...dependencies, pool, database: createDatabase(pool), registry: REGISTRY, realtime };
+}
+
+export async function closeRuntime(runtime: Runtime): Promise<void> {
+  await runtime.realtime.close();
+  await runtime.pool.end();
+}

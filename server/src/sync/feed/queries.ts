@@ -1,0 +1,72 @@
+import sql from 'sql-template-tag';
+import type { Database } from '../../database/database.js';
+import type { ReadContext } from '../context.js';
+import type { RecordType } from '../record-type.js';
+
+export interface FeedHead {
+  restoreEpoch: string;
+  lastSequence: number;
+}
+
+export interface ChangeGroup {
+  recordType: string;
+  changeCount: number;
+  lastSequence: number;
+}
+
+export interface SequenceRange {
+  after: number;
+  through: number;
+  /** Removals at or below this sequence number predate the replica, and are left out. */
+  removalsAfter: number;
+}
+
+/** JSON arrays as text, or null when empty. */
+interface SerializedChanges {
+  recordsJson: string | null;
+  removedIdsJson: string | null;
+}
+
+export function getFeedHead(database: Database, orgId: string): Promise<FeedHead> {
+  return database.getRow(sql`
+    SELECT restore_epoch AS "restoreEpoch",
+      coalesce((SELECT max(change_seq) FROM changes WHERE org_id = ${orgId}), 0) AS "lastSequence"
+    FROM installation`);
+}
+
+/** Summarizes, by record type, the first `limit` changes after sequence number `after`. */
+export function listChangeGroups(
+  { database, member }: ReadContext,
+  after: number,
+  limit: number,
+  typeNames: string[] | undefined,
+): Promise<ChangeGroup[]> {
+  const hasRequestedType = typeNames ? sql`record_type = ANY (${typeNames})` : sql`true`;
+  return database.listRows(sql`
+    SELECT record_type AS "recordType", count(*) AS "changeCount", max(change_seq) AS "lastSequence"
+    FROM (
+      SELECT record_type, change_seq FROM changes
+      WHERE org_id = ${member.orgId} AND change_seq > ${after} AND ${hasRequestedType}
+      ORDER BY change_seq LIMIT ${limit}
+    ) AS page
+    GROUP BY record_type`);
+}
+
+export function serializeChanges(
+  { database, member }: ReadContext,
+  type: RecordType,
+  range: SequenceRange,
+): Promise<SerializedChanges> {
+  // LIMIT 1 keeps the lateral subquery a primary key lookup, even where table statistics are missing or stale.
+  return database.getRow(sql`
+    SELECT '[' || string_agg(record.body, ',') || ']' AS "recordsJson",
+      (json_agg(changes.record_id) FILTER (WHERE record.body IS NULL AND changes.change_seq > ${range.removalsAfter}))::text
+        AS "removedIdsJson"
+    FROM changes
+    LEFT JOIN LATERAL (
+      SELECT row_to_json(visible)::text AS body FROM (${type.selectVisible(member)}) AS visible
+      WHERE visible.id = changes.record_id LIMIT 1
+    ) AS record ON true
+    WHERE changes.org_id = ${member.orgId} AND changes.record_type = ${type.name}
+      AND changes.change_seq > ${range.after} AND changes.change_seq <= ${range.through}`);
+}

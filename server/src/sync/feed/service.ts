@@ -1,0 +1,73 @@
+import type { Pool } from 'pg';
+import { runTransaction } from '../../database/queries.js';
+import { ValidationError } from '../../http/errors.js';
+import type { ReadContext } from '../context.js';
+import { calculateAccessHash, type Cursor, formatCursor, parseCursor } from './cursor.js';
+import { getFeedHead, listChangeGroups, serializeChanges } from './queries.js';
+
+interface FeedRequest {
+  cursor?: string;
+  limit: number;
+  typeNames?: string[];
+}
+
+/** `records` and `removedIds` hold serialized `"type":[...]` members. */
+interface PageContent {
+  records: string[];
+  removedIds: string[];
+  sequence: number;
+  hasNextPage: boolean;
+}
+
+async function readPageContent(
+  context: ReadContext,
+  cursor: Cursor,
+  { limit, typeNames }: FeedRequest,
+): Promise<PageContent> {
+  const groups = await listChangeGroups(context, cursor.sequence, limit, typeNames);
+  const content: PageContent = {
+    records: [],
+    removedIds: [],
+    sequence: Math.max(cursor.sequence, ...groups.map((group) => group.lastSequence)),
+    hasNextPage: groups.reduce((count, group) => count + group.changeCount, 0) === limit,
+  };
+  const range = { after: cursor.sequence, through: content.sequence, removalsAfter: cursor.startSequence };
+
+  for (const group of groups) {
+    const type = context.registry.recordTypes.get(group.recordType);
+    if (!type) throw new Error(`Record type ${group.recordType} is not in any module manifest.`);
+    const { recordsJson, removedIdsJson } = await serializeChanges(context, type, range);
+    if (recordsJson) content.records.push(`"${type.name}":${recordsJson}`);
+    if (removedIdsJson) content.removedIds.push(`"${type.name}":${removedIdsJson}`);
+  }
+  return content;
+}
+
+/** Resolves to a FeedPage as JSON text. PostgreSQL serializes the records, and Node never parses them. */
+export async function readFeedPage(pool: Pool, context: ReadContext, request: FeedRequest): Promise<string> {
+  const unknownType = request.typeNames?.find((name) => !context.registry.recordTypes.has(name));
+  if (unknownType)
+    throw new ValidationError({ field: 'types', code: 'invalid', message: `${unknownType} is not a record type` });
+
+  const received = request.cursor ? parseCursor(request.cursor) : undefined;
+  const head = await getFeedHead(context.database, context.member.orgId);
+  const accessHash = calculateAccessHash(context.member, head.restoreEpoch, request.typeNames);
+  // A cursor beyond the last change comes from a database that was since restored.
+  const isCurrent = received?.accessHash === accessHash && received.sequence <= head.lastSequence;
+  const cursor = isCurrent ? received : { sequence: 0, startSequence: head.lastSequence, accessHash };
+
+  const content: PageContent =
+    cursor.sequence === head.lastSequence
+      ? { records: [], removedIds: [], sequence: cursor.sequence, hasNextPage: false }
+      : await runTransaction(pool, 'snapshot', (database) =>
+          readPageContent({ ...context, database }, cursor, request),
+        );
+  // The last page has examined every change up to the head, including those of types that were not requested.
+  const sequence = content.hasNextPage ? content.sequence : Math.max(content.sequence, head.lastSequence);
+
+  return (
+    `{"records":{${content.records.join()}},"removedIds":{${content.removedIds.join()}},` +
+    `"cursor":"${formatCursor({ ...cursor, sequence })}","hasNextPage":${content.hasNextPage},` +
+    `"isReset":${received !== undefined && !isCurrent}}`
+  );
+}

@@ -1,0 +1,17 @@
+import type { Sql } from 'sql-template-tag';
+import type { Member } from '../access/members.js';
+import type { ApiRecord, RecordTypeName } from '../api.js';
+
+export interface RecordType<Entity extends ApiRecord = ApiRecord> {
+  name: RecordTypeName;
+  table: string;
+  /** The records that `selectVisible` depends on, each with the column of `table` that holds its id. */
+  parents?: { type: RecordTypeName; column: string }[];
+  /**
+   * Selects, in the API's shape, every record of the organization that `member` may read. It is the type's only
+   * definition of visibility: the feed, writes, notifications and file downloads narrow it by id.
+   */
+  selectVisible(member: Member): Sql;
+  /** Names a record in notifications and the audit log, so it holds no national ID, salary or health detail. May be empty. */
+  getTitle(record: Entity): string;
+}

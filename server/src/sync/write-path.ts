@@ -1,0 +1,46 @@
+import { getMember } from '../access/members.js';
+import { runTransaction } from '../database/queries.js';
+import type { Runtime } from '../runtime.js';
+import type { WriteContext } from './context.js';
+import { insertAuditEvents, lockOrganization } from './write-queries.js';
+
+interface Actor {
+  orgId: string;
+  /** SYSTEM_USER_ID for a job or command. */
+  userId: string;
+  deviceId?: string;
+}
+
+/**
+ * The only way to change an organization's data. The lock serializes its writers, so rules need no further locking,
+ * and change sequence order equals commit order. Send mail, call other systems and parse files outside `write`.
+ */
+export async function executeWrite<Result>(
+  runtime: Runtime,
+  actor: Actor,
+  write: (context: WriteContext) => Promise<Result>,
+): Promise<Result> {
+  const { registry, realtime } = runtime;
+  const accessChangedUserIds: string[] = [];
+
+  const result = await runTransaction(runtime.pool, 'write', async (database) => {
+    await lockOrganization(database, actor.orgId);
+    const context: WriteContext = {
+      database,
+      registry,
+      // Read under the lock, so that an access change committed while waiting applies.
+      member: await getMember({ database, registry }, actor.orgId, actor.userId),
+      now: runtime.clock.getNow(),
+      deviceId: actor.deviceId ?? null,
+      auditEvents: [],
+      accessChangedUserIds,
+    };
+    const writeResult = await write(context);
+    await insertAuditEvents(context);
+    return writeResult;
+  });
+
+  realtime.announceChanges(actor.orgId);
+  realtime.reauthorizeUsers(accessChangedUserIds);
+  return result;
+}

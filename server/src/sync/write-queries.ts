@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import type { Database } from '../database/database.js';
+import type { WriteContext } from './context.js';
+
+export async function lockOrganization(database: Database, orgId: string): Promise<void> {
+  await database.execute(sql`SELECT 1 FROM organizations WHERE id = ${orgId} FOR NO KEY UPDATE`);
+}
+
+/** Resolves to false if the user already committed a write with `key`. A rollback releases the key. */
+export async function claimIdempotencyKey({ database, member }: WriteContext, key: string): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    INSERT INTO idempotency_keys (user_id, key) VALUES (${member.userId}, ${key}) ON CONFLICT DO NOTHING`);
+  return rowCount === 1;
+}
+
+export async function insertAuditEvents({ database, member, now, auditEvents }: WriteContext): Promise<void> {
+  if (auditEvents.length === 0) return;
+  await database.execute(sql`
+    INSERT INTO audit_events (org_id, actor_id, created_at, action, record_type, record_id, record_title, field_changes)
+    SELECT ${member.orgId}, ${member.userId}, ${now}, event.*
+    FROM jsonb_to_recordset(${JSON.stringify(auditEvents)})
+      AS event (action text, "recordType" text, "recordId" uuid, "recordTitle" text, "fieldChanges" jsonb)`);
+}

@@ -1,0 +1,23 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export function getCalendarDate(instant: Date, timeZone: string): string {
+  // The Swedish short date format is ISO 8601.
+  const dateFormat = dateFormats.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  dateFormats.set(timeZone, dateFormat);
+  return dateFormat.format(instant);
+}
+
+/** Month and year arithmetic clamps to the last day of the resulting month. */
+export function addToCalendarDate(date: string, amount: number, unit: 'day' | 'month' | 'year'): string {
+  return dayjs.utc(date).add(amount, unit).format('YYYY-MM-DD');
+}
+
+export function addToInstant(instant: Date, amount: number, unit: 'minute' | 'hour' | 'day'): Date {
+  return dayjs.utc(instant).add(amount, unit).toDate();
+}
