@@ -1,0 +1,71 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentType, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { PALETTE } from '@/constants/palette';
+import { AppContext } from '@/hooks/useAppContext';
+import { PaletteContext } from '@/hooks/usePalette';
+import type { AppServices } from '@/services/device/types';
+import { createPreferenceStore } from '@/services/session/preferences';
+import { SessionManager } from '@/services/session/sessionManager';
+import { FailureScreen } from './navigation/FailureScreen';
+import { FEATURES } from './navigation/features';
+import { RootNavigator } from './navigation/RootNavigator';
+
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Ionicons };
+
+export function createApp(services: AppServices): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  const preferences = createPreferenceStore(services.settingsStore);
+  const sessionManager = new SessionManager(services);
+  const context = { services, sessionManager, preferences, features: FEATURES };
+
+  const sessionRestored = sessionManager.restoreSession();
+  services.registerBackgroundTask(async () => {
+    await sessionRestored;
+    await sessionManager.findSession()?.workspace.sync.syncAll();
+  });
+
+  return function BaretApp() {
+    const [hasFonts, fontError] = useFonts(FONTS);
+    const sessionState = useStore(sessionManager.store);
+    const { theme } = useStore(preferences);
+    const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const palette = PALETTE[theme === 'system' ? systemTheme : theme];
+    const isReady = (hasFonts || fontError !== null) && sessionState.status !== 'restoring';
+
+    useEffect(() => {
+      if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    return (
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.background }}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AppContext value={context}>
+              <PaletteContext value={palette}>
+                <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+                <ErrorBoundary
+                  fallbackRender={({ resetErrorBoundary }) => <FailureScreen onRetry={resetErrorBoundary} />}
+                >
+                  {isReady && <RootNavigator sessionState={sessionState} />}
+                </ErrorBoundary>
+              </PaletteContext>
+            </AppContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

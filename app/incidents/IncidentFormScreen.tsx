@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { DatePickerField } from '@/components/form/DatePickerField';
+import { EditTargetLoader } from '@/components/form/EditTargetLoader';
+import { FieldRow } from '@/components/form/FieldRow';
+import { FormScreen } from '@/components/form/FormScreen';
+import { type Coordinates, LocationField } from '@/components/form/LocationField';
+import { PhotoField } from '@/components/form/PhotoField';
+import { SegmentedField } from '@/components/form/SegmentedField';
+import { TextField } from '@/components/form/TextField';
+import { UnitField } from '@/components/form/UnitField';
+import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useDefaultUnitId, useSession } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import { buildIncidentSave, getIncidentDraftKey, type IncidentType } from '@/models/incidents';
+import type { EditTarget } from '@/models/writes';
+import type { Schemas } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+import { INCIDENT_TYPES } from './appearance';
+
+interface Props {
+  title: string;
+  target: EditTarget<'incident'>;
+  initialType: IncidentType;
+}
+
+function IncidentForm({ title, target, initialType }: Props): ReactElement {
+  const t = useTranslate();
+  const { queueWrite } = useWrites();
+  const { getNow } = useSession().workspace;
+  const unitId = useDefaultUnitId();
+  const form = useRecordForm<Schemas['IncidentFields']>({
+    target,
+    schemaName: 'IncidentFields',
+    defaultValues: {
+      type: initialType,
+      description: '',
+      occurredAt: getNow().toISOString(),
+      unitId,
+      photoUrls: [],
+      lat: null,
+      lng: null,
+    },
+    onSubmit: (fields) => queueWrite(buildIncidentSave(target, fields)),
+  });
+  const { control } = form;
+  const hasCoordinates = useWatch({ control, name: 'lat' }) !== null;
+  const isBlank = !target.existing && !target.draft;
+
+  function setCoordinates({ lat, lng }: Coordinates): void {
+    form.setValue('lat', lat);
+    form.setValue('lng', lng);
+  }
+
+  return (
+    <FormScreen form={form} title={title} submitLabel={t('incidents.save')}>
+      <SegmentedField
+        control={control}
+        name="type"
+        options={INCIDENT_TYPES.map((type) => ({ value: type, label: t(`incidents.types.${type}`) }))}
+      />
+      <TextField
+        control={control}
+        name="description"
+        kind="multiline"
+        label={t('incidents.fields.description')}
+        autoFocus={isBlank}
+      />
+      <PhotoField control={control} name="photoUrls" label={t('incidents.fields.photoUrls')} />
+      <FieldRow>
+        <DatePickerField
+          control={control}
+          name="occurredAt"
+          mode="datetime"
+          isPastOnly
+          label={t('incidents.fields.occurredAt')}
+        />
+        <UnitField control={control} name="unitId" />
+      </FieldRow>
+      <LocationField hasCoordinates={hasCoordinates} shouldLocateOnOpen={isBlank} onChange={setCoordinates} />
+    </FormScreen>
+  );
+}
+
+export function IncidentFormScreen({ route }: ScreenProps<'IncidentForm'>): ReactElement {
+  const t = useTranslate();
+  const { id, type = 'nearMiss' } = route.params;
+  const title = t(id ? 'incidents.edit' : 'incidents.report');
+  return (
+    <EditTargetLoader type="incident" id={id} draftKey={getIncidentDraftKey(id ?? type)} title={title}>
+      {(target) => <IncidentForm title={title} target={target} initialType={type} />}
+    </EditTargetLoader>
+  );
+}

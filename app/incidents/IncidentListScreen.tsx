@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { RecordList } from '@/components/screen/RecordList';
+import { Screen } from '@/components/screen/Screen';
+import { FilterPills } from '@/components/ui/FilterPills';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { countIncidentsByType, type IncidentFilter, listIncidents } from '@/models/incidents';
+import type { ScreenProps } from '@/types/navigation';
+import { INCIDENT_TYPES } from './appearance';
+import { IncidentCard } from './IncidentCard';
+
+export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>): ReactElement {
+  const t = useTranslate();
+  const canReport = usePermission('incident:write');
+  const [filter, setFilter] = useState<IncidentFilter>({ type: 'all', search: '' });
+  const incidents = usePagedReplicaQuery(listIncidents, filter);
+  const counts = useReplicaQuery(countIncidentsByType).data;
+  const hasIncidents = counts !== undefined && counts.all > 0;
+  const reportAction = canReport && {
+    label: t('incidents.report'),
+    onPress: () => navigation.navigate('IncidentForm', {}),
+  };
+
+  const controls = hasIncidents && (
+    <>
+      <SearchBar
+        label={t('incidents.search')}
+        value={filter.search}
+        onChange={(search) => setFilter({ ...filter, search })}
+      />
+      <FilterPills
+        value={filter.type}
+        onChange={(type) => setFilter({ ...filter, type })}
+        options={[
+          { value: 'all', label: t('common.all'), count: counts.all },
+          ...INCIDENT_TYPES.map((type) => ({ value: type, label: t(`incidents.types.${type}`), count: counts[type] })),
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('incidents.title')}
+      subtitle={counts && t('common.itemCount', { count: counts.all })}
+      addAction={hasIncidents && reportAction}
+    >
+      <RecordList
+        query={incidents}
+        renderItem={(incident) => <IncidentCard incident={incident} />}
+        controls={controls}
+        isFiltered={hasIncidents}
+        empty={{
+          icon: 'warning-outline',
+          title: t('incidents.emptyTitle'),
+          message: t('incidents.emptyMessage'),
+          action: reportAction && { ...reportAction, icon: 'add' },
+        }}
+      />
+    </Screen>
+  );
+}

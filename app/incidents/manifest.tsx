@@ -1,0 +1,40 @@
+import { Stack } from '@/components/screen/stack';
+import type { IncidentType } from '@/models/incidents';
+import type { FeatureManifest } from '@/types/features';
+import { listIncidentActivities } from './fieldActivities';
+import { IncidentDetailScreen } from './IncidentDetailScreen';
+import { IncidentFormScreen } from './IncidentFormScreen';
+import { IncidentListScreen } from './IncidentListScreen';
+import { IncidentEntryTiles, IncidentsTile } from './tiles';
+
+declare module '@/types/navigation' {
+  interface RouteParameters {
+    IncidentList: undefined;
+    IncidentDetail: { id: string };
+    IncidentForm: { id?: string; type?: IncidentType };
+  }
+}
+
+export const incidentsFeature: FeatureManifest = {
+  listScreens: <Stack.Screen name="IncidentList" component={IncidentListScreen} />,
+  detailScreens: <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />,
+  formScreens: <Stack.Screen name="IncidentForm" component={IncidentFormScreen} />,
+  tiles: [
+    {
+      menu: 'safety',
+      order: 50,
+      permissions: ['incident:read', 'incident:readOwn', 'incident:readAccidents'],
+      Component: IncidentsTile,
+    },
+  ],
+  fieldEntries: [{ order: 10, permissions: ['incident:write'], Component: IncidentEntryTiles }],
+  fieldActivitySources: [{ order: 10, permissions: ['incident:write'], listActivities: listIncidentActivities }],
+  recordLinks: [
+    {
+      type: 'incident',
+      icon: 'warning-outline',
+      open: (navigation, id) => navigation.navigate('IncidentDetail', { id }),
+      edit: (navigation, id) => navigation.navigate('IncidentForm', { id }),
+    },
+  ],
+};

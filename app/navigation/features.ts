@@ -1,0 +1,14 @@
+import { dashboardFeature } from '@/app/dashboard/manifest';
+import { incidentsFeature } from '@/app/incidents/manifest';
+import { menusFeature } from '@/app/menus/manifest';
+import { organizationFeature } from '@/app/organization/manifest';
+import { syncFeature } from '@/app/sync/manifest';
+import type { FeatureManifest } from '@/types/features';
+
+export const FEATURES: FeatureManifest[] = [
+  dashboardFeature,
+  menusFeature,
+  syncFeature,
+  organizationFeature,
+  incidentsFeature,
+];

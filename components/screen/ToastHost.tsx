@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Typography } from '@/components/ui/Typography';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { usePalette } from '@/hooks/usePalette';
+import { useToast } from '@/hooks/useToast';
+
+const DURATIONS_MS = { success: 3000, danger: 6000 };
+
+/** Part of each screen, because on iOS a view at the app's root is hidden beneath a modal. */
+export function ToastHost({ hasAddButton }: { hasAddButton?: boolean }): ReactElement | null {
+  const palette = usePalette();
+  const { toast } = useToast();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!toast || !isFocused) return;
+    const timer = setTimeout(() => useToast.setState({ toast: null }), DURATIONS_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast, isFocused]);
+
+  if (!toast || !isFocused) return null;
+  const isSuccess = toast.tone === 'success';
+  const backgroundColor = isSuccess ? palette.text : palette.tones.danger.text;
+  return (
+    <Row
+      role="status"
+      style={[styles.toast, { backgroundColor, bottom: hasAddButton ? ADD_BUTTON_CLEARANCE : SPACING.lg }]}
+    >
+      <Icon name={isSuccess ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
+      <Typography variant="bodyMedium" style={[styles.message, { color: palette.surface }]}>
+        {toast.message}
+      </Typography>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+config.watchFolders = [path.dirname(module.path)];
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,57 @@
+import { translate as t } from '@/locales/i18n';
+import { DEMO_LOGINS } from '@/server/dev/logins';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('sign-in and onboarding', async ({ api, openPhone }) => {
+  const { email } = await api.createAccount();
+  const phone = await openPhone();
+  await expect(phone.getText(t('auth.signIn.title'))).toBeVisible();
+  await captureScreen(phone, 'entry-01-sign-in');
+  await phone.signIn('unknown@example.com');
+  await expect(phone.getText(t('auth.errors.no_access'))).toBeVisible();
+  await captureScreen(phone, 'entry-02-no-access');
+
+  await phone.fillField(t('auth.email'), email);
+  await phone.tap(t('auth.signIn.requestCode'));
+  await expect(phone.getText(t('auth.code.title'))).toBeVisible();
+  const [code] = (await api.listMails(email))[0]!.text.match(/\d{6}/)!;
+  await phone.page.keyboard.type(code.slice(0, 4), { delay: 100 });
+  await captureScreen(phone, 'entry-03-code');
+
+  await phone.page.route('**/changes*', () => {});
+  await phone.page.keyboard.type(code.slice(4), { delay: 100 });
+  await expect(phone.getText(t('auth.setPassword.hint'))).toBeVisible();
+  await captureScreen(phone, 'entry-04-set-password');
+  await phone.tap(t('auth.setPassword.reset.skip'));
+  await captureScreen(phone, 'entry-05-first-sync');
+  await phone.page.unrouteAll();
+  await phone.page.reload();
+
+  await phone.fillField(t('organization.fields.name'), 'Toros Döküm A.Ş.');
+  await captureScreen(phone, 'entry-06-onboarding-name');
+  await phone.tap(t('common.continue'));
+  await phone.fillField(t('organization.fields.taxNo'), '123456789');
+  await phone.tap(t('organization.onboarding.finish'));
+  await captureScreen(phone, 'entry-07-onboarding-error');
+  await phone.fillField(t('organization.fields.taxNo'), '1234567890');
+  await phone.tap(t('organization.onboarding.finish'));
+  await expect(phone.getText(t('dashboard.score'))).toBeVisible();
+  await captureScreen(phone, 'entry-08-empty-dashboard');
+});
+
+test('organization picker, dashboard and menus', async ({ openPhone }) => {
+  const phone = await openPhone(DEMO_LOGINS.safety);
+  await expect(phone.getText(t('auth.picker.title'))).toBeVisible();
+  await captureScreen(phone, 'entry-09-picker');
+  await phone.tap('Marmara Kimya');
+  await expect(phone.getText(t('dashboard.score'))).toBeVisible();
+  await captureScreen(phone, 'entry-10-dashboard');
+  await phone.tap(t('common.menu'));
+  await captureScreen(phone, 'entry-11-side-menu');
+  await phone.chooseInSheet('Marmara Kimya');
+  await phone.openTab(t('shell.modulesTitle'));
+  await captureScreen(phone, 'entry-12-modules');
+  await phone.tap(t('shell.modules.safety.title'));
+  await captureScreen(phone, 'entry-13-safety-menu');
+});

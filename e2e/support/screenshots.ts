@@ -1,0 +1,51 @@
+import { readFile } from 'node:fs/promises';
+import AxeBuilder from '@axe-core/playwright';
+import { translate as t } from '@/locales/i18n';
+import { DEMO_LOGINS } from '@/server/dev/logins';
+import type { Schemas } from '@/types/api';
+import { expect, test } from './fixtures';
+import type { Phone } from './phone';
+
+// Longer than a sheet's animation, which JavaScript drives and Playwright cannot skip.
+const SETTLE_TIME_MS = 400;
+
+function getOutputPath(fileName: string): string {
+  return `screenshots/${test.info().project.name.replace('screenshots-', '')}/${fileName}`;
+}
+
+/** Signs in to the main demo organization. */
+export async function signInToDemo(phone: Phone, role: Schemas['Role']): Promise<Phone> {
+  await phone.signIn(DEMO_LOGINS[role].email);
+  const picker = phone.getText(t('auth.picker.title'));
+  const score = phone.getText(t('dashboard.score'));
+  await expect(picker.or(score)).toBeVisible();
+  if (await picker.isVisible()) await phone.tap('Marmara Kimya');
+  await expect(score).toBeVisible();
+  return phone;
+}
+
+/** Saves the screen. With CHECK_ACCESSIBILITY set, it also fails the test on a WCAG A or AA violation. */
+export async function captureScreen({ page }: Phone, name: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_TIME_MS);
+  await page.screenshot({ path: getOutputPath(`${name}.png`) });
+  if (!process.env.CHECK_ACCESSIBILITY) return;
+
+  // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  const findings = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Prints to a PDF file the report that `shareReport` shares, and resolves to its text. */
+export async function captureReport({ page }: Phone, name: string, shareReport: () => Promise<void>): Promise<string> {
+  const [download] = await Promise.all([page.waitForEvent('download'), shareReport()]);
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await readFile(await download.path(), 'utf8'));
+  await printPage.pdf({ path: getOutputPath(`${name}.pdf`), preferCSSPageSize: true, printBackground: true });
+  const text = await printPage.locator('body').innerText();
+  await printPage.close();
+  return text;
+}

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { findFeedState } from '@/services/database/feed';
+import type { Replica } from '@/services/database/replica';
+import { findResponse, type StoredResponse } from '@/services/database/responses';
+import { fetchAndStore } from '@/services/sync/pull';
+import { useConnectivity } from './useConnectivity';
+import { type QueryState, useReplicaQuery } from './useReplicaQuery';
+import { useSession } from './useSession';
+
+function findStoredResponse<Body>(replica: Replica, path: string): Promise<StoredResponse<Body> | null> {
+  return findResponse(replica.readTable('responses'), path);
+}
+
+async function findCursor(replica: Replica): Promise<string | null> {
+  return (await findFeedState(replica.readTable('feed_states'), replica.orgId))?.cursor ?? null;
+}
+
+/**
+ * Reads a result that the server calculates. The stored response shows at once and offline; it is fetched again on
+ * mount, on reconnect, and when the open organization changes.
+ */
+export function useServerQuery<Body>(path: string): QueryState<StoredResponse<Body>> {
+  const { workspace } = useSession();
+  const { isOnline } = useConnectivity();
+  const stored = useReplicaQuery(findStoredResponse<Body>, path);
+  const cursor = useReplicaQuery(findCursor).data;
+  const { error, refetch } = useQuery({
+    queryKey: ['server', path, cursor, isOnline],
+    queryFn: () => fetchAndStore<Body>(workspace, path),
+    enabled: cursor !== undefined,
+    staleTime: 0,
+    gcTime: 0,
+  });
+  return { data: stored.data ?? undefined, error: stored.error ?? error, retry: refetch };
+}

@@ -1,0 +1,20 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Shows a message for a few seconds, with a haptic and a screen reader announcement. */
+export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
+  useToast.setState({ toast: { message, tone } });
+  AccessibilityInfo.announceForAccessibility(message);
+  // Some phones have no vibrator.
+  notificationAsync(tone === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error).catch(
+    () => {},
+  );
+}

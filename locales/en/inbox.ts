@@ -1,0 +1,1 @@
+export const inbox = { records: { notification: { name: 'Notification' } } };

@@ -1,0 +1,10 @@
+import { auth } from './auth';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { inbox } from './inbox';
+import { incidents } from './incidents';
+import { organization } from './organization';
+import { shell } from './shell';
+import { sync } from './sync';
+
+export const tr = { auth, common, dashboard, inbox, incidents, organization, shell, sync };

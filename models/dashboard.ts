@@ -1,0 +1,16 @@
+import type { Replica } from '@/services/database/replica';
+import { findResponse } from '@/services/database/responses';
+import type { Schemas } from '@/types/api';
+
+export const COMPLIANCE_TONES = { green: 'success', amber: 'warning', red: 'danger' } as const;
+
+export async function findDashboard(
+  replica: Replica,
+  orgId: string = replica.orgId,
+): Promise<Schemas['Dashboard'] | null> {
+  const response = await findResponse<Schemas['Dashboard']>(
+    replica.readTable('responses'),
+    `/organizations/${orgId}/dashboard`,
+  );
+  return response?.body ?? null;
+}

@@ -1,0 +1,39 @@
+import sql from 'sql-template-tag';
+import { REPLICA_HINTS } from '@/services/api/schemas';
+import type { SyncState } from '@/types/api';
+import { foldText, toSortKey } from '@/utils/text';
+import type { Transaction } from './database';
+
+export type RecordBody = Record<string, unknown>;
+
+export async function upsertRecords(
+  transaction: Transaction,
+  orgId: string,
+  type: string,
+  records: RecordBody[],
+  syncState: SyncState,
+): Promise<void> {
+  const searchFields = REPLICA_HINTS[type]?.['x-search-fields'] ?? [];
+  const rows = records.map((record) => {
+    const texts = searchFields.map((field) => String(record[field] ?? ''));
+    return [record.id, toSortKey(texts[0] ?? ''), foldText(texts.join(' ')), record];
+  });
+  // One statement per page: every call crosses to native code. WHERE true tells the parser that ON starts the upsert.
+  await transaction.execute(sql`
+    INSERT INTO records (org_id, type, sync_state, id, sort_key, search_text, body)
+    SELECT ${orgId}, ${type}, ${syncState}, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(${rows}) WHERE true
+    ON CONFLICT DO UPDATE SET sync_state = excluded.sync_state, is_stale = 0, sort_key = excluded.sort_key,
+      search_text = excluded.search_text, body = excluded.body`);
+  transaction.markChanged(type);
+}
+
+export async function deleteRecords(
+  transaction: Transaction,
+  orgId: string,
+  type: string,
+  ids: string[],
+): Promise<void> {
+  const rowCount = await transaction.execute(sql`
+    DELETE FROM records WHERE org_id = ${orgId} AND type = ${type} AND id IN (SELECT value FROM json_each(${ids}))`);
+  if (rowCount > 0) transaction.markChanged(type);
+}

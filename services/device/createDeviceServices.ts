@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { modelName } from 'expo-device';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { connectRealtime } from '@/services/api/realtime';
+import { registerBackgroundTask } from './backgroundTask';
+import { watchConnectivity } from './connectivity';
+import { documents } from './documents';
+import { fileStore } from './fileStore';
+import { getPosition } from './location';
+import { photoPicker } from './photoPicker';
+import { secureStore } from './secureStore';
+import type { DeviceServices } from './types';
+
+export function createDeviceServices(serverUrl: string): DeviceServices {
+  return {
+    serverUrl,
+    deviceName: modelName,
+    secureStore,
+    settingsStore: AsyncStorage,
+    fileStore,
+    photoPicker,
+    documents,
+    getDeviceTime: () => new Date(),
+    getPosition,
+    openSqlite: openDatabaseAsync,
+    connectRealtime,
+    watchConnectivity,
+    registerBackgroundTask,
+  };
+}

@@ -1,0 +1,113 @@
+import { PALETTE, type Tone } from '@/constants/palette';
+import { getLanguage, translate } from '@/locales/i18n';
+import { getToday } from '@/utils/dates';
+import { formatDate } from '@/utils/format';
+import { buildHtml, type Content, type Markup } from './html';
+
+export interface Letterhead {
+  name: string;
+  /** The address and contact lines under the name. */
+  lines: string[];
+  accentColor: string;
+  logoUrl: string | null;
+  footer: string | null;
+}
+
+export interface Report {
+  /** The heading, and the file's name. */
+  title: string;
+  subtitle?: string;
+  orientation?: 'portrait' | 'landscape';
+  body: Content;
+}
+
+const { text, secondaryText, border, background, tones } = PALETTE.light;
+
+const STYLE_SHEET: Markup = {
+  markup: `
+    * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+    body { margin: 0; font: 9.5pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: ${text}; overflow-wrap: break-word; }
+    header { display: flex; align-items: center; gap: 12pt; padding-bottom: 10pt; border-bottom: 2pt solid var(--accent); }
+    header img { max-width: 110pt; max-height: 44pt; }
+    header strong { font-size: 13pt; }
+    h1 { margin: 16pt 0 2pt; font-size: 17pt; }
+    h2 { margin: 16pt 0 6pt; padding-left: 6pt; border-left: 3pt solid var(--accent); font-size: 11.5pt; break-after: avoid; }
+    p, td { white-space: pre-line; }
+    table { width: 100%; margin: 6pt 0; border-collapse: collapse; }
+    tr, .signatures, .photos img { break-inside: avoid; }
+    th, td { padding: 4pt 6pt; border: 0.5pt solid #c9ced6; text-align: left; vertical-align: top; }
+    td { max-width: 260pt; }
+    th { background: ${background}; }
+    .facts th { width: 30%; font-weight: normal; color: ${secondaryText}; }
+    .muted { color: ${secondaryText}; }
+    .badge { padding: 1pt 6pt; border-radius: 8pt; font-weight: bold; white-space: nowrap; }
+    .photos img { max-width: 100%; height: 120pt; margin: 4pt 6pt 0 0; border-radius: 4pt; object-fit: contain; }
+    .signatures { display: flex; gap: 32pt; margin-top: 48pt; }
+    .signatures > div { flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
+    footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }`,
+};
+
+/** The complete HTML document. Images are data URIs, because iOS drops local files from a PDF. */
+export function renderDocument(report: Report, letterhead: Letterhead, logoDataUri: string | null): string {
+  return buildHtml`<!doctype html>
+    <html lang="${getLanguage()}" style="--accent: ${letterhead.accentColor}">
+      <head>
+        <meta charset="utf-8" />
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'" />
+        <title>${report.title}</title>
+        <style>@page { size: A4 ${report.orientation ?? 'portrait'}; margin: 40pt; } ${STYLE_SHEET}</style>
+      </head>
+      <body>
+        <header>
+          ${logoDataUri && buildHtml`<img src="${logoDataUri}" alt="" />`}
+          <div><strong>${letterhead.name}</strong>${letterhead.lines.map((line) => buildHtml`<div class="muted">${line}</div>`)}</div>
+        </header>
+        <h1>${report.title}</h1>
+        <div class="muted">${report.subtitle}</div>
+        ${report.body}
+        <footer class="muted">
+          <span>${letterhead.footer}</span>
+          <span>${translate('common.report.createdOn', { date: formatDate(getToday()) })}</span>
+        </footer>
+      </body>
+    </html>`.markup;
+}
+
+export function renderSection(heading: string, ...content: Content[]): Markup {
+  return buildHtml`<h2>${heading}</h2>${content}`;
+}
+
+/** Label and value pairs. Empty values are left out. */
+export function renderFacts(facts: [string, Content][]): Markup {
+  const rows = facts
+    .filter(([, value]) => value || value === 0)
+    .map(([label, value]) => buildHtml`<tr><th>${label}</th><td>${value}</td></tr>`);
+  return buildHtml`<table class="facts">${rows}</table>`;
+}
+
+/** The header row repeats on every page. */
+export function renderTable(headers: string[], rows: Content[][]): Markup {
+  if (rows.length === 0) return buildHtml`<p class="muted">${translate('common.report.noRecords')}</p>`;
+  return buildHtml`<table>
+    <thead><tr>${headers.map((header) => buildHtml`<th>${header}</th>`)}</tr></thead>
+    <tbody>${rows.map((cells) => buildHtml`<tr>${cells.map((cell) => buildHtml`<td>${cell}</td>`)}</tr>`)}</tbody>
+  </table>`;
+}
+
+export function renderBadge(label: string, tone: Tone): Markup {
+  return buildHtml`<span class="badge" style="color: ${tones[tone].text}; background: ${tones[tone].tint}">${label}</span>`;
+}
+
+/** A null entry is a photo that the phone does not have, which the report says. */
+export function renderPhotos(dataUris: (string | null)[]): Markup {
+  const missingCount = dataUris.filter((dataUri) => dataUri === null).length;
+  const images = dataUris.map((dataUri) => dataUri && buildHtml`<img src="${dataUri}" alt="" />`);
+  const note =
+    missingCount > 0 &&
+    buildHtml`<div class="muted">${translate('common.report.missingPhotos', { count: missingCount })}</div>`;
+  return buildHtml`<div class="photos">${images}${note}</div>`;
+}
+
+export function renderSignatureLines(signers: { role: string; name?: string | null }[]): Markup {
+  return buildHtml`<div class="signatures">${signers.map(({ role, name }) => buildHtml`<div><strong>${name}</strong><div class="muted">${role}</div></div>`)}</div>`;
+}

@@ -1,0 +1,69 @@
+import type { Overlay } from '@/services/database/overlays';
+import { deleteWrite, insertWrite, listWritesOfRecord, type WriteRequest } from '@/services/database/writeQueue';
+import type { SyncContext } from './context';
+
+interface EnqueuedWrite {
+  /** Undefined if nothing needs sending. */
+  position?: number;
+  /** The write replaced a refused one. */
+  isCorrection: boolean;
+}
+
+export function listCreatedIds(request: WriteRequest): string[] {
+  return request.overlays.filter((overlay) => overlay.kind === 'create').map((overlay) => overlay.id);
+}
+
+/** Adds the edit time to a PUT, and the RecordMetadata fields to each record that the write creates. */
+function stampRequest({ userId, getNow }: SyncContext, orgId: string, request: WriteRequest): WriteRequest {
+  const now = getNow().toISOString();
+  const metadata = { orgId, version: 0, createdAt: now, updatedAt: now, createdBy: userId };
+  return {
+    ...request,
+    body: request.method === 'PUT' ? { ...request.body, updatedAt: now } : request.body,
+    overlays: request.overlays.map((overlay) =>
+      overlay.kind === 'create' ? { ...overlay, fields: { ...metadata, ...overlay.fields, id: overlay.id } } : overlay,
+    ),
+  };
+}
+
+/** Keeps what only the earlier request carries, such as a record that it creates alongside. */
+function mergeRequests(earlier: WriteRequest, later: WriteRequest): WriteRequest {
+  const recreatedIds = listCreatedIds(later);
+  const isKept = (overlay: Overlay): boolean => !recreatedIds.includes(overlay.id);
+  return {
+    ...later,
+    body: { ...earlier.body, ...later.body },
+    overlays: [...earlier.overlays.filter(isKept), ...later.overlays],
+  };
+}
+
+/**
+ * Appends a write to the queue. If the server refused a PUT to the same path, a new PUT takes its position, so that
+ * dependent writes still follow it, and a DELETE withdraws it.
+ */
+export function enqueueWrite(
+  context: SyncContext,
+  orgId: string,
+  unstampedRequest: WriteRequest,
+): Promise<EnqueuedWrite> {
+  const request = stampRequest(context, orgId, unstampedRequest);
+  const now = context.getNow();
+
+  return context.database.runTransaction(async (transaction) => {
+    const writes = await listWritesOfRecord(transaction, orgId, request.recordId);
+    const puts = writes.filter((write) => write.request.method === 'PUT' && write.request.path === request.path);
+    const refused = puts.find((write) => write.state === 'rejected');
+    if (!refused) return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };
+
+    // Later writes of the record were held back behind the refused one, so none of them has reached the server.
+    const superseded = (request.method === 'PUT' ? puts : writes).filter((write) => write.position >= refused.position);
+    for (const write of superseded) await deleteWrite(transaction, write.position);
+
+    if (request.method === 'PUT') {
+      const merged = [...superseded.map((write) => write.request), request].reduce(mergeRequests);
+      return { position: await insertWrite(transaction, orgId, merged, now, refused.position), isCorrection: true };
+    }
+    if (listCreatedIds(refused.request).includes(request.recordId)) return { isCorrection: false };
+    return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };
+  });
+}

@@ -1,0 +1,45 @@
+import { applyFeedPage, clearReplica, findFeedState, listFeedStates } from '@/services/database/feed';
+import { storeResponse } from '@/services/database/responses';
+import { deleteWrite, listAcknowledgedWrites } from '@/services/database/writeQueue';
+import type { Schemas } from '@/types/api';
+import type { SyncContext } from './context';
+
+const PAGE_SIZE = 2000;
+
+/** Fetches `path`, and stores the response for offline use. */
+export async function fetchAndStore<Body>({ api, database, getNow }: SyncContext, path: string): Promise<Body> {
+  const body = await api.request<Body>({ url: path });
+  await storeResponse(database, path, body, getNow());
+  return body;
+}
+
+/** Fetches and stores the organization's next feed page. */
+export async function pullPage({ api, database, getNow }: SyncContext, orgId: string): Promise<Schemas['FeedPage']> {
+  // Read before the request: only a write acknowledged by now is certain to be in the feed's last page.
+  const acknowledgedWrites = await listAcknowledgedWrites(database, orgId);
+  const cursor = (await findFeedState(database, orgId))?.cursor;
+  const page = await api.request<Schemas['FeedPage']>({
+    url: `/organizations/${orgId}/changes`,
+    params: { cursor, limit: PAGE_SIZE },
+  });
+
+  await database.runTransaction(async (transaction) => {
+    await applyFeedPage(transaction, orgId, page, getNow());
+    if (page.hasNextPage) return;
+    for (const write of acknowledgedWrites) await deleteWrite(transaction, write.position);
+  });
+  return page;
+}
+
+/** Deletes the replica and downloaded files of every organization except `keptOrgIds`. */
+export async function clearOtherReplicas({ database, files }: SyncContext, keptOrgIds: string[]): Promise<void> {
+  const removedStates = (await listFeedStates(database)).filter((state) => !keptOrgIds.includes(state.orgId));
+  for (const { orgId } of removedStates) {
+    await database.runTransaction(async (transaction) => {
+      for (const write of await listAcknowledgedWrites(transaction, orgId))
+        await deleteWrite(transaction, write.position);
+      await clearReplica(transaction, orgId);
+    });
+  }
+  if (removedStates.length > 0) await files.deleteUnreferencedFiles();
+}

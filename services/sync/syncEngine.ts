@@ -1,0 +1,104 @@
+import { createStore } from 'zustand/vanilla';
+import { hasErrorCode } from '@/services/api/errors';
+import type { Schemas } from '@/types/api';
+import type { SyncContext } from './context';
+import { clearOtherReplicas, fetchAndStore, pullPage } from './pull';
+import { pushWrites } from './push';
+import { RetryingTask } from './retryingTask';
+
+export interface SyncStatus {
+  /** Whether the last request reached the server. */
+  isOnline: boolean;
+  pushError: unknown;
+  pullError: unknown;
+}
+
+/** Decides when to push and pull. The two run independently, so a long download never delays a save. */
+export class SyncEngine {
+  readonly status = createStore<SyncStatus>(() => ({ isOnline: true, pushError: null, pullError: null }));
+  /** Pulled ahead of the user's other organizations. */
+  priorityOrgId: string | null = null;
+
+  private readonly pushTask = new RetryingTask(
+    () => this.runPush(),
+    (pushError) => this.status.setState({ pushError }),
+  );
+  private readonly pullTask = new RetryingTask(
+    () => this.runPull(),
+    (pullError) => this.status.setState({ pullError }),
+  );
+  private staleOrgIds = new Set<string>();
+  private isAccountStale = false;
+  private hasRemovedRecords = true;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly onAccount: (account: Schemas['Account']) => void,
+  ) {}
+
+  /** Sends the queue, and refreshes the account and every organization. Failures are reported in `status`. */
+  async syncAll(): Promise<void> {
+    this.isAccountStale = true;
+    await Promise.all([this.requestPush(), this.pullTask.requestRun()]);
+    if (this.status.getState().pullError === null) await this.pullTask.requestRun();
+  }
+
+  requestPush(): Promise<void> {
+    return this.pushTask.requestRun();
+  }
+
+  requestPull(orgId: string): Promise<void> {
+    this.staleOrgIds.add(orgId);
+    return this.pullTask.requestRun();
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all([this.pushTask.stop(), this.pullTask.stop()]);
+  }
+
+  private runPush(): Promise<void> {
+    return pushWrites(this.context, (orgId) => void this.requestPull(orgId));
+  }
+
+  private async runPull(): Promise<void> {
+    for (;;) {
+      if (this.isAccountStale) await this.refreshAccount();
+      const orgIds = [...this.staleOrgIds];
+      const orgId = orgIds.find((id) => id === this.priorityOrgId) ?? orgIds[0];
+      if (!orgId) break;
+      await this.pullNextPage(orgId);
+    }
+    if (this.hasRemovedRecords) await this.context.files.deleteUnreferencedFiles();
+    this.hasRemovedRecords = false;
+  }
+
+  private async refreshAccount(): Promise<void> {
+    this.isAccountStale = false;
+    try {
+      const account = await fetchAndStore<Schemas['Account']>(this.context, '/me');
+      const orgIds = account.memberships.map((membership) => membership.orgId);
+      this.staleOrgIds = new Set(orgIds);
+      this.onAccount(account);
+      await clearOtherReplicas(this.context, orgIds);
+    } catch (error) {
+      this.isAccountStale = true;
+      throw error;
+    }
+  }
+
+  private async pullNextPage(orgId: string): Promise<void> {
+    this.staleOrgIds.delete(orgId);
+    try {
+      const page = await pullPage(this.context, orgId);
+      // The account repeats the member's permissions and the organization's name.
+      if (page.isReset || page.records.organization) this.isAccountStale = true;
+      if (page.isReset || Object.keys(page.removedIds).length > 0) this.hasRemovedRecords = true;
+      if (page.hasNextPage) this.staleOrgIds.add(orgId);
+      else await fetchAndStore(this.context, `/organizations/${orgId}/dashboard`);
+    } catch (error) {
+      if (hasErrorCode(error, 'not_found')) this.isAccountStale = true;
+      this.staleOrgIds.add(orgId);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,12 @@
+import { findFeatureText } from '@/locales/i18n';
+import specification from '@/server/openapi.json';
+
+const { ErrorCode, FeedRecords } = specification.components.schemas;
+
+it('has a text for every error code of the API', () => {
+  expect(ErrorCode.enum.filter((code) => !findFeatureText(`errors.${code}`))).toEqual([]);
+});
+
+it('has a name for every record type of the API', () => {
+  expect(Object.keys(FeedRecords.properties).filter((type) => !findFeatureText(`records.${type}.name`))).toEqual([]);
+});

@@ -1,0 +1,25 @@
+import dayjs from 'dayjs';
+
+/** The `YYYY-MM-DD` date of an instant in the phone's time zone. */
+export function toCalendarDate(instant: Date | string): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+export function getToday(): string {
+  return toCalendarDate(new Date());
+}
+
+/** Month and year arithmetic clamps to the last day of the resulting month. */
+export function addToDate(date: string, amount: number, unit: 'day' | 'month' | 'year'): string {
+  return dayjs(date).add(amount, unit).format('YYYY-MM-DD');
+}
+
+/** Calendar days from today to a date or instant; negative in the past. */
+export function countDaysUntil(dateOrInstant: string): number {
+  return dayjs(dateOrInstant).startOf('day').diff(dayjs().startOf('day'), 'day');
+}
+
+/** The instant at which the day, month or year of `date` starts in the phone's time zone. */
+export function getStartInstant(date: string, unit: 'day' | 'month' | 'year'): string {
+  return dayjs(date).startOf(unit).toISOString();
+}

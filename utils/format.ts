@@ -1,0 +1,45 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import 'dayjs/locale/tr';
+import { getLanguage, translate } from '@/locales/i18n';
+import { countDaysUntil } from './dates';
+
+function toLocalizedDay(dateOrInstant: string): Dayjs {
+  return dayjs(dateOrInstant).locale(getLanguage());
+}
+
+/** 9 Jan 2027, or by the dayjs `pattern`. */
+export function formatDate(dateOrInstant: string, pattern = 'D MMM YYYY'): string {
+  return toLocalizedDay(dateOrInstant).format(pattern);
+}
+
+/** Today, Yesterday, Tomorrow, 9 Jan, or 9 Jan 2026 in another year. */
+export function formatDay(dateOrInstant: string): string {
+  const dayCount = countDaysUntil(dateOrInstant);
+  if (dayCount === 0) return translate('common.today');
+  if (dayCount === -1) return translate('common.yesterday');
+  if (dayCount === 1) return translate('common.tomorrow');
+  return formatDate(dateOrInstant, dayjs().isSame(dateOrInstant, 'year') ? 'D MMM' : undefined);
+}
+
+export function formatTime(instant: string): string {
+  return formatDate(instant, 'HH:mm');
+}
+
+/** Today, 09:35 */
+export function formatDayAndTime(instant: string): string {
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+/** 09:35 today, and with the day otherwise. */
+export function formatRecentTime(instant: string): string {
+  return countDaysUntil(instant) === 0 ? formatTime(instant) : formatDayAndTime(instant);
+}
+
+export function formatNumber(value: number, maximumFractionDigits = 6): string {
+  return value.toLocaleString(getLanguage(), { maximumFractionDigits });
+}
+
+/** With decimal points in both languages, which is what map apps accept. */
+export function formatCoordinates({ lat, lng }: { lat: number | null; lng: number | null }): string | null {
+  return lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
