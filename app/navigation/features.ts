@@ -7,8 +7,8 @@ import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
   dashboardFeature,
-  menusFeature,
-  syncFeature,
-  organizationFeature,
   incidentsFeature,
+  menusFeature,
+  organizationFeature,
+  syncFeature,
 ];

@@ -1,10 +1,5 @@
-import { coreManifest } from './core-manifest.js';
-import { incidentsManifest } from './incidents/manifest.js';
-import type { ModuleManifest, Registry } from './manifest.js';
-import { notificationsManifest } from './notifications/manifest.js';
-import { organizationManifest } from './organization/manifest.js';
-
-const MANIFESTS: ModuleManifest[] = [coreManifest, organizationManifest, notificationsManifest, incidentsManifest];
+import type { Registry } from './manifest.js';
+import { MANIFESTS } from './manifests.js';
 
 export const REGISTRY: Registry = {
   accountRouters: MANIFESTS.flatMap((manifest) => manifest.accountRouters ?? []),

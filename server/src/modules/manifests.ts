@@ -1,0 +1,12 @@
+import { coreManifest } from './core-manifest.js';
+import { incidentsManifest } from './incidents/manifest.js';
+import { notificationsManifest } from './notifications/manifest.js';
+import { organizationManifest } from './organization/manifest.js';
+import type { ModuleManifest } from './manifest.js';
+
+export const MANIFESTS: ModuleManifest[] = [
+  coreManifest,
+  incidentsManifest,
+  notificationsManifest,
+  organizationManifest,
+];
