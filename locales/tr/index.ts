@@ -5,6 +5,7 @@ import { inbox } from './inbox';
 import { incidents } from './incidents';
 import { organization } from './organization';
 import { shell } from './shell';
+import { signature } from './signature';
 import { sync } from './sync';
 
-export const tr = { auth, common, dashboard, inbox, incidents, organization, shell, sync };
+export const tr = { auth, common, dashboard, inbox, incidents, organization, shell, signature, sync };
