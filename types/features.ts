@@ -65,6 +65,12 @@ export interface FieldActivitySource extends Contribution {
   listActivities(replica: Replica, limit: number): Promise<FieldActivity[]>;
 }
 
+/** A block above the Inbox's notifications. `Component` renders nothing while it has nothing to show. */
+export interface InboxSection extends ComponentContribution {
+  /** The items that wait for the user. They add to the tab's badge. */
+  countPending(replica: Replica): Promise<number>;
+}
+
 /** How notifications, the calendar, the audit log and the Sync screen lead to a record. */
 export interface RecordLink {
   type: RecordTypeName;
@@ -91,6 +97,7 @@ export interface FeatureManifest {
   fieldActivitySources?: FieldActivitySource[];
   drawerLinks?: LinkContribution[];
   complianceLinks?: ComplianceLink[];
+  inboxSections?: InboxSection[];
   settingsSections?: ComponentContribution[];
   /** Tabs of the personnel file. */
   personTabs?: (ComponentContribution<{ personId: string }> & { titleKey: TranslationKey })[];

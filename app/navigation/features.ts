@@ -3,6 +3,7 @@ import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
 import { syncFeature } from '@/app/sync/manifest';
+import { tasksFeature } from '@/app/tasks/manifest';
 import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
@@ -11,4 +12,5 @@ export const FEATURES: FeatureManifest[] = [
   menusFeature,
   organizationFeature,
   syncFeature,
+  tasksFeature,
 ];

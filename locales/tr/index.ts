@@ -7,5 +7,6 @@ import { organization } from './organization';
 import { shell } from './shell';
 import { signature } from './signature';
 import { sync } from './sync';
+import { tasks } from './tasks';
 
-export const tr = { auth, common, dashboard, inbox, incidents, organization, shell, signature, sync };
+export const tr = { auth, common, dashboard, inbox, incidents, organization, shell, signature, sync, tasks };

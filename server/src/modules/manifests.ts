@@ -2,6 +2,7 @@ import { coreManifest } from './core-manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
+import { tasksManifest } from './tasks/manifest.js';
 import type { ModuleManifest } from './manifest.js';
 
 export const MANIFESTS: ModuleManifest[] = [
@@ -9,4 +10,5 @@ export const MANIFESTS: ModuleManifest[] = [
   incidentsManifest,
   notificationsManifest,
   organizationManifest,
+  tasksManifest,
 ];

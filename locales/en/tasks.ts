@@ -1,0 +1,52 @@
+const statuses = { open: 'Open', done: 'Done' };
+
+const fields = {
+  title: 'Title',
+  assigneeId: 'Assigned to',
+  dueAt: 'Due',
+  unitId: 'Unit',
+  notes: 'Notes',
+  linkId: 'Linked record',
+  status: 'Status',
+  completedAt: 'Completed',
+  completedBy: 'Completed by',
+};
+
+export const tasks = {
+  title: 'Tasks',
+  detailTitle: 'Task',
+  add: 'New task',
+  edit: 'Edit task',
+  save: 'Save task',
+  search: 'Search tasks',
+  complete: 'Mark as done',
+  completed: 'Task completed',
+  reopen: 'Reopen',
+  reopened: 'Task reopened',
+  checkbox: 'Done: {{title}}',
+  openCount: '{{count}} open',
+  emptyTitle: 'No tasks yet',
+  emptyMessage: 'Give a task an assignee and a due date. Baret reminds them 7 days and 1 day before.',
+  clearTitle: 'Nothing to do',
+  clearMessage: 'There are no open tasks here.',
+  layouts: { list: 'List', month: 'Month' },
+  views: { mine: 'My tasks', all: 'All open', done: 'Done' },
+  groups: { overdue: 'Overdue', today: 'Today', thisWeek: 'This week', later: 'Later', done: 'Completed' },
+  due: { overdue_one: '{{count}} day overdue', overdue_other: '{{count}} days overdue', inDays: 'In {{count}} days' },
+  dashboard: {
+    title: 'Due in 7 days',
+    seeAll: 'See all {{count}}',
+    emptyTitle: 'No tasks are due',
+    emptyMessage: 'Add a task',
+  },
+  link: { none: 'None', search: 'Search records', unavailable: 'Deleted, or not visible to you' },
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    emptyTitle: 'Nothing is due on this day',
+    showMore: 'Show more',
+  },
+  statuses,
+  fields,
+  records: { task: { name: 'Task', fields, values: statuses, events: { complete: 'Completed', reopen: 'Reopened' } } },
+};
