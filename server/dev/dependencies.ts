@@ -3,6 +3,7 @@ import { createDirectoryFileStorage } from '../src/gateways/file-storage.js';
 import type { Mailer } from '../src/gateways/mailer.js';
 import { createLogger } from '../src/logger.js';
 import type { Dependencies } from '../src/runtime.js';
+import { fakeTransportGateway } from '../test/transport-fake.js';
 
 interface DevSettings {
   databaseUrl: string;
@@ -24,5 +25,6 @@ export function createDevDependencies({ fileStorageDirectory, ...settings }: Dev
     clock: systemClock,
     mailer: terminalMailer,
     fileStorage: createDirectoryFileStorage(fileStorageDirectory),
+    transportGateway: fakeTransportGateway,
   };
 }

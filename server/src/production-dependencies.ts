@@ -1,6 +1,7 @@
 import { systemClock } from './gateways/clock.js';
 import { createDirectoryFileStorage } from './gateways/file-storage.js';
 import { createSmtpMailer } from './gateways/mailer.js';
+import { createUetdsGateway } from './gateways/uetds/gateway.js';
 import { createLogger } from './logger.js';
 import type { Dependencies } from './runtime.js';
 import { readSettings } from './settings.js';
@@ -13,5 +14,6 @@ export function createProductionDependencies(): Dependencies {
     clock: systemClock,
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     fileStorage: createDirectoryFileStorage(settings.fileStorageDirectory),
+    transportGateway: createUetdsGateway(settings.uetdsUrl),
   };
 }

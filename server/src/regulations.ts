@@ -4,6 +4,14 @@ import type { Schemas } from './api.js';
 export const REGULATIONS: Schemas['Regulations'] = {
   checkedOn: '2027-01',
 
+  // ADR 1.1.3.6.
+  adr: {
+    maxExemptPoints: 1000,
+    categoryMultipliers: { 1: 50, 2: 3, 3: 1, 4: 0 },
+    reducedMultiplier: 20,
+    reducedMultiplierUnNumbers: ['0081', '0082', '0084', '0241', '0331', '0332', '0482', '1005', '1017'],
+  },
+
   // Law 6331 and its regulations.
   drillIntervalMonths: 12,
   hazardClasses: {

@@ -4,6 +4,7 @@ import { createDatabase, createPool, type Database } from './database/database.j
 import type { Clock } from './gateways/clock.js';
 import type { FileStorage } from './gateways/file-storage.js';
 import type { Mailer } from './gateways/mailer.js';
+import type { TransportGateway } from './gateways/transport.js';
 import type { Registry } from './modules/manifest.js';
 import { REGISTRY } from './modules/registry.js';
 import type { Settings } from './settings.js';
@@ -16,6 +17,7 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   fileStorage: FileStorage;
+  transportGateway: TransportGateway;
 }
 
 /** The dependencies and open connections that requests, jobs and commands share. */

@@ -13,6 +13,7 @@ interface ProductionSettings extends Settings {
   mailFrom: string;
   fileStorageDirectory: string;
   logLevel: string;
+  uetdsUrl: string | undefined;
 }
 
 const hexKey = makeValidator((value) => {
@@ -30,6 +31,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): ProductionSettings
     MAIL_FROM: str(),
     FILE_STORAGE_DIRECTORY: str(),
     SECRET_KEY: hexKey(),
+    UETDS_URL: url({ default: undefined }),
     TRUSTED_PROXY_COUNT: num({ default: 0 }),
     LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
   });
@@ -43,5 +45,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): ProductionSettings
     secretKey: variables.SECRET_KEY,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     logLevel: variables.LOG_LEVEL,
+    uetdsUrl: variables.UETDS_URL,
   };
 }
