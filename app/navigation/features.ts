@@ -2,6 +2,7 @@ import { dashboardFeature } from '@/app/dashboard/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
+import { personnelFeature } from '@/app/personnel/manifest';
 import { syncFeature } from '@/app/sync/manifest';
 import { tasksFeature } from '@/app/tasks/manifest';
 import type { FeatureManifest } from '@/types/features';
@@ -11,6 +12,7 @@ export const FEATURES: FeatureManifest[] = [
   incidentsFeature,
   menusFeature,
   organizationFeature,
+  personnelFeature,
   syncFeature,
   tasksFeature,
 ];

@@ -1,22 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
+import { FlatList } from 'react-native';
 import { useTranslate } from '@/hooks/useTranslate';
 import { foldText } from '@/utils/text';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Button } from './Button';
-import { Icon } from './Icon';
-import { Fill } from './Row';
+import { PickerRow } from './PickerRow';
 import { SearchBar } from './SearchBar';
-import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
-const MAX_INDENT_DEPTH = 6;
-const MARKS = {
-  radio: { selected: 'checkmark-circle', unselected: 'ellipse-outline' },
-  checkbox: { selected: 'checkbox', unselected: 'square-outline' },
-} as const;
 
 export interface PickerOption<Value> {
   value: Value;
@@ -47,40 +39,10 @@ export function PickerSheet<Value>({
   const matches = term
     ? options.filter((option) => foldText(`${option.label} ${option.description ?? ''}`).includes(term))
     : options;
-  const role = isMultiple ? 'checkbox' : 'radio';
 
   function selectOption(value: Value): void {
     onSelect(value);
     if (!isMultiple) sheetProps.onClose();
-  }
-
-  function renderOption({ value, label, description, depth = 0 }: PickerOption<Value>): ReactElement {
-    const isSelected = selectedValues.includes(value);
-    const paddingLeft = term ? 0 : Math.min(depth, MAX_INDENT_DEPTH) * SPACING.lg;
-    return (
-      <Touchable
-        role={role}
-        aria-checked={isSelected}
-        onPress={() => selectOption(value)}
-        style={[styles.option, { paddingLeft }]}
-      >
-        <Fill>
-          <Typography variant="bodyMedium" tone={isSelected ? 'info' : undefined}>
-            {label}
-          </Typography>
-          {description ? (
-            <Typography variant="caption" tone="neutral">
-              {description}
-            </Typography>
-          ) : null}
-        </Fill>
-        <Icon
-          name={MARKS[role][isSelected ? 'selected' : 'unselected']}
-          size={22}
-          tone={isSelected ? 'info' : 'neutral'}
-        />
-      </Touchable>
-    );
   }
 
   return (
@@ -92,7 +54,16 @@ export function PickerSheet<Value>({
         data={matches}
         extraData={selectedValues}
         keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
+        renderItem={({ item }) => (
+          <PickerRow
+            label={item.label}
+            description={item.description}
+            depth={term ? 0 : item.depth}
+            isMultiple={isMultiple}
+            isSelected={selectedValues.includes(item.value)}
+            onPress={() => selectOption(item.value)}
+          />
+        )}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
@@ -103,13 +74,3 @@ export function PickerSheet<Value>({
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    minHeight: CONTROL_HEIGHT.input,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
-});

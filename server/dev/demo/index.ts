@@ -3,11 +3,13 @@ import type { Runtime } from '../../src/runtime.js';
 import { DEMO_LOGINS } from '../logins.js';
 import { seedIncidents } from './incidents.js';
 import { seedOrganizations } from './organizations.js';
+import { seedPersonnel } from './personnel.js';
 
 /** Seeds through the service functions, so the data obeys every rule. A seeded database is left as it is. */
 export async function seedDemoData(runtime: Runtime): Promise<void> {
   if (await findUserWithAccess(runtime.database, DEMO_LOGINS.admin.email)) return;
 
   const demo = await seedOrganizations(runtime);
+  await seedPersonnel(demo);
   await seedIncidents(demo);
 }

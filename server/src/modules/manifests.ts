@@ -2,6 +2,7 @@ import { coreManifest } from './core-manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
+import { personnelManifest } from './personnel/manifest.js';
 import { tasksManifest } from './tasks/manifest.js';
 import type { ModuleManifest } from './manifest.js';
 
@@ -10,5 +11,6 @@ export const MANIFESTS: ModuleManifest[] = [
   incidentsManifest,
   notificationsManifest,
   organizationManifest,
+  personnelManifest,
   tasksManifest,
 ];

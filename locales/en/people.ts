@@ -1,0 +1,54 @@
+const statuses = { candidate: 'Candidate', active: 'Active', terminationPending: 'Leaving', terminated: 'Left' };
+
+const fields = {
+  fullName: 'Full name',
+  nationalId: 'National ID',
+  unitId: 'Unit',
+  jobTitle: 'Job title',
+  hireDate: 'Hire date',
+  birthDate: 'Birth date',
+  phone: 'Phone',
+  email: 'E-mail',
+  status: 'Status',
+  terminationDate: 'Last working day',
+};
+
+export const people = {
+  title: 'Employees',
+  fileTitle: 'Personnel file',
+  add: 'Add employee',
+  edit: 'Edit employee',
+  search: 'Search by name or job title',
+  count_one: '{{count}} person',
+  count_other: '{{count, number}} people',
+  employed: 'Employed',
+  leavesOn: 'Leaves on {{date}}',
+  leftOn: 'Left on {{date}}',
+  emptyTitle: 'No employees yet',
+  emptyMessage: 'Bring everyone in from the spreadsheet that you already have, or add them one by one.',
+  emptyReadOnlyMessage: 'The people of your units appear here once HR has added them.',
+  setupTitle: 'Add your employees',
+  setupDescription: 'One by one, or from a spreadsheet',
+  nationalIdHolder: '{{name}} already has this national ID.',
+  call: 'Call',
+  sendMail: 'Send e-mail',
+  tabs: { identity: 'Identity', job: 'Job' },
+  picker: {
+    selectedCount: '{{count, number}} selected',
+    selectAll: 'Select all',
+    clear: 'Clear',
+    empty: 'There are no employees here yet. They are added under Personnel.',
+  },
+  statuses,
+  fields,
+  errors: { national_id_taken: 'Another personnel file already has this national ID.' },
+  records: {
+    person: {
+      name: 'Employee',
+      fields,
+      values: statuses,
+      events: { changeEmployment: 'Status changed', import: 'Imported' },
+    },
+    personIdentity: { name: 'Identity details', fields, events: { import: 'Imported' } },
+  },
+};

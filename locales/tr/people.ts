@@ -1,0 +1,56 @@
+import type { people as english } from '../en/people';
+
+const statuses = { candidate: 'Aday', active: 'Aktif', terminationPending: 'Ayrılıyor', terminated: 'Ayrıldı' };
+
+const fields = {
+  fullName: 'Adı soyadı',
+  nationalId: 'T.C. kimlik no',
+  unitId: 'Birim',
+  jobTitle: 'Görevi',
+  hireDate: 'İşe giriş tarihi',
+  birthDate: 'Doğum tarihi',
+  phone: 'Telefon',
+  email: 'E-posta',
+  status: 'Durum',
+  terminationDate: 'İşten çıkış tarihi',
+};
+
+export const people: typeof english = {
+  title: 'Çalışanlar',
+  fileTitle: 'Özlük dosyası',
+  add: 'Çalışan ekle',
+  edit: 'Çalışanı düzenle',
+  search: 'Ada veya göreve göre ara',
+  count_one: '{{count}} kişi',
+  count_other: '{{count, number}} kişi',
+  employed: 'Çalışan',
+  leavesOn: 'Çıkış tarihi {{date}}',
+  leftOn: '{{date}} tarihinde ayrıldı',
+  emptyTitle: 'Henüz çalışan yok',
+  emptyMessage: 'Elinizdeki Excel listesinden herkesi tek seferde aktarın ya da tek tek ekleyin.',
+  emptyReadOnlyMessage: 'Birimlerinizin çalışanları, İK ekledikten sonra burada görünür.',
+  setupTitle: 'Çalışanlarınızı ekleyin',
+  setupDescription: 'Tek tek ya da Excel listesinden',
+  nationalIdHolder: 'Bu kimlik numarası {{name}} adına kayıtlı.',
+  call: 'Ara',
+  sendMail: 'E-posta gönder',
+  tabs: { identity: 'Kimlik', job: 'Görev' },
+  picker: {
+    selectedCount: '{{count, number}} kişi seçildi',
+    selectAll: 'Tümünü seç',
+    clear: 'Temizle',
+    empty: 'Burada henüz çalışan yok. Çalışanlar Personel bölümünden eklenir.',
+  },
+  statuses,
+  fields,
+  errors: { national_id_taken: 'Bu kimlik numarası başka bir özlük dosyasında kayıtlı.' },
+  records: {
+    person: {
+      name: 'Çalışan',
+      fields,
+      values: statuses,
+      events: { changeEmployment: 'Durumu değişti', import: 'İçe aktarıldı' },
+    },
+    personIdentity: { name: 'Kimlik bilgileri', fields, events: { import: 'İçe aktarıldı' } },
+  },
+};

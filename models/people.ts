@@ -1,0 +1,95 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { isOneOf, type Page, type RecordFilter, type Replica } from '@/services/database/replica';
+import type { Overlay } from '@/services/database/overlays';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { LocalRecord, Schemas } from '@/types/api';
+import { listSubtreeIds } from './units';
+import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+
+export type Person = LocalRecord<'person'>;
+
+export interface PersonFilter {
+  /** `employed` is active or leaving. */
+  status: Person['status'] | 'employed' | 'all';
+  /** This unit and all units below it. */
+  unitId?: string | null;
+  /** A name, a job title, or the first digits of a national ID. */
+  search?: string;
+}
+
+const PEOPLE: Collection<'person'> = { type: 'person', path: '/people' };
+
+/** SQL condition: the person whose JSON is `personBody` is active or leaving. */
+export function isEmployed(personBody: Sql = sql`body`): Sql {
+  // The negation keeps SQLite on the name index, so a page needs no sort.
+  return sql`${personBody} ->> 'status' NOT IN ('candidate', 'terminated')`;
+}
+
+function hasStatus(status: PersonFilter['status']): Sql {
+  if (status === 'all') return sql`true`;
+  return status === 'employed' ? isEmployed() : sql`body ->> 'status' = ${status}`;
+}
+
+export async function buildPersonFilter(
+  replica: Replica,
+  { status, unitId, search = '' }: PersonFilter,
+): Promise<Required<RecordFilter>> {
+  const isInUnit = unitId ? isOneOf(sql`body ->> 'unitId'`, await listSubtreeIds(replica, unitId)) : sql`true`;
+  const where = sql`${hasStatus(status)} AND ${isInUnit}`;
+  const digits = search.replace(/\s/g, '');
+  if (!/^\d{4,}$/.test(digits)) return { where, search };
+
+  const hasNationalId = sql`id IN (
+    SELECT id FROM ${replica.selectRecords('personIdentity')} WHERE instr(body ->> 'nationalId', ${digits}) = 1)`;
+  return { where: sql`${where} AND ${hasNationalId}`, search: '' };
+}
+
+/** In Turkish name order. */
+export async function listPeople(replica: Replica, filter: PersonFilter, page?: Page): Promise<Person[]> {
+  return replica.listRecords('person', { ...(await buildPersonFilter(replica, filter)), page });
+}
+
+export async function countPeople(replica: Replica, filter: PersonFilter): Promise<number> {
+  return replica.countRecords('person', await buildPersonFilter(replica, filter));
+}
+
+/** In Turkish name order. People outside the member's scope are absent. */
+export function listPeopleByIds(replica: Replica, ids: string[]): Promise<Person[]> {
+  // The unary plus makes SQLite look the ids up instead of scanning the name index.
+  return replica.listRecords('person', { where: isOneOf(sql`id`, ids), orderBy: sql`+sort_key` });
+}
+
+/** The employee count of each unit together with the units below it. A unit with none is absent. */
+export async function getHeadCounts(replica: Replica): Promise<Record<string, number>> {
+  const rows = await replica.listRows<{ unitId: string; count: number }>(sql`
+    SELECT path.value AS unitId, sum(direct.count) AS count
+    FROM (
+      SELECT body ->> 'unitId' AS unit_id, count(*) AS count
+      FROM ${replica.selectRecords('person')} WHERE ${isEmployed()} GROUP BY 1
+    ) AS direct
+    JOIN ${replica.selectRecords('unit')} AS unit ON unit.id = direct.unit_id
+    JOIN json_each(unit.body, '$.pathIds') AS path
+    GROUP BY path.value`);
+  return Object.fromEntries(rows.map(({ unitId, count }) => [unitId, count]));
+}
+
+export function buildPersonSave(target: EditTarget<'person'>, fields: Schemas['PersonFields']): WriteRequest {
+  const { id, existing } = target;
+  const { fullName, unitId = null, jobTitle = null, hireDate = null, ...identityFields } = fields;
+  const request = buildSave(PEOPLE, target, {
+    fields: { fullName, unitId, jobTitle, hireDate },
+    title: fullName,
+    newRecord: { fullName, unitId, jobTitle, hireDate, status: 'active', terminationDate: null },
+  });
+  const identity: Overlay = {
+    type: 'personIdentity',
+    id,
+    kind: existing ? 'update' : 'create',
+    fields: identityFields,
+  };
+  return { ...request, body: { ...request.body, ...identityFields }, overlays: [...request.overlays, identity] };
+}
+
+export function buildPersonDeletion(person: Person): WriteRequest {
+  return buildDeletion(PEOPLE, person.id, person.fullName);
+}

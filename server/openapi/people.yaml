@@ -1,0 +1,93 @@
+paths:
+  /organizations/{orgId}/people/{id}:
+    parameters:
+      - $ref: '#/components/parameters/OrgId'
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/IdempotencyKey'
+      - $ref: '#/components/parameters/DeviceId'
+    put:
+      operationId: savePerson
+      summary: Create or edit a person and their identity details
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PersonInput' } } }
+      responses:
+        '200':
+          description: The stored person.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PersonWithIdentity' } } }
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deletePerson
+      summary: Delete a person whom no record refers to
+      responses:
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
+components:
+  schemas:
+    Permission: { enum: ['person:write', 'personIdentity:read'] }
+    ErrorCode: { enum: [national_id_taken] }
+    FeedRecords:
+      properties:
+        person:
+          type: array
+          items: { $ref: '#/components/schemas/Person' }
+          x-search-fields: [fullName, jobTitle]
+          x-indexed-fields: [unitId, status]
+        personIdentity:
+          type: array
+          items: { $ref: '#/components/schemas/PersonIdentity' }
+          x-indexed-fields: [nationalId]
+    NationalId: { type: string, pattern: '^\d{11}$' }
+    PersonStatus: { type: string, enum: [candidate, active, terminationPending, terminated] }
+    PersonJobFields:
+      type: object
+      required: [fullName]
+      properties:
+        fullName: { $ref: '#/components/schemas/ShortText' }
+        unitId: { $ref: '#/components/schemas/NullableId' }
+        jobTitle: { $ref: '#/components/schemas/NullableShortText' }
+        hireDate: { $ref: '#/components/schemas/NullableCalendarDate' }
+    PersonPrivateFields:
+      type: object
+      properties:
+        birthDate: { $ref: '#/components/schemas/NullableCalendarDate' }
+        phone: { $ref: '#/components/schemas/NullablePhone' }
+        email: { $ref: '#/components/schemas/NullableEmail' }
+    PersonFields:
+      type: object
+      allOf:
+        - $ref: '#/components/schemas/PersonJobFields'
+        - $ref: '#/components/schemas/PersonPrivateFields'
+        - type: object
+          required: [nationalId]
+          properties: { nationalId: { $ref: '#/components/schemas/NationalId' } }
+    PersonInput:
+      type: object
+      unevaluatedProperties: false
+      allOf: [$ref: '#/components/schemas/EditMetadata', $ref: '#/components/schemas/PersonFields']
+    Person:
+      type: object
+      description: What every role reads about a person.
+      required: [unitId, jobTitle, hireDate]
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/PersonJobFields'
+        - type: object
+          required: [status, terminationDate]
+          properties:
+            status: { $ref: '#/components/schemas/PersonStatus' }
+            terminationDate: { $ref: '#/components/schemas/NullableCalendarDate' }
+    PersonIdentity:
+      type: object
+      description: The restricted fields of the person with the same id.
+      required: [birthDate, phone, email]
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/PersonPrivateFields'
+        - type: object
+          required: [nationalId]
+          properties: { nationalId: { type: [string, 'null'], description: Null once the person is anonymized. } }
+    PersonWithIdentity:
+      type: object
+      allOf: [$ref: '#/components/schemas/Person', $ref: '#/components/schemas/PersonIdentity']

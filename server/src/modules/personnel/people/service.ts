@@ -1,0 +1,116 @@
+import { requirePermission } from '../../../access/permissions.js';
+import { requireWritableUnit } from '../../../access/scope.js';
+import type { Schemas } from '../../../api.js';
+import { NotFoundError, ValidationError } from '../../../http/errors.js';
+import { addAuditEvent, type AuditEvent, calculateFieldChanges } from '../../../sync/audit.js';
+import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import { findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
+import {
+  applyCommand,
+  createRecordEdit,
+  deleteRecord,
+  getRecord,
+  type Saved,
+  saveRecord,
+} from '../../../sync/records.js';
+import { normalizeEmail } from '../../../utils/text.js';
+import { splitPersonEvent } from './audit.js';
+import {
+  type Employment,
+  findPersonIdByNationalId,
+  listVisiblePeople,
+  personType,
+  personWithIdentityType,
+  updateEmployment,
+  upsertPerson,
+} from './queries.js';
+
+function createNationalIdTakenError(): ValidationError {
+  return new ValidationError({ field: 'nationalId', code: 'national_id_taken', message: 'belongs to another person' });
+}
+
+function normalizePersonFields(fields: Schemas['PersonFields']): Schemas['PersonFields'] {
+  return {
+    ...fields,
+    fullName: fields.fullName.trim(),
+    jobTitle: fields.jobTitle?.trim() || null,
+    phone: fields.phone?.trim(),
+    email: fields.email && normalizeEmail(fields.email),
+  };
+}
+
+export async function savePerson(
+  context: WriteContext,
+  id: string,
+  input: Schemas['PersonInput'],
+): Promise<Saved<Schemas['PersonWithIdentity']>> {
+  requirePermission(context.member, 'person:write');
+  await requireWritableUnit(context, input.unitId);
+
+  const auditEvents: AuditEvent[] = [];
+  const saved = await saveRecord(
+    { ...context, auditEvents },
+    personWithIdentityType,
+    id,
+    input,
+    async (edit, existing) => {
+      const holderId = await findPersonIdByNationalId(context, input.nationalId);
+      if (holderId && holderId !== id) throw createNationalIdTakenError();
+      await upsertPerson(context, edit, normalizePersonFields(input), 'active');
+      if (existing && existing.unitId !== (input.unitId ?? null))
+        await markChildRecordsChanged(context, 'person', [id]);
+    },
+  );
+  context.auditEvents.push(...auditEvents.flatMap(splitPersonEvent));
+  return saved;
+}
+
+/** For a file opened by mistake: foreign keys refuse it once any record refers to the person. */
+export async function deletePerson(context: WriteContext, id: string): Promise<void> {
+  requirePermission(context.member, 'person:write');
+  await deleteRecord(context, personType, id);
+}
+
+/** Throws 404 unless the member may read every person of `ids`. */
+export async function getPeople(context: ReadContext, ids: string[]): Promise<Schemas['Person'][]> {
+  const people = await listVisiblePeople(context, ids);
+  const foundIds = new Set(people.map((person) => person.id));
+  const missingId = ids.find((id) => !foundIds.has(id));
+  if (missingId) throw new NotFoundError('person', missingId);
+  return people;
+}
+
+/**
+ * Opens a file with status `candidate`. If a former employee or candidate in the member's scope has
+ * `fields.nationalId`, it resolves to that file, unchanged.
+ */
+export async function findOrCreateCandidatePerson(
+  context: WriteContext,
+  fields: Schemas['PersonFields'],
+): Promise<Schemas['Person']> {
+  const holderId = await findPersonIdByNationalId(context, fields.nationalId);
+  if (holderId) {
+    const holder = await findRecord(context, personType, holderId);
+    if (holder?.status !== 'terminated' && holder?.status !== 'candidate') throw createNationalIdTakenError();
+    return holder;
+  }
+
+  const edit = createRecordEdit(context);
+  await upsertPerson(context, edit, normalizePersonFields(fields), 'candidate');
+  const person = await getRecord(context, personType, edit.id);
+  addAuditEvent(context, personType, person, 'create', calculateFieldChanges(undefined, person));
+  return person;
+}
+
+/** A step of a hire or termination. The caller checks the permission. Fields absent from `changes` keep their values. */
+export async function changeEmployment(
+  context: WriteContext,
+  id: string,
+  changes: Partial<Employment>,
+): Promise<Schemas['Person']> {
+  const person = await getRecord(context, personType, id);
+  return applyCommand(context, personType, person, 'changeEmployment', async () => {
+    await updateEmployment(context, id, { ...person, ...changes });
+    await markChildRecordsChanged(context, 'person', [id]);
+  });
+}

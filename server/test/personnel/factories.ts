@@ -1,0 +1,45 @@
+import type { Schemas } from '../../src/api.js';
+import type { Employment } from '../../src/modules/personnel/people/queries.js';
+import { changeEmployment } from '../../src/modules/personnel/people/service.js';
+import { executeWrite } from '../../src/sync/write-path.js';
+import type { TestClient } from '../support/client.js';
+import { getRuntime } from '../support/test-server.js';
+
+let lastNationalId = 20_000_000_000;
+
+export function createNationalId(): string {
+  return String(++lastNationalId);
+}
+
+/** Each call has its own national ID. */
+export function buildPersonFields(fields: Partial<Schemas['PersonInput']> = {}): Schemas['PersonFields'] {
+  return {
+    fullName: 'Ali Yılmaz',
+    nationalId: createNationalId(),
+    jobTitle: 'Operator',
+    hireDate: '2022-03-01',
+    ...fields,
+  };
+}
+
+export function createPerson(
+  client: TestClient,
+  fields: Partial<Schemas['PersonInput']> = {},
+): Promise<Schemas['PersonWithIdentity']> {
+  return client.createRecord('people', buildPersonFields(fields));
+}
+
+export async function movePerson(
+  client: TestClient,
+  { id, version, fullName, nationalId, jobTitle, hireDate }: Schemas['PersonWithIdentity'],
+  unitId: string,
+): Promise<void> {
+  await client
+    .put(`/people/${id}`, { fullName, nationalId, jobTitle, hireDate, unitId, baseVersion: version })
+    .expect(200);
+}
+
+/** Sets the status without going through an approval. */
+export async function setEmployment(client: TestClient, personId: string, changes: Partial<Employment>): Promise<void> {
+  await executeWrite(getRuntime(), client, (context) => changeEmployment(context, personId, changes));
+}
