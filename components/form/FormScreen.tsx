@@ -6,7 +6,8 @@ import { type OfflineBehavior, OfflineNotice } from '@/components/OfflineNotice'
 import { Screen } from '@/components/screen/Screen';
 import type { ScreenHeaderProps } from '@/components/screen/ScreenHeader';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonAction } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { SPACING } from '@/constants/layout';
 import type { RecordForm } from '@/hooks/form/useRecordForm';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -25,6 +26,8 @@ interface Props<Values extends FieldValues> extends ScreenHeaderProps {
   offlineBehavior?: OfflineBehavior;
   /** Replaces `form.submit`, such as on a step before the last. */
   onSubmit?(): void;
+  /** A button before the submit button, such as to the previous step. */
+  secondaryAction?: ButtonAction | false;
 }
 
 export function FormScreen<Values extends FieldValues>({
@@ -34,6 +37,7 @@ export function FormScreen<Values extends FieldValues>({
   isSubmitDisabled,
   offlineBehavior = 'queuedWrite',
   onSubmit = form.submit,
+  secondaryAction,
   ...headerProps
 }: Props<Values>): ReactElement {
   const t = useTranslate();
@@ -43,6 +47,7 @@ export function FormScreen<Values extends FieldValues>({
   const [pendingInputCount, setPendingInputCount] = useState(0);
   const { isDirty, isSubmitting } = form.formState;
   const { draft } = form;
+  const isBusy = isSubmitting || pendingInputCount > 0;
 
   const layout: FormLayout = {
     draft,
@@ -59,12 +64,18 @@ export function FormScreen<Values extends FieldValues>({
   const footer = (
     <>
       <SubmitError error={form.submitError} onRetry={form.submit} />
-      <Button
-        label={submitLabel ?? t('common.save')}
-        isBusy={isSubmitting || pendingInputCount > 0}
-        isDisabled={isSubmitDisabled}
-        onPress={onSubmit}
-      />
+      <Row gap="md">
+        {secondaryAction && (
+          <Button {...secondaryAction} variant="secondary" isDisabled={isBusy} style={styles.button} />
+        )}
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isBusy={isBusy}
+          isDisabled={isSubmitDisabled}
+          onPress={onSubmit}
+          style={styles.button}
+        />
+      </Row>
     </>
   );
 
@@ -82,4 +93,7 @@ export function FormScreen<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: SPACING.lg, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg, padding: SPACING.lg },
+  button: { flex: 1, alignSelf: 'stretch' },
+});

@@ -27,10 +27,11 @@ components:
     Regulations:
       type: object
       description: Figures of Turkish law that prefill forms and advise. They never block a write.
-      required: [checkedOn, hazardClasses, drillIntervalMonths]
+      required: [checkedOn, hazardClasses, drillIntervalMonths, accidentNoticeBusinessDays]
       properties:
         checkedOn: { type: string, description: 'The month in which the figures were last checked, as YYYY-MM.' }
         drillIntervalMonths: { type: integer }
+        accidentNoticeBusinessDays: { type: integer, description: The period for notifying SGK of an accident. }
         hazardClasses:
           type: object
           required: [low, hazardous, veryHazardous]

@@ -12,6 +12,9 @@ export const REGULATIONS: Schemas['Regulations'] = {
     reducedMultiplierUnNumbers: ['0081', '0082', '0084', '0241', '0331', '0332', '0482', '1005', '1017'],
   },
 
+  // Law 5510, article 13.
+  accidentNoticeBusinessDays: 3,
+
   // Law 6331 and its regulations.
   drillIntervalMonths: 12,
   hazardClasses: {
