@@ -3,6 +3,7 @@ import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
 import { personnelFeature } from '@/app/personnel/manifest';
+import { settingsFeature } from '@/app/settings/manifest';
 import { syncFeature } from '@/app/sync/manifest';
 import { tasksFeature } from '@/app/tasks/manifest';
 import type { FeatureManifest } from '@/types/features';
@@ -13,6 +14,7 @@ export const FEATURES: FeatureManifest[] = [
   menusFeature,
   organizationFeature,
   personnelFeature,
+  settingsFeature,
   syncFeature,
   tasksFeature,
 ];

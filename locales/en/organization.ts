@@ -63,6 +63,7 @@ export const organization = {
     admin_restricted: 'An administrator covers the whole company and cannot belong to a firm.',
     already_member: 'This person has already been invited.',
     last_admin: 'The company needs at least one active administrator.',
+    member_not_invited: 'This invitation is no longer open.',
     unit_cycle: 'A unit cannot move below itself.',
     unit_has_children: 'This unit has units below it. Move or delete them first.',
     unit_has_people: 'People belong to this unit. Move them to another unit first.',

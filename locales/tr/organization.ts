@@ -65,6 +65,7 @@ export const organization: typeof english = {
     admin_restricted: 'Yönetici tüm işletmeden sorumludur ve bir firmaya bağlı olamaz.',
     already_member: 'Bu kişi zaten davet edilmiş.',
     last_admin: 'İşletmede en az bir etkin yönetici olmalıdır.',
+    member_not_invited: 'Bu davet artık açık değil.',
     unit_cycle: 'Bir birim kendi altına taşınamaz.',
     unit_has_children: 'Bu birimin alt birimleri var. Önce onları taşıyın ya da silin.',
     unit_has_people: 'Bu birimde kayıtlı çalışanlar var. Önce onları başka bir birime taşıyın.',

@@ -12,21 +12,39 @@ paths:
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
   /organizations/{orgId}/members/{id}:
-    parameters:
+    parameters: &memberParameters
       - $ref: '#/components/parameters/OrgId'
       - $ref: '#/components/parameters/Id'
       - $ref: '#/components/parameters/IdempotencyKey'
       - $ref: '#/components/parameters/DeviceId'
     put:
       operationId: saveMember
-      summary: Change a member's role, unit scope or firm
+      summary: Change a member's name, phone, role, unit scope or firm
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/MemberInput' } } }
-      responses:
+      responses: &memberResponses
         '200': { $ref: '#/components/responses/Member' }
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+  /organizations/{orgId}/members/{id}/resend-invitation:
+    parameters: *memberParameters
+    post:
+      operationId: resendInvitation
+      summary: Mail an open invitation again
+      responses: *memberResponses
+  /organizations/{orgId}/members/{id}/deactivate:
+    parameters: *memberParameters
+    post:
+      operationId: deactivateMember
+      summary: End a member's access to this organization
+      responses: *memberResponses
+  /organizations/{orgId}/members/{id}/reactivate:
+    parameters: *memberParameters
+    post:
+      operationId: reactivateMember
+      summary: Restore the status that a member had before deactivation
+      responses: *memberResponses
 components:
   responses:
     Member:
@@ -34,7 +52,7 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
   schemas:
     Permission: { enum: ['member:write'] }
-    ErrorCode: { enum: [already_member, last_admin, admin_restricted] }
+    ErrorCode: { enum: [already_member, last_admin, admin_restricted, member_not_invited] }
     FeedRecords:
       properties:
         member: { type: array, items: { $ref: '#/components/schemas/Member' }, x-search-fields: [name, email] }
@@ -50,10 +68,15 @@ components:
           uniqueItems: true
           items: { $ref: '#/components/schemas/Id' }
         firmId: { $ref: '#/components/schemas/NullableId' }
+        phone: { $ref: '#/components/schemas/NullablePhone' }
+    MemberEditFields:
+      allOf:
+        - $ref: '#/components/schemas/MemberFields'
+        - { type: object, properties: { name: { $ref: '#/components/schemas/ShortText' } } }
     MemberInput:
       type: object
       unevaluatedProperties: false
-      allOf: [$ref: '#/components/schemas/EditMetadata', $ref: '#/components/schemas/MemberFields']
+      allOf: [$ref: '#/components/schemas/EditMetadata', $ref: '#/components/schemas/MemberEditFields']
     InvitationInput:
       type: object
       unevaluatedProperties: false
@@ -67,7 +90,7 @@ components:
     Member:
       type: object
       description: A user's membership. Its id is the user's id.
-      required: [firmId]
+      required: [phone, firmId]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
         - $ref: '#/components/schemas/MemberFields'
@@ -77,5 +100,9 @@ components:
             hasAccess:
               { type: boolean, description: False for a deactivated member or a consultant of an unlinked firm. }
             name: { type: string }
-            email: { type: [string, 'null'], description: Null unless the reader manages users or is this member. }
+            email:
+              type: [string, 'null']
+              description: >-
+                Like `phone`, null unless the reader manages users or is this member, or this member is the assigned
+                specialist or physician.
             status: { type: string, enum: [invited, active, disabled] }

@@ -36,6 +36,14 @@ components:
         phone: { $ref: '#/components/schemas/NullablePhone' }
         email: { $ref: '#/components/schemas/NullableEmail' }
         hazardClass: { $ref: '#/components/schemas/HazardClass' }
+        naceCode: { type: [string, 'null'], pattern: '^\d{6}$' }
+        timeZone:
+          type: string
+          description: An IANA time zone name. It stays unchanged if absent.
+          maxLength: 60
+          pattern: '^(UTC|[A-Za-z]+(/[\w+-]+)+)$'
+        specialistUserId: { $ref: '#/components/schemas/NullableId' }
+        physicianUserId: { $ref: '#/components/schemas/NullableId' }
     OrganizationFields:
       allOf:
         - { type: object, required: [name], properties: { name: { $ref: '#/components/schemas/ShortText' } } }
@@ -46,15 +54,29 @@ components:
       allOf: [$ref: '#/components/schemas/EditMetadata', $ref: '#/components/schemas/OrganizationFields']
     Organization:
       type: object
-      required: [taxOffice, taxNo, sgkNo, address, district, province, phone, email, hazardClass]
+      required:
+        [
+          taxOffice,
+          taxNo,
+          sgkNo,
+          address,
+          district,
+          province,
+          phone,
+          email,
+          hazardClass,
+          naceCode,
+          timeZone,
+          specialistUserId,
+          physicianUserId,
+        ]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
         - $ref: '#/components/schemas/OrganizationProfile'
         - type: object
-          required: [name, timeZone, modules, signatureModules]
+          required: [name, modules, signatureModules]
           properties:
             name: { type: [string, 'null'], description: Null until the first admin completes onboarding. }
-            timeZone: { type: string }
             modules: { type: array, items: { $ref: '#/components/schemas/ModuleName' } }
             signatureModules:
               type: array

@@ -16,6 +16,7 @@ export interface Demo {
   orgId: string;
   userIds: Record<Role, string>;
   unitIds: Record<DemoUnitName, string>;
+  firmIds: Record<'safety' | 'hazmat', string>;
 }
 
 export function writeAs<Result>(

@@ -16,6 +16,8 @@ export interface AuditEvent {
   recordId: string;
   recordTitle: string;
   fieldChanges: FieldChanges;
+  /** Set on a delete event. The audit log names a deleted record only if every admin could read it. */
+  wasVisibleToAdmins?: boolean;
 }
 
 /** The fields of `after` whose values differ from those of `before`. */
@@ -33,6 +35,16 @@ export function getRecordTitle<Entity extends ApiRecord>(type: RecordType<Entity
   return truncateText(type.getTitle(record), MAX_TITLE_LENGTH);
 }
 
+export function buildAuditEvent<Entity extends ApiRecord>(
+  type: RecordType<Entity>,
+  record: Entity,
+  action: string,
+  fieldChanges: FieldChanges = {},
+): AuditEvent {
+  const recordTitle = getRecordTitle(type, record);
+  return { action, recordType: type.name, recordId: record.id, recordTitle, fieldChanges };
+}
+
 export function addAuditEvent<Entity extends ApiRecord>(
   context: WriteContext,
   type: RecordType<Entity>,
@@ -40,6 +52,5 @@ export function addAuditEvent<Entity extends ApiRecord>(
   action: string,
   fieldChanges: FieldChanges = {},
 ): void {
-  const recordTitle = getRecordTitle(type, record);
-  context.auditEvents.push({ action, recordType: type.name, recordId: record.id, recordTitle, fieldChanges });
+  context.auditEvents.push(buildAuditEvent(type, record, action, fieldChanges));
 }

@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { listMembers } from '../access/members.js';
 import type { ApiRecord, Schemas } from '../api.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
-import { addAuditEvent, calculateFieldChanges } from './audit.js';
+import { addAuditEvent, buildAuditEvent, calculateFieldChanges } from './audit.js';
 import type { ReadContext, WriteContext } from './context.js';
 import { notifyOverwrittenEditor } from './overwritten-edits.js';
-import { deleteRecordRow, type EditState, findEditState, findRecord, type RecordEdit } from './queries.js';
+import {
+  deleteRecordRow,
+  type EditState,
+  filterReaders,
+  findEditState,
+  findRecord,
+  type RecordEdit,
+} from './queries.js';
 import type { RecordType } from './record-type.js';
 
 /** A saved record, or undefined if the write moved it out of the writer's view. */
@@ -115,6 +123,8 @@ export async function deleteRecord<Entity extends ApiRecord>(
   if ((await findEditState(context, type, id))?.isDeleted) return;
   const record = await getEditableRecord(context, type, id);
   await checkDeletion?.(record);
+  const admins = await listMembers(context, { roles: ['admin'] });
+  const wasVisibleToAdmins = (await filterReaders(context, admins, type, id)).length === admins.length;
   await deleteRecordRow(context, type, id);
-  addAuditEvent(context, type, record, 'delete');
+  context.auditEvents.push({ ...buildAuditEvent(type, record, 'delete'), wasVisibleToAdmins });
 }

@@ -16,8 +16,10 @@ export async function claimIdempotencyKey({ database, member }: WriteContext, ke
 export async function insertAuditEvents({ database, member, now, auditEvents }: WriteContext): Promise<void> {
   if (auditEvents.length === 0) return;
   await database.execute(sql`
-    INSERT INTO audit_events (org_id, actor_id, created_at, action, record_type, record_id, record_title, field_changes)
+    INSERT INTO audit_events (org_id, actor_id, created_at, action, record_type, record_id, record_title, field_changes,
+      was_visible_to_admins)
     SELECT ${member.orgId}, ${member.userId}, ${now}, event.*
     FROM jsonb_to_recordset(${JSON.stringify(auditEvents)})
-      AS event (action text, "recordType" text, "recordId" uuid, "recordTitle" text, "fieldChanges" jsonb)`);
+      AS event (action text, "recordType" text, "recordId" uuid, "recordTitle" text, "fieldChanges" jsonb,
+        "wasVisibleToAdmins" boolean)`);
 }

@@ -1,14 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { createIncident } from '../../incidents/factories.js';
+import { buildFirmFields, createFirm, inviteMember } from '../../organization/factories.js';
 import { createMemberClient, createUnit } from '../../support/organization.js';
 import { type AccessCases, ALL_ROLES } from '../matrix.js';
 
 export default {
+  accountOperations: { setName: 'token', setLanguage: 'token', listSessions: 'token', revokeSession: 'token' },
   operations: [
     {
       operationId: 'saveOrganization',
       allowedRoles: ['admin'],
       isUnitScoped: false,
-      prepareRequest: async () => ({ method: 'put', path: '', body: { name: 'Test Kimya' } }),
+      prepareRequest: async ({ clients }) => ({
+        method: 'put',
+        path: '',
+        body: {
+          name: 'Test Kimya',
+          specialistUserId: clients.safety.userId,
+          physicianUserId: clients.physician.userId,
+        },
+      }),
     },
     {
       operationId: 'saveUnit',
@@ -30,10 +41,16 @@ export default {
       operationId: 'inviteMember',
       allowedRoles: ['admin'],
       isUnitScoped: false,
-      prepareRequest: async ({ unitId }) => ({
+      prepareRequest: async ({ owner, unitId }) => ({
         method: 'post',
         path: '/invitations',
-        body: { email: `${randomUUID()}@example.com`, name: 'Invitee', role: 'field', unitScope: [unitId] },
+        body: {
+          email: `${randomUUID()}@example.com`,
+          name: 'Invitee',
+          role: 'field',
+          unitScope: [unitId],
+          firmId: (await createFirm(owner)).id,
+        },
       }),
     },
     {
@@ -43,11 +60,85 @@ export default {
       prepareRequest: async ({ owner, unitId }) => ({
         method: 'put',
         path: `/members/${(await createMemberClient(owner, 'field')).userId}`,
-        body: { role: 'ops', unitScope: [unitId] },
+        body: { role: 'ops', unitScope: [unitId], firmId: (await createFirm(owner)).id },
+      }),
+    },
+    {
+      operationId: 'resendInvitation',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      async prepareRequest({ owner }) {
+        const { body: invitee } = await inviteMember(owner).expect(200);
+        return { method: 'post', path: `/members/${invitee.id}/resend-invitation` };
+      },
+    },
+    {
+      operationId: 'deactivateMember',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async ({ owner }) => ({
+        method: 'post',
+        path: `/members/${(await createMemberClient(owner, 'field')).userId}/deactivate`,
+      }),
+    },
+    {
+      operationId: 'reactivateMember',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async ({ owner }) => ({
+        method: 'post',
+        path: `/members/${(await createMemberClient(owner, 'field')).userId}/reactivate`,
+      }),
+    },
+    {
+      operationId: 'saveFirm',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'put', path: `/firms/${randomUUID()}`, body: buildFirmFields() }),
+    },
+    {
+      operationId: 'deleteFirm',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async ({ owner }) => ({ method: 'delete', path: `/firms/${(await createFirm(owner)).id}` }),
+    },
+    {
+      operationId: 'linkFirm',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async ({ owner }) => ({ method: 'post', path: `/firms/${(await createFirm(owner)).id}/link` }),
+    },
+    {
+      operationId: 'unlinkFirm',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async ({ owner }) => ({ method: 'post', path: `/firms/${(await createFirm(owner)).id}/unlink` }),
+    },
+    {
+      operationId: 'configureModule',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'post', path: '/modules/hr/configure', body: { isEnabled: true } }),
+    },
+    {
+      operationId: 'listAuditEvents',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'get', path: '/audit-events' }),
+    },
+    {
+      operationId: 'listRecordHistory',
+      variant: 'of a near miss',
+      allowedRoles: ['admin', 'safety', 'ops', 'physician'],
+      isUnitScoped: true,
+      prepareRequest: async ({ clients, unitId }) => ({
+        method: 'get',
+        path: `/audit-events/incident/${(await createIncident(clients.admin, { unitId })).id}`,
       }),
     },
   ],
   feed: [
+    { recordType: 'firm', readerRoles: ALL_ROLES, isUnitScoped: false, createRecord: ({ owner }) => createFirm(owner) },
     {
       recordType: 'organization',
       readerRoles: ALL_ROLES,

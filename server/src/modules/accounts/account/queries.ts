@@ -38,3 +38,7 @@ export async function updatePasswordHash(database: Database, id: string, passwor
 export async function updateLanguage(database: Database, id: string, language: Language): Promise<void> {
   await database.execute(sql`UPDATE users SET language = ${language} WHERE id = ${id}`);
 }
+
+export async function updateName(database: Database, id: string, name: string): Promise<void> {
+  await database.execute(sql`UPDATE users SET name = ${name} WHERE id = ${id}`);
+}

@@ -6,10 +6,10 @@ import { ValidationError } from '../../../http/errors.js';
 import { REGULATIONS } from '../../../regulations.js';
 import type { Runtime } from '../../../runtime.js';
 import { addToInstant } from '../../../utils/dates.js';
-import { acceptInvitations } from '../../organization/members/service.js';
+import { acceptInvitations, renameMemberships } from '../../organization/members/service.js';
 import { consumeRateLimit, refundRateLimit } from '../rate-limits.js';
 import { deleteOtherSessions, type Session } from '../sessions/queries.js';
-import { getUser, updatePasswordHash, type UserRow } from './queries.js';
+import { getUser, updateName, updatePasswordHash, type UserRow } from './queries.js';
 
 const PASSWORD_RESET_WINDOW_MINUTES = 30;
 
@@ -25,6 +25,12 @@ export async function getAccount(runtime: Runtime, userId: string): Promise<Sche
       return { orgId, orgName, role, unitScope, firmId, firmName, modules, permissions };
     }),
   };
+}
+
+export async function setName(runtime: Runtime, userId: string, input: Schemas['NameInput']): Promise<void> {
+  const name = input.name.trim();
+  await updateName(runtime.database, userId, name);
+  await renameMemberships(runtime, userId, name);
 }
 
 /** Throws 429 after too many wrong passwords. */

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import type { Schemas } from '../../../api.js';
 import type { Database } from '../../../database/database.js';
 
 export interface Session {
@@ -33,8 +34,20 @@ export async function extendSession(database: Database, id: string, now: Date, e
   await database.execute(sql`UPDATE sessions SET last_used_at = ${now}, expires_at = ${expiresAt} WHERE id = ${id}`);
 }
 
-export async function deleteSession(database: Database, id: string): Promise<void> {
-  await database.execute(sql`DELETE FROM sessions WHERE id = ${id}`);
+export function listDeviceSessions(
+  database: Database,
+  current: Session,
+  now: Date,
+): Promise<Schemas['DeviceSession'][]> {
+  return database.listRows(sql`
+    SELECT id, device_name AS "deviceName", created_at AS "createdAt", last_used_at AS "lastUsedAt",
+      id = ${current.id} AS "isCurrent"
+    FROM sessions WHERE user_id = ${current.userId} AND expires_at > ${now}
+    ORDER BY "isCurrent" DESC, last_used_at DESC`);
+}
+
+export async function deleteSession(database: Database, { id, userId }: Pick<Session, 'id' | 'userId'>): Promise<void> {
+  await database.execute(sql`DELETE FROM sessions WHERE id = ${id} AND user_id = ${userId}`);
 }
 
 export async function deleteOtherSessions(database: Database, session: Session): Promise<void> {

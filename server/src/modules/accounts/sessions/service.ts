@@ -37,6 +37,6 @@ export async function revokeSession(
   { database, realtime }: Runtime,
   session: Pick<Session, 'id' | 'userId'>,
 ): Promise<void> {
-  await deleteSession(database, session.id);
+  await deleteSession(database, session);
   realtime.reauthorizeUsers([session.userId]);
 }

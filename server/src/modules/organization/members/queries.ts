@@ -16,13 +16,19 @@ export const memberType: RecordType<Schemas['Member']> = {
   name: 'member',
   table: 'memberships',
   getTitle: (member) => member.name,
+  // Everyone may call or mail the assigned specialist and physician.
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('memberships')}, memberships.name, role, unit_scope AS "unitScope", firm_id AS "firmId",
-      status, CASE WHEN ${isPermitted(member, 'member:write')} OR users.id = ${member.userId} THEN users.email END AS email,
+      status, contact.email, contact.phone,
       EXISTS (SELECT FROM active_members AS active WHERE active.org_id = memberships.org_id AND active.user_id = memberships.id) AS "hasAccess"
     FROM memberships
-    JOIN users ON users.id = memberships.id
-    WHERE org_id = ${member.orgId}`,
+    JOIN organizations ON organizations.id = memberships.org_id
+    LEFT JOIN LATERAL (
+      SELECT users.email, memberships.phone FROM users
+      WHERE users.id = memberships.id AND (
+        ${isPermitted(member, 'member:write')} OR users.id IN (${member.userId}, specialist_user_id, physician_user_id))
+    ) AS contact ON true
+    WHERE memberships.org_id = ${member.orgId}`,
 };
 
 /** Resolves to false if the user already has a membership. */
@@ -33,8 +39,8 @@ export async function insertMembership(
   fields: Schemas['MemberFields'],
 ): Promise<boolean> {
   const rowCount = await database.execute(sql`
-    INSERT INTO memberships (${EDIT_COLUMNS}, name, role, unit_scope, firm_id)
-    VALUES (${listEditValues(edit)}, ${name}, ${fields.role}, ${fields.unitScope}, ${fields.firmId})
+    INSERT INTO memberships (${EDIT_COLUMNS}, name, role, unit_scope, firm_id, phone)
+    VALUES (${listEditValues(edit)}, ${name}, ${fields.role}, ${fields.unitScope}, ${fields.firmId}, ${fields.phone})
     ON CONFLICT (org_id, id) DO NOTHING`);
   return rowCount === 1;
 }
@@ -42,11 +48,12 @@ export async function insertMembership(
 export async function updateMembership(
   { database }: WriteContext,
   edit: RecordEdit,
-  fields: Schemas['MemberFields'],
+  fields: Schemas['MemberEditFields'],
 ): Promise<void> {
   await database.execute(sql`
     UPDATE memberships
-    SET ${listEditAssignments(edit)}, role = ${fields.role}, unit_scope = ${fields.unitScope}, firm_id = ${fields.firmId}
+    SET ${listEditAssignments(edit)}, role = ${fields.role}, unit_scope = ${fields.unitScope}, firm_id = ${fields.firmId},
+      name = coalesce(${fields.name}, name), phone = ${fields.phone}
     WHERE org_id = ${edit.orgId} AND id = ${edit.id}`);
 }
 
@@ -55,9 +62,19 @@ export async function updateMembershipStatus(
   userId: string,
   status: Schemas['Member']['status'],
 ): Promise<void> {
-  await database.execute(
-    sql`UPDATE memberships SET status = ${status} WHERE org_id = ${member.orgId} AND id = ${userId}`,
-  );
+  await database.execute(sql`
+    UPDATE memberships SET status = ${status}, previous_status = status
+    WHERE org_id = ${member.orgId} AND id = ${userId} AND status <> ${status}`);
+}
+
+export async function restoreMembershipStatus({ database, member }: WriteContext, userId: string): Promise<void> {
+  await database.execute(sql`
+    UPDATE memberships SET status = previous_status WHERE org_id = ${member.orgId} AND id = ${userId}`);
+}
+
+export async function updateOwnMembershipName({ database, member }: WriteContext, name: string): Promise<void> {
+  await database.execute(sql`
+    UPDATE memberships SET name = ${name} WHERE org_id = ${member.orgId} AND id = ${member.userId}`);
 }
 
 export async function hasOtherActiveAdmin({ database, member }: ReadContext, userId: string): Promise<boolean> {

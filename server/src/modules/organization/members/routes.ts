@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { handleRecordWrite, respondToWrite } from '../../../http/handlers.js';
 import { memberType } from './queries.js';
-import { inviteMember, saveMember } from './service.js';
+import { deactivateMember, inviteMember, reactivateMember, resendInvitation, saveMember } from './service.js';
 
 export const memberRouter = Router();
 
@@ -9,3 +9,6 @@ memberRouter.post('/invitations', (request, response) =>
   respondToWrite(request, response, (context) => inviteMember(context, request.body)),
 );
 memberRouter.put('/members/:id', handleRecordWrite(memberType, saveMember));
+memberRouter.post('/members/:id/resend-invitation', handleRecordWrite(memberType, resendInvitation));
+memberRouter.post('/members/:id/deactivate', handleRecordWrite(memberType, deactivateMember));
+memberRouter.post('/members/:id/reactivate', handleRecordWrite(memberType, reactivateMember));

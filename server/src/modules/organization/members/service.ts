@@ -1,4 +1,5 @@
 import { requirePermission } from '../../../access/permissions.js';
+import { listMemberRowsOfUser } from '../../../access/queries.js';
 import { requireWritableUnit } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
 import { ConflictError, ValidationError } from '../../../http/errors.js';
@@ -10,19 +11,23 @@ import { applyCommand, createRecordEdit, getRecord, type Saved, saveRecord } fro
 import { executeWrite } from '../../../sync/write-path.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import { findOrCreateUser, type NewUser } from '../../accounts/account/queries.js';
+import { firmType } from '../firms/queries.js';
 import { invitationMailJob } from './invitation-mail.js';
 import {
   hasOtherActiveAdmin,
   insertMembership,
   listOpenInvitations,
   memberType,
+  restoreMembershipStatus,
   updateMembership,
   updateMembershipStatus,
+  updateOwnMembershipName,
 } from './queries.js';
 
 async function requireValidAccess(
   context: WriteContext,
   { role, unitScope, firmId }: Schemas['MemberFields'],
+  existing?: Schemas['Member'],
 ): Promise<void> {
   // An admin could lift their own restriction, so it would only mislead.
   if (role === 'admin' && (unitScope.length > 0 || firmId)) {
@@ -33,6 +38,16 @@ async function requireValidAccess(
     });
   }
   for (const unitId of unitScope) await requireWritableUnit(context, unitId);
+  if (firmId && firmId !== existing?.firmId && !(await getRecord(context, firmType, firmId)).isLinked) {
+    throw new ValidationError({ field: 'firmId', code: 'firm_unlinked', message: `firm ${firmId} is unlinked` });
+  }
+}
+
+/** An admin who is only invited does not count, since the invitation may never be accepted. */
+async function requireOtherAdmin(context: WriteContext, member: Schemas['Member']): Promise<void> {
+  if (member.role === 'admin' && !(await hasOtherActiveAdmin(context, member.id))) {
+    throw new ConflictError('last_admin', `Member ${member.id} is the only active admin.`);
+  }
 }
 
 /** Creates the membership, and the account if `invitee.email` has none. */
@@ -71,12 +86,55 @@ export async function saveMember(
 ): Promise<Saved<Schemas['Member']>> {
   requirePermission(context.member, 'member:write');
   const member = await getRecord(context, memberType, id);
-  await requireValidAccess(context, input);
-  if (member.role === 'admin' && input.role !== 'admin' && !(await hasOtherActiveAdmin(context, id))) {
-    throw new ConflictError('last_admin', `Member ${id} is the only active admin.`);
-  }
+  await requireValidAccess(context, input, member);
+  if (input.role !== 'admin') await requireOtherAdmin(context, member);
   context.accessChangedUserIds.push(id);
   return saveRecord(context, memberType, id, input, (edit) => updateMembership(context, edit, input));
+}
+
+export async function resendInvitation(context: WriteContext, id: string): Promise<Schemas['Member']> {
+  requirePermission(context.member, 'member:write');
+  const member = await getRecord(context, memberType, id);
+  if (member.status !== 'invited') {
+    throw new ConflictError('member_not_invited', `Member ${id} has status ${member.status}; expected invited.`);
+  }
+  if (!member.hasAccess) throw new ConflictError('firm_unlinked', `Firm ${member.firmId} is unlinked.`);
+  return applyCommand(context, memberType, member, 'resendInvitation', () =>
+    enqueueJob(context, invitationMailJob, id),
+  );
+}
+
+/** Checks no permission, so that a workflow such as a termination can end a membership. */
+export async function endMembership(context: WriteContext, id: string): Promise<Schemas['Member']> {
+  const member = await getRecord(context, memberType, id);
+  if (member.status === 'disabled') return member;
+  await requireOtherAdmin(context, member);
+  context.accessChangedUserIds.push(id);
+  return applyCommand(context, memberType, member, 'deactivate', () => updateMembershipStatus(context, id, 'disabled'));
+}
+
+export function deactivateMember(context: WriteContext, id: string): Promise<Schemas['Member']> {
+  requirePermission(context.member, 'member:write');
+  return endMembership(context, id);
+}
+
+export async function reactivateMember(context: WriteContext, id: string): Promise<Schemas['Member']> {
+  requirePermission(context.member, 'member:write');
+  const member = await getRecord(context, memberType, id);
+  if (member.status !== 'disabled') return member;
+  context.accessChangedUserIds.push(id);
+  return applyCommand(context, memberType, member, 'reactivate', () => restoreMembershipStatus(context, id));
+}
+
+/** Renames the user in every organization that they have access to. */
+export async function renameMemberships(runtime: Runtime, userId: string, name: string): Promise<void> {
+  for (const { orgId } of await listMemberRowsOfUser(runtime.database, userId)) {
+    await executeWrite(runtime, { orgId, userId }, async (context) => {
+      const member = await getRecord(context, memberType, userId);
+      if (member.name === name) return;
+      await applyCommand(context, memberType, member, 'rename', () => updateOwnMembershipName(context, name));
+    });
+  }
 }
 
 export async function acceptInvitations(runtime: Runtime, userId: string): Promise<void> {

@@ -13,7 +13,8 @@ export const organizationType: RecordType<Schemas['Organization']> = {
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('organizations')}, name, tax_office AS "taxOffice", tax_no AS "taxNo", sgk_no AS "sgkNo",
       address, district, province, phone, email, hazard_class AS "hazardClass", time_zone AS "timeZone", modules,
-      signature_modules AS "signatureModules"
+      signature_modules AS "signatureModules", nace_code AS "naceCode", specialist_user_id AS "specialistUserId",
+      physician_user_id AS "physicianUserId"
     FROM organizations
     WHERE org_id = ${member.orgId}`,
 };
@@ -34,6 +35,8 @@ export async function updateOrganization(
     UPDATE organizations
     SET ${listEditAssignments(edit)}, name = ${fields.name}, tax_office = ${fields.taxOffice}, tax_no = ${fields.taxNo},
       sgk_no = ${fields.sgkNo}, address = ${fields.address}, district = ${fields.district}, province = ${fields.province},
-      phone = ${fields.phone}, email = ${fields.email}, hazard_class = ${fields.hazardClass}
+      phone = ${fields.phone}, email = ${fields.email}, hazard_class = ${fields.hazardClass},
+      nace_code = ${fields.naceCode}, time_zone = coalesce(${fields.timeZone}, time_zone),
+      specialist_user_id = ${fields.specialistUserId}, physician_user_id = ${fields.physicianUserId}
     WHERE id = ${edit.id}`);
 }

@@ -1,15 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { SYSTEM_USER_ID } from '../../../access/members.js';
 import { requirePermission } from '../../../access/permissions.js';
+import { requireAssignee } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
+import { ValidationError } from '../../../http/errors.js';
 import type { Runtime } from '../../../runtime.js';
 import type { WriteContext } from '../../../sync/context.js';
+import { markRecordsChanged } from '../../../sync/queries.js';
 import { type Saved, saveRecord } from '../../../sync/records.js';
 import { executeWrite } from '../../../sync/write-path.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import type { NewUser } from '../../accounts/account/queries.js';
 import { addMember } from '../members/service.js';
 import { insertEmptyOrganization, organizationType, updateOrganization } from './queries.js';
+
+const SAFETY_TEAM_FIELDS = ['specialistUserId', 'physicianUserId'] as const;
+
+function requireKnownTimeZone(timeZone: string): void {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    throw new ValidationError({ field: 'timeZone', code: 'invalid', message: `${timeZone} is not an IANA time zone` });
+  }
+}
 
 /** Creates an organization with no name or profile, and resolves to its first admin. */
 export async function createOrganization(runtime: Runtime, admin: NewUser): Promise<Schemas['Member']> {
@@ -25,8 +38,21 @@ export async function saveOrganization(
   input: Schemas['OrganizationInput'],
 ): Promise<Saved<Schemas['Organization']>> {
   requirePermission(context.member, 'organization:write');
+  if (input.timeZone) requireKnownTimeZone(input.timeZone);
   const fields = { ...input, email: input.email && normalizeEmail(input.email) };
-  return saveRecord(context, organizationType, context.member.orgId, input, (edit) =>
-    updateOrganization(context, edit, fields),
-  );
+  return saveRecord(context, organizationType, context.member.orgId, input, async (edit, existing) => {
+    for (const field of SAFETY_TEAM_FIELDS) {
+      const previousId = existing?.[field] ?? null;
+      const userId = input[field] ?? null;
+      if (userId === previousId) continue;
+      if (userId) await requireAssignee(context, field, userId, null);
+      // The assignment decides who may read these members' contact details.
+      await markRecordsChanged(
+        context,
+        'member',
+        [previousId, userId].filter((id) => id !== null),
+      );
+    }
+    await updateOrganization(context, edit, fields);
+  });
 }

@@ -1,0 +1,32 @@
+export const auditLog = {
+  title: 'Audit log',
+  summary: 'Who changed what',
+  emptyTitle: 'Nothing has been logged yet',
+  emptyMessage: 'Every change to your company’s records appears here.',
+  offlineMessage: 'The audit log is read from the server. It loads when you reconnect.',
+  hiddenRecord: 'Details hidden',
+  deletedRecord: 'Deleted since',
+  fieldChanged: '{{label}}: changed',
+  otherEvent: 'Updated',
+  commonEvents: {
+    create: 'Created',
+    update: 'Edited',
+    delete: 'Deleted',
+    discardEdit: 'Edit replaced by a later one',
+  },
+  filters: {
+    title: 'Filters',
+    actor: 'User',
+    anyActor: 'Everyone',
+    recordType: 'Kind of record',
+    anyRecordType: 'All kinds',
+    lastDate: 'On or before',
+    anyDate: 'Any day',
+  },
+  history: {
+    title: 'History',
+    showEarlier: 'Show earlier',
+    offline: 'The full history loads when you reconnect.',
+    loadFailed: 'The full history could not be loaded.',
+  },
+};

@@ -1,0 +1,27 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  languageHint: 'Your e-mails and notifications use it too.',
+  theme: 'Theme',
+  themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  security: 'Security',
+  name: { title: 'Change your name', label: 'Full name', hint: 'Colleagues see it in all your organizations.' },
+  password: {
+    change: 'Change password',
+    set: 'Set a password',
+    summary: 'Signs out your other devices',
+    current: 'Current password',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    summary: 'Sign out a lost or old phone',
+    current: 'This phone',
+    unnamed: 'Unknown device',
+    signedInOn: 'Signed in on {{date}}',
+    lastUsed: 'Last used: {{day}}',
+    revoke: 'Sign out device',
+    revokeTitle: 'Sign out {{name}}?',
+    revokeMessage: 'Your company’s records are removed from it the next time it connects.',
+    revoked: 'Device signed out',
+  },
+};
