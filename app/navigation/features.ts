@@ -1,3 +1,4 @@
+import { actionsFeature } from '@/app/actions/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
@@ -9,6 +10,7 @@ import { tasksFeature } from '@/app/tasks/manifest';
 import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
+  actionsFeature,
   dashboardFeature,
   incidentsFeature,
   menusFeature,

@@ -1,3 +1,4 @@
+import { actions } from './actions';
 import { auditLog } from './auditLog';
 import { auth } from './auth';
 import { common } from './common';
@@ -14,6 +15,7 @@ import { sync } from './sync';
 import { tasks } from './tasks';
 
 export const en = {
+  actions,
   auditLog,
   auth,
   common,

@@ -1,3 +1,4 @@
+import { actionsManifest } from './actions/manifest.js';
 import { coreManifest } from './core-manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
@@ -7,6 +8,7 @@ import { tasksManifest } from './tasks/manifest.js';
 import type { ModuleManifest } from './manifest.js';
 
 export const MANIFESTS: ModuleManifest[] = [
+  actionsManifest,
   coreManifest,
   incidentsManifest,
   notificationsManifest,
