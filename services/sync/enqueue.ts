@@ -17,12 +17,20 @@ export function listCreatedIds(request: WriteRequest): string[] {
 function stampRequest({ userId, getNow }: SyncContext, orgId: string, request: WriteRequest): WriteRequest {
   const now = getNow().toISOString();
   const metadata = { orgId, version: 0, createdAt: now, updatedAt: now, createdBy: userId };
+  const { method, body, recordType, recordId } = request;
+
+  function stampOverlay(overlay: Overlay): Overlay {
+    const { type, id, kind, fields } = overlay;
+    if (kind === 'create') return { ...overlay, fields: { ...metadata, ...fields, id } };
+    if (type !== recordType || id !== recordId || !body || !('baseVersion' in body)) return overlay;
+    // The overlay hides any newer server copy, so a further edit must not claim to be based on that copy.
+    return { ...overlay, fields: { ...fields, version: body.baseVersion } };
+  }
+
   return {
     ...request,
-    body: request.method === 'PUT' ? { ...request.body, updatedAt: now } : request.body,
-    overlays: request.overlays.map((overlay) =>
-      overlay.kind === 'create' ? { ...overlay, fields: { ...metadata, ...overlay.fields, id: overlay.id } } : overlay,
-    ),
+    body: method === 'PUT' ? { ...body, updatedAt: now } : body,
+    overlays: request.overlays.map(stampOverlay),
   };
 }
 

@@ -48,6 +48,20 @@ it('keeps a queued edit on top of a newer server copy', async () => {
   expect(await phone.replica.findRecord('incident', id)).toMatchObject({ description: 'Local', lostDays: 2 });
 });
 
+it('bases a further edit on the version that the user last saw', async () => {
+  const { phone, id } = await createPhoneWithIncident();
+  await phone.setOnline(false);
+  await saveIncident(phone, { description: 'First' }, id);
+  phone.server.putRecord('incident', { id, description: 'Hidden by the overlay' });
+  phone.server.failOnce(/^PUT/, 'timeout');
+  await phone.setOnline(true);
+
+  await saveIncident(phone, { description: 'Second' }, id);
+  await phone.syncAll();
+
+  expect(phone.server.writes.map((write) => write.body?.baseVersion)).toEqual([1, 1]);
+});
+
 it('reports only the changed record type to subscribers', async () => {
   const { phone } = await createPhoneWithIncident();
   const topics = new Set<string>();
