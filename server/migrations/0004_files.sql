@@ -5,6 +5,7 @@ CREATE TABLE files (
   content_type text NOT NULL CHECK (content_type IN ('image/jpeg', 'image/png', 'application/pdf')),
   byte_count integer NOT NULL CHECK (byte_count > 0),
   sha256 text NOT NULL,
+  storage_key text NOT NULL,
   uploaded_by uuid NOT NULL,
   uploaded_at timestamptz NOT NULL,
   detached_from text,

@@ -5,6 +5,7 @@ import type { ReadContext, WriteContext } from '../../sync/context.js';
 export type FileMetadata = Omit<Schemas['StoredFile'], 'url'>;
 
 export interface FileRow extends FileMetadata {
+  storageKey: string;
   uploadedBy: string;
   /** `type:id` of the last record that an edit removed the file from. */
   detachedFrom: string | null;
@@ -14,7 +15,7 @@ export interface FileRow extends FileMetadata {
 export function findFile({ database, member }: ReadContext, id: string): Promise<FileRow | undefined> {
   return database.findRow(sql`
     SELECT id, name, content_type AS "contentType", byte_count AS "byteCount", sha256, uploaded_by AS "uploadedBy",
-      detached_from AS "detachedFrom",
+      storage_key AS "storageKey", detached_from AS "detachedFrom",
       ARRAY(
         SELECT json_build_object('recordType', record_type, 'recordId', record_id)
         FROM file_attachments WHERE org_id = files.org_id AND file_id = files.id
@@ -22,15 +23,20 @@ export function findFile({ database, member }: ReadContext, id: string): Promise
     FROM files WHERE org_id = ${member.orgId} AND id = ${id}`);
 }
 
-/** Resolves to false if the id is taken by different bytes. */
-export async function upsertFile({ database, member, now }: WriteContext, file: FileMetadata): Promise<boolean> {
-  const rowCount = await database.execute(sql`
-    INSERT INTO files (org_id, id, name, content_type, byte_count, sha256, uploaded_by, uploaded_at)
+/** Resolves to the row's storage key, which a repeated upload leaves as it is, or to undefined if the bytes differ. */
+export async function upsertFile(
+  { database, member, now }: WriteContext,
+  file: FileMetadata,
+  storageKey: string,
+): Promise<string | undefined> {
+  const row = await database.findRow<{ storageKey: string }>(sql`
+    INSERT INTO files (org_id, id, name, content_type, byte_count, sha256, storage_key, uploaded_by, uploaded_at)
     VALUES (${member.orgId}, ${file.id}, ${file.name}, ${file.contentType}, ${file.byteCount}, ${file.sha256},
-      ${member.userId}, ${now})
+      ${storageKey}, ${member.userId}, ${now})
     ON CONFLICT (org_id, id) DO UPDATE SET uploaded_by = excluded.uploaded_by, uploaded_at = excluded.uploaded_at
-    WHERE files.sha256 = excluded.sha256`);
-  return rowCount === 1;
+    WHERE files.sha256 = excluded.sha256
+    RETURNING storage_key AS "storageKey"`);
+  return row?.storageKey;
 }
 
 export async function replaceAttachments(

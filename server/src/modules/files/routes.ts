@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { getReadContext, getUploadedFile } from '../../http/handlers.js';
-import { getReadableFile, getStorageKey, storeFile } from './service.js';
+import { getReadableFile, storeFile } from './service.js';
 
 export const fileRouter = Router();
 
@@ -11,9 +11,8 @@ fileRouter.put('/files/:id', async (request, response) => {
 });
 
 fileRouter.get('/files/:id', async (request, response) => {
-  const { runtime, member } = response.locals;
   const file = await getReadableFile(getReadContext(response), request.params.id);
-  const stream = await runtime.fileStorage.openReadStream(getStorageKey(member.orgId, file));
+  const stream = await response.locals.runtime.fileStorage.openReadStream(file.storageKey);
   response.attachment(file.name).type(file.contentType).set('Content-Length', String(file.byteCount));
   await pipeline(stream, response);
 });

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Member } from '../../access/members.js';
 import type { Schemas } from '../../api.js';
@@ -9,18 +9,13 @@ import { findRecord } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
 import { executeWrite } from '../../sync/write-path.js';
 import { truncateText } from '../../utils/text.js';
-import { type FileMetadata, type FileRow, findFile, replaceAttachments, upsertFile } from './queries.js';
+import { type FileRow, findFile, replaceAttachments, upsertFile } from './queries.js';
 
 const CONTENT_TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
 const MAX_NAME_LENGTH = 200;
 
 export function getFileUrl(orgId: string, fileId: string): string {
   return `/organizations/${orgId}/files/${fileId}`;
-}
-
-/** The hash is part of the key, so that a second upload to one id cannot replace the stored bytes. */
-export function getStorageKey(orgId: string, file: Pick<FileMetadata, 'id' | 'sha256'>): string {
-  return `${orgId}/${file.id}-${file.sha256}`;
 }
 
 export async function storeFile(
@@ -37,12 +32,17 @@ export async function storeFile(
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   const file = { id, name: truncateText(upload.name, MAX_NAME_LENGTH), contentType, byteCount: bytes.length, sha256 };
 
-  const storageKey = getStorageKey(uploader.orgId, file);
-  await runtime.fileStorage.writeFile(storageKey, bytes);
-  if (!(await executeWrite(runtime, uploader, (context) => upsertFile(context, file)))) {
-    await runtime.fileStorage.deleteFile(storageKey);
-    throw new ConflictError('file_immutable', `File ${id} exists with different content.`);
+  // A new key for each upload, so that neither a second upload nor a concurrent purge can touch these bytes.
+  const uploadKey = `${uploader.orgId}/${randomUUID()}`;
+  await runtime.fileStorage.writeFile(uploadKey, bytes);
+  let storedKey: string | undefined;
+  try {
+    // Assigned before the commit: if the commit's outcome is unknown, the bytes must stay.
+    await executeWrite(runtime, uploader, async (context) => (storedKey = await upsertFile(context, file, uploadKey)));
+  } finally {
+    if (storedKey !== uploadKey) await runtime.fileStorage.deleteFile(uploadKey);
   }
+  if (!storedKey) throw new ConflictError('file_immutable', `File ${id} exists with different content.`);
   return { ...file, url: getFileUrl(uploader.orgId, id) };
 }
 
