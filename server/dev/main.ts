@@ -28,5 +28,6 @@ const server = createServer(dependencies, [
 ]);
 await seedDemoData(server.runtime);
 
-console.log(`Preview: http://localhost:8081\n${formatLogins()}`);
-await serveUntilSignal(server);
+await serveUntilSignal(server, (port) =>
+  console.log(`API: http://localhost:${port}\nPreview: http://localhost:8081\n${formatLogins()}`),
+);

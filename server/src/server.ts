@@ -47,10 +47,10 @@ export function createServer(dependencies: Dependencies, middleware: RequestHand
   };
 }
 
-export async function serveUntilSignal(server: Server): Promise<void> {
+export async function serveUntilSignal(server: Server, onListening: (port: number) => void): Promise<void> {
   const signal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await server.startJobs();
-  server.runtime.logger.info({ port: await server.listen() }, 'Server listening');
+  onListening(await server.listen());
   await signal;
   await server.close();
   server.runtime.logger.info('Server stopped');

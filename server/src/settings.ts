@@ -21,6 +21,11 @@ const hexKey = makeValidator((value) => {
   return value;
 });
 
+const nonEmptyText = makeValidator((value) => {
+  if (value.trim() === '') throw new Error('Expected a value.');
+  return value;
+});
+
 /** Exits the process, listing every missing or invalid variable, unless all are valid. */
 export function readSettings(environment: NodeJS.ProcessEnv): ProductionSettings {
   const variables = cleanEnv(environment, {
@@ -28,8 +33,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): ProductionSettings
     HOST: host(),
     PORT: port(),
     SMTP_URL: url(),
-    MAIL_FROM: str(),
-    FILE_STORAGE_DIRECTORY: str(),
+    MAIL_FROM: nonEmptyText(),
+    FILE_STORAGE_DIRECTORY: nonEmptyText(),
     SECRET_KEY: hexKey(),
     UETDS_URL: url({ default: undefined }),
     TRUSTED_PROXY_COUNT: num({ default: 0 }),

@@ -1,7 +1,8 @@
 // The server of the end-to-end tests: the real API on a scratch database, the exported preview on the same origin,
-// and routes under /test through which a test creates accounts, reads mail and runs a scheduled job.
+// and routes under /test through which a test creates accounts, reads mail and history, and runs a scheduled job.
 import { hash } from '@node-rs/argon2';
 import express, { Router } from 'express';
+import sql from 'sql-template-tag';
 import { seedDemoData } from '../dev/demo/index.js';
 import { DEMO_PASSWORD } from '../dev/logins.js';
 import { updatePasswordHash } from '../src/modules/accounts/account/queries.js';
@@ -26,6 +27,18 @@ testRouter.get('/test/mails/:address', (request, response) => {
   response.json(mailer.listMailsTo(request.params.address));
 });
 
+testRouter.get('/test/history/:orgId', async (request, response) => {
+  const { database } = response.locals.runtime;
+  const { orgId } = request.params;
+  response.json({
+    auditEvents: await database.listRows(sql`
+      SELECT actor_id AS "actorId", action, record_type AS "recordType", record_id AS "recordId", field_changes AS "fieldChanges"
+      FROM audit_events WHERE org_id = ${orgId} ORDER BY id`),
+    notifications: await database.listRows(sql`
+      SELECT user_id AS "userId", category, link_id AS "linkId" FROM notifications WHERE org_id = ${orgId}`),
+  });
+});
+
 testRouter.post('/test/jobs/:name', express.json(), async (request, response) => {
   const clock = { getNow: () => new Date(request.body.now) };
   await runScheduledJob(request.params.name, { ...response.locals.runtime, clock });
@@ -37,4 +50,5 @@ const server = await createScratchServer({ mailer }, Number(process.env.PORT), [
   express.static('../dev/dist'),
 ]);
 await seedDemoData(server.runtime);
-await serveUntilSignal(server);
+// A parent process that passed port 0 learns the bound one.
+await serveUntilSignal(server, (port) => process.send?.(port));

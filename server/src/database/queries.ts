@@ -32,3 +32,11 @@ export async function runTransaction<Result>(
 export async function pingDatabase(database: Database): Promise<void> {
   await database.execute(sql`SELECT 1`);
 }
+
+export async function listAppliedMigrations(database: Database): Promise<string[]> {
+  const { hasTable } = await database.getRow<{ hasTable: boolean }>(
+    sql`SELECT to_regclass('migrations') IS NOT NULL AS "hasTable"`,
+  );
+  const rows = hasTable ? await database.listRows<{ name: string }>(sql`SELECT name FROM migrations`) : [];
+  return rows.map((row) => row.name);
+}

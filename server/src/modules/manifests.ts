@@ -1,6 +1,7 @@
 import { actionsManifest } from './actions/manifest.js';
 import { coreManifest } from './core-manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
+import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
 import { personnelManifest } from './personnel/manifest.js';
@@ -11,6 +12,7 @@ export const MANIFESTS: ModuleManifest[] = [
   actionsManifest,
   coreManifest,
   incidentsManifest,
+  maintenanceManifest,
   notificationsManifest,
   organizationManifest,
   personnelManifest,
