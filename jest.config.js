@@ -2,6 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const sharedConfig = {
   roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: ['/test/simulation/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // sql-template-tag ships as an ES module only.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

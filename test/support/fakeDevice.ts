@@ -1,19 +1,5 @@
-import type { Database, SqlJsStatic } from 'sql.js';
 import type { DeviceServices, FileStore, KeyValueStore, SqliteConnection } from '@/services/device/types';
-
-// This build embeds its WebAssembly, which Jest's React Native environment cannot load from a file.
-const initSqlJs: () => Promise<SqlJsStatic> = jest.requireActual('sql.js/dist/sql-wasm-inline.js');
-
-function adaptDatabase(database: Database): SqliteConnection {
-  return {
-    execAsync: async (source) => void database.exec(source),
-    runAsync: async (source, parameters) => ({ changes: database.run(source, parameters).getRowsModified() }),
-    async getAllAsync<Row>(source: string, parameters: (string | number | null)[]) {
-      const [{ columns = [], values = [] } = {}] = database.exec(source, parameters);
-      return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row);
-    },
-  };
-}
+import { openMemorySqlite } from './sqlite';
 
 function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>();
@@ -43,7 +29,7 @@ export const TEST_PHOTO = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', c
 
 /** A phone with real SQLite. Its storage outlives any one session, so a test can restart the app on it. */
 export function createFakeDevice(overrides: Partial<DeviceServices> = {}): FakeDevice {
-  const databases = new Map<string, Database>();
+  const databases = new Map<string, SqliteConnection>();
   const storedFilePaths = new Set<string>();
   return {
     storedFilePaths,
@@ -67,8 +53,8 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}): FakeD
     getDeviceTime: () => new Date(),
     getPosition: async () => ({ lat: 40.8431, lng: 29.4256, accuracyMeters: 8 }),
     async openSqlite(databaseName) {
-      if (!databases.has(databaseName)) databases.set(databaseName, new (await initSqlJs()).Database());
-      return adaptDatabase(databases.get(databaseName)!);
+      if (!databases.has(databaseName)) databases.set(databaseName, await openMemorySqlite());
+      return databases.get(databaseName)!;
     },
     connectRealtime: () => () => {},
     watchConnectivity: () => () => {},

@@ -1,0 +1,18 @@
+import type { SqlJsStatic } from 'sql.js';
+import type { SqliteConnection, SqliteValue } from '@/services/device/types';
+
+// This build embeds its WebAssembly, which Jest's React Native environment cannot load from a file.
+const initSqlJs: () => Promise<SqlJsStatic> = jest.requireActual('sql.js/dist/sql-wasm-inline.js');
+
+export async function openMemorySqlite(): Promise<SqliteConnection & { close(): void }> {
+  const database = new (await initSqlJs()).Database();
+  return {
+    close: () => database.close(),
+    execAsync: async (source) => void database.exec(source),
+    runAsync: async (source, parameters) => ({ changes: database.run(source, parameters).getRowsModified() }),
+    async getAllAsync<Row>(source: string, parameters: SqliteValue[]) {
+      const [{ columns = [], values = [] } = {}] = database.exec(source, parameters);
+      return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row);
+    },
+  };
+}
