@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
+import type { Tone } from '@/constants/palette';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useShareFile } from '@/hooks/useFile';
 import { useOperation } from '@/hooks/useOperation';
@@ -14,12 +15,14 @@ interface Props {
   url: string;
   title: string;
   subtitle?: string;
+  iconTone?: Tone;
+  badges?: ReactNode;
   /** Replaces the share button. */
   control?: ReactNode;
 }
 
 /** A row that opens a record's PDF or photo, and shows its upload progress. */
-export function FileRow({ url, title, subtitle, control }: Props): ReactElement {
+export function FileRow({ url, title, subtitle, iconTone, badges, control }: Props): ReactElement {
   const t = useTranslate();
   const { documents } = useAppContext().services;
   const { files } = useSession().workspace;
@@ -36,7 +39,9 @@ export function FileRow({ url, title, subtitle, control }: Props): ReactElement 
     <>
       <ListRow
         icon="document-text-outline"
+        iconTone={iconTone}
         title={title}
+        badges={badges}
         subtitle={
           uploadedFraction === undefined
             ? (subtitle ?? t('common.file.open'))

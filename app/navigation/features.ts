@@ -1,5 +1,6 @@
 import { actionsFeature } from '@/app/actions/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
+import { documentsFeature } from '@/app/documents/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
@@ -12,6 +13,7 @@ import type { FeatureManifest } from '@/types/features';
 export const FEATURES: FeatureManifest[] = [
   actionsFeature,
   dashboardFeature,
+  documentsFeature,
   incidentsFeature,
   menusFeature,
   organizationFeature,

@@ -3,11 +3,14 @@ import { auditLog } from './auditLog';
 import { auth } from './auth';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { documents } from './documents';
 import { firms } from './firms';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
+import { instructions } from './instructions';
 import { organization } from './organization';
 import { people } from './people';
+import { personItems } from './personItems';
 import { settings } from './settings';
 import { shell } from './shell';
 import { signature } from './signature';
@@ -20,11 +23,14 @@ export const tr = {
   auth,
   common,
   dashboard,
+  documents,
   firms,
   inbox,
   incidents,
+  instructions,
   organization,
   people,
+  personItems,
   settings,
   shell,
   signature,

@@ -9,3 +9,8 @@ export function truncateText(text: string, maxLength: number): string {
   if (characters.length <= maxLength) return characters.join('');
   return `${characters.slice(0, maxLength - 1).join('')}…`;
 }
+
+/** Removes case, diacritics and repeated whitespace, so that `isik` equals IŞIK and Işık. */
+export function foldText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replaceAll('ı', 'i').replace(/\s+/g, ' ').trim();
+}

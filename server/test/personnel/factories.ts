@@ -43,3 +43,37 @@ export async function movePerson(
 export async function setEmployment(client: TestClient, personId: string, changes: Partial<Employment>): Promise<void> {
   await executeWrite(getRuntime(), client, (context) => changeEmployment(context, personId, changes));
 }
+
+export const PPE_ITEM_FIELDS: Schemas['PpeItemFields'] = { item: 'Hard hat', issuedAt: '2026-06-01' };
+
+export function createQualification(
+  client: TestClient,
+  personId: string,
+  fields: Partial<Schemas['QualificationFields']> = {},
+): Promise<Schemas['Qualification']> {
+  return client.createRecord('qualifications', { personId, kind: 'Forklift licence', ...fields });
+}
+
+export function createPpeIssue(
+  client: TestClient,
+  personId: string,
+  fields: Partial<Schemas['PpeItemFields']> = {},
+): Promise<Schemas['PpeIssue']> {
+  return client.createRecord('ppe-issues', { personId, ...PPE_ITEM_FIELDS, ...fields });
+}
+
+export async function createInstruction(
+  client: TestClient,
+  fields: Partial<Schemas['InstructionFields']> = {},
+): Promise<Schemas['Instruction']> {
+  return client.createRecord('instructions', { title: 'Forklift use', fileUrl: await client.uploadFile(), ...fields });
+}
+
+/** A document of the company, unless `fields` name another owner. */
+export async function createDocument(
+  client: TestClient,
+  fields: Partial<Schemas['DocumentFields']> = {},
+): Promise<Schemas['Document']> {
+  const owner = { ownerType: 'organization', ownerId: client.orgId };
+  return client.createRecord('documents', { ...owner, name: 'Permit', url: await client.uploadFile(), ...fields });
+}

@@ -9,6 +9,7 @@ import {
   applyCommand,
   createRecordEdit,
   deleteRecord,
+  getEditableRecord,
   getRecord,
   type Saved,
   saveRecord,
@@ -78,6 +79,13 @@ export async function getPeople(context: ReadContext, ids: string[]): Promise<Sc
   const missingId = ids.find((id) => !foundIds.has(id));
   if (missingId) throw new NotFoundError('person', missingId);
   return people;
+}
+
+/** Requires that the member may write records that follow the unit of each person of `ids`. */
+export async function requireEditablePeople(context: ReadContext, ids: string[]): Promise<void> {
+  const people = await getPeople(context, ids);
+  const personWithoutUnit = people.find((person) => person.unitId === null);
+  if (personWithoutUnit) await getEditableRecord(context, personType, personWithoutUnit.id);
 }
 
 /**

@@ -1,0 +1,31 @@
+const fields = { url: 'File', name: 'Document name', ownerId: 'Belongs to', expiresAt: 'Valid until' };
+
+export const documents = {
+  title: 'Documents',
+  companyTitle: 'Company documents',
+  detailTitle: 'Document',
+  add: 'Add document',
+  edit: 'Edit document',
+  details: 'Details',
+  addedBy: 'Added by',
+  addedOn: 'Added on',
+  count_one: '{{count}} document',
+  count_other: '{{count, number}} documents',
+  emptyTitle: 'No documents yet',
+  emptyMessage: 'Photograph one, or choose a PDF.',
+  expiry: {
+    none: 'No expiry',
+    until: 'Until {{date}}',
+    expired: 'Expired',
+    expiring: 'Expiring',
+    lastDay: 'Last day',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    dueCount: '{{count, number}} due',
+    expiredCount: '{{count, number}} expired',
+    expiringCount: '{{count, number}} expiring',
+    hint: 'A reminder comes 7 days and 1 day before.',
+  },
+  fields,
+  records: { document: { name: 'Document', fields } },
+};

@@ -1,0 +1,33 @@
+import type { documents as english } from '../en/documents';
+
+const fields = { url: 'Dosya', name: 'Belge adı', ownerId: 'Ait olduğu yer', expiresAt: 'Geçerlilik tarihi' };
+
+export const documents: typeof english = {
+  title: 'Belgeler',
+  companyTitle: 'Şirket belgeleri',
+  detailTitle: 'Belge',
+  add: 'Belge ekle',
+  edit: 'Belgeyi düzenle',
+  details: 'Ayrıntılar',
+  addedBy: 'Ekleyen',
+  addedOn: 'Eklenme tarihi',
+  count_one: '{{count}} belge',
+  count_other: '{{count, number}} belge',
+  emptyTitle: 'Henüz belge yok',
+  emptyMessage: 'Fotoğrafını çekin ya da PDF seçin.',
+  expiry: {
+    none: 'Süresiz',
+    until: 'Bitiş {{date}}',
+    expired: 'Süresi doldu',
+    expiring: 'Süresi yaklaşan',
+    lastDay: 'Son gün',
+    days_one: '{{count}} gün',
+    days_other: '{{count}} gün',
+    dueCount: '{{count, number}} uyarı',
+    expiredCount: '{{count, number}} süresi dolan',
+    expiringCount: '{{count, number}} yaklaşan',
+    hint: '7 gün ve 1 gün önce hatırlatılır.',
+  },
+  fields,
+  records: { document: { name: 'Belge', fields } },
+};

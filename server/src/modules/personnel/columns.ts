@@ -1,0 +1,13 @@
+import type { Language } from '../../api.js';
+
+/** The columns that an export writes and an import reads. */
+export const COLUMN_TITLES = {
+  fullName: { en: 'Full name', tr: 'Adı soyadı' },
+  nationalId: { en: 'National ID', tr: 'T.C. kimlik no' },
+  jobTitle: { en: 'Job title', tr: 'Görevi' },
+  unit: { en: 'Unit', tr: 'Birim' },
+  hireDate: { en: 'Hire date', tr: 'İşe giriş tarihi' },
+  birthDate: { en: 'Birth date', tr: 'Doğum tarihi' },
+  phone: { en: 'Phone', tr: 'Telefon' },
+  email: { en: 'E-mail', tr: 'E-posta' },
+} satisfies Record<string, Record<Language, string>>;

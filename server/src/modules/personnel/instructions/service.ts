@@ -1,0 +1,63 @@
+import { requirePermission } from '../../../access/permissions.js';
+import { requireWritableUnit } from '../../../access/scope.js';
+import type { Schemas } from '../../../api.js';
+import { addAuditEvent } from '../../../sync/audit.js';
+import type { WriteContext } from '../../../sync/context.js';
+import { markChildRecordsChanged } from '../../../sync/queries.js';
+import { createRecordEdit, deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { attachFiles } from '../../files/service.js';
+import { requireEditablePeople } from '../people/service.js';
+import { deleteAcknowledgement, instructionType, upsertAcknowledgements, upsertInstruction } from './queries.js';
+
+export async function saveInstruction(
+  context: WriteContext,
+  id: string,
+  input: Schemas['InstructionInput'],
+): Promise<Saved<Schemas['Instruction']>> {
+  requirePermission(context.member, 'instruction:write');
+  await requireWritableUnit(context, input.unitId);
+  return saveRecord(context, instructionType, id, input, async (edit, existing) => {
+    await upsertInstruction(context, edit, input);
+    await attachFiles(context, instructionType, id, [input.fileUrl]);
+    if (existing && existing.unitId !== (input.unitId ?? null)) {
+      await markChildRecordsChanged(context, 'instruction', [id]);
+    }
+  });
+}
+
+export async function deleteInstruction(context: WriteContext, id: string): Promise<void> {
+  requirePermission(context.member, 'instruction:write');
+  await deleteRecord(context, instructionType, id);
+}
+
+export async function acknowledgeInstruction(
+  context: WriteContext,
+  id: string,
+  { personIds, acknowledgedAt }: Schemas['AcknowledgementInput'],
+): Promise<Schemas['Instruction']> {
+  requirePermission(context.member, 'instruction:write');
+  const instruction = await getRecord(context, instructionType, id);
+  await requireEditablePeople(context, personIds);
+
+  const reportedAt = new Date(acknowledgedAt ?? context.now);
+  const acknowledgements = personIds.map((personId) => ({ edit: createRecordEdit(context), personId }));
+  await upsertAcknowledgements(context, id, acknowledgements, reportedAt < context.now ? reportedAt : context.now);
+  addAuditEvent(context, instructionType, instruction, 'acknowledge', { personIds: { from: null, to: personIds } });
+  return instruction;
+}
+
+export async function withdrawAcknowledgement(
+  context: WriteContext,
+  id: string,
+  { personId }: Schemas['AcknowledgementWithdrawalInput'],
+): Promise<Schemas['Instruction']> {
+  requirePermission(context.member, 'instruction:write');
+  const instruction = await getRecord(context, instructionType, id);
+  await requireEditablePeople(context, [personId]);
+
+  if (await deleteAcknowledgement(context, id, personId)) {
+    const fieldChanges = { personId: { from: personId, to: null } };
+    addAuditEvent(context, instructionType, instruction, 'withdrawAcknowledgement', fieldChanges);
+  }
+  return instruction;
+}
