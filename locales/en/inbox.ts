@@ -1,1 +1,7 @@
-export const inbox = { records: { notification: { name: 'Notification' } } };
+export const inbox = {
+  records: {
+    notification: { name: 'Notification' },
+    notificationSetting: { name: 'Notification setting' },
+    deadline: { name: 'Deadline' },
+  },
+};

@@ -1,5 +1,6 @@
 import { actionsManifest } from './actions/manifest.js';
 import { coreManifest } from './core-manifest.js';
+import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { maintenanceManifest } from './maintenance/manifest.js';
@@ -12,6 +13,7 @@ import type { ModuleManifest } from './manifest.js';
 export const MANIFESTS: ModuleManifest[] = [
   actionsManifest,
   coreManifest,
+  deadlinesManifest,
   documentsManifest,
   incidentsManifest,
   maintenanceManifest,

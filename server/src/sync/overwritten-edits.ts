@@ -4,7 +4,16 @@ import { type FieldChanges, getRecordTitle } from './audit.js';
 import type { WriteContext } from './context.js';
 import type { RecordType } from './record-type.js';
 
-/** Tells `editorId` that their edit lost a conflict, unless both edits hold the same values. */
+export function invertFieldChanges(fieldChanges: FieldChanges): FieldChanges {
+  return Object.fromEntries(
+    Object.entries(fieldChanges).map(([field, { from, to }]) => [field, { from: to, to: from }]),
+  );
+}
+
+/**
+ * Tells `editorId` that their edit lost a conflict, unless both edits hold the same values.
+ * `fieldChanges` go from the editor's values to the winning ones.
+ */
 export async function notifyOverwrittenEditor<Entity extends ApiRecord>(
   context: WriteContext,
   type: RecordType<Entity>,
@@ -19,6 +28,8 @@ export async function notifyOverwrittenEditor<Entity extends ApiRecord>(
     includesActor: true,
     category: 'overwrittenEdit',
     link: { type, id: record.id },
+    // A request can also carry fields of other records, which the readers of this one may not see.
+    fieldChanges: Object.fromEntries(Object.entries(fieldChanges).filter(([field]) => field in record)),
     text: {
       en: {
         title: 'Your edit was replaced',

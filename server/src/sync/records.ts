@@ -4,7 +4,7 @@ import type { ApiRecord, Schemas } from '../api.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
 import { addAuditEvent, buildAuditEvent, calculateFieldChanges } from './audit.js';
 import type { ReadContext, WriteContext } from './context.js';
-import { notifyOverwrittenEditor } from './overwritten-edits.js';
+import { invertFieldChanges, notifyOverwrittenEditor } from './overwritten-edits.js';
 import {
   deleteRecordRow,
   type EditState,
@@ -80,7 +80,7 @@ export async function saveRecord<Entity extends ApiRecord>(
   if (isConflict && updatedAt < new Date(existing.updatedAt)) {
     const discardedChanges = calculateFieldChanges(existing, input);
     addAuditEvent(context, type, existing, 'discardEdit', discardedChanges);
-    await notifyOverwrittenEditor(context, type, existing, context.member.userId, discardedChanges);
+    await notifyOverwrittenEditor(context, type, existing, context.member.userId, invertFieldChanges(discardedChanges));
     return existing;
   }
 

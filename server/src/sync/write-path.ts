@@ -1,5 +1,6 @@
 import { getMember } from '../access/members.js';
 import { runTransaction } from '../database/queries.js';
+import { refreshLinkedRecords } from '../modules/deadlines/service.js';
 import type { Runtime } from '../runtime.js';
 import type { WriteContext } from './context.js';
 import { insertAuditEvents, lockOrganization } from './write-queries.js';
@@ -24,7 +25,7 @@ export async function executeWrite<Result>(
   const accessChangedUserIds: string[] = [];
 
   const result = await runTransaction(runtime.pool, 'write', async (database) => {
-    await lockOrganization(database, actor.orgId);
+    const startSequence = await lockOrganization(database, actor.orgId);
     const context: WriteContext = {
       database,
       registry,
@@ -36,6 +37,7 @@ export async function executeWrite<Result>(
       accessChangedUserIds,
     };
     const writeResult = await write(context);
+    await refreshLinkedRecords(context, startSequence);
     await insertAuditEvents(context);
     return writeResult;
   });

@@ -1,9 +1,15 @@
 import sql from 'sql-template-tag';
 import type { Database } from '../database/database.js';
+import { NotFoundError } from '../http/errors.js';
 import type { WriteContext } from './context.js';
 
-export async function lockOrganization(database: Database, orgId: string): Promise<void> {
-  await database.execute(sql`SELECT 1 FROM organizations WHERE id = ${orgId} FOR NO KEY UPDATE`);
+/** Resolves to a sequence number above the organization's earlier changes and below those of this transaction. */
+export async function lockOrganization(database: Database, orgId: string): Promise<number> {
+  const row = await database.findRow<{ sequence: number }>(sql`
+    SELECT nextval('change_sequence') AS sequence
+    FROM (SELECT FROM organizations WHERE id = ${orgId} FOR NO KEY UPDATE) AS locked`);
+  if (!row) throw new NotFoundError('organization', orgId);
+  return row.sequence;
 }
 
 /** Resolves to false if the user already committed a write with `key`. A rollback releases the key. */

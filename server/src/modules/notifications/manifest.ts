@@ -1,4 +1,8 @@
 import type { ModuleManifest } from '../manifest.js';
-import { notificationType } from './queries.js';
+import { notificationSettingType } from './queries.js';
+import { notificationRouter } from './routes.js';
 
-export const notificationsManifest: ModuleManifest = { recordTypes: [notificationType] };
+export const notificationsManifest: ModuleManifest = {
+  organizationRouters: [notificationRouter],
+  recordTypes: [notificationSettingType],
+};

@@ -1,34 +1,82 @@
-import sql, { join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Schemas } from '../../api.js';
 import type { WriteContext } from '../../sync/context.js';
+import { canReadLink } from '../../sync/link-queries.js';
 import { listMetadataColumns } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
 
-type NewNotification = Pick<Schemas['Notification'], 'userId' | 'category' | 'title' | 'body' | 'linkType' | 'linkId'>;
+export type NewNotification = Pick<
+  Schemas['Notification'],
+  'id' | 'userId' | 'category' | 'title' | 'body' | 'linkType' | 'linkId' | 'fieldChanges'
+>;
 
-export const notificationType: RecordType<Schemas['Notification']> = {
-  name: 'notification',
-  table: 'notifications',
-  getTitle: (notification) => notification.title,
+export function createNotificationType(linkedTypes: RecordType[]): RecordType<Schemas['Notification']> {
+  return {
+    name: 'notification',
+    table: 'notifications',
+    getTitle: (notification) => notification.title,
+    selectVisible: (member) => sql`
+      SELECT ${listMetadataColumns('notifications')}, user_id AS "userId", category, title, body, link_type AS "linkType",
+        link_id AS "linkId", format_instant(read_at) AS "readAt", field_changes AS "fieldChanges"
+      FROM notifications
+      WHERE org_id = ${member.orgId} AND user_id = ${member.userId} AND ${canReadLink(member, 'notifications', linkedTypes)}`,
+  };
+}
+
+export const notificationSettingType: RecordType<Schemas['NotificationSetting']> = {
+  name: 'notificationSetting',
+  table: 'notification_settings',
+  getTitle: () => '',
   selectVisible: (member) => sql`
-    SELECT ${listMetadataColumns('notifications')}, user_id AS "userId", category, title, body, link_type AS "linkType",
-      link_id AS "linkId", format_instant(read_at) AS "readAt"
-    FROM notifications
-    WHERE org_id = ${member.orgId} AND user_id = ${member.userId}`,
+    SELECT ${listMetadataColumns('notification_settings')}, muted_categories AS "mutedCategories"
+    FROM notification_settings
+    WHERE org_id = ${member.orgId} AND id = ${member.userId}`,
 };
 
+/** Skips a notification whose id exists, or whose recipient has muted its category. */
 export async function insertNotifications(
   { database, member, now }: WriteContext,
   notifications: NewNotification[],
 ): Promise<void> {
   if (notifications.length === 0) return;
-  const rows = notifications.map(
-    ({ userId, category, title, body, linkType, linkId }) => sql`(
-      ${member.orgId}, gen_random_uuid(), ${now}, ${member.userId}, ${now}, ${member.userId},
-      ${userId}, ${category}, ${title}, ${body}, ${linkType}, ${linkId})`,
-  );
   await database.execute(sql`
-    INSERT INTO notifications (org_id, id, created_at, created_by, updated_at, updated_by,
-      user_id, category, title, body, link_type, link_id)
-    VALUES ${join(rows)}`);
+    INSERT INTO notifications (org_id, created_at, created_by, updated_at, updated_by,
+      id, user_id, category, title, body, link_type, link_id, field_changes)
+    SELECT ${member.orgId}, ${now}, ${member.userId}, ${now}, ${member.userId}, notification.*
+    FROM jsonb_to_recordset(${JSON.stringify(notifications)}) AS notification (
+      id uuid, "userId" uuid, category text, title text, body text, "linkType" text, "linkId" uuid, "fieldChanges" jsonb)
+    WHERE NOT EXISTS (
+      SELECT FROM notification_settings AS setting
+      WHERE setting.org_id = ${member.orgId} AND setting.id = notification."userId"
+        AND notification.category = ANY (setting.muted_categories))
+    ON CONFLICT (org_id, id) DO NOTHING`);
+}
+
+/** Resolves to false if the member has no notification with `id`. */
+export async function updateAsRead({ database, member, now }: WriteContext, id: string): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    UPDATE notifications SET read_at = coalesce(read_at, ${now})
+    WHERE org_id = ${member.orgId} AND id = ${id} AND user_id = ${member.userId}`);
+  return rowCount === 1;
+}
+
+export async function updateAllAsRead(
+  { database, member, now }: WriteContext,
+  { createdThrough }: Schemas['MarkAllReadInput'],
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE notifications SET read_at = ${now}
+    WHERE org_id = ${member.orgId} AND user_id = ${member.userId} AND read_at IS NULL AND created_at <= ${createdThrough}`);
+}
+
+export async function upsertCategorySetting(
+  { database, member, now }: WriteContext,
+  { category, isEnabled }: Schemas['NotificationCategoryInput'],
+): Promise<void> {
+  const { orgId, userId } = member;
+  await database.execute(sql`
+    INSERT INTO notification_settings (org_id, id, created_at, created_by, updated_at, updated_by, muted_categories)
+    VALUES (${orgId}, ${userId}, ${now}, ${userId}, ${now}, ${userId}, ${isEnabled ? [] : [category]})
+    ON CONFLICT (org_id, id) DO UPDATE SET updated_at = excluded.updated_at,
+      muted_categories = array_remove(notification_settings.muted_categories, ${category}) || excluded.muted_categories`);
 }
