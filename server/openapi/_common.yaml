@@ -69,6 +69,11 @@ components:
     ModuleName: { type: string, enum: [safety, hazmat, hr, approvals, brand, health] }
     HazardClass: { type: [string, 'null'], enum: [low, hazardous, veryHazardous, null] }
     Permission: { type: string, enum: [] }
+    ReasonInput:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties: { reason: { $ref: '#/components/schemas/LongText' } }
     EditMetadata:
       type: object
       required: [updatedAt]

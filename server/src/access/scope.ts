@@ -3,6 +3,11 @@ import type { ReadContext } from '../sync/context.js';
 import { findMember, type Member } from './members.js';
 import { hasUnit } from './queries.js';
 
+/** A record with no unit is in every member's scope. */
+export function hasUnitInScope(member: Member, unitId: string | null | undefined): boolean {
+  return !unitId || member.unitIds === null || member.unitIds.includes(unitId);
+}
+
 /** Requires that the member may write records of `unitId`. Only unrestricted members write records with no unit. */
 export async function requireWritableUnit(
   { database, member }: ReadContext,
@@ -27,7 +32,7 @@ export async function requireAssignee(
   if (!assignee) {
     throw new ValidationError({ field, code: 'unknown_reference', message: `user ${userId} is not an active member` });
   }
-  if (unitId && assignee.unitIds !== null && !assignee.unitIds.includes(unitId)) {
+  if (!hasUnitInScope(assignee, unitId)) {
     throw new ValidationError({
       field,
       code: 'assignee_out_of_scope',

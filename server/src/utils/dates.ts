@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
+dayjs.extend(timezone);
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -11,6 +13,11 @@ export function getCalendarDate(instant: Date, timeZone: string): string {
   const dateFormat = dateFormats.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
   dateFormats.set(timeZone, dateFormat);
   return dateFormat.format(instant);
+}
+
+/** The instant at which clocks in `timeZone` show `time` (HH:mm) on `date`. */
+export function getLocalInstant(date: string, time: string, timeZone: string): Date {
+  return dayjs.tz(`${date} ${time}`, timeZone).toDate();
 }
 
 /** Month and year arithmetic clamps to the last day of the resulting month. */
