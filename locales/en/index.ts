@@ -11,6 +11,7 @@ import { instructions } from './instructions';
 import { organization } from './organization';
 import { people } from './people';
 import { personItems } from './personItems';
+import { risks } from './risks';
 import { settings } from './settings';
 import { shell } from './shell';
 import { signature } from './signature';
@@ -31,6 +32,7 @@ export const en = {
   organization,
   people,
   personItems,
+  risks,
   settings,
   shell,
   signature,

@@ -15,6 +15,32 @@ export const REGULATIONS: Schemas['Regulations'] = {
   // Law 5510, article 13.
   accidentNoticeBusinessDays: 3,
 
+  // The law prescribes no scale. These are the ones in common use, and the only figures here that block a write.
+  riskScales: {
+    matrix: {
+      likelihood: [1, 2, 3, 4, 5],
+      frequency: [],
+      severity: [1, 2, 3, 4, 5],
+      bands: [
+        { level: 'high', minScore: 15, isActionRequired: true },
+        { level: 'medium', minScore: 8, isActionRequired: false },
+        { level: 'low', minScore: 0, isActionRequired: false },
+      ],
+    },
+    fineKinney: {
+      likelihood: [0.1, 0.2, 0.5, 1, 3, 6, 10],
+      frequency: [0.5, 1, 2, 3, 6, 10],
+      severity: [1, 3, 7, 15, 40, 100],
+      bands: [
+        { level: 'veryHigh', minScore: 401, isActionRequired: true },
+        { level: 'high', minScore: 200, isActionRequired: true },
+        { level: 'substantial', minScore: 70, isActionRequired: false },
+        { level: 'possible', minScore: 20, isActionRequired: false },
+        { level: 'acceptable', minScore: 0, isActionRequired: false },
+      ],
+    },
+  },
+
   // Law 6331 and its regulations.
   drillIntervalMonths: 12,
   hazardClasses: {

@@ -7,6 +7,7 @@ import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
 import { personnelManifest } from './personnel/manifest.js';
+import { risksManifest } from './risks/manifest.js';
 import { tasksManifest } from './tasks/manifest.js';
 import type { ModuleManifest } from './manifest.js';
 
@@ -20,5 +21,6 @@ export const MANIFESTS: ModuleManifest[] = [
   notificationsManifest,
   organizationManifest,
   personnelManifest,
+  risksManifest,
   tasksManifest,
 ];

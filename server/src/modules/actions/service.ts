@@ -1,11 +1,12 @@
 import { requirePermission } from '../../access/permissions.js';
 import { requireAssignee, requireWritableUnit } from '../../access/scope.js';
 import type { Schemas } from '../../api.js';
-import { ValidationError } from '../../http/errors.js';
+import { ConflictError, ValidationError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
 import { findEditState, markChildRecordsChanged } from '../../sync/queries.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../sync/records.js';
 import { attachFiles } from '../files/service.js';
+import { isOnlyActionOfHighItem } from '../risks/items/queries.js';
 import { requireActionPermission, requireUnverified } from './access.js';
 import { deleteCommentsOfAction } from './comments/queries.js';
 import { notifyActionEvent } from './notifications.js';
@@ -78,6 +79,9 @@ export async function deleteAction(context: WriteContext, id: string): Promise<v
   await requireActionPermission(context, id, 'write');
   await deleteRecord(context, actionType, id, async (action) => {
     requireUnverified(action);
+    if (await isOnlyActionOfHighItem(context, action)) {
+      throw new ConflictError('risk_only_action', `Action ${id} is the only one of high risk item ${action.sourceId}.`);
+    }
     await deleteCommentsOfAction(context, id);
   });
 }

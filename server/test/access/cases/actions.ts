@@ -14,6 +14,8 @@ const READER_ROLES: Record<Module, Role[]> = {
   safety: ['admin', 'safety', 'ops', 'physician'],
   hazmat: ['admin', 'safety', 'hazmat', 'ops'],
 };
+// One operation per access check. The others share these checks.
+const HAZMAT_OPERATION_IDS = ['saveAction', 'deleteAction', 'startAction', 'verifyAction'];
 
 function listOperationCases(module: Module): OperationCase[] {
   const writerCase = { variant: module, module, isUnitScoped: true, allowedRoles: WRITER_ROLES[module] };
@@ -124,6 +126,9 @@ function listFeedCases(module: Module): FeedCase[] {
 }
 
 export default {
-  operations: MODULES.flatMap(listOperationCases),
+  operations: [
+    ...listOperationCases('safety'),
+    ...listOperationCases('hazmat').filter(({ operationId }) => HAZMAT_OPERATION_IDS.includes(operationId)),
+  ],
   feed: MODULES.flatMap(listFeedCases),
 } satisfies AccessCases;
