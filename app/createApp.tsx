@@ -17,6 +17,7 @@ import { PALETTE } from '@/constants/palette';
 import { AppContext } from '@/hooks/useAppContext';
 import { PaletteContext } from '@/hooks/usePalette';
 import type { AppServices } from '@/services/device/types';
+import { connectPush } from '@/services/push/connectPush';
 import { createPreferenceStore } from '@/services/session/preferences';
 import { SessionManager } from '@/services/session/sessionManager';
 import { FailureScreen } from './navigation/FailureScreen';
@@ -29,13 +30,8 @@ export function createApp(services: AppServices): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const preferences = createPreferenceStore(services.settingsStore);
   const sessionManager = new SessionManager(services);
-  const context = { services, sessionManager, preferences, features: FEATURES };
-
-  const sessionRestored = sessionManager.restoreSession();
-  services.registerBackgroundTask(async () => {
-    await sessionRestored;
-    await sessionManager.findSession()?.workspace.sync.syncAll();
-  });
+  const push = connectPush(services, sessionManager, sessionManager.restoreSession());
+  const context = { services, sessionManager, preferences, push, features: FEATURES };
 
   return function BaretApp() {
     const [hasFonts, fontError] = useFonts(FONTS);

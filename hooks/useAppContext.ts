@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { StoreApi } from 'zustand';
 import type { AppServices } from '@/services/device/types';
+import type { Push } from '@/services/push/connectPush';
 import type { Preferences } from '@/services/session/preferences';
 import type { SessionManager } from '@/services/session/sessionManager';
 import type { FeatureManifest } from '@/types/features';
@@ -9,6 +10,7 @@ export interface AppContextValue {
   services: AppServices;
   sessionManager: SessionManager;
   preferences: StoreApi<Preferences>;
+  push: Push;
   features: FeatureManifest[];
 }
 

@@ -22,6 +22,7 @@ export interface QueryState<Value> {
 }
 
 export interface PagedQueryState<Item> extends QueryState<Item[]> {
+  hasNextPage: boolean;
   loadMore(): void;
 }
 
@@ -95,7 +96,7 @@ export function usePagedReplicaQuery<Filter, Item>(
   filter: Filter,
 ): PagedQueryState<Item> {
   const createReplica = useReplicaFactory();
-  const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['replica', createReplica().orgId, getQueryId(query), 'pages', filter],
     queryFn: ({ pageParam }) =>
       trackResult(createReplica(), (replica) => query(replica, filter, { limit: PAGE_SIZE, offset: pageParam })),
@@ -104,7 +105,13 @@ export function usePagedReplicaQuery<Filter, Item>(
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.value), [data]);
-  return { data: items, error, retry: refetch, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+  return {
+    data: items,
+    error,
+    retry: refetch,
+    hasNextPage,
+    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+  };
 }
 
 function findRecord<Type extends RecordTypeName>(

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 export interface Toast {
   message: string;
-  tone: 'success' | 'danger';
+  tone: 'success' | 'danger' | 'info';
 }
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -14,7 +14,7 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
   useToast.setState({ toast: { message, tone } });
   AccessibilityInfo.announceForAccessibility(message);
   // Some phones have no vibrator.
-  notificationAsync(tone === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error).catch(
+  notificationAsync(tone === 'danger' ? NotificationFeedbackType.Error : NotificationFeedbackType.Success).catch(
     () => {},
   );
 }

@@ -1,7 +1,7 @@
 import { findFeatureText } from '@/locales/i18n';
 import specification from '@/server/openapi.json';
 
-const { ErrorCode, FeedRecords } = specification.components.schemas;
+const { ErrorCode, FeedRecords, NotificationCategory } = specification.components.schemas;
 
 it('has a text for every error code of the API', () => {
   expect(ErrorCode.enum.filter((code) => !findFeatureText(`errors.${code}`))).toEqual([]);
@@ -9,4 +9,8 @@ it('has a text for every error code of the API', () => {
 
 it('has a name for every record type of the API', () => {
   expect(Object.keys(FeedRecords.properties).filter((type) => !findFeatureText(`records.${type}.name`))).toEqual([]);
+});
+
+it('has a label for every notification category of the API', () => {
+  expect(NotificationCategory.enum.filter((name) => !findFeatureText(`notificationCategories.${name}`))).toEqual([]);
 });

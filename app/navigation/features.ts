@@ -1,6 +1,7 @@
 import { actionsFeature } from '@/app/actions/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
+import { inboxFeature } from '@/app/inbox/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
@@ -14,6 +15,7 @@ export const FEATURES: FeatureManifest[] = [
   actionsFeature,
   dashboardFeature,
   documentsFeature,
+  inboxFeature,
   incidentsFeature,
   menusFeature,
   organizationFeature,

@@ -16,6 +16,7 @@ import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { RouteList, ScreenProps } from '@/types/navigation';
 import { addToDate, getToday } from '@/utils/dates';
+import { LinkField } from './LinkField';
 
 const DEFAULT_DUE_HOUR = 17;
 
@@ -54,6 +55,7 @@ function TaskForm({ title, target, initial }: Props): ReactElement {
       <DatePickerField control={control} name="dueAt" mode="datetime" label={t('tasks.fields.dueAt')} />
       <UnitField control={control} name="unitId" />
       <MemberField control={control} name="assigneeId" unitId={unitId} label={t('tasks.fields.assigneeId')} />
+      <LinkField control={control} />
       <TextField control={control} name="notes" kind="multiline" label={t('tasks.fields.notes')} />
     </FormScreen>
   );

@@ -9,7 +9,8 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useToast } from '@/hooks/useToast';
 
-const DURATIONS_MS = { success: 3000, danger: 6000 };
+const DURATIONS_MS = { success: 3000, danger: 6000, info: 6000 };
+const ICONS = { success: 'checkmark-circle', danger: 'alert-circle', info: 'notifications' } as const;
 
 /** Part of each screen, because on iOS a view at the app's root is hidden beneath a modal. */
 export function ToastHost({ hasAddButton }: { hasAddButton?: boolean }): ReactElement | null {
@@ -24,14 +25,13 @@ export function ToastHost({ hasAddButton }: { hasAddButton?: boolean }): ReactEl
   }, [toast, isFocused]);
 
   if (!toast || !isFocused) return null;
-  const isSuccess = toast.tone === 'success';
-  const backgroundColor = isSuccess ? palette.text : palette.tones.danger.text;
+  const backgroundColor = toast.tone === 'danger' ? palette.tones.danger.text : palette.text;
   return (
     <Row
       role="status"
       style={[styles.toast, { backgroundColor, bottom: hasAddButton ? ADD_BUTTON_CLEARANCE : SPACING.lg }]}
     >
-      <Icon name={isSuccess ? 'checkmark-circle' : 'alert-circle'} color={palette.surface} />
+      <Icon name={ICONS[toast.tone]} color={palette.surface} />
       <Typography variant="bodyMedium" style={[styles.message, { color: palette.surface }]}>
         {toast.message}
       </Typography>

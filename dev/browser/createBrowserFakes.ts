@@ -1,4 +1,5 @@
 import type { AppServices } from '@/services/device/types';
+import { FakePushGateway } from '../push-fake';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { fakeDocuments } from './fakeDocuments';
 import { fakeFileStore } from './fakeFileStore';
@@ -12,6 +13,10 @@ export function createBrowserFakes(phoneServices: AppServices): Partial<AppServi
     secureStore: phoneServices.settingsStore,
     fileStore: fakeFileStore,
     documents: { ...phoneServices.documents, ...fakeDocuments },
+    createPushGateway(findWorkspace) {
+      globalThis.pushFake = new FakePushGateway(findWorkspace);
+      return globalThis.pushFake;
+    },
     registerBackgroundTask: () => {},
     DatePicker: BrowserDatePicker,
   };

@@ -52,6 +52,9 @@ const MIGRATIONS = [
     PRIMARY KEY (org_id, type, id)
   );
 
+  -- The notifications that this phone has shown, or has scheduled for show_at. A sign-out keeps those already shown.
+  CREATE TABLE shown_messages (id TEXT PRIMARY KEY, show_at TEXT);
+
   CREATE TABLE feed_states (org_id TEXT PRIMARY KEY, cursor TEXT NOT NULL, synced_at TEXT);
   CREATE TABLE drafts (org_id TEXT NOT NULL, key TEXT NOT NULL, draft TEXT NOT NULL, PRIMARY KEY (org_id, key));
   CREATE TABLE responses (path TEXT PRIMARY KEY, body TEXT NOT NULL, fetched_at TEXT NOT NULL);

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { modelName } from 'expo-device';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { connectRealtime } from '@/services/api/realtime';
+import { LocalPushGateway } from '@/services/push/localPushGateway';
 import { registerBackgroundTask } from './backgroundTask';
 import { watchConnectivity } from './connectivity';
 import { documents } from './documents';
 import { fileStore } from './fileStore';
 import { getPosition } from './location';
+import { notificationCenter } from './notificationCenter';
 import { photoPicker } from './photoPicker';
 import { secureStore } from './secureStore';
 import type { DeviceServices } from './types';
@@ -23,6 +25,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     getDeviceTime: () => new Date(),
     getPosition,
     openSqlite: openDatabaseAsync,
+    createPushGateway: (findWorkspace) => new LocalPushGateway(notificationCenter, findWorkspace),
     connectRealtime,
     watchConnectivity,
     registerBackgroundTask,

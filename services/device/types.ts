@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { PushGateway, WorkspaceFinder } from '@/services/push/types';
 
 export type SqliteValue = string | number | null;
 
@@ -89,6 +90,7 @@ export interface DeviceServices {
   getDeviceTime(): Date;
   getPosition(): Promise<Position | 'denied'>;
   openSqlite(databaseName: string): Promise<SqliteConnection>;
+  createPushGateway(findWorkspace: WorkspaceFinder): PushGateway;
   connectRealtime(options: RealtimeOptions): () => void;
   /** Calls `listener` when the network changes or the app returns to the foreground. */
   watchConnectivity(listener: () => void): () => void;

@@ -3,6 +3,7 @@ import { SignInScreen } from '@/app/auth/SignInScreen';
 import { RootStack } from '@/app/navigation/RootStack';
 import { Stack } from '@/components/screen/stack';
 import { AppContext } from '@/hooks/useAppContext';
+import { connectPush } from '@/services/push/connectPush';
 import { createPreferenceStore } from '@/services/session/preferences';
 import type { Failure } from '../support/fakeServer';
 import { TestPhone } from '../support/testPhone';
@@ -13,8 +14,11 @@ function renderSignIn(): TestPhone {
   const phone = new TestPhone();
   const { device, sessionManager } = phone;
   const preferences = createPreferenceStore(device.settingsStore);
+  const push = connectPush(device, sessionManager, Promise.resolve());
   render(
-    <AppContext value={{ services: { ...device, DatePicker: () => null }, sessionManager, preferences, features: [] }}>
+    <AppContext
+      value={{ services: { ...device, DatePicker: () => null }, sessionManager, preferences, push, features: [] }}
+    >
       <RootStack>
         <Stack.Screen name="SignIn" component={SignInScreen} initialParams={{}} />
       </RootStack>

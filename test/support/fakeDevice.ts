@@ -1,3 +1,4 @@
+import { FakePushGateway } from '@/dev/push-fake';
 import type { DeviceServices, FileStore, KeyValueStore, SqliteConnection } from '@/services/device/types';
 import { openMemorySqlite } from './sqlite';
 
@@ -56,6 +57,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}): FakeD
       if (!databases.has(databaseName)) databases.set(databaseName, await openMemorySqlite());
       return databases.get(databaseName)!;
     },
+    createPushGateway: (findWorkspace) => new FakePushGateway(findWorkspace),
     connectRealtime: () => () => {},
     watchConnectivity: () => () => {},
     registerBackgroundTask: () => {},

@@ -5,6 +5,7 @@ import { RootStack } from '@/app/navigation/RootStack';
 import { SessionProvider } from '@/app/navigation/SessionProvider';
 import { Stack } from '@/components/screen/stack';
 import { AppContext } from '@/hooks/useAppContext';
+import { connectPush } from '@/services/push/connectPush';
 import { createPreferenceStore } from '@/services/session/preferences';
 import type { FeatureManifest } from '@/types/features';
 import type { RouteList, RouteName, ScreenProps } from '@/types/navigation';
@@ -24,6 +25,7 @@ export function renderScreen<Name extends RouteName>(
     services: { ...phone.device, DatePicker: () => null },
     sessionManager: phone.sessionManager,
     preferences: createPreferenceStore(phone.device.settingsStore),
+    push: connectPush(phone.device, phone.sessionManager, Promise.resolve()),
     features,
   };
 

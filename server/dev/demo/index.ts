@@ -4,6 +4,7 @@ import { DEMO_LOGINS } from '../logins.js';
 import { seedIncidents } from './incidents.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
+import { seedTasks } from './tasks.js';
 
 /** Seeds through the service functions, so the data obeys every rule. A seeded database is left as it is. */
 export async function seedDemoData(runtime: Runtime): Promise<void> {
@@ -12,4 +13,5 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   const demo = await seedOrganizations(runtime);
   await seedPersonnel(demo);
   await seedIncidents(demo);
+  await seedTasks(demo);
 }

@@ -2,9 +2,10 @@ import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 import { createDatabase, type Database } from './database.js';
 
+// JIT compilation of a statement with many visibility subqueries takes longer than running it.
 const BEGIN_STATEMENTS = {
-  write: `BEGIN; SET LOCAL lock_timeout = '3s'`,
-  snapshot: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+  write: `BEGIN; SET LOCAL lock_timeout = '3s'; SET LOCAL jit = off`,
+  snapshot: 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; SET LOCAL jit = off',
 };
 
 export async function runTransaction<Result>(

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Typography } from '@/components/ui/Typography';
+import { useOperation } from '@/hooks/useOperation';
+import { useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useMembership } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import { findFeatureText } from '@/locales/i18n';
+import { buildCategoryChange, listMutedCategories } from '@/models/notifications';
+import specification from '@/server/openapi.json';
+import { PermissionPrompt } from './PermissionPrompt';
+
+const CATEGORIES = specification.components.schemas.NotificationCategory.enum;
+
+function CategorySwitch({ category }: { category: string }): ReactElement {
+  const createReplica = useReplicaFactory();
+  const { queueWrite } = useWrites();
+  const mutedCategories = useReplicaQuery(listMutedCategories).data;
+  const title = findFeatureText(`notificationCategories.${category}`) ?? '';
+  const change = useOperation(async (isEnabled: boolean) =>
+    queueWrite(await buildCategoryChange(createReplica(), { category, isEnabled, title })),
+  );
+  return <SwitchRow title={title} value={!mutedCategories?.includes(category)} onChange={change.run} />;
+}
+
+export function NotificationSettings(): ReactElement {
+  const t = useTranslate();
+  const { orgName } = useMembership();
+  return (
+    <>
+      <SectionHeader title={t('inbox.notifications')} />
+      <PermissionPrompt isShownWhenDenied />
+      <RowGroup>
+        {CATEGORIES.map((category) => (
+          <CategorySwitch key={category} category={category} />
+        ))}
+      </RowGroup>
+      <Typography variant="caption" tone="neutral">
+        {t('inbox.settingsHint', { name: orgName ?? t('shell.newOrganization') })}
+      </Typography>
+    </>
+  );
+}

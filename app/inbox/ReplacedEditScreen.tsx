@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Typography } from '@/components/ui/Typography';
+import { SPACING } from '@/constants/layout';
+import type { Tone } from '@/constants/palette';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecordLinks } from '@/hooks/useContributions';
+import { usePalette } from '@/hooks/usePalette';
+import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useTranslate } from '@/hooks/useTranslate';
+import type { Notification } from '@/models/notifications';
+import { findFieldLabel, formatFieldValue, getNamesById, getRecordTypeLabel } from '@/models/recordText';
+import type { ScreenProps } from '@/types/navigation';
+import { formatDayAndTime } from '@/utils/format';
+import { joinParts } from '@/utils/text';
+
+function ValueBox({ label, value, tone }: { label: string; value: string; tone: Tone }): ReactElement {
+  const t = useTranslate();
+  return (
+    <View style={[styles.value, { backgroundColor: usePalette().tones[tone].tint }]}>
+      <Typography variant="label" tone={tone}>
+        {label}
+      </Typography>
+      <Typography selectable>{value || t('inbox.replaced.empty')}</Typography>
+    </View>
+  );
+}
+
+function ReplacedEdit({ notification }: { notification: Notification }): ReactElement {
+  const { linkType, linkId, fieldChanges } = notification;
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const link = useRecordLinks()(linkType);
+  const namesById = useReplicaQuery(getNamesById, fieldChanges).data ?? {};
+  const changes = Object.entries(fieldChanges).filter(([field]) => findFieldLabel(linkType, field));
+
+  return (
+    <Screen
+      title={t('inbox.replaced.title')}
+      subtitle={joinParts(getRecordTypeLabel(linkType), formatDayAndTime(notification.createdAt))}
+      footer={link && <Button label={t('inbox.replaced.openRecord')} onPress={() => link.open(navigation, linkId)} />}
+    >
+      <ScreenContent>
+        <Banner
+          tone="warning"
+          icon="swap-horizontal-outline"
+          title={notification.body}
+          message={t('inbox.replaced.advice')}
+        />
+        {changes.map(([field, { from, to }]) => (
+          <Card key={field}>
+            <Typography role="heading" variant="bodyStrong">
+              {findFieldLabel(linkType, field)}
+            </Typography>
+            <ValueBox
+              tone="neutral"
+              label={t('inbox.replaced.yours')}
+              value={formatFieldValue(linkType, from, namesById)}
+            />
+            <ValueBox
+              tone="success"
+              label={t('inbox.replaced.kept')}
+              value={formatFieldValue(linkType, to, namesById)}
+            />
+          </Card>
+        ))}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+export function ReplacedEditScreen({ route }: ScreenProps<'ReplacedEdit'>): ReactElement {
+  const t = useTranslate();
+  const query = useRecord('notification', route.params.id);
+  return query.data ? (
+    <ReplacedEdit notification={query.data} />
+  ) : (
+    <FallbackScreen title={t('inbox.replaced.title')} query={query} />
+  );
+}
+
+const styles = StyleSheet.create({ value: { gap: 2, padding: SPACING.md, borderRadius: SPACING.sm } });
