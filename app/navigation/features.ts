@@ -1,6 +1,7 @@
 import { actionsFeature } from '@/app/actions/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
+import { hazmatFeature } from '@/app/hazmat/manifest';
 import { inboxFeature } from '@/app/inbox/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
@@ -15,6 +16,7 @@ export const FEATURES: FeatureManifest[] = [
   actionsFeature,
   dashboardFeature,
   documentsFeature,
+  hazmatFeature,
   inboxFeature,
   incidentsFeature,
   menusFeature,

@@ -3,11 +3,14 @@ import { auditLog } from './auditLog';
 import { auth } from './auth';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { declarations } from './declarations';
 import { documents } from './documents';
 import { firms } from './firms';
+import { hazmat } from './hazmat';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
 import { instructions } from './instructions';
+import { materials } from './materials';
 import { organization } from './organization';
 import { people } from './people';
 import { personItems } from './personItems';
@@ -17,6 +20,7 @@ import { shell } from './shell';
 import { signature } from './signature';
 import { sync } from './sync';
 import { tasks } from './tasks';
+import { workPlan } from './workPlan';
 
 export const tr = {
   actions,
@@ -24,11 +28,14 @@ export const tr = {
   auth,
   common,
   dashboard,
+  declarations,
   documents,
   firms,
+  hazmat,
   inbox,
   incidents,
   instructions,
+  materials,
   organization,
   people,
   personItems,
@@ -38,4 +45,5 @@ export const tr = {
   signature,
   sync,
   tasks,
+  workPlan,
 };

@@ -1,6 +1,7 @@
 import { findUserWithAccess } from '../../src/modules/accounts/account/queries.js';
 import type { Runtime } from '../../src/runtime.js';
 import { DEMO_LOGINS } from '../logins.js';
+import { seedHazmat } from './hazmat.js';
 import { seedIncidents } from './incidents.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
@@ -14,4 +15,5 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedPersonnel(demo);
   await seedIncidents(demo);
   await seedTasks(demo);
+  await seedHazmat(demo);
 }

@@ -2,6 +2,7 @@ import { actionsManifest } from './actions/manifest.js';
 import { coreManifest } from './core-manifest.js';
 import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
+import { hazmatManifest } from './hazmat/manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
@@ -16,6 +17,7 @@ export const MANIFESTS: ModuleManifest[] = [
   coreManifest,
   deadlinesManifest,
   documentsManifest,
+  hazmatManifest,
   incidentsManifest,
   maintenanceManifest,
   notificationsManifest,

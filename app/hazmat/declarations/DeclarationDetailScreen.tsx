@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { RecordHistory } from '@/components/RecordHistory';
+import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { useDeleteAction } from '@/components/screen/useDeleteAction';
+import { SyncBadge } from '@/components/SyncBadge';
+import { SyncNotice } from '@/components/SyncNotice';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOperation } from '@/hooks/useOperation';
+import { useRecord } from '@/hooks/useReplicaQuery';
+import { useReports } from '@/hooks/useReports';
+import { useCanEdit, usePermission } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import {
+  buildCarrierMarkToggle,
+  buildDeclarationDeletion,
+  buildDeclarationSend,
+  type Declaration,
+} from '@/models/transportDeclarations';
+import type { ScreenProps } from '@/types/navigation';
+import { GoodsHeading } from '../adr/GoodsHeading';
+import { DeclarationFacts } from './DeclarationFacts';
+import { DeclarationNotice } from './DeclarationNotice';
+import { DeclarationStatusBadge } from './DeclarationStatusBadge';
+import { buildTransportDocument } from './transportDocument';
+
+function DeclarationDetail({ declaration }: { declaration: Declaration }): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const { queueWrite } = useWrites();
+  const { sharePdf } = useReports();
+  const { id, status, syncState, isDeclaredByCarrier, failureReason } = declaration;
+  const canCreate = usePermission('transportDeclaration:write');
+  const canEdit =
+    useCanEdit('transportDeclaration:write', declaration) && (status === 'draft' || status === 'rejected');
+  const sending = useOperation(() => queueWrite(buildDeclarationSend(id, declaration)));
+  const carrierMarkToggle = useOperation(() => queueWrite(buildCarrierMarkToggle(declaration)), t('common.saved'));
+  const sharing = useOperation(() => sharePdf(({ replica }) => buildTransportDocument(replica, declaration)));
+  const deleteAction = useDeleteAction(buildDeclarationDeletion(declaration));
+  const documentAction: SheetAction = {
+    label: t('declarations.shareDocument'),
+    icon: 'document-text-outline',
+    onPress: sharing.run,
+  };
+
+  function renderNextStep(): ReactElement {
+    if (!canEdit || isDeclaredByCarrier)
+      return <Button {...documentAction} variant="secondary" isBusy={sharing.isRunning} />;
+    // The other failure reasons concern the set-up, which no edit of the declaration resolves.
+    if (status === 'rejected' && (!failureReason || failureReason === 'detailsMissing')) {
+      return (
+        <Button
+          label={t('declarations.correct')}
+          onPress={() => navigation.navigate('DeclarationForm', { id, shouldSend: true })}
+        />
+      );
+    }
+    return (
+      <Button
+        label={t('declarations.send')}
+        icon="paper-plane-outline"
+        isBusy={sending.isRunning}
+        onPress={sending.run}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('declarations.detailTitle')}
+      footer={renderNextStep()}
+      actions={[
+        canEdit && {
+          label: t('common.edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('DeclarationForm', { id }),
+        },
+        documentAction,
+        canCreate && {
+          label: t('declarations.copy'),
+          icon: 'copy-outline',
+          onPress: () => navigation.navigate('DeclarationForm', { sourceId: id }),
+        },
+        canEdit && {
+          label: t(isDeclaredByCarrier ? 'declarations.unmarkCarrier' : 'declarations.markCarrier'),
+          icon: 'bus-outline',
+          onPress: carrierMarkToggle.run,
+        },
+        canEdit && deleteAction,
+      ]}
+    >
+      <ScreenContent>
+        <SyncNotice state={syncState} />
+        <Card>
+          <GoodsHeading
+            goods={declaration}
+            badge={
+              <>
+                <DeclarationStatusBadge declaration={declaration} />
+                <SyncBadge state={syncState} />
+              </>
+            }
+          />
+        </Card>
+        <DeclarationNotice declaration={declaration} />
+        <DeclarationFacts declaration={declaration} />
+        <RecordHistory type="transportDeclaration" id={id} />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+export function DeclarationDetailScreen({ route }: ScreenProps<'DeclarationDetail'>): ReactElement {
+  const t = useTranslate();
+  const query = useRecord('transportDeclaration', route.params.id);
+  return query.data ? (
+    <DeclarationDetail declaration={query.data} />
+  ) : (
+    <FallbackScreen title={t('declarations.detailTitle')} query={query} />
+  );
+}

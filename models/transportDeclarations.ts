@@ -1,0 +1,95 @@
+import sql from 'sql-template-tag';
+import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from '@/models/writes';
+import type { Page, Replica } from '@/services/database/replica';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { LocalRecord, Schemas } from '@/types/api';
+import { joinParts } from '@/utils/text';
+
+export type Declaration = LocalRecord<'transportDeclaration'>;
+export type DeclarationFields = Schemas['TransportDeclarationFields'];
+
+/** The status as users see it: a draft that the carrier declared has one of its own. */
+export type DisplayStatus = Declaration['status'] | 'carrierDeclared';
+
+export interface DeclarationFilter {
+  status: DisplayStatus | 'all';
+  search: string;
+}
+
+const DECLARATIONS: Collection<'transportDeclaration'> = {
+  type: 'transportDeclaration',
+  path: '/transport-declarations',
+};
+const DISPLAY_STATUS = sql`iif(body ->> 'isDeclaredByCarrier', 'carrierDeclared', body ->> 'status')`;
+const NO_FAILURE = { error: null, failureReason: null, missingFields: [], lastAttemptAt: null };
+
+function getTitle({ unNumber, vehiclePlate }: DeclarationFields): string {
+  return joinParts(`UN ${unNumber}`, vehiclePlate);
+}
+
+export function getDisplayStatus({ status, isDeclaredByCarrier }: Declaration): DisplayStatus {
+  return isDeclaredByCarrier ? 'carrierDeclared' : status;
+}
+
+export function listDeclarations(
+  replica: Replica,
+  { status, search }: DeclarationFilter,
+  page: Page,
+): Promise<Declaration[]> {
+  const where = status === 'all' ? undefined : sql`${DISPLAY_STATUS} = ${status}`;
+  return replica.listRecords('transportDeclaration', { where, search, orderBy: sql`body ->> 'departAt' DESC`, page });
+}
+
+export async function countDeclarations(replica: Replica): Promise<Record<DeclarationFilter['status'], number>> {
+  const rows = await replica.listRows<{ status: DisplayStatus; count: number }>(sql`
+    SELECT ${DISPLAY_STATUS} AS status, count(*) AS count FROM ${replica.selectRecords('transportDeclaration')}
+    GROUP BY status`);
+  const counts = { all: 0, draft: 0, queued: 0, sent: 0, rejected: 0, carrierDeclared: 0 };
+  for (const { status, count } of rows) {
+    counts[status] = count;
+    counts.all += count;
+  }
+  return counts;
+}
+
+export function buildDeclarationSave(
+  target: EditTarget<'transportDeclaration'>,
+  fields: DeclarationFields,
+): WriteRequest {
+  return buildSave(DECLARATIONS, target, {
+    fields,
+    title: getTitle(fields),
+    newRecord: {
+      unitId: null,
+      transportMode: 'packages',
+      additionalLoads: [],
+      ...fields,
+      ...NO_FAILURE,
+      status: 'draft',
+      isDeclaredByCarrier: false,
+      remoteRef: null,
+      remoteTripId: null,
+    },
+  });
+}
+
+export function buildDeclarationSend(id: string, fields: DeclarationFields): WriteRequest {
+  return buildCommand(DECLARATIONS, id, {
+    command: 'send',
+    title: getTitle(fields),
+    changes: { ...NO_FAILURE, status: 'queued' },
+  });
+}
+
+export function buildCarrierMarkToggle(declaration: Declaration): WriteRequest {
+  const isDeclaredByCarrier = !declaration.isDeclaredByCarrier;
+  return buildCommand(DECLARATIONS, declaration.id, {
+    command: isDeclaredByCarrier ? 'mark-carrier-declared' : 'unmark-carrier-declared',
+    title: getTitle(declaration),
+    changes: { ...NO_FAILURE, status: 'draft', isDeclaredByCarrier },
+  });
+}
+
+export function buildDeclarationDeletion(declaration: Declaration): WriteRequest {
+  return buildDeletion(DECLARATIONS, declaration.id, getTitle(declaration));
+}
