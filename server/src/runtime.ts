@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createDatabase, createPool, type Database } from './database/database.js';
@@ -9,6 +10,8 @@ import type { Registry } from './modules/manifest.js';
 import { REGISTRY } from './modules/registry.js';
 import type { Settings } from './settings.js';
 import { createRealtime, type Realtime } from './sync/realtime.js';
+
+const POOL_CLOSE_TIMEOUT_MS = 3000;
 
 /** What an entry point hands in. */
 export interface Dependencies {
@@ -36,5 +39,6 @@ export function createRuntime(dependencies: Dependencies): Runtime {
 
 export async function closeRuntime(runtime: Runtime): Promise<void> {
   await runtime.realtime.close();
-  await runtime.pool.end();
+  // The socket adapter never releases a connection that it was still opening, and the pool would wait for it.
+  await Promise.race([runtime.pool.end(), setTimeout(POOL_CLOSE_TIMEOUT_MS, undefined, { ref: false })]);
 }

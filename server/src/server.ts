@@ -54,4 +54,5 @@ export async function serveUntilSignal(server: Server, onListening: (port: numbe
   await signal;
   await server.close();
   server.runtime.logger.info('Server stopped');
+  process.exit(0);
 }
