@@ -2,22 +2,41 @@ import sql from 'sql-template-tag';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
-import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+import { getToday } from '@/utils/dates';
+import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Incident = LocalRecord<'incident'>;
 export type IncidentType = Incident['type'];
 
 export interface IncidentFilter {
-  type: IncidentType | 'all';
+  category: IncidentType | 'all' | 'unclosed';
   search: string;
 }
 
 const INCIDENTS: Collection<'incident'> = { type: 'incident', path: '/incidents' };
 const NEWEST_FIRST = sql`body ->> 'occurredAt' DESC`;
 
-export function listIncidents(replica: Replica, { type, search }: IncidentFilter, page: Page): Promise<Incident[]> {
-  const where = type === 'all' ? undefined : sql`body ->> 'type' = ${type}`;
-  return replica.listRecords('incident', { where, search, orderBy: NEWEST_FIRST, page });
+const CATEGORY_CONDITIONS = {
+  all: undefined,
+  unclosed: sql`body ->> 'status' IN ('open', 'investigated')`,
+  nearMiss: sql`body ->> 'type' = 'nearMiss'`,
+  accident: sql`body ->> 'type' = 'accident'`,
+};
+
+export function listIncidents(replica: Replica, { category, search }: IncidentFilter, page: Page): Promise<Incident[]> {
+  return replica.listRecords('incident', { where: CATEGORY_CONDITIONS[category], search, orderBy: NEWEST_FIRST, page });
+}
+
+export function listUnreportedAccidents(replica: Replica, limit: number): Promise<Incident[]> {
+  return replica.listRecords('incident', {
+    where: sql`${CATEGORY_CONDITIONS.accident} AND body ->> 'sgkReference' IS NULL`,
+    orderBy: sql`body ->> 'sgkDueAt'`,
+    page: { limit, offset: 0 },
+  });
+}
+
+export function isSgkNoticePending({ type, sgkReference }: Incident): boolean {
+  return type === 'accident' && sgkReference === null;
 }
 
 export function listOwnIncidents(replica: Replica, limit: number): Promise<Incident[]> {
@@ -25,10 +44,11 @@ export function listOwnIncidents(replica: Replica, limit: number): Promise<Incid
   return replica.listRecords('incident', { where, orderBy: NEWEST_FIRST, page: { limit, offset: 0 } });
 }
 
-export async function countIncidentsByType(replica: Replica): Promise<Record<IncidentFilter['type'], number>> {
+export async function countIncidentsByCategory(replica: Replica): Promise<Record<IncidentFilter['category'], number>> {
   const all = await replica.countRecords('incident');
-  const accident = await replica.countRecords('incident', { where: sql`body ->> 'type' = 'accident'` });
-  return { all, accident, nearMiss: all - accident };
+  const accident = await replica.countRecords('incident', { where: CATEGORY_CONDITIONS.accident });
+  const unclosed = await replica.countRecords('incident', { where: CATEGORY_CONDITIONS.unclosed });
+  return { all, unclosed, accident, nearMiss: all - accident };
 }
 
 export function countIncidentsSince(replica: Replica, instant: string): Promise<number> {
@@ -39,8 +59,63 @@ export function buildIncidentSave(target: EditTarget<'incident'>, fields: Schema
   return buildSave(INCIDENTS, target, {
     fields,
     title: fields.description,
-    newRecord: { unitId: null, lat: null, lng: null, photoUrls: [], lostDays: 0, ...fields },
+    newRecord: {
+      unitId: null,
+      lat: null,
+      lng: null,
+      photoUrls: [],
+      lostDays: 0,
+      personId: null,
+      injury: null,
+      witnesses: null,
+      ...fields,
+      status: 'open',
+      rootCause: null,
+      rootCauseCategory: null,
+      investigationNotes: null,
+      investigatedBy: null,
+      closedAt: null,
+      sgkDueAt: null,
+      sgkReference: null,
+      sgkReportedAt: null,
+    },
   });
+}
+
+export function buildInvestigation(
+  { id, existing }: EditTarget<'incident'>,
+  body: Schemas['InvestigationInput'],
+  userId: string,
+): WriteRequest {
+  return buildCommand(INCIDENTS, id, {
+    command: 'investigate',
+    body,
+    title: existing?.description ?? '',
+    changes: { ...body, status: 'investigated', investigatedBy: userId },
+  });
+}
+
+export function buildSgkNotice(
+  { id, existing }: EditTarget<'incident'>,
+  input: Schemas['SgkNoticeInput'],
+): WriteRequest {
+  // The server's default would be the day of the sync.
+  const body = { ...input, sgkReportedAt: input.sgkReportedAt ?? getToday() };
+  return buildCommand(INCIDENTS, id, {
+    command: 'record-sgk-notice',
+    body,
+    title: existing?.description ?? '',
+    changes: body,
+  });
+}
+
+export function buildIncidentClosure({ id, description }: Incident): WriteRequest {
+  return buildCommand(INCIDENTS, id, { command: 'close', title: description, changes: { status: 'closed' } });
+}
+
+export function buildIncidentReopening({ id, description, rootCause }: Incident): WriteRequest {
+  const status = rootCause === null ? 'open' : 'investigated';
+  return buildCommand(INCIDENTS, id, { command: 'reopen', title: description, changes: { status, closedAt: null } });
 }
 
 export function buildIncidentDeletion(incident: Incident): WriteRequest {

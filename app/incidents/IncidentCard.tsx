@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { DueBadge } from '@/components/DueBadge';
 import { StoredImage } from '@/components/photos/StoredImage';
-import { SyncBadge } from '@/components/SyncBadge';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Fill, Row } from '@/components/ui/Row';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { Incident } from '@/models/incidents';
+import { type Incident, isSgkNoticePending } from '@/models/incidents';
 import { formatDayAndTime } from '@/utils/format';
 import { joinParts } from '@/utils/text';
-import { INCIDENT_APPEARANCE } from './appearance';
+import { IncidentBadges } from './IncidentBadges';
 
 export function IncidentCard({ incident }: { incident: Incident }): ReactElement {
   const t = useTranslate();
@@ -25,10 +25,7 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
     <Card onPress={() => navigation.navigate('IncidentDetail', { id: incident.id })}>
       <Row gap="md">
         <Fill style={styles.text}>
-          <Row isWrapping>
-            <Badge {...INCIDENT_APPEARANCE[incident.type]} label={t(`incidents.types.${incident.type}`)} />
-            <SyncBadge state={incident.syncState} />
-          </Row>
+          <IncidentBadges incident={incident} />
           <Typography variant="bodyStrong" numberOfLines={2}>
             {incident.description}
           </Typography>
@@ -40,6 +37,17 @@ export function IncidentCard({ incident }: { incident: Incident }): ReactElement
           <StoredImage url={photoUrl} label={t('common.photos.item', { number: 1 })} style={styles.thumbnail} />
         )}
       </Row>
+      {isSgkNoticePending(incident) && (
+        <Row>
+          <Icon name="time-outline" size={16} tone="danger" />
+          <Fill>
+            <Typography variant="label" tone="danger">
+              {t('incidents.sgk.pending')}
+            </Typography>
+          </Fill>
+          {incident.sgkDueAt && <DueBadge dueAt={incident.sgkDueAt} warningDays={Infinity} />}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -5,6 +5,9 @@ import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { type Coordinates, LocationField } from '@/components/form/LocationField';
+import { MoreDetails } from '@/components/form/MoreDetails';
+import { NumberField } from '@/components/form/NumberField';
+import { PersonField } from '@/components/form/PersonField';
 import { PhotoField } from '@/components/form/PhotoField';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
@@ -18,6 +21,8 @@ import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { INCIDENT_TYPES } from './appearance';
+
+const NO_INJURY = { personId: null, injury: null, lostDays: 0 };
 
 interface Props {
   title: string;
@@ -41,11 +46,15 @@ function IncidentForm({ title, target, initialType }: Props): ReactElement {
       photoUrls: [],
       lat: null,
       lng: null,
+      witnesses: null,
+      ...NO_INJURY,
     },
-    onSubmit: (fields) => queueWrite(buildIncidentSave(target, fields)),
+    onSubmit: (fields) =>
+      queueWrite(buildIncidentSave(target, fields.type === 'accident' ? fields : { ...fields, ...NO_INJURY })),
   });
   const { control } = form;
   const hasCoordinates = useWatch({ control, name: 'lat' }) !== null;
+  const isAccident = useWatch({ control, name: 'type' }) === 'accident';
   const isBlank = !target.existing && !target.draft;
 
   function setCoordinates({ lat, lng }: Coordinates): void {
@@ -67,6 +76,17 @@ function IncidentForm({ title, target, initialType }: Props): ReactElement {
         label={t('incidents.fields.description')}
         autoFocus={isBlank}
       />
+      {isAccident && (
+        <>
+          <PersonField control={control} name="personId" isClearable label={t('incidents.fields.personId')} />
+          <TextField
+            control={control}
+            name="injury"
+            label={t('incidents.fields.injury')}
+            placeholder={t('incidents.injuryPlaceholder')}
+          />
+        </>
+      )}
       <PhotoField control={control} name="photoUrls" label={t('incidents.fields.photoUrls')} />
       <FieldRow>
         <DatePickerField
@@ -79,6 +99,24 @@ function IncidentForm({ title, target, initialType }: Props): ReactElement {
         <UnitField control={control} name="unitId" />
       </FieldRow>
       <LocationField hasCoordinates={hasCoordinates} shouldLocateOnOpen={isBlank} onChange={setCoordinates} />
+      <MoreDetails control={control} names={['lostDays', 'witnesses']} isInitiallyOpen={target.existing !== null}>
+        {isAccident && (
+          <NumberField
+            control={control}
+            name="lostDays"
+            kind="integer"
+            label={t('incidents.fields.lostDays')}
+            selectTextOnFocus
+          />
+        )}
+        <TextField
+          control={control}
+          name="witnesses"
+          kind="multiline"
+          label={t('incidents.fields.witnesses')}
+          hint={t('incidents.witnessesHint')}
+        />
+      </MoreDetails>
     </FormScreen>
   );
 }

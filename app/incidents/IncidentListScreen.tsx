@@ -6,7 +6,7 @@ import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countIncidentsByType, type IncidentFilter, listIncidents } from '@/models/incidents';
+import { countIncidentsByCategory, type IncidentFilter, listIncidents } from '@/models/incidents';
 import type { ScreenProps } from '@/types/navigation';
 import { INCIDENT_TYPES } from './appearance';
 import { IncidentCard } from './IncidentCard';
@@ -14,9 +14,9 @@ import { IncidentCard } from './IncidentCard';
 export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>): ReactElement {
   const t = useTranslate();
   const canReport = usePermission('incident:write');
-  const [filter, setFilter] = useState<IncidentFilter>({ type: 'all', search: '' });
+  const [filter, setFilter] = useState<IncidentFilter>({ category: 'all', search: '' });
   const incidents = usePagedReplicaQuery(listIncidents, filter);
-  const counts = useReplicaQuery(countIncidentsByType).data;
+  const counts = useReplicaQuery(countIncidentsByCategory).data;
   const hasIncidents = counts !== undefined && counts.all > 0;
   const reportAction = canReport && {
     label: t('incidents.report'),
@@ -31,10 +31,11 @@ export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>):
         onChange={(search) => setFilter({ ...filter, search })}
       />
       <FilterPills
-        value={filter.type}
-        onChange={(type) => setFilter({ ...filter, type })}
+        value={filter.category}
+        onChange={(category) => setFilter({ ...filter, category })}
         options={[
           { value: 'all', label: t('common.all'), count: counts.all },
+          { value: 'unclosed', label: t('incidents.unclosed'), count: counts.unclosed },
           ...INCIDENT_TYPES.map((type) => ({ value: type, label: t(`incidents.types.${type}`), count: counts[type] })),
         ]}
       />

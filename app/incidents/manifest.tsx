@@ -1,10 +1,13 @@
 import { Stack } from '@/components/screen/stack';
 import type { IncidentType } from '@/models/incidents';
 import type { FeatureManifest } from '@/types/features';
+import { AccidentNoticesCard } from './AccidentNoticesCard';
 import { listIncidentActivities } from './fieldActivities';
 import { IncidentDetailScreen } from './IncidentDetailScreen';
 import { IncidentFormScreen } from './IncidentFormScreen';
 import { IncidentListScreen } from './IncidentListScreen';
+import { InvestigationFormScreen } from './InvestigationFormScreen';
+import { SgkNoticeFormScreen } from './SgkNoticeFormScreen';
 import { IncidentEntryTiles, IncidentsTile } from './tiles';
 
 declare module '@/types/navigation' {
@@ -12,13 +15,22 @@ declare module '@/types/navigation' {
     IncidentList: undefined;
     IncidentDetail: { id: string };
     IncidentForm: { id?: string; type?: IncidentType };
+    InvestigationForm: { id: string };
+    SgkNoticeForm: { id: string };
   }
 }
 
 export const incidentsFeature: FeatureManifest = {
   listScreens: <Stack.Screen name="IncidentList" component={IncidentListScreen} />,
   detailScreens: <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />,
-  formScreens: <Stack.Screen name="IncidentForm" component={IncidentFormScreen} />,
+  formScreens: (
+    <>
+      <Stack.Screen name="IncidentForm" component={IncidentFormScreen} />
+      <Stack.Screen name="InvestigationForm" component={InvestigationFormScreen} />
+      <Stack.Screen name="SgkNoticeForm" component={SgkNoticeFormScreen} />
+    </>
+  ),
+  dashboardCards: [{ order: 20, permissions: ['incident:recordSgkNotice'], Component: AccidentNoticesCard }],
   tiles: [
     {
       menu: 'safety',

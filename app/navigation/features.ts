@@ -1,4 +1,5 @@
 import { actionsFeature } from '@/app/actions/manifest';
+import { auditsFeature } from '@/app/audits/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
 import { hazmatFeature } from '@/app/hazmat/manifest';
@@ -14,6 +15,7 @@ import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
   actionsFeature,
+  auditsFeature,
   dashboardFeature,
   documentsFeature,
   hazmatFeature,

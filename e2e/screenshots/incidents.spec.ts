@@ -38,3 +38,47 @@ test('incident form offline', async ({ openPhone }) => {
   await expect(phone.getText(t('sync.pending'))).toBeVisible();
   await captureScreen(phone, 'incidents-09-field-entry');
 });
+
+test('an accident from report to closing', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  await api.createRecord(admin, 'people', {
+    fullName: 'Okan Ateş',
+    jobTitle: 'Depo işçisi',
+    nationalId: '10000000146',
+    hireDate: '2024-03-01',
+  });
+  const phone = await openPhone(admin);
+  const description = 'Yükleme rampasından inerken <b>ıslak</b> basamakta kaydı.';
+  await phone.openTab(t('shell.fieldEntry.title'));
+  await phone.tap(t('incidents.types.accident'));
+  await phone.fillField(t('incidents.fields.description'), description);
+  await phone.selectOption(t('incidents.fields.personId'), /Okan Ateş/);
+  await phone.fillField(t('incidents.fields.injury'), 'Sağ ayak bileğinde burkulma');
+  await phone.addPhoto();
+  await captureScreen(phone, 'incidents-10-accident-form');
+  await phone.tap(t('incidents.save'));
+  await phone.openTab(t('dashboard.title'));
+  await expect(phone.getText(t('incidents.sgk.dashboardTitle'))).toBeVisible();
+  await captureScreen(phone, 'incidents-11-dashboard');
+  await phone.tap(t('common.wholeOrganization'));
+  await captureScreen(phone, 'incidents-12-accident');
+
+  await phone.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await phone.tap(t('incidents.sgk.copy'));
+  await expect.poll(() => phone.page.evaluate(() => navigator.clipboard.readText())).toContain('10000000146');
+  await phone.tap(t('incidents.sgk.record'));
+  await phone.fillField(t('incidents.fields.sgkReference'), '41-7730388');
+  await captureScreen(phone, 'incidents-13-sgk-notice');
+  await phone.tap(t('common.save'));
+  await phone.tap(t('incidents.investigate'));
+  await phone.fillField(t('incidents.fields.rootCause'), 'Oluk, yağmur suyunu basamaklara akıtıyor.');
+  await phone.selectOption(t('incidents.fields.rootCauseCategory'), t('incidents.causes.environment'));
+  await captureScreen(phone, 'incidents-14-investigation');
+  await phone.tap(t('common.save'));
+  await phone.tap(t('incidents.close'));
+  await expect(phone.getText(t('incidents.closedOn'))).toBeVisible();
+  await phone.getControl(t('actions.add')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'incidents-15-closed');
+  const text = await captureReport(phone, 'incidents-report', () => phone.tap(t('common.sharePdf')));
+  expect(text).toContain(description);
+});

@@ -1,5 +1,20 @@
 const types = { nearMiss: 'Near miss', accident: 'Accident' };
 
+const statuses = {
+  open: 'Open',
+  investigated: 'Investigated',
+  closed: 'Closed',
+};
+
+const causes = {
+  equipment: 'Machine or equipment',
+  environment: 'Work environment',
+  procedure: 'Method or instruction',
+  training: 'Training or competence',
+  behavior: 'Unsafe act',
+  management: 'Planning or supervision',
+};
+
 const fields = {
   type: 'Type',
   description: 'What happened?',
@@ -9,6 +24,15 @@ const fields = {
   lat: 'Latitude',
   lng: 'Longitude',
   lostDays: 'Lost days',
+  personId: 'Injured person',
+  injury: 'Injury',
+  witnesses: 'Witnesses',
+  rootCause: 'Root cause',
+  rootCauseCategory: 'Kind of cause',
+  investigationNotes: 'Investigation notes',
+  sgkDueAt: 'SGK deadline',
+  sgkReference: 'SGK reference',
+  sgkReportedAt: 'SGK notified on',
 };
 
 export const incidents = {
@@ -22,8 +46,72 @@ export const incidents = {
   reportedBy: 'Reported by',
   emptyTitle: 'No incidents yet',
   emptyMessage: 'Near misses and accidents appear here as soon as they are reported.',
+  description: 'Description',
+  status: 'Status',
+  unclosed: 'Active',
+  closedOn: 'Closed on',
+  injuryPlaceholder: 'Such as: Cut on the left hand',
+  witnessesHint: 'Their names, and what they saw.',
+  investigation: 'Investigation',
+  investigator: 'Investigated by',
+  investigate: 'Investigate',
+  editInvestigation: 'Edit investigation',
+  rootCauseHint: 'Keep asking why until you reach something that the workplace can change.',
+  investigationNotesHint: 'The sequence of events, statements and contributing causes.',
+  close: 'Close incident',
+  reopen: 'Reopen',
+  register: 'Incident register',
+  export: 'Export to Excel',
+  reportTitles: {
+    nearMiss: 'Near-miss report',
+    accident: 'Work accident report',
+  },
+  sgk: {
+    title: 'Whom the law says to tell',
+    dashboardTitle: 'Accidents to report to SGK',
+    notice: 'SGK notice',
+    pending: 'SGK notice pending',
+    police: 'Police or gendarmerie, at once',
+    policeHint: 'Call 112, or the station for the workplace’s area.',
+    notify: 'SGK',
+    dueOn: 'SGK, by {{date}}',
+    datePattern: 'dddd D MMMM',
+    dueHint: 'The cautious date: Saturdays count, Sundays and holidays do not.',
+    dueAfterSync: 'The period is short and has already begun. The last day appears once this report is synced.',
+    summary: 'Summary for the notice',
+    summaryHint: 'Workplace, person, time and injury',
+    copy: 'Copy',
+    copied: 'Summary copied',
+    record: 'Record SGK reference',
+    correct: 'Correct SGK reference',
+    referenceHint: 'The number that SGK gave the notice. Recording it stops the daily e-mails.',
+    employer: 'Employer',
+    workplaceNumber: 'SGK workplace number',
+  },
+  errors: {
+    incident_closed: 'This incident is closed. Reopen it first.',
+    incident_not_closed: 'This incident is already open.',
+    incident_not_open: 'This report has been reviewed. Ask the safety specialist to change it.',
+    incident_not_accident: 'Only an accident is reported to SGK.',
+    investigation_required: 'Record the root cause before closing an accident.',
+    sgk_reference_required: 'Record the SGK reference before closing an accident.',
+  },
   types,
+  statuses,
+  causes,
   typeHints: { nearMiss: 'Nobody was hurt', accident: 'Someone was hurt' },
   fields,
-  records: { incident: { name: 'Incident', fields, values: types } },
+  records: {
+    incident: {
+      name: 'Incident',
+      fields,
+      values: { ...types, ...causes },
+      events: {
+        investigate: 'Investigated',
+        recordSgkNotice: 'SGK reference recorded',
+        close: 'Closed',
+        reopen: 'Reopened',
+      },
+    },
+  },
 };

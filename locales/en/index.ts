@@ -1,5 +1,6 @@
 import { actions } from './actions';
 import { auditLog } from './auditLog';
+import { audits } from './audits';
 import { auth } from './auth';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -25,6 +26,7 @@ import { workPlan } from './workPlan';
 export const en = {
   actions,
   auditLog,
+  audits,
   auth,
   common,
   dashboard,

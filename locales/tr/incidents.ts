@@ -2,6 +2,21 @@ import type { incidents as english } from '../en/incidents';
 
 const types = { nearMiss: 'Ramak kala', accident: 'İş kazası' };
 
+const statuses = {
+  open: 'Açık',
+  investigated: 'İncelendi',
+  closed: 'Kapatıldı',
+};
+
+const causes = {
+  equipment: 'Makine veya ekipman',
+  environment: 'Çalışma ortamı',
+  procedure: 'Yöntem veya talimat',
+  training: 'Eğitim veya yetkinlik',
+  behavior: 'Güvensiz davranış',
+  management: 'Planlama veya gözetim',
+};
+
 const fields = {
   type: 'Tür',
   description: 'Ne oldu?',
@@ -11,6 +26,15 @@ const fields = {
   lat: 'Enlem',
   lng: 'Boylam',
   lostDays: 'Kayıp iş günü',
+  personId: 'Kazazede',
+  injury: 'Yaralanma',
+  witnesses: 'Tanıklar',
+  rootCause: 'Kök neden',
+  rootCauseCategory: 'Neden türü',
+  investigationNotes: 'İnceleme notları',
+  sgkDueAt: 'SGK için son gün',
+  sgkReference: 'SGK referans no',
+  sgkReportedAt: 'SGK bildirim tarihi',
 };
 
 export const incidents: typeof english = {
@@ -24,8 +48,72 @@ export const incidents: typeof english = {
   reportedBy: 'Bildiren',
   emptyTitle: 'Henüz olay yok',
   emptyMessage: 'Ramak kala olayları ve iş kazaları bildirildiği anda burada görünür.',
+  description: 'Olayın oluş şekli',
+  status: 'Durum',
+  unclosed: 'Aktif',
+  closedOn: 'Kapanış tarihi',
+  injuryPlaceholder: 'Örnek: Sol elde kesik',
+  witnessesHint: 'Adları ve gördükleri.',
+  investigation: 'Olay incelemesi',
+  investigator: 'İnceleyen',
+  investigate: 'Olayı incele',
+  editInvestigation: 'İncelemeyi düzenle',
+  rootCauseHint: 'İşyerinin değiştirebileceği bir nedene ulaşana kadar “neden” diye sorun.',
+  investigationNotesHint: 'Olayın akışı, ifadeler ve katkıda bulunan nedenler.',
+  close: 'Olayı kapat',
+  reopen: 'Yeniden aç',
+  register: 'Olay kayıtları',
+  export: 'Excel’e aktar',
+  reportTitles: {
+    nearMiss: 'Ramak kala raporu',
+    accident: 'İş kazası raporu',
+  },
+  sgk: {
+    title: 'Yasal bildirimler',
+    dashboardTitle: 'SGK’ye bildirilecek kazalar',
+    notice: 'SGK bildirimi',
+    pending: 'SGK bildirimi bekliyor',
+    police: 'Polis veya jandarmaya, derhal',
+    policeHint: '112’yi veya işyerinin bağlı olduğu karakolu arayın.',
+    notify: 'SGK’ye',
+    dueOn: 'SGK’ye, en geç {{date}}',
+    datePattern: 'D MMMM dddd',
+    dueHint: 'İhtiyatlı tarih: cumartesi sayılır, pazar ve resmî tatiller sayılmaz.',
+    dueAfterSync: 'Süre kısadır ve işlemeye başlamıştır. Son gün, bildirim eşitlenince görünür.',
+    summary: 'Bildirim özeti',
+    summaryHint: 'İşyeri, kazazede, zaman ve yaralanma',
+    copy: 'Kopyala',
+    copied: 'Özet kopyalandı',
+    record: 'SGK referansını kaydet',
+    correct: 'SGK referansını düzelt',
+    referenceHint: 'SGK’nin bildirime verdiği numara. Kaydedilince günlük e-postalar durur.',
+    employer: 'İşveren',
+    workplaceNumber: 'SGK işyeri sicil no',
+  },
+  errors: {
+    incident_closed: 'Bu olay kapatılmış. Önce yeniden açın.',
+    incident_not_closed: 'Bu olay zaten açık.',
+    incident_not_open: 'Bu bildirim incelenmiş. Değişiklik için İSG uzmanına başvurun.',
+    incident_not_accident: 'SGK’ye yalnızca iş kazaları bildirilir.',
+    investigation_required: 'Kazayı kapatmadan önce kök nedeni kaydedin.',
+    sgk_reference_required: 'Kazayı kapatmadan önce SGK referansını kaydedin.',
+  },
   types,
+  statuses,
+  causes,
   typeHints: { nearMiss: 'Yaralanan olmadı', accident: 'Yaralanan var' },
   fields,
-  records: { incident: { name: 'Olay', fields, values: types } },
+  records: {
+    incident: {
+      name: 'Olay',
+      fields,
+      values: { ...types, ...causes },
+      events: {
+        investigate: 'İncelendi',
+        recordSgkNotice: 'SGK referansı kaydedildi',
+        close: 'Kapatıldı',
+        reopen: 'Yeniden açıldı',
+      },
+    },
+  },
 };

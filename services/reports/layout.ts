@@ -85,10 +85,11 @@ export function renderFacts(facts: [string, Content][]): Markup {
   return buildHtml`<table class="facts">${rows}</table>`;
 }
 
-/** The header row repeats on every page. */
-export function renderTable(headers: string[], rows: Content[][]): Markup {
+/** The header row repeats on every page. Without `widthPercents` the columns follow their content. */
+export function renderTable(headers: string[], rows: Content[][], widthPercents: number[] = []): Markup {
   if (rows.length === 0) return buildHtml`<p class="muted">${translate('common.report.noRecords')}</p>`;
   return buildHtml`<table>
+    <colgroup>${widthPercents.map((percent) => buildHtml`<col style="width: ${percent}%" />`)}</colgroup>
     <thead><tr>${headers.map((header) => buildHtml`<th>${header}</th>`)}</tr></thead>
     <tbody>${rows.map((cells) => buildHtml`<tr>${cells.map((cell) => buildHtml`<td>${cell}</td>`)}</tr>`)}</tbody>
   </table>`;

@@ -1,6 +1,31 @@
 import type { Schemas } from '../../src/api.js';
+import { closeIncident, investigateIncident, recordSgkNotice } from '../../src/modules/incidents/commands.js';
 import { saveIncident } from '../../src/modules/incidents/service.js';
-import { createAs, type Demo, getRelativeInstant, uploadAs } from './demo.js';
+import { createAs, type Demo, getRelativeDate, getRelativeInstant, uploadAs, writeAs } from './demo.js';
+import { getDemoPersonId } from './workforce/people.js';
+
+async function seedClosedAccident(demo: Demo): Promise<void> {
+  const fields: Schemas['IncidentFields'] = {
+    type: 'accident',
+    description: 'Operatör, sıkışan bidonu çıkarırken elini konveyör korumasının kenarında kesti.',
+    occurredAt: getRelativeInstant(-23, '11:20'),
+    unitId: demo.unitIds.filling,
+    personId: await getDemoPersonId(demo, 'Hüseyin Kurt'),
+    injury: 'Sol elde kesik',
+    witnesses: 'Cemal Bulut, Fatma Aslan',
+    lostDays: 3,
+  };
+  const id = await createAs(demo, 'safety', saveIncident, fields);
+  await writeAs(demo, 'safety', async (context) => {
+    await recordSgkNotice(context, id, { sgkReference: '41-7730215', sgkReportedAt: getRelativeDate(-22) });
+    await investigateIncident(context, id, {
+      rootCauseCategory: 'procedure',
+      rootCause: 'Hat talimatı, sıkışma giderilmeden önce konveyörün durdurulmasını istemiyor.',
+      investigationNotes: 'Koruma sacının kenarı çapaklıydı. Sıkışma her vardiyada iki üç kez yaşanıyor.',
+    });
+    await closeIncident(context, id);
+  });
+}
 
 export async function seedIncidents(demo: Demo): Promise<void> {
   const { unitIds } = demo;
@@ -25,10 +50,14 @@ export async function seedIncidents(demo: Demo): Promise<void> {
   const specialistReports: Schemas['IncidentFields'][] = [
     {
       type: 'accident',
-      description: 'Operatör, sıkışan bidonu çıkarırken elini konveyör korumasının kenarında kesti.',
-      occurredAt: getRelativeInstant(-23, '11:20'),
-      unitId: unitIds.filling,
-      lostDays: 3,
+      description: 'Depo işçisi, yükleme rampasından inerken ıslak basamakta kaydı.',
+      occurredAt: getRelativeInstant(-1, '15:50'),
+      unitId: unitIds.warehouse,
+      personId: await getDemoPersonId(demo, 'Okan Ateş'),
+      injury: 'Sağ ayak bileğinde burkulma',
+      witnesses: 'Hasan Korkmaz',
+      lostDays: 2,
+      photoUrls: [await uploadAs(demo, 'safety', 'warehouse.jpg')],
     },
     {
       type: 'nearMiss',
@@ -39,4 +68,5 @@ export async function seedIncidents(demo: Demo): Promise<void> {
   ];
   for (const fields of fieldReports) await createAs(demo, 'field', saveIncident, fields);
   for (const fields of specialistReports) await createAs(demo, 'safety', saveIncident, fields);
+  await seedClosedAccident(demo);
 }

@@ -1,6 +1,7 @@
 import { findUserWithAccess } from '../../src/modules/accounts/account/queries.js';
 import type { Runtime } from '../../src/runtime.js';
 import { DEMO_LOGINS } from '../logins.js';
+import { seedAudits } from './audits.js';
 import { seedHazmat } from './hazmat.js';
 import { seedIncidents } from './incidents.js';
 import { seedOrganizations } from './organizations.js';
@@ -14,6 +15,7 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   const demo = await seedOrganizations(runtime);
   await seedPersonnel(demo);
   await seedIncidents(demo);
+  await seedAudits(demo);
   await seedTasks(demo);
   await seedHazmat(demo);
 }

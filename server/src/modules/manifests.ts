@@ -1,4 +1,5 @@
 import { actionsManifest } from './actions/manifest.js';
+import { auditsManifest } from './audits/manifest.js';
 import { coreManifest } from './core-manifest.js';
 import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
@@ -14,6 +15,7 @@ import type { ModuleManifest } from './manifest.js';
 
 export const MANIFESTS: ModuleManifest[] = [
   actionsManifest,
+  auditsManifest,
   coreManifest,
   deadlinesManifest,
   documentsManifest,

@@ -7,6 +7,13 @@ export const INCIDENT_FIELDS: Schemas['IncidentFields'] = {
   occurredAt: '2027-01-04T06:35:00.000Z',
 };
 
+export const INVESTIGATION: Schemas['InvestigationInput'] = {
+  rootCause: 'The walkway crosses the reversing area.',
+  rootCauseCategory: 'environment',
+};
+
+export const SGK_NOTICE: Schemas['SgkNoticeInput'] = { sgkReference: '2027-000123' };
+
 export function createIncident(
   client: TestClient,
   fields: Partial<Schemas['IncidentInput']> = {},

@@ -1,5 +1,6 @@
 import type { ModuleManifest } from '../manifest.js';
-import { incidentType } from './queries.js';
+import { accidentMailJob, dailyAccidentMailJob } from './accident-mail/jobs.js';
+import { incidentType, SELECT_SGK_DEADLINES } from './queries.js';
 import { incidentRouter } from './routes.js';
 
 export const incidentsManifest: ModuleManifest = {
@@ -10,5 +11,17 @@ export const incidentsManifest: ModuleManifest = {
     { permission: 'incident:readAccidents', module: 'safety', roles: ['hr'] },
     { permission: 'incident:readOwn', module: 'safety', roles: ['field'] },
     { permission: 'incident:write', module: 'safety', roles: ['admin', 'safety', 'field'] },
+    { permission: 'incident:investigate', module: 'safety', roles: ['admin', 'safety'] },
+    { permission: 'incident:recordSgkNotice', module: 'safety', roles: ['admin', 'safety', 'hr'] },
+  ],
+  queuedJobs: [accidentMailJob],
+  scheduledJobs: [dailyAccidentMailJob],
+  deadlineSources: [
+    {
+      kind: 'sgkNoticeDue',
+      recordType: incidentType,
+      label: { en: 'SGK accident notice', tr: 'SGK iş kazası bildirimi' },
+      selectDeadlines: SELECT_SGK_DEADLINES,
+    },
   ],
 };

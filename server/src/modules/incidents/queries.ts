@@ -18,7 +18,11 @@ export const incidentType: RecordType<Schemas['Incident']> = {
   getTitle: (incident) => (incident.type === 'nearMiss' ? incident.description : ''),
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('incidents')}, unit_id AS "unitId", type, format_instant(occurred_at) AS "occurredAt",
-      description, lat, lng, photo_urls AS "photoUrls", lost_days AS "lostDays"
+      description, lat, lng, photo_urls AS "photoUrls", lost_days AS "lostDays", person_id AS "personId", injury,
+      witnesses, status, root_cause AS "rootCause", root_cause_category AS "rootCauseCategory",
+      investigation_notes AS "investigationNotes", investigated_by AS "investigatedBy",
+      format_instant(closed_at) AS "closedAt", sgk_due_at AS "sgkDueAt", sgk_reference AS "sgkReference",
+      sgk_reported_at AS "sgkReportedAt"
     FROM incidents
     WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND (
       ${isPermitted(member, 'incident:read')}
@@ -26,16 +30,59 @@ export const incidentType: RecordType<Schemas['Incident']> = {
       OR (${isPermitted(member, 'incident:readOwn')} AND created_by = ${member.userId}))`,
 };
 
+export const SELECT_SGK_DEADLINES = sql`
+  SELECT incidents.org_id, incidents.id AS record_id, unit_id, coalesce(units.name, '') AS title,
+    incidents.created_by AS recipient_id, sgk_due_at AS due_date, NULL::timestamptz AS due_at
+  FROM incidents
+  LEFT JOIN units ON units.org_id = incidents.org_id AND units.id = incidents.unit_id
+  WHERE incidents.type = 'accident' AND sgk_reference IS NULL AND sgk_due_at IS NOT NULL`;
+
 export async function upsertIncident(
   { database }: WriteContext,
   edit: RecordEdit,
-  fields: Schemas['IncidentFields'],
+  fields: Schemas['IncidentFields'] & Pick<Schemas['Incident'], 'sgkDueAt'>,
 ): Promise<void> {
   await database.execute(sql`
-    INSERT INTO incidents (${EDIT_COLUMNS}, unit_id, type, occurred_at, description, lat, lng, photo_urls, lost_days)
+    INSERT INTO incidents (${EDIT_COLUMNS}, unit_id, type, occurred_at, description, lat, lng, photo_urls, lost_days,
+      person_id, injury, witnesses, sgk_due_at)
     VALUES (${listEditValues(edit)}, ${fields.unitId}, ${fields.type}, ${fields.occurredAt}, ${fields.description},
-      ${fields.lat}, ${fields.lng}, ${fields.photoUrls ?? []}, ${fields.lostDays ?? 0})
+      ${fields.lat}, ${fields.lng}, ${fields.photoUrls ?? []}, ${fields.lostDays ?? 0}, ${fields.personId},
+      ${fields.injury}, ${fields.witnesses}, ${fields.sgkDueAt})
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, unit_id = excluded.unit_id, type = excluded.type,
       occurred_at = excluded.occurred_at, description = excluded.description, lat = excluded.lat, lng = excluded.lng,
-      photo_urls = excluded.photo_urls, lost_days = excluded.lost_days`);
+      photo_urls = excluded.photo_urls, lost_days = excluded.lost_days, person_id = excluded.person_id,
+      injury = excluded.injury, witnesses = excluded.witnesses, sgk_due_at = excluded.sgk_due_at`);
+}
+
+export async function updateInvestigation(
+  { database, member }: WriteContext,
+  id: string,
+  input: Schemas['InvestigationInput'],
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE incidents SET status = 'investigated', root_cause = ${input.rootCause},
+      root_cause_category = ${input.rootCauseCategory}, investigation_notes = ${input.investigationNotes},
+      investigated_by = ${member.userId}
+    WHERE org_id = ${member.orgId} AND id = ${id}`);
+}
+
+export async function updateIncidentStatus(
+  { database, member, now }: WriteContext,
+  id: string,
+  status: Schemas['Incident']['status'],
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE incidents SET status = ${status}, closed_at = ${status === 'closed' ? now : null}
+    WHERE org_id = ${member.orgId} AND id = ${id}`);
+}
+
+export async function updateSgkNotice(
+  { database, member }: WriteContext,
+  id: string,
+  reference: string,
+  reportedAt: string,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE incidents SET sgk_reference = ${reference}, sgk_reported_at = ${reportedAt}
+    WHERE org_id = ${member.orgId} AND id = ${id}`);
 }

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { handleRecordWrite } from '../../http/handlers.js';
+import { closeIncident, investigateIncident, recordSgkNotice, reopenIncident } from './commands.js';
 import { incidentType } from './queries.js';
 import { deleteIncident, saveIncident } from './service.js';
 
@@ -7,3 +8,7 @@ export const incidentRouter = Router();
 
 incidentRouter.put('/incidents/:id', handleRecordWrite(incidentType, saveIncident));
 incidentRouter.delete('/incidents/:id', handleRecordWrite(incidentType, deleteIncident));
+incidentRouter.post('/incidents/:id/investigate', handleRecordWrite(incidentType, investigateIncident));
+incidentRouter.post('/incidents/:id/record-sgk-notice', handleRecordWrite(incidentType, recordSgkNotice));
+incidentRouter.post('/incidents/:id/close', handleRecordWrite(incidentType, closeIncident));
+incidentRouter.post('/incidents/:id/reopen', handleRecordWrite(incidentType, reopenIncident));

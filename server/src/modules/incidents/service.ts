@@ -1,11 +1,18 @@
-import { requirePermission } from '../../access/permissions.js';
+import type { Member } from '../../access/members.js';
+import { hasPermission, requirePermission } from '../../access/permissions.js';
 import { requireWritableUnit } from '../../access/scope.js';
 import type { Schemas } from '../../api.js';
+import { ConflictError } from '../../http/errors.js';
+import { enqueueJob } from '../../jobs/queries.js';
 import type { WriteContext } from '../../sync/context.js';
-import { deleteRecord, type Saved, saveRecord } from '../../sync/records.js';
+import { deleteRecord, getRecord, type Saved, saveRecord } from '../../sync/records.js';
+import { getCalendarDate } from '../../utils/dates.js';
 import { attachFiles } from '../files/service.js';
 import { notifyMembers } from '../notifications/service.js';
+import { personType } from '../personnel/people/queries.js';
+import { accidentMailJob } from './accident-mail/jobs.js';
 import { incidentType, upsertIncident } from './queries.js';
+import { calculateSgkDueDate } from './sgk-deadline.js';
 
 const NOTIFICATION_TITLES = {
   nearMiss: { en: 'New near miss', tr: 'Yeni ramak kala bildirimi' },
@@ -25,6 +32,12 @@ function notifyNewIncident(context: WriteContext, id: string, type: Schemas['Inc
   });
 }
 
+/** Once a report is investigated or closed, only those who investigate may change or delete it. */
+function requireChangeable(member: Member, { id, status }: Schemas['Incident']): void {
+  if (status === 'open' || hasPermission(member, 'incident:investigate')) return;
+  throw new ConflictError('incident_not_open', `Incident ${id} has status ${status}; expected open.`);
+}
+
 export async function saveIncident(
   context: WriteContext,
   id: string,
@@ -33,13 +46,25 @@ export async function saveIncident(
   requirePermission(context.member, 'incident:write');
   await requireWritableUnit(context, input.unitId);
   return saveRecord(context, incidentType, id, input, async (edit, existing) => {
-    await upsertIncident(context, edit, input);
+    if (existing) requireChangeable(context.member, existing);
+    // Otherwise an accident could be closed without its investigation and SGK reference.
+    if (existing?.status === 'closed' && existing.type !== input.type) {
+      throw new ConflictError('incident_closed', `Incident ${id} has status closed, so its type cannot change.`);
+    }
+    if (input.personId && input.personId !== existing?.personId) await getRecord(context, personType, input.personId);
+
+    const isAccident = input.type === 'accident';
+    const date = getCalendarDate(new Date(input.occurredAt), context.member.timeZone);
+    await upsertIncident(context, edit, { ...input, sgkDueAt: isAccident ? calculateSgkDueDate(date) : null });
     await attachFiles(context, incidentType, id, input.photoUrls ?? []);
-    if (!existing) await notifyNewIncident(context, id, input.type);
+
+    const isNewAccident = isAccident && existing?.type !== 'accident';
+    if (!existing || isNewAccident) await notifyNewIncident(context, id, input.type);
+    if (isNewAccident) await enqueueJob(context, accidentMailJob, id);
   });
 }
 
 export async function deleteIncident(context: WriteContext, id: string): Promise<void> {
   requirePermission(context.member, 'incident:write');
-  await deleteRecord(context, incidentType, id);
+  await deleteRecord(context, incidentType, id, (incident) => requireChangeable(context.member, incident));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createIncident, INCIDENT_FIELDS } from '../../incidents/factories.js';
+import { createIncident, INCIDENT_FIELDS, INVESTIGATION, SGK_NOTICE } from '../../incidents/factories.js';
+import { createPerson } from '../../personnel/factories.js';
 import type { AccessCases } from '../matrix.js';
 
 export default {
@@ -9,10 +10,19 @@ export default {
       allowedRoles: ['admin', 'safety', 'field'],
       module: 'safety',
       isUnitScoped: true,
-      prepareRequest: async ({ owner, unitId }) => ({
+      prepareRequest: async ({ clients, owner, unitId }) => ({
         method: 'put',
         path: `/incidents/${randomUUID()}`,
-        body: { ...INCIDENT_FIELDS, unitId, photoUrls: [await owner.uploadFile()] },
+        body: {
+          ...INCIDENT_FIELDS,
+          type: 'accident',
+          personId: (await createPerson(clients.admin, { unitId })).id,
+          injury: 'Cut',
+          witnesses: 'Ali Güler',
+          lostDays: 2,
+          unitId,
+          photoUrls: [await owner.uploadFile()],
+        },
       }),
     },
     {
@@ -24,6 +34,49 @@ export default {
         method: 'delete',
         path: `/incidents/${(await createIncident(owner, { unitId })).id}`,
       }),
+    },
+    {
+      operationId: 'investigateIncident',
+      allowedRoles: ['admin', 'safety'],
+      module: 'safety',
+      isUnitScoped: true,
+      prepareRequest: async ({ clients, unitId }) => ({
+        method: 'post',
+        path: `/incidents/${(await createIncident(clients.admin, { unitId })).id}/investigate`,
+        body: INVESTIGATION,
+      }),
+    },
+    {
+      operationId: 'recordSgkNotice',
+      allowedRoles: ['admin', 'safety', 'hr'],
+      module: 'safety',
+      isUnitScoped: true,
+      prepareRequest: async ({ clients, unitId }) => ({
+        method: 'post',
+        path: `/incidents/${(await createIncident(clients.admin, { unitId, type: 'accident' })).id}/record-sgk-notice`,
+        body: SGK_NOTICE,
+      }),
+    },
+    {
+      operationId: 'closeIncident',
+      allowedRoles: ['admin', 'safety'],
+      module: 'safety',
+      isUnitScoped: true,
+      prepareRequest: async ({ clients, unitId }) => ({
+        method: 'post',
+        path: `/incidents/${(await createIncident(clients.admin, { unitId })).id}/close`,
+      }),
+    },
+    {
+      operationId: 'reopenIncident',
+      allowedRoles: ['admin', 'safety'],
+      module: 'safety',
+      isUnitScoped: true,
+      async prepareRequest({ owner, unitId }) {
+        const { id } = await createIncident(owner, { unitId });
+        await owner.post(`/incidents/${id}/close`).expect(200);
+        return { method: 'post', path: `/incidents/${id}/reopen` };
+      },
     },
   ],
   feed: [

@@ -1,0 +1,123 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { translate } from '@/locales/i18n';
+import { isOneOf, type Page, type Replica } from '@/services/database/replica';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { LocalRecord, Schemas } from '@/types/api';
+import { getToday } from '@/utils/dates';
+import { type ActionSource, buildActionOverlay, listSourceActions } from './actions';
+import { calculateAuditScore, countAnswers } from './auditAnswers';
+import { findDashboard } from './dashboard';
+import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+
+export type Audit = LocalRecord<'audit'>;
+export type AuditModule = Schemas['AuditModule'];
+
+export interface AuditFilter {
+  module: AuditModule;
+  status: 'all' | 'overdue' | Audit['result'];
+  search: string;
+}
+
+/** A new audit that is not finished. Its questions may lack answers. */
+export interface AuditDraft extends Pick<Audit, 'module' | 'title' | 'unitId' | 'sections'> {
+  draftKey: string;
+  savedAt: string;
+}
+
+export const NEW_AUDIT_DRAFT_PREFIX = 'audit:new:';
+
+const AUDITS: Collection<'audit'> = { type: 'audit', path: '/audits' };
+const NEWEST_FIRST = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC`;
+
+function buildCondition(module: AuditModule, status: AuditFilter['status']): Sql {
+  const isInModule = sql`body ->> 'module' = ${module}`;
+  if (status === 'all') return isInModule;
+  if (status === 'overdue') return sql`${isInModule} AND body ->> 'isLatest' AND body ->> 'nextDueAt' < ${getToday()}`;
+  return sql`${isInModule} AND body ->> 'result' = ${status}`;
+}
+
+export function listAudits(replica: Replica, { module, status, search }: AuditFilter, page: Page): Promise<Audit[]> {
+  return replica.listRecords('audit', { where: buildCondition(module, status), search, orderBy: NEWEST_FIRST, page });
+}
+
+export function countAuditsByStatus(
+  replica: Replica,
+  module: AuditModule,
+): Promise<Record<AuditFilter['status'], number>> {
+  return replica.getRow(sql`
+    SELECT count(*) AS "all", count(*) FILTER (WHERE ${buildCondition(module, 'overdue')}) AS overdue,
+      count(*) FILTER (WHERE ${buildCondition(module, 'findings')}) AS findings,
+      count(*) FILTER (WHERE ${buildCondition(module, 'pass')}) AS pass
+    FROM ${replica.selectRecords('audit')} WHERE ${buildCondition(module, 'all')}`);
+}
+
+export function countAuditsOfChecklist(replica: Replica, checklistId: string): Promise<number> {
+  return replica.countRecords('audit', { where: sql`body ->> 'checklistId' = ${checklistId}` });
+}
+
+/** The audits that the dashboard counts as overdue, of both modules. */
+export async function listCountedAudits(replica: Replica): Promise<Audit[]> {
+  const ids = (await findDashboard(replica))?.overdueAudits.ids ?? [];
+  return replica.listRecords('audit', { where: isOneOf(sql`id`, ids), orderBy: sql`body ->> 'nextDueAt'` });
+}
+
+export function listOwnAudits(replica: Replica, limit: number): Promise<Audit[]> {
+  const where = sql`body ->> 'createdBy' = ${replica.userId}`;
+  return replica.listRecords('audit', { where, orderBy: NEWEST_FIRST, page: { limit, offset: 0 } });
+}
+
+export async function listAuditDrafts(replica: Replica): Promise<AuditDraft[]> {
+  const rows = await replica.readTable('drafts').listRows<{ draftKey: string; savedAt: string; fields: string }>(sql`
+    SELECT key AS draftKey, draft ->> 'savedAt' AS savedAt, draft -> 'values' AS fields
+    FROM drafts WHERE org_id = ${replica.orgId} AND instr(key, ${NEW_AUDIT_DRAFT_PREFIX}) = 1 ORDER BY savedAt DESC`);
+  return rows.map(({ fields, ...row }) => ({ ...JSON.parse(fields), ...row }));
+}
+
+/** The actions of a refused audit that never reached the server. Its correction has to carry them again. */
+export async function listRefusedActions(replica: Replica, auditId: string | null): Promise<Schemas['NewAction'][]> {
+  const audit = await replica.findRecord('audit', auditId);
+  if (audit?.syncState !== 'rejected') return [];
+  const actionIds = audit.sections.flatMap((section) => section.questions.map((question) => question.actionId));
+  return (await listSourceActions(replica, [audit.id]))
+    .filter(({ id, version }) => version === 0 && actionIds.includes(id))
+    .map(({ id, description, ownerUserId, dueAt, priority, kind }) => ({
+      id,
+      description,
+      ownerUserId,
+      dueAt,
+      priority,
+      kind,
+    }));
+}
+
+export function getAuditTitle({ title }: { title?: string | null }): string {
+  return title || translate('audits.audit');
+}
+
+export function getAuditSource({ id, module, unitId }: Pick<Audit, 'id' | 'module' | 'unitId'>): ActionSource {
+  return { module, unitId, sourceType: 'audit', sourceId: id };
+}
+
+export function buildAuditSave(
+  target: EditTarget<'audit'>,
+  fields: Required<Schemas['AuditFields']>,
+  actions: Schemas['NewAction'][],
+): WriteRequest {
+  const { id } = target;
+  const score = calculateAuditScore(countAnswers(fields.sections));
+  const request = buildSave(AUDITS, target, {
+    fields,
+    title: getAuditTitle(fields),
+    newRecord: { ...fields, score, isLatest: true },
+  });
+  const actionOverlays = actions.map((action) => buildActionOverlay(getAuditSource({ ...fields, id }), action));
+  return {
+    ...request,
+    body: { ...request.body, actions },
+    overlays: [...request.overlays, { type: 'audit', id, kind: 'update', fields: { score } }, ...actionOverlays],
+  };
+}
+
+export function buildAuditDeletion(audit: Audit): WriteRequest {
+  return buildDeletion(AUDITS, audit.id, getAuditTitle(audit));
+}

@@ -1,0 +1,28 @@
+import { requirePermission } from '../../../access/permissions.js';
+import { requireWritableUnit } from '../../../access/scope.js';
+import type { Schemas } from '../../../api.js';
+import type { WriteContext } from '../../../sync/context.js';
+import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { requireSameModule } from '../module-rules.js';
+import { findRecordModule } from '../queries.js';
+import { checklistType, upsertChecklist } from './queries.js';
+
+export async function saveChecklist(
+  context: WriteContext,
+  id: string,
+  input: Schemas['ChecklistInput'],
+): Promise<Saved<Schemas['Checklist']>> {
+  requirePermission(context.member, `${input.module}Checklist:write`);
+  await requireWritableUnit(context, input.unitId);
+  return saveRecord(context, checklistType, id, input, async (edit, existing) => {
+    requireSameModule('module', input.module, existing);
+    await upsertChecklist(context, edit, input);
+  });
+}
+
+/** The foreign key of `audits` refuses the deletion of a checklist that was used. */
+export async function deleteChecklist(context: WriteContext, id: string): Promise<void> {
+  const module = await findRecordModule(context, checklistType, id);
+  if (module) requirePermission(context.member, `${module}Checklist:write`);
+  await deleteRecord(context, checklistType, id);
+}
