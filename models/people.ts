@@ -53,6 +53,30 @@ export async function countPeople(replica: Replica, filter: PersonFilter): Promi
   return replica.countRecords('person', await buildPersonFilter(replica, filter));
 }
 
+export async function countPeopleByStatus(
+  replica: Replica,
+  unitId: string | null,
+): Promise<Record<PersonFilter['status'], number>> {
+  const { where } = await buildPersonFilter(replica, { status: 'all', unitId });
+  const rows = await replica.listRows<{ status: Person['status']; count: number }>(sql`
+    SELECT body ->> 'status' AS status, count(*) AS count FROM ${replica.selectRecords('person')} WHERE ${where} GROUP BY 1`);
+  const counts = { candidate: 0, active: 0, terminationPending: 0, terminated: 0 };
+  for (const { status, count } of rows) counts[status] = count;
+  const employed = counts.active + counts.terminationPending;
+  return { ...counts, employed, all: employed + counts.candidate + counts.terminated };
+}
+
+export async function findPersonByNationalId(
+  replica: Replica,
+  nationalId: string,
+  excludedId: string,
+): Promise<Person | null> {
+  const [identity] = await replica.listRows<{ id: string }>(sql`
+    SELECT id FROM ${replica.selectRecords('personIdentity')}
+    WHERE body ->> 'nationalId' = ${nationalId} AND id <> ${excludedId}`);
+  return replica.findRecord('person', identity?.id);
+}
+
 /** In Turkish name order. People outside the member's scope are absent. */
 export function listPeopleByIds(replica: Replica, ids: string[]): Promise<Person[]> {
   // The unary plus makes SQLite look the ids up instead of scanning the name index.

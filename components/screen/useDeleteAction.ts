@@ -8,14 +8,12 @@ import { truncateText } from '@/utils/text';
 
 const MAX_NAME_LENGTH = 120;
 
-/** The menu entry that confirms and queues a deletion, then leaves the record's screen. */
-export function useDeleteAction(request: WriteRequest): SheetAction {
+/** The menu entry that confirms and queues a deletion, for a row of a screen that stays open. */
+export function useRowDeleteAction(request: WriteRequest, onConfirmed?: () => void): SheetAction {
   const t = useTranslate();
-  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const deletion = useOperation(async () => {
-    // Leaves first: the record disappears as soon as the write is queued.
-    navigation.goBack();
+    onConfirmed?.();
     await queueWrite(request);
   }, t('common.deleted'));
 
@@ -29,4 +27,10 @@ export function useDeleteAction(request: WriteRequest): SheetAction {
     },
     onPress: deletion.run,
   };
+}
+
+/** Like `useRowDeleteAction`, and leaves the record's screen before the queued write makes the record disappear. */
+export function useDeleteAction(request: WriteRequest): SheetAction {
+  const navigation = useAppNavigation();
+  return useRowDeleteAction(request, () => navigation.goBack());
 }

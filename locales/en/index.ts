@@ -14,6 +14,7 @@ import { instructions } from './instructions';
 import { materials } from './materials';
 import { organization } from './organization';
 import { people } from './people';
+import { peopleImport } from './peopleImport';
 import { personItems } from './personItems';
 import { risks } from './risks';
 import { settings } from './settings';
@@ -40,6 +41,7 @@ export const en = {
   materials,
   organization,
   people,
+  peopleImport,
   personItems,
   risks,
   settings,

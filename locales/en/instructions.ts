@@ -34,10 +34,10 @@ export const instructions = {
   withdraw: 'Withdraw acknowledgement',
   withdrawTitle: 'Withdraw this acknowledgement?',
   withdrawMessage: '{{name}} is listed again as not having read this instruction.',
-  nonePendingTitle: 'Nobody is left',
-  nonePendingMessage: 'People who join the unit later appear here.',
-  noneAcknowledgedTitle: 'No acknowledgements yet',
-  noneAcknowledgedMessage: 'Under “Not yet”, tick the people who have read it.',
+  emptyRecipients: {
+    pending: { title: 'Nobody is left', message: 'People who join the unit later appear here.' },
+    acknowledged: { title: 'No acknowledgements yet', message: 'Under “Not yet”, tick the people who have read it.' },
+  },
   fields,
   records: {
     instruction: {

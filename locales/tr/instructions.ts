@@ -36,10 +36,13 @@ export const instructions: typeof english = {
   withdraw: 'Tebliği geri al',
   withdrawTitle: 'Tebliğ kaydı geri alınsın mı?',
   withdrawMessage: '{{name}} yeniden tebliğ bekleyenler arasında görünür.',
-  nonePendingTitle: 'Bekleyen kimse yok',
-  nonePendingMessage: 'Birime sonradan katılanlar burada görünür.',
-  noneAcknowledgedTitle: 'Henüz tebliğ kaydı yok',
-  noneAcknowledgedMessage: '“Bekleyen” listesinde talimatı okuyanları işaretleyin.',
+  emptyRecipients: {
+    pending: { title: 'Bekleyen kimse yok', message: 'Birime sonradan katılanlar burada görünür.' },
+    acknowledged: {
+      title: 'Henüz tebliğ kaydı yok',
+      message: '“Bekleyen” listesinde talimatı okuyanları işaretleyin.',
+    },
+  },
   fields,
   records: {
     instruction: {

@@ -16,7 +16,13 @@ paths:
             description: Includes the units below it.,
             schema: { $ref: '#/components/schemas/Id' },
           }
-        - { name: search, in: query, allowReserved: true, schema: { type: string, maxLength: 200 } }
+        - {
+            name: search,
+            in: query,
+            allowReserved: true,
+            allowEmptyValue: true,
+            schema: { type: string, maxLength: 200 },
+          }
       responses:
         '200': { $ref: '#/components/responses/Workbook' }
         default: { $ref: '#/components/responses/Problem' }

@@ -44,7 +44,11 @@ export async function setEmployment(client: TestClient, personId: string, change
   await executeWrite(getRuntime(), client, (context) => changeEmployment(context, personId, changes));
 }
 
-export const PPE_ITEM_FIELDS: Schemas['PpeItemFields'] = { item: 'Hard hat', issuedAt: '2026-06-01' };
+export const PPE_ITEM_FIELDS: Schemas['PpeItemFields'] = {
+  item: 'Hard hat',
+  issuedAt: '2026-06-01',
+  replaceBy: '2029-06-01',
+};
 
 export function createQualification(
   client: TestClient,

@@ -1,5 +1,7 @@
 import type { Language } from '../../api.js';
 
+export const SHEET_NAMES: Record<Language, string> = { en: 'Employees', tr: 'Çalışanlar' };
+
 /** The columns that an export writes and an import reads. */
 export const COLUMN_TITLES = {
   fullName: { en: 'Full name', tr: 'Adı soyadı' },

@@ -1,6 +1,7 @@
 import type { Role } from '../../api.js';
 import type { ModuleManifest } from '../manifest.js';
 import { peopleExportRouter } from './export/routes.js';
+import { peopleImportRouter } from './import/routes.js';
 import { acknowledgementType, instructionType } from './instructions/queries.js';
 import { instructionRouter } from './instructions/routes.js';
 import { personIdentityType, personType } from './people/queries.js';
@@ -14,7 +15,14 @@ const WRITER_ROLES: Role[] = ['admin', 'safety', 'hr'];
 const READER_ROLES: Role[] = [...WRITER_ROLES, 'hazmat', 'ops', 'physician'];
 
 export const personnelManifest: ModuleManifest = {
-  organizationRouters: [personRouter, qualificationRouter, ppeIssueRouter, instructionRouter, peopleExportRouter],
+  organizationRouters: [
+    personRouter,
+    qualificationRouter,
+    ppeIssueRouter,
+    instructionRouter,
+    peopleExportRouter,
+    peopleImportRouter,
+  ],
   recordTypes: [personType, personIdentityType, qualificationType, ppeIssueType, instructionType, acknowledgementType],
   deadlineSources: [qualificationDeadlineSource, ppeDeadlineSource],
   permissionGrants: [

@@ -3,6 +3,7 @@ import type { Role } from '../../../src/api.js';
 import {
   buildPersonFields,
   createInstruction,
+  createNationalId,
   createPerson,
   createPpeIssue,
   createQualification,
@@ -30,7 +31,7 @@ export default {
     buildWriteCase('savePerson', async ({ unitId }) => ({
       method: 'put',
       path: `/people/${randomUUID()}`,
-      body: buildPersonFields({ unitId }),
+      body: buildPersonFields({ unitId, birthDate: '1990-05-17', phone: '0555 000 00 00', email: 'ali@example.com' }),
     })),
     buildWriteCase('deletePerson', async (scenario) => ({
       method: 'delete',
@@ -39,7 +40,12 @@ export default {
     buildWriteCase('saveQualification', async (scenario) => ({
       method: 'put',
       path: `/qualifications/${randomUUID()}`,
-      body: { personId: await createPersonId(scenario), kind: 'Forklift licence' },
+      body: {
+        personId: await createPersonId(scenario),
+        kind: 'Forklift licence',
+        number: 'G-1',
+        expiresAt: '2030-01-01',
+      },
     })),
     buildWriteCase('deleteQualification', async (scenario) => ({
       method: 'delete',
@@ -74,13 +80,29 @@ export default {
     buildWriteCase('acknowledgeInstruction', async (scenario) => ({
       method: 'post',
       path: `${await createInstructionPath(scenario)}/acknowledge`,
-      body: { personIds: [await createPersonId(scenario)] },
+      body: { personIds: [await createPersonId(scenario)], acknowledgedAt: '2026-06-01T08:00:00.000Z' },
     })),
     buildWriteCase('withdrawAcknowledgement', async (scenario) => ({
       method: 'post',
       path: `${await createInstructionPath(scenario)}/withdraw-acknowledgement`,
       body: { personId: await createPersonId(scenario) },
     })),
+    {
+      operationId: 'importPeople',
+      allowedRoles: WRITER_ROLES,
+      isUnitScoped: false,
+      prepareRequest: async () => ({
+        method: 'post',
+        path: '/imports/people',
+        file: { bytes: Buffer.from(`Full name,National ID\nAli Yılmaz,${createNationalId()}`), name: 'people.csv' },
+      }),
+    },
+    {
+      operationId: 'getPeopleTemplate',
+      allowedRoles: WRITER_ROLES,
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'get', path: '/imports/people/template' }),
+    },
     {
       operationId: 'exportPeople',
       allowedRoles: ALL_ROLES,

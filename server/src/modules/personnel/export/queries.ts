@@ -2,7 +2,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import { hasPermission } from '../../../access/permissions.js';
 import type { Schemas } from '../../../api.js';
 import type { ReadContext } from '../../../sync/context.js';
-import { unitType } from '../../organization/units/queries.js';
 import { personType, personWithIdentityType } from '../people/queries.js';
 
 export type ExportedPerson = Schemas['Person'] & Partial<Schemas['PersonIdentity']>;
@@ -32,8 +31,4 @@ export function listExportedPeople(
     SELECT * FROM (${type.selectVisible(member)}) AS person
     WHERE ${hasStatus(status)} AND ${isInUnit}
     ORDER BY "fullName" COLLATE "tr-x-icu"`);
-}
-
-export function listVisibleUnits({ database, member }: ReadContext): Promise<Schemas['Unit'][]> {
-  return database.listRows(unitType.selectVisible(member));
 }

@@ -3,19 +3,18 @@ import type { Language } from '../../../api.js';
 import { toDateValue, type Workbook, type WorkbookColumn } from '../../../spreadsheets/write.js';
 import type { ReadContext } from '../../../sync/context.js';
 import { foldText } from '../../../utils/text.js';
-import { COLUMN_TITLES } from '../columns.js';
+import { COLUMN_TITLES, SHEET_NAMES } from '../columns.js';
+import { listVisibleUnits } from '../people/queries.js';
 import { UnitDirectory } from '../unit-directory.js';
-import { type ExportedPerson, listExportedPeople, listVisibleUnits, type PersonFilter } from './queries.js';
+import { type ExportedPerson, listExportedPeople, type PersonFilter } from './queries.js';
 
 const TEXTS = {
   en: {
-    sheetName: 'Employees',
     status: 'Status',
     terminationDate: 'Last working day',
     statuses: { candidate: 'Candidate', active: 'Active', terminationPending: 'Leaving', terminated: 'Left' },
   },
   tr: {
-    sheetName: 'Çalışanlar',
     status: 'Durum',
     terminationDate: 'İşten çıkış tarihi',
     statuses: { candidate: 'Aday', active: 'Aktif', terminationPending: 'Ayrılıyor', terminated: 'Ayrıldı' },
@@ -56,7 +55,7 @@ export async function buildPeopleWorkbook(
     { title: COLUMN_TITLES.email[language], width: 30, getValue: (person) => person.email ?? null },
   ];
   return {
-    sheetName: texts.sheetName,
+    sheetName: SHEET_NAMES[language],
     columns: hasPermission(context.member, 'personIdentity:read') ? [...jobColumns, ...identityColumns] : jobColumns,
     rows: filter.search ? filterBySearch(people, filter.search) : people,
   };

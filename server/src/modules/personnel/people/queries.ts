@@ -11,6 +11,7 @@ import {
   type RecordEdit,
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
+import { unitType } from '../../organization/units/queries.js';
 
 export type Employment = Pick<Schemas['Person'], 'status' | 'terminationDate' | 'unitId' | 'jobTitle' | 'hireDate'>;
 
@@ -87,4 +88,8 @@ export async function findPersonIdByNationalId(
 
 export function listVisiblePeople({ database, member }: ReadContext, ids: string[]): Promise<Schemas['Person'][]> {
   return database.listRows(sql`SELECT * FROM (${personType.selectVisible(member)}) AS person WHERE id = ANY (${ids})`);
+}
+
+export function listVisibleUnits({ database, member }: ReadContext): Promise<Schemas['Unit'][]> {
+  return database.listRows(unitType.selectVisible(member));
 }

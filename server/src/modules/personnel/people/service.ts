@@ -58,8 +58,10 @@ export async function savePerson(
       const holderId = await findPersonIdByNationalId(context, input.nationalId);
       if (holderId && holderId !== id) throw createNationalIdTakenError();
       await upsertPerson(context, edit, normalizePersonFields(input), 'active');
-      if (existing && existing.unitId !== (input.unitId ?? null))
+      // The unit decides who reads the person's records, and the name is part of their deadlines.
+      if (existing && (existing.unitId !== (input.unitId ?? null) || existing.fullName !== input.fullName)) {
         await markChildRecordsChanged(context, 'person', [id]);
+      }
     },
   );
   context.auditEvents.push(...auditEvents.flatMap(splitPersonEvent));

@@ -1,0 +1,155 @@
+import { type ReactElement, useState } from 'react';
+import { FileRow } from '@/components/FileRow';
+import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordList } from '@/components/screen/RecordList';
+import { Screen } from '@/components/screen/Screen';
+import { useDeleteAction } from '@/components/screen/useDeleteAction';
+import { SyncBadge } from '@/components/SyncBadge';
+import { SyncNotice } from '@/components/SyncNotice';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { FilterPills } from '@/components/ui/FilterPills';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnitNames } from '@/hooks/useNames';
+import { useOperation } from '@/hooks/useOperation';
+import { usePagedReplicaQuery, useRecord, useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useCanEdit, usePermission } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import {
+  buildInstructionDeletion,
+  countRecipients,
+  type Instruction,
+  type InstructionRecipient,
+  listRecipients,
+  type RecipientFilter,
+} from '@/models/instructions';
+import type { ScreenProps } from '@/types/navigation';
+import { AcknowledgedRecipientRow, PendingRecipientRow } from './RecipientRow';
+import { useAcknowledgement } from './useAcknowledgement';
+
+interface FooterProps {
+  instruction: Instruction;
+  filter: RecipientFilter;
+  selectedIds: string[];
+  onChange(selectedIds: string[]): void;
+}
+
+function SelectionFooter({ instruction, filter, selectedIds, onChange }: FooterProps): ReactElement {
+  const t = useTranslate();
+  const createReplica = useReplicaFactory();
+  const canRecordWithoutUnit = useCanEdit('instruction:write', { unitId: null });
+  const acknowledgement = useAcknowledgement(instruction, () => onChange([]));
+  const selectAll = useOperation(async () => {
+    const people = await listRecipients(createReplica(), filter);
+    onChange(people.filter((person) => person.unitId || canRecordWithoutUnit).map((person) => person.id));
+  });
+
+  if (selectedIds.length === 0) {
+    return (
+      <Button label={t('people.picker.selectAll')} icon="checkmark-done" variant="secondary" onPress={selectAll.run} />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('instructions.record', { count: selectedIds.length })}
+        isBusy={acknowledgement.isRunning}
+        onPress={() => acknowledgement.run(selectedIds)}
+      />
+      <TextButton label={t('people.picker.clear')} onPress={() => onChange([])} />
+    </>
+  );
+}
+
+function InstructionDetail({ instruction }: { instruction: Instruction }): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const getUnitName = useUnitNames();
+  const { id, title, fileUrl, syncState } = instruction;
+  const [filter, setFilter] = useState<Required<RecipientFilter>>({ instructionId: id, state: 'pending', search: '' });
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const recipients = usePagedReplicaQuery(listRecipients, filter);
+  const counts = useReplicaQuery(countRecipients, id).data;
+  const canEdit = useCanEdit('instruction:write', instruction);
+  const canRecord = usePermission('instruction:write') && filter.state === 'pending' && Boolean(counts?.pending);
+  const deleteAction = useDeleteAction(buildInstructionDeletion(instruction));
+  const editAction: SheetAction = {
+    label: t('instructions.edit'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('InstructionForm', { id }),
+  };
+
+  function renderRecipient(person: InstructionRecipient): ReactElement {
+    if (person.acknowledgement) {
+      return <AcknowledgedRecipientRow person={person} acknowledgement={person.acknowledgement} />;
+    }
+    const isSelected = selectedIds.includes(person.id);
+    const togglePerson = (): void =>
+      setSelectedIds((ids) =>
+        ids.includes(person.id) ? ids.filter((other) => other !== person.id) : [...ids, person.id],
+      );
+    return <PendingRecipientRow person={person} isSelected={isSelected} onToggle={togglePerson} />;
+  }
+
+  const controls = (
+    <>
+      <SyncNotice state={syncState} />
+      <RowGroup>
+        <FileRow url={fileUrl} title={title} badges={syncState !== 'synced' && <SyncBadge state={syncState} />} />
+      </RowGroup>
+      <SearchBar
+        label={t('people.search')}
+        value={filter.search}
+        onChange={(search) => setFilter({ ...filter, search })}
+      />
+      <FilterPills
+        value={filter.state}
+        onChange={(state) => setFilter({ ...filter, state })}
+        options={[
+          { value: 'pending', label: t('instructions.pending'), count: counts?.pending },
+          { value: 'acknowledged', label: t('instructions.acknowledged'), count: counts?.acknowledged },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('instructions.detailTitle')}
+      subtitle={getUnitName(instruction.unitId)}
+      actions={canEdit ? [editAction, deleteAction] : undefined}
+      footer={
+        canRecord && (
+          <SelectionFooter
+            instruction={instruction}
+            filter={filter}
+            selectedIds={selectedIds}
+            onChange={setSelectedIds}
+          />
+        )
+      }
+    >
+      <RecordList
+        query={recipients}
+        renderItem={renderRecipient}
+        controls={controls}
+        isFiltered={filter.search !== ''}
+        empty={{
+          icon: 'checkmark-done',
+          title: t(`instructions.emptyRecipients.${filter.state}.title`),
+          message: t(`instructions.emptyRecipients.${filter.state}.message`),
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function InstructionDetailScreen({ route }: ScreenProps<'InstructionDetail'>): ReactElement {
+  const t = useTranslate();
+  const query = useRecord('instruction', route.params.id);
+  if (!query.data) return <FallbackScreen title={t('instructions.detailTitle')} query={query} />;
+  return <InstructionDetail instruction={query.data} />;
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { DatePickerField } from '@/components/form/DatePickerField';
+import { EditTargetLoader } from '@/components/form/EditTargetLoader';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PersonField } from '@/components/form/PersonField';
+import type { FieldMessages } from '@/hooks/form/schemaResolver';
+import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import { translate } from '@/locales/i18n';
+import { buildPpeIssueSave, MAX_RECIPIENT_COUNT, type PpeFormValues } from '@/models/ppeIssues';
+import type { EditTarget } from '@/models/writes';
+import type { ScreenProps } from '@/types/navigation';
+import { getToday } from '@/utils/dates';
+import { ItemNameField } from './ItemNameField';
+import type { ItemFormParameters } from './itemTypes';
+
+interface Props extends ItemFormParameters {
+  title: string;
+  target: EditTarget<'ppeIssue'>;
+}
+
+function validateIssue({ personIds, issuedAt, replaceBy }: PpeFormValues): FieldMessages {
+  const messages: FieldMessages = {};
+  if (personIds.length === 0) messages.personIds = translate('common.errors.required');
+  if (personIds.length > MAX_RECIPIENT_COUNT) {
+    messages.personIds = translate('common.validation.maxItems', { limit: MAX_RECIPIENT_COUNT });
+  }
+  if (replaceBy && replaceBy < issuedAt) messages.replaceBy = translate('personItems.errors.replacement_before_issue');
+  return messages;
+}
+
+function PpeIssueForm({ title, target, personId = target.existing?.personId, name = '' }: Props): ReactElement {
+  const t = useTranslate();
+  const { queueWrite } = useWrites();
+  const form = useRecordForm<PpeFormValues>({
+    target,
+    schemaName: 'PpeItemFields',
+    defaultValues: { personIds: personId ? [personId] : [], item: name, issuedAt: getToday(), replaceBy: null },
+    validate: validateIssue,
+    onSubmit: (values) => queueWrite(buildPpeIssueSave(target, values)),
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title={title}>
+      {target.existing ? (
+        <PersonField control={control} name="personIds.0" label={t('personItems.ppeIssue.fields.personId')} />
+      ) : (
+        <PersonField control={control} name="personIds" label={t('personItems.ppeIssue.fields.issues')} isMultiple />
+      )}
+      <ItemNameField type="ppeIssue" control={control} name="item" label={t('personItems.ppeIssue.fields.item')} />
+      <DatePickerField control={control} name="issuedAt" label={t('personItems.ppeIssue.fields.issuedAt')} isPastOnly />
+      <DatePickerField
+        control={control}
+        name="replaceBy"
+        label={t('personItems.ppeIssue.fields.replaceBy')}
+        hint={t('documents.expiry.hint')}
+        isClearable
+      />
+    </FormScreen>
+  );
+}
+
+export function PpeIssueFormScreen({ route: { params } }: ScreenProps<'PpeIssueForm'>): ReactElement {
+  const t = useTranslate();
+  const title = t(params.id ? 'personItems.ppeIssue.edit' : 'personItems.ppeIssue.add');
+  return (
+    <EditTargetLoader type="ppeIssue" id={params.id} title={title}>
+      {(target) => <PpeIssueForm {...params} title={title} target={target} />}
+    </EditTargetLoader>
+  );
+}

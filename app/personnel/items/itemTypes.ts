@@ -1,0 +1,22 @@
+import { formatExpiry } from '@/components/ExpiryBadge';
+import { translate } from '@/locales/i18n';
+import type { PersonItem } from '@/models/personItems';
+import { formatDate } from '@/utils/format';
+import { joinParts } from '@/utils/text';
+
+/** `personId` and `name` prefill a new record. */
+export type ItemFormParameters = { id?: string; personId?: string; name?: string };
+
+export const ITEM_TYPES = {
+  qualification: { icon: 'ribbon-outline', formRoute: 'QualificationForm', tabKey: 'personItems.qualification.title' },
+  ppeIssue: { icon: 'glasses-outline', formRoute: 'PpeIssueForm', tabKey: 'personItems.ppeIssue.tab' },
+} as const;
+
+export function describeItem(item: PersonItem): string {
+  if ('kind' in item) {
+    const numberText = item.number && translate('personItems.qualification.number', { number: item.number });
+    return joinParts(numberText, formatExpiry(item.expiresAt));
+  }
+  const issueText = translate('personItems.ppeIssue.issuedOn', { date: formatDate(item.issuedAt) });
+  return item.replaceBy ? `${issueText}\n${formatExpiry(item.replaceBy)}` : issueText;
+}
