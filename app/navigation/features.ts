@@ -11,6 +11,7 @@ import { personnelFeature } from '@/app/personnel/manifest';
 import { settingsFeature } from '@/app/settings/manifest';
 import { syncFeature } from '@/app/sync/manifest';
 import { tasksFeature } from '@/app/tasks/manifest';
+import { visitsFeature } from '@/app/visits/manifest';
 import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
@@ -27,4 +28,5 @@ export const FEATURES: FeatureManifest[] = [
   settingsFeature,
   syncFeature,
   tasksFeature,
+  visitsFeature,
 ];

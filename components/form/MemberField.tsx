@@ -12,6 +12,7 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
   unitId?: string | null;
   roles?: Schemas['Role'][];
   isClearable?: boolean;
+  onSelect?(userId: string): void;
 }
 
 export function MemberField<Values extends FieldValues>({

@@ -3,6 +3,7 @@ import { auditLog } from './auditLog';
 import { audits } from './audits';
 import { auth } from './auth';
 import { common } from './common';
+import { contracts } from './contracts';
 import { dashboard } from './dashboard';
 import { declarations } from './declarations';
 import { documents } from './documents';
@@ -22,6 +23,7 @@ import { shell } from './shell';
 import { signature } from './signature';
 import { sync } from './sync';
 import { tasks } from './tasks';
+import { visits } from './visits';
 import { workPlan } from './workPlan';
 
 export const tr = {
@@ -30,6 +32,7 @@ export const tr = {
   audits,
   auth,
   common,
+  contracts,
   dashboard,
   declarations,
   documents,
@@ -49,5 +52,6 @@ export const tr = {
   signature,
   sync,
   tasks,
+  visits,
   workPlan,
 };

@@ -7,6 +7,7 @@ import { seedIncidents } from './incidents.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
 import { seedTasks } from './tasks.js';
+import { seedVisits } from './visits.js';
 
 /** Seeds through the service functions, so the data obeys every rule. A seeded database is left as it is. */
 export async function seedDemoData(runtime: Runtime): Promise<void> {
@@ -16,6 +17,7 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedPersonnel(demo);
   await seedIncidents(demo);
   await seedAudits(demo);
+  await seedVisits(demo);
   await seedTasks(demo);
   await seedHazmat(demo);
 }

@@ -11,6 +11,7 @@ import { organizationManifest } from './organization/manifest.js';
 import { personnelManifest } from './personnel/manifest.js';
 import { risksManifest } from './risks/manifest.js';
 import { tasksManifest } from './tasks/manifest.js';
+import { visitsManifest } from './visits/manifest.js';
 import type { ModuleManifest } from './manifest.js';
 
 export const MANIFESTS: ModuleManifest[] = [
@@ -27,4 +28,5 @@ export const MANIFESTS: ModuleManifest[] = [
   personnelManifest,
   risksManifest,
   tasksManifest,
+  visitsManifest,
 ];

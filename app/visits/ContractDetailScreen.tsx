@@ -1,0 +1,127 @@
+import { type ReactElement, useState } from 'react';
+import { FileRow } from '@/components/FileRow';
+import { RecordHistory } from '@/components/RecordHistory';
+import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenContent } from '@/components/screen/ScreenContent';
+import { useDeleteAction } from '@/components/screen/useDeleteAction';
+import { SyncNotice } from '@/components/SyncNotice';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FactRow } from '@/components/ui/FactRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecord } from '@/hooks/useReplicaQuery';
+import { useCanEdit, usePermission } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { buildContractDeletion, type Contract, getContractState, listContractMonths } from '@/models/contracts';
+import type { ScreenProps } from '@/types/navigation';
+import { addToDate, getToday } from '@/utils/dates';
+import { formatDate, formatNumber } from '@/utils/format';
+import { ContractCard, MinutesBar } from './ContractCard';
+
+const MONTHS_PER_PAGE = 12;
+
+function MonthlyMinutes({ contract }: { contract: Contract }): ReactElement | null {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const [shownCount, setShownCount] = useState(MONTHS_PER_PAGE);
+  const months = listContractMonths(contract, getToday());
+  const hasEnded = getContractState(contract, getToday()) === 'ended';
+  if (months.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('contracts.minutesByMonth')}
+        action={{
+          label: t('visits.title'),
+          onPress: () => navigation.navigate('VisitList', { module: contract.module, contractId: contract.id }),
+        }}
+      />
+      <Card>
+        {months.slice(0, shownCount).map((month, index) => (
+          <MinutesBar
+            key={month.firstDate}
+            label={formatDate(month.firstDate, 'MMMM YYYY')}
+            month={month}
+            isClosed={hasEnded || index > 0}
+          />
+        ))}
+        {months.length > shownCount && (
+          <TextButton
+            label={t('contracts.showEarlierMonths')}
+            onPress={() => setShownCount(shownCount + MONTHS_PER_PAGE)}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+function ContractDetail({ contract }: { contract: Contract }): ReactElement {
+  const { id, module, firmId, kind, unitId, startAt, endAt, monthlyMinutes, fileUrl, notes } = contract;
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const canEdit = useCanEdit(`${module}Contract:write`, contract);
+  const canAddVisit = usePermission(`${module}Visit:write`);
+  const deleteAction = useDeleteAction(buildContractDeletion(contract));
+  const state = getContractState(contract, getToday());
+  const initialValues = { module, firmId, kind, unitId, monthlyMinutes, startAt: addToDate(endAt, 1, 'day') };
+  const editAction: SheetAction = {
+    label: t('contracts.edit'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('ContractForm', { id }),
+  };
+  const renewAction: SheetAction = {
+    label: t('contracts.renew'),
+    icon: 'refresh',
+    onPress: () => navigation.navigate('ContractForm', { initialValues }),
+  };
+
+  function renderNextStep(): ReactElement | null {
+    if (state === 'ended' && canEdit) return <Button {...renewAction} />;
+    if (state !== 'active' || !canAddVisit) return null;
+    return (
+      <Button
+        label={t('visits.add')}
+        icon="add"
+        onPress={() => navigation.navigate('VisitForm', { module, contract: { id, firmId, unitId } })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('contracts.detailTitle')}
+      actions={canEdit ? [editAction, renewAction, deleteAction] : []}
+      footer={renderNextStep()}
+    >
+      <ScreenContent>
+        <SyncNotice state={contract.syncState} />
+        <ContractCard contract={contract} />
+        <RowGroup>
+          <FactRow label={t('contracts.term')} value={`${formatDate(startAt)} – ${formatDate(endAt)}`} />
+          <FactRow label={t('contracts.fields.monthlyMinutes')} value={formatNumber(monthlyMinutes)} />
+          {notes && <FactRow label={t('contracts.fields.notes')} value={notes} />}
+          {fileUrl && <FileRow url={fileUrl} title={t('contracts.fields.fileUrl')} />}
+        </RowGroup>
+        <MonthlyMinutes contract={contract} />
+        <RecordHistory type="contract" id={id} />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+export function ContractDetailScreen({ route }: ScreenProps<'ContractDetail'>): ReactElement {
+  const t = useTranslate();
+  const query = useRecord('contract', route.params.id);
+  return query.data ? (
+    <ContractDetail contract={query.data} />
+  ) : (
+    <FallbackScreen title={t('contracts.detailTitle')} query={query} />
+  );
+}

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { DatePickerField } from '@/components/form/DatePickerField';
+import { EditTargetLoader } from '@/components/form/EditTargetLoader';
+import { FieldRow } from '@/components/form/FieldRow';
+import { FileField } from '@/components/form/FileField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MoreDetails } from '@/components/form/MoreDetails';
+import { NumberField } from '@/components/form/NumberField';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { UnitField } from '@/components/form/UnitField';
+import { Banner } from '@/components/ui/Banner';
+import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useDefaultUnitId, useMembership } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import { buildContractSave, findLegalMinutes, formatContractKind } from '@/models/contracts';
+import type { EditTarget } from '@/models/writes';
+import type { Schemas } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+import { addToDate, getToday } from '@/utils/dates';
+import { useFirmOptions } from './useFirmOptions';
+
+const KINDS = { safety: ['safety', 'physician', 'healthStaff', 'other'], hazmat: ['hazmat', 'other'] };
+
+interface Props {
+  title: string;
+  target: EditTarget<'contract'>;
+  initialValues: Partial<Schemas['ContractFields']>;
+}
+
+function calculateDefaultEnd(startAt: string): string {
+  return addToDate(addToDate(startAt, 1, 'year'), -1, 'day');
+}
+
+function ContractForm({ title, target, initialValues }: Props): ReactElement {
+  const t = useTranslate();
+  const { queueWrite } = useWrites();
+  const ownFirmId = useMembership().firmId;
+  const defaultUnitId = useDefaultUnitId();
+  const module = target.existing?.module ?? initialValues.module ?? 'safety';
+  const startAt = initialValues.startAt ?? getToday();
+  const form = useRecordForm<Schemas['ContractFields']>({
+    target,
+    schemaName: 'ContractFields',
+    defaultValues: {
+      module,
+      firmId: ownFirmId ?? '',
+      kind: module,
+      unitId: defaultUnitId,
+      startAt,
+      endAt: calculateDefaultEnd(startAt),
+      ...initialValues,
+    },
+    validate: (values) => ({
+      endAt: values.endAt < values.startAt && t('contracts.errors.contract_ends_before_start'),
+    }),
+    onSubmit: (fields) => queueWrite(buildContractSave(target, fields)),
+  });
+  const { control } = form;
+  const [firmId, kind, unitId] = useWatch({ control, name: ['firmId', 'kind', 'unitId'] });
+  const firmOptions = useFirmOptions(module, firmId);
+  const kindOptions = [...new Set([...KINDS[module], kind])].map((value) => ({
+    value,
+    label: formatContractKind(value),
+  }));
+  const legalMinutes = useReplicaQuery(findLegalMinutes, kind, unitId ?? null).data;
+
+  function prefillEnd(newStartAt: string): void {
+    if (!target.existing) form.setValue('endAt', calculateDefaultEnd(newStartAt));
+  }
+
+  return (
+    <FormScreen form={form} title={title} submitLabel={t('contracts.save')}>
+      {firmOptions?.length === 0 && <Banner tone="info" message={t('contracts.noFirms')} />}
+      <SelectField
+        control={control}
+        name="firmId"
+        icon="briefcase-outline"
+        label={t('contracts.fields.firmId')}
+        options={firmOptions ?? []}
+      />
+      <SelectField control={control} name="kind" label={t('contracts.fields.kind')} options={kindOptions} />
+      <UnitField control={control} name="unitId" />
+      <FieldRow>
+        <DatePickerField control={control} name="startAt" label={t('contracts.fields.startAt')} onSelect={prefillEnd} />
+        <DatePickerField control={control} name="endAt" label={t('contracts.fields.endAt')} />
+      </FieldRow>
+      <NumberField
+        control={control}
+        name="monthlyMinutes"
+        kind="integer"
+        suffix={t('visits.minuteUnit')}
+        label={t('contracts.fields.monthlyMinutes')}
+        hint={legalMinutes ? t('contracts.legalMinutes', legalMinutes) : undefined}
+      />
+      <MoreDetails control={control} names={['fileUrl', 'notes']} isInitiallyOpen={target.existing !== null}>
+        <FileField control={control} name="fileUrl" label={t('contracts.fields.fileUrl')} />
+        <TextField control={control} name="notes" kind="multiline" label={t('contracts.fields.notes')} />
+      </MoreDetails>
+    </FormScreen>
+  );
+}
+
+export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>): ReactElement {
+  const t = useTranslate();
+  const { id, initialValues = {} } = route.params;
+  const title = t(id ? 'contracts.edit' : 'contracts.add');
+  return (
+    <EditTargetLoader type="contract" id={id} title={title}>
+      {(target) => <ContractForm title={title} target={target} initialValues={initialValues} />}
+    </EditTargetLoader>
+  );
+}

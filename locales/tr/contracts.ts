@@ -1,0 +1,53 @@
+import type { contracts as english } from '../en/contracts';
+
+const kinds = {
+  safety: 'İş güvenliği uzmanlığı',
+  physician: 'İşyeri hekimliği',
+  healthStaff: 'Diğer sağlık personeli',
+  hazmat: 'TMGD hizmeti',
+  other: 'Diğer hizmet',
+};
+
+const fields = {
+  firmId: 'Firma',
+  kind: 'Hizmet',
+  unitId: 'Birim',
+  startAt: 'Başlangıç',
+  endAt: 'Bitiş',
+  monthlyMinutes: 'Aylık dakika',
+  fileUrl: 'İmzalı sözleşme',
+  notes: 'Notlar',
+};
+
+export const contracts: typeof english = {
+  title: 'Sözleşmeler',
+  detailTitle: 'Sözleşme',
+  add: 'Yeni sözleşme',
+  edit: 'Sözleşmeyi düzenle',
+  renew: 'Sözleşmeyi yenile',
+  save: 'Sözleşmeyi kaydet',
+  emptyTitle: 'Henüz sözleşme yok',
+  emptyMessage:
+    'Sözleşme, firmanın verdiği hizmet süresini vermesi gerekenle karşılaştırır ve bitmeden önce hatırlatır.',
+  noFirms: 'Henüz bağlı firma yok. Yönetici, Şirket menüsündeki Firmalar bölümünden firma bağlayabilir.',
+  activeCount: '{{count}} yürürlükte',
+  endingCount: '{{count}} bitiyor',
+  startsOn: 'Başlangıç: {{date}}',
+  endedOn: 'Sona erdi: {{date}}',
+  lastDay: 'Son gün',
+  daysLeft_one: '{{count}} gün kaldı',
+  daysLeft_other: '{{count, number}} gün kaldı',
+  term: 'Süre',
+  thisMonth: 'Bu ay',
+  minutesByMonth: 'Aylık hizmet süreleri',
+  showEarlierMonths: 'Önceki ayları göster',
+  minutesDelivered: '{{deliveredMinutes, number}} / {{owedMinutes, number}} dk',
+  shortfall: '{{minutes, number}} dk eksik',
+  legalMinutes: 'Tehlike sınıfına göre {{employeeCount, number}} çalışan için {{minutes, number}} dakika gerekir.',
+  fields,
+  errors: {
+    contract_ends_before_start: 'Bitiş tarihi başlangıçtan önce olamaz.',
+    contract_has_visits: 'Bu sözleşmeye bağlı ziyaretler var; silinemez ve firması değiştirilemez.',
+  },
+  records: { contract: { name: 'Sözleşme', fields, values: kinds } },
+};

@@ -1,0 +1,45 @@
+import type { visits as english } from '../en/visits';
+
+const fields = {
+  date: 'Tarih',
+  minutes: 'Sahadaki süre',
+  unitId: 'Birim',
+  visitorUserId: 'Ziyareti yapan',
+  firmId: 'Firma',
+  contractId: 'Sözleşme',
+  notes: 'Tespitler',
+  recommendations: 'Öneriler',
+  photoUrls: 'Fotoğraflar',
+};
+
+export const visits: typeof english = {
+  title: 'Ziyaretler',
+  detailTitle: 'Ziyaret',
+  datedTitle: '{{date}} tarihli ziyaret',
+  add: 'Ziyaret ekle',
+  edit: 'Ziyareti düzenle',
+  save: 'Ziyareti kaydet',
+  search: 'Tespitlerde ara',
+  emptyTitle: 'Henüz ziyaret yok',
+  emptyMessage: 'Her saha ziyaretini süresi, tespitleri ve önerileriyle kaydedin.',
+  inHouse: 'Şirket personeli',
+  automaticContract: 'Otomatik eşleştirilir',
+  underContract: 'Sözleşme: {{kind}}',
+  minuteUnit: 'dk',
+  minuteCount: '{{minutes, number}} dk',
+  recommendationCount_one: '{{count}} öneri',
+  recommendationCount_other: '{{count}} öneri',
+  recommendationNumber: '{{number}}. öneri',
+  addRecommendation: 'Öneri ekle',
+  removeRecommendation: '{{number}}. öneriyi kaldır',
+  action: 'DÖF',
+  createAction: 'DÖF aç',
+  views: { all: 'Tümü', mine: 'Ziyaretlerim', withRecommendations: 'Önerili' },
+  entries: {
+    safety: { title: 'Saha ziyareti', hint: 'Süre, tespit ve öneri' },
+    hazmat: { title: 'TMGD ziyareti', hint: 'Tehlikeli madde' },
+  },
+  fields,
+  errors: { visit_outside_contract: 'Bu sözleşme ziyaretin firmasını, birimini veya tarihini kapsamıyor.' },
+  records: { visit: { name: 'Ziyaret', fields, events: { createAction: 'DÖF açıldı' } } },
+};

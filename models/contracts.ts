@@ -1,0 +1,96 @@
+import dayjs from 'dayjs';
+import sql from 'sql-template-tag';
+import type { Replica } from '@/services/database/replica';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { LocalRecord, Schemas } from '@/types/api';
+import { addToDate } from '@/utils/dates';
+import { countPeople } from './people';
+import { formatFieldValue } from './recordText';
+import { findHazardClassRules } from './regulations';
+import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+
+export type Contract = LocalRecord<'contract'>;
+export type ServiceModule = Schemas['ServiceModule'];
+type ContractTerms = Pick<Contract, 'startAt' | 'endAt' | 'monthlyMinutes' | 'deliveredMinutes'>;
+
+export interface MonthMinutes {
+  firstDate: string;
+  deliveredMinutes: number;
+  owedMinutes: number;
+}
+
+const CONTRACTS: Collection<'contract'> = { type: 'contract', path: '/contracts' };
+
+export function getContractState({ startAt, endAt }: ContractTerms, today: string): 'upcoming' | 'active' | 'ended' {
+  if (today < startAt) return 'upcoming';
+  return today <= endAt ? 'active' : 'ended';
+}
+
+export function formatContractKind(kind: string): string {
+  return formatFieldValue('contract', kind, {});
+}
+
+/** For the month of `date`. A month that the term covers in part owes its share by days. */
+export function calculateMonthMinutes(contract: ContractTerms, date: string): MonthMinutes {
+  const month = dayjs(date).format('YYYY-MM');
+  const dayCount = dayjs(date).daysInMonth();
+  const firstDay = contract.startAt.startsWith(month) ? dayjs(contract.startAt).date() : 1;
+  const lastDay = contract.endAt.startsWith(month) ? dayjs(contract.endAt).date() : dayCount;
+  return {
+    firstDate: `${month}-01`,
+    deliveredMinutes: contract.deliveredMinutes[month] ?? 0,
+    owedMinutes: Math.round((contract.monthlyMinutes * (lastDay - firstDay + 1)) / dayCount),
+  };
+}
+
+/** The months of the term up to `today`, newest first. */
+export function listContractMonths(contract: ContractTerms, today: string): MonthMinutes[] {
+  const months: MonthMinutes[] = [];
+  let date = today < contract.endAt ? today : contract.endAt;
+  while (date >= contract.startAt) {
+    const month = calculateMonthMinutes(contract, date);
+    months.push(month);
+    date = addToDate(month.firstDate, -1, 'day');
+  }
+  return months;
+}
+
+/** Running contracts first, by the nearest end, then the ended ones. */
+export function listContracts(replica: Replica, module: ServiceModule, today: string): Promise<Contract[]> {
+  return replica.listRecords('contract', {
+    where: sql`body ->> 'module' = ${module}`,
+    orderBy: sql`body ->> 'endAt' < ${today}, abs(julianday(body ->> 'endAt') - julianday(${today})), id`,
+  });
+}
+
+export async function listActiveContracts(replica: Replica, module: ServiceModule, date: string): Promise<Contract[]> {
+  return (await listContracts(replica, module, date)).filter(
+    (contract) => getContractState(contract, date) === 'active',
+  );
+}
+
+/** The monthly minutes that the hazard class requires of a specialist or physician. Null for any other service. */
+export async function findLegalMinutes(
+  replica: Replica,
+  kind: string,
+  unitId: string | null,
+): Promise<{ minutes: number; employeeCount: number } | null> {
+  const rules = await findHazardClassRules(replica, unitId);
+  const employeeCount = await countPeople(replica, { status: 'employed', unitId });
+  if (!rules || employeeCount === 0) return null;
+  if (kind === 'safety') return { minutes: employeeCount * rules.specialistMinutesPerEmployee, employeeCount };
+  if (kind === 'physician') return { minutes: employeeCount * rules.physicianMinutesPerEmployee, employeeCount };
+  return null;
+}
+
+export function buildContractSave(target: EditTarget<'contract'>, fields: Schemas['ContractFields']): WriteRequest {
+  return buildSave(CONTRACTS, target, {
+    fields,
+    title: formatContractKind(fields.kind),
+    newRecord: { module: 'safety', unitId: null, fileUrl: null, notes: null, deliveredMinutes: {}, ...fields },
+  });
+}
+
+export function buildContractDeletion({ id, kind }: Contract): WriteRequest {
+  return buildDeletion(CONTRACTS, id, formatContractKind(kind));
+}

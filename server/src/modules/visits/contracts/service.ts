@@ -1,0 +1,62 @@
+import { requirePermission } from '../../../access/permissions.js';
+import { requireWritableUnit } from '../../../access/scope.js';
+import type { Schemas } from '../../../api.js';
+import { ConflictError, ValidationError } from '../../../http/errors.js';
+import type { WriteContext } from '../../../sync/context.js';
+import { markRecordsChanged } from '../../../sync/queries.js';
+import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { attachFiles } from '../../files/service.js';
+import { firmType } from '../../organization/firms/queries.js';
+import { findStoredModule } from '../queries.js';
+import { requireSameModule } from '../service-module.js';
+import { contractType, listContractIdsOfFirms, upsertContract } from './queries.js';
+
+function hasVisits(contract: Schemas['Contract']): boolean {
+  return Object.keys(contract.deliveredMinutes).length > 0;
+}
+
+/** A contract can supersede the expiry of any other contract of its firm. */
+async function refreshExpiries(context: WriteContext, firmIds: string[]): Promise<void> {
+  await markRecordsChanged(context, 'contract', await listContractIdsOfFirms(context, firmIds));
+}
+
+export async function saveContract(
+  context: WriteContext,
+  id: string,
+  input: Schemas['ContractInput'],
+): Promise<Saved<Schemas['Contract']>> {
+  const { module = 'safety', firmId, startAt, endAt } = input;
+  requirePermission(context.member, `${module}Contract:write`);
+  await requireWritableUnit(context, input.unitId);
+  await getRecord(context, firmType, firmId);
+  if (endAt < startAt) {
+    throw new ValidationError({
+      field: 'endAt',
+      code: 'contract_ends_before_start',
+      message: `precedes startAt ${startAt}`,
+    });
+  }
+
+  return saveRecord(context, contractType, id, input, async (edit, existing) => {
+    requireSameModule(module, existing);
+    if (existing && existing.firmId !== firmId && hasVisits(existing)) {
+      throw new ValidationError({
+        field: 'firmId',
+        code: 'contract_has_visits',
+        message: `must be ${existing.firmId}`,
+      });
+    }
+    await upsertContract(context, edit, { ...input, module });
+    await attachFiles(context, contractType, id, [input.fileUrl]);
+    await refreshExpiries(context, [firmId, existing?.firmId ?? firmId]);
+  });
+}
+
+export async function deleteContract(context: WriteContext, id: string): Promise<void> {
+  const module = await findStoredModule(context, contractType, id);
+  if (module) requirePermission(context.member, `${module}Contract:write`);
+  await deleteRecord(context, contractType, id, async (contract) => {
+    if (hasVisits(contract)) throw new ConflictError('contract_has_visits', `Contract ${id} has visits.`);
+    await refreshExpiries(context, [contract.firmId]);
+  });
+}

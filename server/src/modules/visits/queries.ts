@@ -1,0 +1,82 @@
+import sql, { raw } from 'sql-template-tag';
+import { isInScope, isPermitted } from '../../access/queries.js';
+import type { Schemas } from '../../api.js';
+import type { ReadContext, WriteContext } from '../../sync/context.js';
+import {
+  EDIT_ASSIGNMENTS,
+  EDIT_COLUMNS,
+  listEditValues,
+  listMetadataColumns,
+  type RecordEdit,
+} from '../../sync/queries.js';
+import type { RecordType } from '../../sync/record-type.js';
+
+export const visitType: RecordType<Schemas['Visit']> = {
+  name: 'visit',
+  table: 'visits',
+  // A physician's notes can hold a health detail.
+  getTitle: () => '',
+  selectVisible: (member) => sql`
+    SELECT ${listMetadataColumns('visits')}, module, unit_id AS "unitId", visitor_user_id AS "visitorUserId",
+      firm_id AS "firmId", contract_id AS "contractId", date, minutes, notes, recommendations, action_ids AS "actionIds",
+      lat, lng, photo_urls AS "photoUrls"
+    FROM visits
+    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND (
+      (module = 'safety' AND ${isPermitted(member, 'safetyVisit:read')})
+      OR (module = 'safety' AND ${isPermitted(member, 'safetyVisit:readOwn')} AND ${member.userId} IN (created_by, visitor_user_id))
+      OR (module = 'hazmat' AND ${isPermitted(member, 'hazmatVisit:read')}))`,
+};
+
+/** The module of a contract or visit, whether or not the member may read it. */
+export async function findStoredModule(
+  { database, member }: ReadContext,
+  type: RecordType,
+  id: string,
+): Promise<Schemas['ServiceModule'] | undefined> {
+  const row = await database.findRow<{ module: Schemas['ServiceModule'] }>(sql`
+    SELECT module FROM ${raw(type.table)} WHERE org_id = ${member.orgId} AND id = ${id}`);
+  return row?.module;
+}
+
+/** The contracts of the visit's firm and module whose term and unit include it. */
+export function listCoveringContracts(
+  { database, member }: ReadContext,
+  visit: Schemas['VisitFields'],
+): Promise<{ id: string; isForVisitorRole: boolean }[]> {
+  return database.listRows(sql`
+    SELECT contracts.id, contracts.kind = visitor.role AS "isForVisitorRole"
+    FROM contracts
+    JOIN memberships AS visitor ON visitor.org_id = contracts.org_id AND visitor.id = ${visit.visitorUserId}
+    LEFT JOIN units ON units.org_id = contracts.org_id AND units.id = ${visit.unitId}
+    WHERE contracts.org_id = ${member.orgId} AND contracts.firm_id = ${visit.firmId} AND module = ${visit.module}
+      AND ${visit.date}::date BETWEEN start_at AND end_at
+      AND (contracts.unit_id IS NULL OR contracts.unit_id = ANY (units.path_ids))`);
+}
+
+export async function upsertVisit(
+  { database }: WriteContext,
+  edit: RecordEdit,
+  fields: Schemas['VisitFields'],
+): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO visits (${EDIT_COLUMNS}, module, unit_id, visitor_user_id, firm_id, contract_id, date, minutes, notes,
+      recommendations, lat, lng, photo_urls)
+    VALUES (${listEditValues(edit)}, ${fields.module}, ${fields.unitId}, ${fields.visitorUserId}, ${fields.firmId},
+      ${fields.contractId}, ${fields.date}, ${fields.minutes ?? 0}, ${fields.notes},
+      ${JSON.stringify(fields.recommendations ?? [])}, ${fields.lat}, ${fields.lng}, ${fields.photoUrls ?? []})
+    ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, unit_id = excluded.unit_id,
+      visitor_user_id = excluded.visitor_user_id, firm_id = excluded.firm_id, contract_id = excluded.contract_id,
+      date = excluded.date, minutes = excluded.minutes, notes = excluded.notes, recommendations = excluded.recommendations,
+      lat = excluded.lat, lng = excluded.lng, photo_urls = excluded.photo_urls`);
+}
+
+export async function linkRecommendationAction(
+  { database, member }: WriteContext,
+  visitId: string,
+  recommendationId: string,
+  actionId: string,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE visits SET action_ids = action_ids || ${JSON.stringify({ [recommendationId]: actionId })}::jsonb
+    WHERE org_id = ${member.orgId} AND id = ${visitId}`);
+}

@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { buildNewAction } from '../actions/factories.js';
+import { createFirm } from '../organization/factories.js';
+import type { TestClient } from '../support/client.js';
+import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
+import { clock, runScheduledJob } from '../support/test-server.js';
+import { CONTRACT_FIELDS, createContract, createVisit, VISIT_FIELDS } from './factories.js';
+
+const NEXT_TERM = { startAt: '2028-01-01', endAt: '2028-12-31' };
+
+let admin: TestClient;
+let firmId: string;
+
+beforeEach(async () => {
+  clock.setNow('2027-03-01T06:00:00Z');
+  admin = await createAdminClient();
+  firmId = (await createFirm(admin)).id;
+});
+
+describe('a contract', () => {
+  it('returns 422 if it ends before it starts', async () => {
+    const response = await admin.put(`/contracts/${randomUUID()}`, { ...CONTRACT_FIELDS, firmId, endAt: '2026-12-31' });
+
+    expect(response.body.errors).toMatchObject([{ field: 'endAt', code: 'contract_ends_before_start' }]);
+  });
+
+  it('reminds its creator 7 days before it ends', async () => {
+    const contract = await createContract(admin, { firmId });
+
+    clock.setNow('2027-12-24T08:00:00+03:00');
+    await runScheduledJob('sendReminders');
+
+    expect(await admin.listRecords('notification')).toMatchObject([
+      { linkId: contract.id, body: '31 December (in 7 days)' },
+    ]);
+  });
+
+  it('has no deadline once it is renewed', async () => {
+    await createContract(admin, { firmId });
+
+    const renewal = await createContract(admin, { firmId, ...NEXT_TERM });
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ linkId: renewal.id }]);
+  });
+
+  it('regains its deadline when the renewal is deleted', async () => {
+    const contract = await createContract(admin, { firmId });
+    const renewal = await createContract(admin, { firmId, ...NEXT_TERM });
+
+    await admin.delete(`/contracts/${renewal.id}`);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ linkId: contract.id }]);
+  });
+
+  it('cannot be deleted while it has visits', async () => {
+    const contract = await createContract(admin, { firmId });
+    await createVisit(admin, { firmId });
+
+    expect((await admin.delete(`/contracts/${contract.id}`)).body).toMatchObject({
+      status: 409,
+      code: 'contract_has_visits',
+    });
+  });
+
+  it('cannot move to the other module', async () => {
+    const contract = await createContract(admin, { firmId });
+
+    const response = await admin.put(`/contracts/${contract.id}`, { ...CONTRACT_FIELDS, firmId, module: 'hazmat' });
+
+    expect(response.body.errors).toMatchObject([{ field: 'module' }]);
+  });
+});
+
+describe('delivered minutes', () => {
+  it("are summed by month, including visits outside the reader's scope", async () => {
+    const ops = await createMemberClient(admin, 'ops', { unitScope: [(await createUnit(admin)).id] });
+    const unitId = (await createUnit(admin, { name: 'Laboratory' })).id;
+    await createContract(admin, { firmId });
+
+    for (const date of ['2027-01-01', '2027-01-31', '2027-02-01'])
+      await createVisit(admin, { firmId, unitId, date, minutes: 90 });
+
+    expect((await ops.listRecords('contract'))[0]?.deliveredMinutes).toEqual({ '2027-01': 180, '2027-02': 90 });
+  });
+
+  it('are synced again when a visit is deleted', async () => {
+    await createContract(admin, { firmId });
+    const visit = await createVisit(admin, { firmId });
+    const { cursor } = await admin.pullChanges();
+
+    await admin.delete(`/visits/${visit.id}`);
+
+    expect((await admin.pullChanges(cursor)).records.contract?.[0]?.deliveredMinutes).toEqual({});
+  });
+});
+
+describe('a visit', () => {
+  it('by in-house staff has no firm and no contract', async () => {
+    await createContract(admin, { firmId });
+
+    expect(await createVisit(admin)).toMatchObject({ firmId: null, contractId: null });
+  });
+
+  it("entered by a field user counts toward the contract for the visitor's role", async () => {
+    const field = await createMemberClient(admin, 'field');
+    const physician = await createMemberClient(admin, 'physician');
+    await createContract(admin, { firmId, kind: 'safety' });
+    const contract = await createContract(admin, { firmId, kind: 'physician' });
+
+    const visit = await createVisit(field, { firmId, visitorUserId: physician.userId });
+
+    expect(visit.contractId).toBe(contract.id);
+  });
+
+  it.each([{ date: '2028-01-01' }, { firmId: null }, { module: 'hazmat' }])(
+    'returns 422 for a contract that does not cover %o',
+    async (fields) => {
+      const contract = await createContract(admin, { firmId });
+      const visit = { ...VISIT_FIELDS, visitorUserId: admin.userId, firmId, contractId: contract.id, ...fields };
+
+      const response = await admin.put(`/visits/${randomUUID()}`, visit);
+
+      expect(response.body.errors).toMatchObject([{ field: 'contractId', code: 'visit_outside_contract' }]);
+    },
+  );
+
+  it("turns a recommendation into an action of the visit's module", async () => {
+    const recommendation = { id: randomUUID(), text: 'Replace the faded placards.' };
+    const visit = await createVisit(admin, { module: 'hazmat', recommendations: [recommendation] });
+    const action = buildNewAction(admin.userId);
+
+    const response = await admin.post(`/visits/${visit.id}/create-action`, {
+      recommendationId: recommendation.id,
+      action,
+    });
+
+    expect(response.body.actionIds).toEqual({ [recommendation.id]: action.id });
+    expect(await admin.listRecords('action')).toMatchObject([{ id: action.id, module: 'hazmat', sourceId: visit.id }]);
+  });
+});
