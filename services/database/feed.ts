@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Schemas } from '@/types/api';
 import type { Reader, Transaction } from './database';
-import { reapplyOverlays, rebuildRecord, type RecordKey } from './overlays';
+import { reapplyOverlays, rebuildOverlaidRecords, type RecordKey } from './overlays';
 import { deleteRecords, upsertRecords } from './records';
 import { deleteResponses } from './responses';
 
@@ -39,7 +39,7 @@ async function deleteStaleRecords(transaction: Transaction, orgId: string): Prom
   );
   if (keys.length > 0)
     await transaction.execute(sql`UPDATE server_copies SET body = NULL, is_stale = 0 WHERE ${isStaleCopy}`);
-  for (const key of keys) await rebuildRecord(transaction, key);
+  await rebuildOverlaidRecords(transaction, keys);
 }
 
 /** Stores a page together with its cursor. */

@@ -2,6 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { RecordTypeName, SyncState } from '@/types/api';
 import type { Transaction } from './database';
 import { deleteRecords, type RecordBody, upsertRecords } from './records';
+import { isOneOf } from './replica';
 
 /** The effect that a queued write is expected to have on one record. */
 export interface Overlay {
@@ -18,14 +19,22 @@ export interface RecordKey {
   id: string;
 }
 
-interface OverlayRow extends Pick<Overlay, 'kind'> {
+interface RecordSet extends Omit<RecordKey, 'id'> {
+  ids: string[];
+}
+
+interface OverlayRow extends Pick<Overlay, 'id' | 'kind'> {
   fields: string;
   state: string;
   method: string;
 }
 
-function matchesKey({ orgId, type, id }: RecordKey): Sql {
-  return sql`org_id = ${orgId} AND type = ${type} AND id = ${id}`;
+function isInSet({ orgId, type, ids }: RecordSet): Sql {
+  return sql`org_id = ${orgId} AND type = ${type} AND ${isOneOf(sql`id`, ids)}`;
+}
+
+function listIds(rows: { id: string }[]): string[] {
+  return rows.map((row) => row.id);
 }
 
 function applyOverlay(body: RecordBody | null, { kind, fields, state, method }: OverlayRow): RecordBody | null {
@@ -42,24 +51,49 @@ function getSyncState(overlays: OverlayRow[]): SyncState {
   return overlays.length > 0 ? 'pending' : 'synced';
 }
 
-/** Recomputes a row of `records` from its server copy and its overlays in queue order. */
-export async function rebuildRecord(transaction: Transaction, key: RecordKey): Promise<void> {
-  const [copy] = await transaction.listRows<{ body: string | null; isStale: number }>(sql`
-    SELECT body, is_stale AS isStale FROM server_copies WHERE ${matchesKey(key)}`);
-  if (!copy) return;
-  const overlays = await transaction.listRows<OverlayRow>(sql`
-    SELECT kind, fields, state, request ->> 'method' AS method
-    FROM (SELECT rowid AS overlay_index, * FROM overlays WHERE ${matchesKey(key)})
-    JOIN write_queue ON position = write_position
+/** Recomputes rows of `records` from their server copies and their overlays in queue order. */
+async function rebuildRecords(transaction: Transaction, recordSet: RecordSet): Promise<void> {
+  const { orgId, type } = recordSet;
+  const copies = await transaction.listRows<{ id: string; body: string | null; isStale: number }>(sql`
+    SELECT id, body, is_stale AS isStale FROM server_copies WHERE ${isInSet(recordSet)}`);
+  // Materialized, so that a request with many overlays is parsed once.
+  const overlayRows = await transaction.listRows<OverlayRow>(sql`
+    WITH matches AS (SELECT rowid AS overlay_index, * FROM overlays WHERE ${isInSet(recordSet)}),
+    writes AS MATERIALIZED (
+      SELECT position, state, request ->> 'method' AS method FROM write_queue
+      WHERE position IN (SELECT write_position FROM matches))
+    SELECT id, kind, fields, state, method FROM matches JOIN writes ON position = write_position
     ORDER BY position, overlay_index`);
+  const overlaysById = new Map<string, OverlayRow[]>(copies.map(({ id }) => [id, []]));
+  for (const overlay of overlayRows) overlaysById.get(overlay.id)?.push(overlay);
 
-  const body = overlays.reduce<RecordBody | null>(applyOverlay, JSON.parse(copy.body ?? 'null'));
-  if (body) await upsertRecords(transaction, key.orgId, key.type, [body], getSyncState(overlays));
-  else await deleteRecords(transaction, key.orgId, key.type, [key.id]);
+  const results = copies.map(({ id, body, isStale }) => {
+    const overlays = overlaysById.get(id) ?? [];
+    const overlaidBody = overlays.reduce<RecordBody | null>(applyOverlay, JSON.parse(body ?? 'null'));
+    return { id, isStale, body: overlaidBody, syncState: getSyncState(overlays) };
+  });
+  for (const syncState of new Set(results.map((result) => result.syncState))) {
+    const bodies = results.flatMap((result) => (result.body && result.syncState === syncState ? [result.body] : []));
+    await upsertRecords(transaction, orgId, type, bodies, syncState);
+  }
+  await deleteRecords(transaction, orgId, type, listIds(results.filter(({ body }) => !body)));
 
-  if (overlays.length > 0) return;
-  await transaction.execute(sql`DELETE FROM server_copies WHERE ${matchesKey(key)}`);
-  if (copy.isStale) await transaction.execute(sql`UPDATE records SET is_stale = 1 WHERE ${matchesKey(key)}`);
+  const settled = results.filter(({ syncState }) => syncState === 'synced');
+  if (settled.length === 0) return;
+  const staleIds = listIds(settled.filter(({ isStale }) => isStale));
+  await transaction.execute(sql`DELETE FROM server_copies WHERE ${isInSet({ orgId, type, ids: listIds(settled) })}`);
+  await transaction.execute(sql`UPDATE records SET is_stale = 1 WHERE ${isInSet({ orgId, type, ids: staleIds })}`);
+}
+
+/** Runs a fixed number of statements per record type, because every statement crosses to native code. */
+export async function rebuildOverlaidRecords(transaction: Transaction, keys: RecordKey[]): Promise<void> {
+  const recordSets = new Map<string, RecordSet>();
+  for (const { orgId, type, id } of keys) {
+    const recordSet = recordSets.get(orgId + type) ?? { orgId, type, ids: [] };
+    recordSet.ids.push(id);
+    recordSets.set(orgId + type, recordSet);
+  }
+  for (const recordSet of recordSets.values()) await rebuildRecords(transaction, recordSet);
 }
 
 export async function addOverlays(
@@ -68,16 +102,15 @@ export async function addOverlays(
   writePosition: number,
   overlays: Overlay[],
 ): Promise<void> {
-  for (const { type, id, kind, fields } of overlays) {
-    const key = { orgId, type, id };
-    await transaction.execute(sql`
-      INSERT OR IGNORE INTO server_copies (org_id, type, id, is_stale, body)
-      SELECT ${orgId}, ${type}, ${id}, coalesce(max(is_stale), 0), max(body) FROM records WHERE ${matchesKey(key)}`);
-    await transaction.execute(sql`
-      INSERT INTO overlays (write_position, org_id, type, id, kind, fields)
-      VALUES (${writePosition}, ${orgId}, ${type}, ${id}, ${kind}, ${fields})`);
-    await rebuildRecord(transaction, key);
-  }
+  await transaction.execute(sql`
+    INSERT INTO overlays (write_position, org_id, type, id, kind, fields)
+    SELECT ${writePosition}, ${orgId}, value ->> 'type', value ->> 'id', value ->> 'kind', value -> 'fields'
+    FROM json_each(${overlays}) ORDER BY key`);
+  await transaction.execute(sql`
+    INSERT OR IGNORE INTO server_copies (org_id, type, id, is_stale, body)
+    SELECT org_id, type, id, coalesce(is_stale, 0), body
+    FROM overlays LEFT JOIN records USING (org_id, type, id) WHERE write_position = ${writePosition}`);
+  await rebuildOverlaidRecords(transaction, await listOverlaidKeys(transaction, writePosition));
 }
 
 export function listOverlaidKeys(transaction: Transaction, writePosition: number): Promise<RecordKey[]> {
@@ -93,11 +126,14 @@ export async function reapplyOverlays(
   type: string,
   ids: string[],
 ): Promise<void> {
-  const keys = await transaction.listRows<RecordKey>(sql`
-    SELECT org_id AS orgId, type, id FROM server_copies WHERE org_id = ${orgId} AND type = ${type}`);
-  for (const key of keys.filter(({ id }) => ids.includes(id))) {
-    await transaction.execute(sql`
-      UPDATE server_copies SET is_stale = 0, body = (SELECT body FROM records WHERE ${matchesKey(key)}) WHERE ${matchesKey(key)}`);
-    await rebuildRecord(transaction, key);
-  }
+  const copies = await transaction.listRows<{ id: string }>(sql`
+    SELECT id FROM server_copies WHERE org_id = ${orgId} AND type = ${type}`);
+  const copiedIds = new Set(listIds(copies));
+  const recordSet = { orgId, type, ids: ids.filter((id) => copiedIds.has(id)) };
+  if (recordSet.ids.length === 0) return;
+  await transaction.execute(sql`
+    UPDATE server_copies SET is_stale = 0,
+      body = (SELECT body FROM records WHERE org_id = ${orgId} AND type = ${type} AND id = server_copies.id)
+    WHERE ${isInSet(recordSet)}`);
+  await rebuildRecords(transaction, recordSet);
 }

@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { RecordTypeName, Schemas } from '@/types/api';
 import { createId } from '@/utils/ids';
 import type { Reader, Transaction } from './database';
-import { addOverlays, listOverlaidKeys, type Overlay, rebuildRecord } from './overlays';
+import { addOverlays, listOverlaidKeys, type Overlay, rebuildOverlaidRecords } from './overlays';
 
 export interface WriteRequest {
   method: 'PUT' | 'POST' | 'DELETE';
@@ -86,13 +86,13 @@ export async function updateWriteState(
   transaction.markChanged('write_queue');
   // A record looks the same whether its write is pending or acknowledged.
   if (state === 'acknowledged') return;
-  for (const key of await listOverlaidKeys(transaction, position)) await rebuildRecord(transaction, key);
+  await rebuildOverlaidRecords(transaction, await listOverlaidKeys(transaction, position));
 }
 
 export async function deleteWrite(transaction: Transaction, position: number): Promise<void> {
   const keys = await listOverlaidKeys(transaction, position);
   await transaction.execute(sql`DELETE FROM overlays WHERE write_position = ${position}`);
   await transaction.execute(sql`DELETE FROM write_queue WHERE position = ${position}`);
-  for (const key of keys) await rebuildRecord(transaction, key);
+  await rebuildOverlaidRecords(transaction, keys);
   transaction.markChanged('write_queue');
 }
