@@ -1,4 +1,4 @@
-import type { Documents } from '@/services/device/types';
+import type { DeviceFile, Documents } from '@/services/device/types';
 
 // A browser cannot print to a file. The fake yields a blank PDF, which the server accepts as an upload, and sharing
 // that PDF downloads the report's HTML instead.
@@ -9,7 +9,8 @@ const BLANK_PDF = `%PDF-1.4
 trailer <</Root 1 0 R>>
 %%EOF`;
 
-const htmlByPdfUri = new Map<string, string>();
+// The HTML travels in a PDF comment, so it also survives being stored with a record, as a certificate is.
+const HTML_COMMENT_PREFIX = '\n%html:';
 
 function createBlobUri(content: BlobPart, contentType: string): string {
   return URL.createObjectURL(new Blob([content], { type: contentType }));
@@ -19,20 +20,18 @@ function downloadUri(uri: string, name: string): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
+async function downloadFile({ uri, name }: DeviceFile): Promise<void> {
+  const [, encodedHtml] = (await (await fetch(uri)).text()).split(HTML_COMMENT_PREFIX);
+  if (encodedHtml) downloadUri(createBlobUri(decodeURIComponent(encodedHtml), 'text/html'), `${name}.html`);
+  else downloadUri(uri, name);
+}
+
 export const fakeDocuments: Omit<Documents, 'pickDocument'> = {
   async printToPdf(html) {
-    const uri = createBlobUri(BLANK_PDF, 'application/pdf');
-    htmlByPdfUri.set(uri, html);
-    return uri;
+    return createBlobUri(BLANK_PDF + HTML_COMMENT_PREFIX + encodeURIComponent(html), 'application/pdf');
   },
-  async previewPdf({ uri, name }) {
-    downloadUri(uri, name);
-  },
-  async shareFile({ uri, name }) {
-    const html = htmlByPdfUri.get(uri);
-    if (html) downloadUri(createBlobUri(html, 'text/html'), `${name}.html`);
-    else downloadUri(uri, name);
-  },
+  previewPdf: downloadFile,
+  shareFile: downloadFile,
   async shareBytes(bytes, name, contentType) {
     downloadUri(createBlobUri(bytes, contentType), name);
   },
