@@ -8,6 +8,11 @@ import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
 import { personnelFeature } from '@/app/personnel/manifest';
+import { analysesFeature } from '@/app/safety/analyses/manifest';
+import { emergencyFeature } from '@/app/safety/emergency/manifest';
+import { measurementsFeature } from '@/app/safety/measurements/manifest';
+import { responsibilitiesFeature } from '@/app/safety/responsibilities/manifest';
+import { trainingsFeature } from '@/app/safety/trainings/manifest';
 import { settingsFeature } from '@/app/settings/manifest';
 import { syncFeature } from '@/app/sync/manifest';
 import { tasksFeature } from '@/app/tasks/manifest';
@@ -25,6 +30,11 @@ export const FEATURES: FeatureManifest[] = [
   menusFeature,
   organizationFeature,
   personnelFeature,
+  analysesFeature,
+  emergencyFeature,
+  measurementsFeature,
+  responsibilitiesFeature,
+  trainingsFeature,
   settingsFeature,
   syncFeature,
   tasksFeature,

@@ -1,4 +1,5 @@
 import { actions } from './actions';
+import { analyses } from './analyses';
 import { auditLog } from './auditLog';
 import { audits } from './audits';
 import { auth } from './auth';
@@ -7,27 +8,32 @@ import { contracts } from './contracts';
 import { dashboard } from './dashboard';
 import { declarations } from './declarations';
 import { documents } from './documents';
+import { emergency } from './emergency';
 import { firms } from './firms';
 import { hazmat } from './hazmat';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
 import { instructions } from './instructions';
 import { materials } from './materials';
+import { measurements } from './measurements';
 import { organization } from './organization';
 import { people } from './people';
 import { peopleImport } from './peopleImport';
 import { personItems } from './personItems';
+import { responsibilities } from './responsibilities';
 import { risks } from './risks';
 import { settings } from './settings';
 import { shell } from './shell';
 import { signature } from './signature';
 import { sync } from './sync';
 import { tasks } from './tasks';
+import { trainings } from './trainings';
 import { visits } from './visits';
 import { workPlan } from './workPlan';
 
 export const en = {
   actions,
+  analyses,
   auditLog,
   audits,
   auth,
@@ -36,22 +42,26 @@ export const en = {
   dashboard,
   declarations,
   documents,
+  emergency,
   firms,
   hazmat,
   inbox,
   incidents,
   instructions,
   materials,
+  measurements,
   organization,
   people,
   peopleImport,
   personItems,
+  responsibilities,
   risks,
   settings,
   shell,
   signature,
   sync,
   tasks,
+  trainings,
   visits,
   workPlan,
 };

@@ -2,11 +2,15 @@ import { findUserWithAccess } from '../../src/modules/accounts/account/queries.j
 import type { Runtime } from '../../src/runtime.js';
 import { DEMO_LOGINS } from '../logins.js';
 import { seedAudits } from './audits.js';
+import { seedEmergency } from './emergency.js';
 import { seedHazmat } from './hazmat.js';
 import { seedIncidents } from './incidents.js';
+import { seedMeasurements } from './measurements.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
+import { seedResponsibilities } from './responsibilities.js';
 import { seedTasks } from './tasks.js';
+import { seedTrainings } from './trainings.js';
 import { seedVisits } from './visits.js';
 
 /** Seeds through the service functions, so the data obeys every rule. A seeded database is left as it is. */
@@ -17,6 +21,10 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedPersonnel(demo);
   await seedIncidents(demo);
   await seedAudits(demo);
+  await seedTrainings(demo);
+  await seedMeasurements(demo);
+  await seedEmergency(demo);
+  await seedResponsibilities(demo);
   await seedVisits(demo);
   await seedTasks(demo);
   await seedHazmat(demo);

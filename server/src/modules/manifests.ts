@@ -10,6 +10,11 @@ import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
 import { personnelManifest } from './personnel/manifest.js';
 import { risksManifest } from './risks/manifest.js';
+import { analysesManifest } from './safety/analyses/manifest.js';
+import { emergencyManifest } from './safety/emergency/manifest.js';
+import { measurementsManifest } from './safety/measurements/manifest.js';
+import { responsibilitiesManifest } from './safety/responsibilities/manifest.js';
+import { trainingsManifest } from './safety/trainings/manifest.js';
 import { tasksManifest } from './tasks/manifest.js';
 import { visitsManifest } from './visits/manifest.js';
 import type { ModuleManifest } from './manifest.js';
@@ -27,6 +32,11 @@ export const MANIFESTS: ModuleManifest[] = [
   organizationManifest,
   personnelManifest,
   risksManifest,
+  analysesManifest,
+  emergencyManifest,
+  measurementsManifest,
+  responsibilitiesManifest,
+  trainingsManifest,
   tasksManifest,
   visitsManifest,
 ];

@@ -11,6 +11,7 @@ import { type Saved, saveRecord } from '../../../sync/records.js';
 import { executeWrite } from '../../../sync/write-path.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import type { NewUser } from '../../accounts/account/queries.js';
+import { addStatutoryTopics } from '../../safety/trainings/topics/service.js';
 import { addMember } from '../members/service.js';
 import { insertEmptyOrganization, organizationType, updateOrganization } from './queries.js';
 
@@ -28,9 +29,10 @@ function requireKnownTimeZone(timeZone: string): void {
 export async function createOrganization(runtime: Runtime, admin: NewUser): Promise<Schemas['Member']> {
   const orgId = randomUUID();
   await insertEmptyOrganization(runtime.database, orgId, runtime.clock.getNow());
-  return executeWrite(runtime, { orgId, userId: SYSTEM_USER_ID }, (context) =>
-    addMember(context, admin, { role: 'admin', unitScope: [] }),
-  );
+  return executeWrite(runtime, { orgId, userId: SYSTEM_USER_ID }, async (context) => {
+    await addStatutoryTopics(context, admin.language);
+    return addMember(context, admin, { role: 'admin', unitScope: [] });
+  });
 }
 
 export async function saveOrganization(

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRecord } from '@/hooks/useReplicaQuery';
+import { usePermission } from '@/hooks/useSession';
+import { useTranslate } from '@/hooks/useTranslate';
+import { buildResponsibilityDeletion, type Responsibility } from '@/models/responsibilities';
+import type { ScreenProps } from '@/types/navigation';
+import { DetailLayout } from '../shared/DetailLayout';
+import { PersonRow } from '../shared/PersonRow';
+import { RecordLoader } from '../shared/RecordLoader';
+import { FileSection, TextSection } from '../shared/sections';
+import { DutyRow } from './DutyRow';
+
+function ResponsibilityDetail({ responsibility }: { responsibility: Responsibility }): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const person = useRecord('person', responsibility.personId).data;
+  const canEdit = usePermission('responsibility:write');
+  return (
+    <DetailLayout
+      title={t('responsibilities.detailTitle')}
+      type="responsibility"
+      record={responsibility}
+      canEdit={canEdit}
+      onEdit={() => navigation.navigate('ResponsibilityForm', { id: responsibility.id })}
+      deletion={buildResponsibilityDeletion(responsibility)}
+    >
+      <RowGroup>
+        <DutyRow responsibility={responsibility} />
+        {person && <PersonRow person={person} />}
+      </RowGroup>
+      <TextSection title={t('responsibilities.fields.notes')} text={responsibility.notes} />
+      <FileSection title={t('responsibilities.fields.letterUrl')} url={responsibility.letterUrl} />
+    </DetailLayout>
+  );
+}
+
+export function ResponsibilityDetailScreen({ route }: ScreenProps<'ResponsibilityDetail'>): ReactElement {
+  const t = useTranslate();
+  return (
+    <RecordLoader type="responsibility" id={route.params.id} title={t('responsibilities.detailTitle')}>
+      {(responsibility) => <ResponsibilityDetail responsibility={responsibility} />}
+    </RecordLoader>
+  );
+}

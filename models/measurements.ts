@@ -1,0 +1,113 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { translate } from '@/locales/i18n';
+import { isOneOf, type Page, type Replica } from '@/services/database/replica';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { LocalRecord, Schemas } from '@/types/api';
+import { formatNumber } from '@/utils/format';
+import { findDashboard } from './dashboard';
+import { getSeriesOrder, isNewestInSeries, matchesSearch, type Series } from './safetyLists';
+import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+
+export const MEASUREMENT_KINDS = ['noise', 'dust', 'lighting', 'temperature', 'vibration', 'gas'] as const;
+export const MEASUREMENT_VIEWS = ['latest', 'breaches', 'overdue', 'all'] as const;
+
+export type Measurement = LocalRecord<'measurement'>;
+export type MeasurementView = (typeof MEASUREMENT_VIEWS)[number];
+export type Reading = Pick<Measurement, 'value' | 'unit' | 'limit' | 'limitType'>;
+type StandardKind = (typeof MEASUREMENT_KINDS)[number];
+
+export const MEASUREMENT_SERIES: Series<'measurement'> = {
+  type: 'measurement',
+  keyFields: ['kind', 'unitId'],
+  dateField: 'measuredAt',
+};
+
+const MEASUREMENTS: Collection<'measurement'> = { type: 'measurement', path: '/measurements' };
+const STANDARD_UNITS = {
+  noise: 'dB(A)',
+  dust: 'mg/m³',
+  lighting: 'lx',
+  temperature: '°C',
+  vibration: 'm/s²',
+  gas: 'ppm',
+};
+
+export function findStandardKind(kind: string): StandardKind | undefined {
+  return MEASUREMENT_KINDS.find((standardKind) => standardKind === kind);
+}
+
+export function getMeasurementKindLabel(kind: string): string {
+  const standardKind = findStandardKind(kind);
+  return standardKind ? translate(`measurements.kinds.${standardKind}`) : kind;
+}
+
+/** A value equal to the limit is within it. */
+export function isBreach({ value, limit, limitType }: Reading): boolean {
+  if (limit === null) return false;
+  return limitType === 'minimum' ? value < limit : value > limit;
+}
+
+export function formatReading({ value, unit }: Pick<Reading, 'value' | 'unit'>): string {
+  return `${formatNumber(value)} ${unit}`;
+}
+
+async function getViewCondition(replica: Replica, view: MeasurementView): Promise<Sql> {
+  if (view === 'all') return sql`true`;
+  if (view === 'overdue') return isOneOf(sql`id`, (await findDashboard(replica))?.overdueMeasurements.ids ?? []);
+  const isNewest = isNewestInSeries(replica, MEASUREMENT_SERIES);
+  if (view === 'latest') return isNewest;
+  return sql`${isNewest} AND iif(
+    body ->> 'limitType' = 'minimum', body ->> 'value' < body ->> 'limit', body ->> 'value' > body ->> 'limit')`;
+}
+
+export async function listMeasurements(
+  replica: Replica,
+  { view, search }: { view: MeasurementView; search: string },
+  page: Page,
+): Promise<Measurement[]> {
+  const isMatch = matchesSearch(replica, search, MEASUREMENT_KINDS, getMeasurementKindLabel);
+  const where = sql`${await getViewCondition(replica, view)} AND ${isMatch}`;
+  return replica.listRecords('measurement', { where, orderBy: getSeriesOrder(MEASUREMENT_SERIES), page });
+}
+
+export async function countMeasurements(replica: Replica): Promise<Record<MeasurementView, number>> {
+  const counts = { latest: 0, breaches: 0, overdue: 0, all: 0 };
+  for (const view of MEASUREMENT_VIEWS) {
+    counts[view] = await replica.countRecords('measurement', { where: await getViewCondition(replica, view) });
+  }
+  return counts;
+}
+
+export async function listCustomKinds(replica: Replica): Promise<string[]> {
+  const rows = await replica.listRows<{ kind: string }>(sql`
+    SELECT body ->> 'kind' AS kind FROM ${replica.selectRecords('measurement')} GROUP BY 1 ORDER BY sort_key`);
+  return rows.map((row) => row.kind).filter((kind) => !findStandardKind(kind));
+}
+
+/** The unit and limit last used for `kind`, else the kind's usual unit. */
+export async function getKindDefaults(replica: Replica, kind: string): Promise<Omit<Reading, 'value'>> {
+  const [previous] = await replica.listRecords('measurement', {
+    where: sql`body ->> 'kind' = ${kind}`,
+    orderBy: getSeriesOrder(MEASUREMENT_SERIES),
+    page: { limit: 1, offset: 0 },
+  });
+  if (previous) return previous;
+  const standardKind = findStandardKind(kind);
+  const unit = standardKind ? STANDARD_UNITS[standardKind] : '';
+  return { unit, limit: null, limitType: kind === 'lighting' ? 'minimum' : 'maximum' };
+}
+
+function getMeasurementTitle(measurement: Schemas['MeasurementFields']): string {
+  return `${getMeasurementKindLabel(measurement.kind)}: ${formatReading(measurement)}`;
+}
+
+export function buildMeasurementSave(
+  target: EditTarget<'measurement'>,
+  fields: Required<Schemas['MeasurementFields']>,
+): WriteRequest {
+  return buildSave(MEASUREMENTS, target, { fields, title: getMeasurementTitle(fields), newRecord: fields });
+}
+
+export function buildMeasurementDeletion(measurement: Measurement): WriteRequest {
+  return buildDeletion(MEASUREMENTS, measurement.id, getMeasurementTitle(measurement));
+}

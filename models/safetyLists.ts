@@ -1,0 +1,61 @@
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+import { isOneOf, type Replica } from '@/services/database/replica';
+import type { ApiRecord, LocalRecord, RecordTypeName } from '@/types/api';
+import { foldText } from '@/utils/text';
+
+const MAX_SERIES_LENGTH = 24;
+
+/** Periodic records with equal `keyFields`. The newest supersedes the due dates of the others. */
+export interface Series<Type extends RecordTypeName> {
+  type: Type;
+  keyFields: (keyof ApiRecord<Type> & string)[];
+  dateField: keyof ApiRecord<Type> & string;
+}
+
+function getFieldExpression(field: string): Sql {
+  return raw(`body ->> '${field}'`);
+}
+
+export function getSeriesOrder({ dateField }: { dateField: string }): Sql {
+  return sql`${getFieldExpression(dateField)} DESC, body ->> 'createdAt' DESC, id DESC`;
+}
+
+/** SQL condition on a record of the series' type. */
+export function isNewestInSeries<Type extends RecordTypeName>(replica: Replica, series: Series<Type>): Sql {
+  const partition = join(series.keyFields.map(getFieldExpression));
+  return sql`id IN (
+    SELECT first_value(id) OVER (PARTITION BY ${partition} ORDER BY ${getSeriesOrder(series)})
+    FROM ${replica.selectRecords(series.type)})`;
+}
+
+/** The latest records in the series of record `id`, newest first. */
+export async function listSeries<Type extends RecordTypeName>(
+  replica: Replica,
+  series: Series<Type>,
+  id: string,
+): Promise<LocalRecord<Type>[]> {
+  const record = await replica.findRecord(series.type, id);
+  if (!record) return [];
+  const conditions = series.keyFields.map((field) => sql`${getFieldExpression(field)} IS ${record[field]}`);
+  return replica.listRecords(series.type, {
+    where: join(conditions, ' AND '),
+    orderBy: getSeriesOrder(series),
+    page: { limit: MAX_SERIES_LENGTH, offset: 0 },
+  });
+}
+
+/** SQL condition: every term of `search` occurs in the record's text, its unit's name or its kind's label. */
+export function matchesSearch<Kind extends string>(
+  replica: Replica,
+  search: string,
+  kinds: readonly Kind[],
+  getKindLabel: (kind: Kind) => string,
+): Sql {
+  const terms = foldText(search).split(/\s+/).filter(Boolean);
+  const conditions = terms.map((term) => {
+    const matchingKinds = kinds.filter((kind) => foldText(getKindLabel(kind)).includes(term));
+    return sql`(instr(search_text, ${term}) > 0 OR ${isOneOf(sql`body ->> 'kind'`, matchingKinds)}
+      OR body ->> 'unitId' IN (SELECT id FROM ${replica.selectRecords('unit')} WHERE instr(search_text, ${term}) > 0))`;
+  });
+  return join([sql`true`, ...conditions], ' AND ');
+}

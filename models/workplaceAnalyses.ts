@@ -1,0 +1,62 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { translate } from '@/locales/i18n';
+import type { Page, Replica } from '@/services/database/replica';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { LocalRecord, Schemas } from '@/types/api';
+import { getToday } from '@/utils/dates';
+import { getSeriesOrder, isNewestInSeries, matchesSearch, type Series } from './safetyLists';
+import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+
+export const ANALYSIS_KINDS = ['water', 'surface', 'air', 'other'] as const;
+export const ANALYSIS_VIEWS = ['latest', 'nonCompliant', 'overdue', 'all'] as const;
+
+export type WorkplaceAnalysis = LocalRecord<'workplaceAnalysis'>;
+export type AnalysisView = (typeof ANALYSIS_VIEWS)[number];
+
+export const ANALYSIS_SERIES: Series<'workplaceAnalysis'> = {
+  type: 'workplaceAnalysis',
+  keyFields: ['kind', 'title', 'unitId'],
+  dateField: 'sampledAt',
+};
+
+const ANALYSES: Collection<'workplaceAnalysis'> = { type: 'workplaceAnalysis', path: '/workplace-analyses' };
+
+function getViewCondition(replica: Replica, view: AnalysisView): Sql {
+  const isNewest = isNewestInSeries(replica, ANALYSIS_SERIES);
+  const conditions = {
+    latest: isNewest,
+    nonCompliant: sql`${isNewest} AND body ->> 'result' = 'nonCompliant'`,
+    overdue: sql`${isNewest} AND body ->> 'nextDueAt' < ${getToday()}`,
+    all: sql`true`,
+  };
+  return conditions[view];
+}
+
+export function listWorkplaceAnalyses(
+  replica: Replica,
+  { view, search }: { view: AnalysisView; search: string },
+  page: Page,
+): Promise<WorkplaceAnalysis[]> {
+  const isMatch = matchesSearch(replica, search, ANALYSIS_KINDS, (kind) => translate(`analyses.kinds.${kind}`));
+  const where = sql`${getViewCondition(replica, view)} AND ${isMatch}`;
+  return replica.listRecords('workplaceAnalysis', { where, orderBy: getSeriesOrder(ANALYSIS_SERIES), page });
+}
+
+export async function countWorkplaceAnalyses(replica: Replica): Promise<Record<AnalysisView, number>> {
+  const counts = { latest: 0, nonCompliant: 0, overdue: 0, all: 0 };
+  for (const view of ANALYSIS_VIEWS) {
+    counts[view] = await replica.countRecords('workplaceAnalysis', { where: getViewCondition(replica, view) });
+  }
+  return counts;
+}
+
+export function buildWorkplaceAnalysisSave(
+  target: EditTarget<'workplaceAnalysis'>,
+  fields: Required<Schemas['WorkplaceAnalysisFields']>,
+): WriteRequest {
+  return buildSave(ANALYSES, target, { fields, title: fields.title, newRecord: fields });
+}
+
+export function buildWorkplaceAnalysisDeletion(analysis: WorkplaceAnalysis): WriteRequest {
+  return buildDeletion(ANALYSES, analysis.id, analysis.title);
+}
