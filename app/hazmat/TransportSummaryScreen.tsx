@@ -38,7 +38,7 @@ function TonnageOverview({ summary }: { summary: Schemas['TransportSummary'] }):
   const colors = { packages: usePalette().primary, tank: CHART_FILLS.warning, bulk: CHART_FILLS.success };
   const totalKg = summary.classes.reduce((sum, row) => sum + row.totalKg, 0);
   const bars = summary.classes.map((row) => ({
-    label: row.adrClass ? getClassName(row.adrClass) : t('hazmat.summary.unclassified'),
+    label: row.adrClass ? joinParts(row.adrClass, getClassName(row.adrClass)) : t('hazmat.summary.unclassified'),
     leading: row.adrClass ? (
       <ClassDiamond adrClass={row.adrClass} size={DIAMOND_SIZE} />
     ) : (

@@ -7,6 +7,7 @@ test('declarations', async ({ openPhone }) => {
   await phone.openTile('hazmat', t('declarations.title'));
   await captureScreen(phone, 'hazmat-01-declarations');
   await phone.tapText('Benzin');
+  await expect(phone.getText(t('declarations.records.transportDeclaration.events.send'))).toBeVisible();
   await captureScreen(phone, 'hazmat-02-rejected');
   await phone.tap(t('declarations.correct'));
   await captureScreen(phone, 'hazmat-03-correction');
@@ -29,6 +30,7 @@ test('declarations', async ({ openPhone }) => {
 test('materials offline', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'hazmat');
   await phone.openTile('hazmat', t('materials.title'));
+  await expect(phone.getControl(t('materials.sheetDue'))).toBeVisible();
   await captureScreen(phone, 'hazmat-07-materials');
   await phone.setOffline(true);
   await phone.tapText('Metanol');
@@ -81,6 +83,7 @@ test('first material and declaration', async ({ api, openPhone }) => {
   await expect(phone.getText(t('declarations.pointsOfAllLoads'))).toBeVisible();
   await phone.setOffline(true);
   await phone.tap(t('declarations.send'));
+  await expect(phone.getText(t('declarations.queuedOffline'))).toBeVisible();
   await captureScreen(phone, 'hazmat-15-queued-offline');
 });
 

@@ -76,6 +76,10 @@ export const declarations = {
   retrying: 'The transport system did not answer (last try: {{time}}). Baret keeps trying.',
   partialTrip:
     'U-ETDS already holds this trip as {{remoteTripId}}, and sending again completes it. If you will not, cancel it in U-ETDS.',
+  tripRemainsTitle: 'This does not cancel the trip in U-ETDS',
+  tripRemains:
+    'U-ETDS still holds trip {{remoteTripId}}. Cancel it there, so that it is not left open or declared twice.',
+  tripMayRemain: 'U-ETDS may have stored this trip without answering. Look it up there, and cancel it if it exists.',
   failures: {
     addressMissing: 'Your Baret server is not connected to U-ETDS. Ask whoever runs it to set the address.',
     credentialsMissing: 'An administrator must first enter your company’s U-ETDS credentials.',

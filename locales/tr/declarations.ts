@@ -83,6 +83,10 @@ export const declarations: typeof english = {
   retrying: 'U-ETDS yanıt vermedi (son deneme: {{time}}). Baret denemeyi sürdürüyor.',
   partialTrip:
     'Bu sefer U-ETDS’de {{remoteTripId}} numarasıyla açıldı; yeniden gönderince tamamlanır. Göndermeyecekseniz U-ETDS’den iptal edin.',
+  tripRemainsTitle: 'Bu işlem U-ETDS’deki seferi iptal etmez',
+  tripRemains:
+    '{{remoteTripId}} numaralı sefer U-ETDS’de duruyor. Açık kalmaması veya mükerrer olmaması için oradan iptal edin.',
+  tripMayRemain: 'U-ETDS yanıt vermeden seferi kaydetmiş olabilir. Oradan kontrol edin, varsa iptal edin.',
   failures: {
     addressMissing: 'Baret sunucunuz U-ETDS’ye bağlı değil. Sunucuyu işleten kişiden adresi tanımlamasını isteyin.',
     credentialsMissing: 'Önce bir yönetici firmanızın U-ETDS giriş bilgilerini girmelidir.',

@@ -58,6 +58,15 @@ it('requires a missing detail before sending again', async () => {
   expect(await screen.findByText('U-ETDS needs this.')).toBeOnTheScreen();
 });
 
+it.each(['Delete', 'Mark as declared by the carrier'])('warns of a stored trip before "%s"', async (label) => {
+  await openDeclaration({ status: 'rejected', error: 'The load was refused.', remoteTripId: '4711' });
+  await pressButton(/^More actions/);
+
+  await pressButton(label);
+
+  expect(await screen.findByText(/U-ETDS still holds trip 4711/)).toBeOnTheScreen();
+});
+
 it('offers no edit or deletion of a sent declaration', async () => {
   await openDeclaration({ status: 'sent', remoteRef: '4711' });
 

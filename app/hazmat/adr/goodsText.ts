@@ -32,7 +32,9 @@ export function getGoodsName({ shippingName, unNumber }: Schemas['AdrClassificat
 
 /** 3 · PG II · (D/E) */
 export function formatClassification(goods: Schemas['AdrClassification']): string {
-  const { packingGroup, tunnelCode } = goods;
+  const { adrClass, packingGroup, tunnelCode } = goods;
+  // A bare number would not read as a class.
+  if (adrClass && !packingGroup && !tunnelCode) return t('hazmat.classNumber', { adrClass: formatLabels(goods) });
   return joinParts(formatLabels(goods), packingGroup && `PG ${packingGroup}`, tunnelCode && `(${tunnelCode})`);
 }
 

@@ -3,7 +3,6 @@ import { RecordHistory } from '@/components/RecordHistory';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
 import { SyncBadge } from '@/components/SyncBadge';
 import { SyncNotice } from '@/components/SyncNotice';
 import type { SheetAction } from '@/components/ui/ActionSheet';
@@ -16,18 +15,14 @@ import { useReports } from '@/hooks/useReports';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import {
-  buildCarrierMarkToggle,
-  buildDeclarationDeletion,
-  buildDeclarationSend,
-  type Declaration,
-} from '@/models/transportDeclarations';
+import { buildDeclarationSend, type Declaration } from '@/models/transportDeclarations';
 import type { ScreenProps } from '@/types/navigation';
 import { GoodsHeading } from '../adr/GoodsHeading';
 import { DeclarationFacts } from './DeclarationFacts';
 import { DeclarationNotice } from './DeclarationNotice';
 import { DeclarationStatusBadge } from './DeclarationStatusBadge';
 import { buildTransportDocument } from './transportDocument';
+import { useWithdrawalActions } from './useWithdrawalActions';
 
 function DeclarationDetail({ declaration }: { declaration: Declaration }): ReactElement {
   const t = useTranslate();
@@ -39,9 +34,8 @@ function DeclarationDetail({ declaration }: { declaration: Declaration }): React
   const canEdit =
     useCanEdit('transportDeclaration:write', declaration) && (status === 'draft' || status === 'rejected');
   const sending = useOperation(() => queueWrite(buildDeclarationSend(id, declaration)));
-  const carrierMarkToggle = useOperation(() => queueWrite(buildCarrierMarkToggle(declaration)), t('common.saved'));
   const sharing = useOperation(() => sharePdf(({ replica }) => buildTransportDocument(replica, declaration)));
-  const deleteAction = useDeleteAction(buildDeclarationDeletion(declaration));
+  const withdrawalActions = useWithdrawalActions(declaration);
   const documentAction: SheetAction = {
     label: t('declarations.shareDocument'),
     icon: 'document-text-outline',
@@ -86,12 +80,7 @@ function DeclarationDetail({ declaration }: { declaration: Declaration }): React
           icon: 'copy-outline',
           onPress: () => navigation.navigate('DeclarationForm', { sourceId: id }),
         },
-        canEdit && {
-          label: t(isDeclaredByCarrier ? 'declarations.unmarkCarrier' : 'declarations.markCarrier'),
-          icon: 'bus-outline',
-          onPress: carrierMarkToggle.run,
-        },
-        canEdit && deleteAction,
+        ...(canEdit ? withdrawalActions : []),
       ]}
     >
       <ScreenContent>

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
 import { useUnitNames } from '@/hooks/useNames';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Declaration } from '@/models/transportDeclarations';
@@ -10,24 +12,38 @@ import { joinParts } from '@/utils/text';
 import { formatClassification, formatPackages, formatQuantity, getGoodsName } from '../adr/goodsText';
 import { OrangePlate } from '../adr/OrangePlate';
 import { ExemptionBadge } from './ExemptionStatus';
-import { formatRoute, formatTripTime } from './tripText';
+import { formatRoute, formatRouteAddress, formatTripTime } from './tripText';
+
+/** The entered details beyond the main facts, collapsed at first. */
+function FurtherFacts({ declaration }: { declaration: Declaration }): ReactElement {
+  const t = useTranslate();
+  const getUnitName = useUnitNames();
+  const [isOpen, setIsOpen] = useState(false);
+  const { transportMode, arriveAt, unitId } = declaration;
+  const facts = [
+    { label: t('declarations.fields.arriveAt'), value: arriveAt && formatTripTime(arriveAt) },
+    { label: t('declarations.fields.transportMode'), value: t(`declarations.modes.${transportMode}`) },
+    { label: t('declarations.packaging'), value: formatPackages(declaration) },
+    { label: t('declarations.driver'), value: declaration.driverName },
+    { label: t('declarations.consignor'), value: declaration.consignorName },
+    { label: t('declarations.fields.originAddress'), value: formatRouteAddress(declaration, 'origin') },
+    { label: t('declarations.consignee'), value: declaration.consigneeName },
+    { label: t('declarations.fields.destinationAddress'), value: formatRouteAddress(declaration, 'destination') },
+    { label: t('common.unit'), value: getUnitName(unitId) },
+  ];
+
+  if (isOpen) return <RowGroup>{facts.map((fact) => fact.value && <FactRow key={fact.label} {...fact} />)}</RowGroup>;
+  return (
+    <Row>
+      <TextButton label={t('common.form.moreDetails')} icon="chevron-down" onPress={() => setIsOpen(true)} />
+    </Row>
+  );
+}
 
 export function DeclarationFacts({ declaration }: { declaration: Declaration }): ReactElement {
   const t = useTranslate();
-  const getUnitName = useUnitNames();
-  const { remoteRef, transportMode, arriveAt, additionalLoads, unitId } = declaration;
-  const optionalFacts = [
-    { label: t('declarations.route'), value: formatRoute(declaration) },
-    { label: t('declarations.fields.arriveAt'), value: arriveAt && formatTripTime(arriveAt) },
-    {
-      label: t('declarations.packaging'),
-      value: transportMode === 'packages' ? formatPackages(declaration) : t(`declarations.modes.${transportMode}`),
-    },
-    { label: t('declarations.driver'), value: declaration.driverName },
-    { label: t('declarations.consignor'), value: declaration.consignorName },
-    { label: t('declarations.consignee'), value: declaration.consigneeName },
-    { label: t('common.unit'), value: unitId && getUnitName(unitId) },
-  ];
+  const { remoteRef, additionalLoads } = declaration;
+  const route = formatRoute(declaration);
 
   return (
     <>
@@ -43,8 +59,9 @@ export function DeclarationFacts({ declaration }: { declaration: Declaration }):
           value={joinParts(declaration.vehiclePlate, declaration.trailerPlate)}
         />
         <FactRow label={t('declarations.fields.departAt')} value={formatTripTime(declaration.departAt)} />
-        {optionalFacts.map((fact) => fact.value && <FactRow key={fact.label} {...fact} />)}
+        {route && <FactRow label={t('declarations.route')} value={route} />}
       </RowGroup>
+      <FurtherFacts declaration={declaration} />
       {additionalLoads.length > 0 && <SectionHeader title={t('declarations.fields.additionalLoads')} />}
       <RowGroup>
         {additionalLoads.map((load, index) => (

@@ -82,6 +82,7 @@ export function LoadQuantityFields({ form, prefix }: Props): ReactElement {
           control={control}
           name={`${prefix}quantityKg`}
           suffix="kg"
+          selectTextOnFocus
           label={t('declarations.fields.quantityKg')}
         />
         {(!isCountedByMass({ physicalState }) || (quantityLitres ?? null) !== null) && (

@@ -43,11 +43,11 @@ function renderCategoryTotals(loads: Schemas['TransportLoad'][], rules: Schemas[
       else totals.litres += load.quantityLitres ?? 0;
       totals.points += calculateLoadPoints(load, rules);
     }
-    const quantity = joinParts(
+    const quantities = [
       totals.litres > 0 && `${formatNumber(totals.litres)} L`,
       totals.kilograms > 0 && `${formatNumber(totals.kilograms)} kg`,
-    );
-    return [category, quantity, formatNumber(totals.points)];
+    ];
+    return [category, quantities.filter(Boolean).join(' + '), formatNumber(totals.points)];
   });
   return renderTable(
     [t('hazmat.fields.transportCategory'), t('declarations.quantity'), t('declarations.points')],

@@ -60,6 +60,12 @@ describe('a material', () => {
     expect(response.body.unNumber).toBe('0081');
   });
 
+  it("publishes its safety data sheet's review date as a deadline", async () => {
+    const { id } = await createMaterial(admin, { safetyDataSheetReviewAt: '2099-03-01' });
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ linkId: id, dueDate: '2099-03-01' }]);
+  });
+
   it('requires a class', async () => {
     const response = await admin.put(`/materials/${randomUUID()}`, { ...MATERIAL_FIELDS, adrClass: undefined });
 

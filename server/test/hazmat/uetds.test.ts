@@ -78,6 +78,12 @@ describe('an accepted declaration', () => {
     ]);
   });
 
+  it('is sent if the lookup reports an empty trip list as a failure', async () => {
+    mock.failOnce('seferListesiV3', { refusal: 'SEFER BULUNAMADI.' });
+
+    expect((await sendNewDeclaration()).status).toBe('sent');
+  });
+
   it('adds each load once, in litres where they are given', async () => {
     await sendNewDeclaration({ quantityLitres: 400, additionalLoads: [VALID_LOAD] });
 
