@@ -9,7 +9,7 @@ import { useSession } from './useSession';
  * Fetches audit events, and again on reconnect or when `revision` changes. They are never stored on the phone, so that
  * a deleted or anonymized record leaves no earlier values there.
  */
-export function useAuditEvents(filter: AuditEventFilter, revision: unknown): PagedQueryState<AuditEvent> {
+export function useAuditEvents(filter: AuditEventFilter, revision?: unknown): PagedQueryState<AuditEvent> {
   const { api } = useSession().workspace;
   const { isOnline } = useConnectivity();
   const createReplica = useReplicaFactory();

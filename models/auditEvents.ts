@@ -14,12 +14,12 @@ export interface AuditEvent extends Omit<Schemas['AuditEvent'], 'id'> {
 }
 
 export interface AuditEventFilter {
-  actorId?: string;
-  action?: string;
-  recordType?: string;
+  actorId?: string | null;
+  action?: string | null;
+  recordType?: string | null;
   /** With `recordType`, selects one record's history, which needs no audit log permission. */
   recordId?: string;
-  lastDate?: string;
+  lastDate?: string | null;
 }
 
 export async function fetchAuditEvents(

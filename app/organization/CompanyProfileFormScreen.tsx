@@ -1,40 +1,32 @@
 import type { ReactElement } from 'react';
-import { EditTargetLoader } from '@/components/form/EditTargetLoader';
-import { FormScreen } from '@/components/form/FormScreen';
+import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useMembership } from '@/hooks/useSession';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useWrites } from '@/hooks/useWrites';
-import { buildOrganizationSave } from '@/models/organization';
-import type { EditTarget } from '@/models/writes';
-import type { Schemas } from '@/types/api';
+import { findOrganization } from '@/models/organization';
+import { OrganizationForm } from './OrganizationForm';
 import { ProfileFields } from './ProfileFields';
-
-function CompanyProfileForm({ target }: { target: EditTarget<'organization'> }): ReactElement {
-  const t = useTranslate();
-  const { queueWrite } = useWrites();
-  const form = useRecordForm<Schemas['OrganizationFields']>({
-    target,
-    schemaName: 'OrganizationFields',
-    defaultValues: {},
-    onSubmit: (fields) => queueWrite(buildOrganizationSave(target, fields)),
-  });
-
-  return (
-    <FormScreen form={form} title={t('organization.profile.title')}>
-      <TextField control={form.control} name="name" kind="name" label={t('organization.fields.name')} />
-      <ProfileFields control={form.control} />
-    </FormScreen>
-  );
-}
+import { formatTimeZone, listTimeZones } from './timeZones';
 
 export function CompanyProfileFormScreen(): ReactElement {
   const t = useTranslate();
-  const { orgId } = useMembership();
+  const timeZones = listTimeZones(useReplicaQuery(findOrganization).data?.timeZone);
   return (
-    <EditTargetLoader type="organization" id={orgId} title={t('organization.profile.title')}>
-      {(target) => <CompanyProfileForm target={target} />}
-    </EditTargetLoader>
+    <OrganizationForm title={t('organization.profile.title')}>
+      {(control) => (
+        <>
+          <TextField control={control} name="name" kind="name" label={t('organization.fields.name')} />
+          <ProfileFields control={control} />
+          <SelectField
+            control={control}
+            name="timeZone"
+            icon="globe-outline"
+            label={t('organization.fields.timeZone')}
+            hint={t('organization.profile.timeZoneHint')}
+            options={timeZones.map((value) => ({ value, label: formatTimeZone(value) }))}
+          />
+        </>
+      )}
+    </OrganizationForm>
   );
 }

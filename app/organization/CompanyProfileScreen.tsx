@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RecordHistory } from '@/components/RecordHistory';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
@@ -14,8 +15,10 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { findOrganization } from '@/models/organization';
 import type { ScreenProps } from '@/types/navigation';
+import { formatNaceCode, formatSgkNo } from './registrationNumbers';
+import { SafetyTeam } from './SafetyTeam';
+import { formatTimeZone } from './timeZones';
 
-const REGISTRATION_FIELDS = ['taxOffice', 'taxNo', 'sgkNo'] as const;
 const CONTACT_FIELDS = ['phone', 'email', 'address', 'district', 'province'] as const;
 
 export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile'>): ReactElement {
@@ -51,18 +54,22 @@ export function CompanyProfileScreen({ navigation }: ScreenProps<'CompanyProfile
             badges={syncState !== 'synced' && <SyncBadge state={syncState} />}
           />
         </RowGroup>
+        <SafetyTeam onAssign={canEdit ? () => navigation.navigate('SafetyTeamForm') : undefined} />
         <SectionHeader title={t('organization.profile.registration')} />
         <RowGroup>
-          {REGISTRATION_FIELDS.map((field) => (
-            <FactRow key={field} label={t(`organization.fields.${field}`)} value={organization[field]} />
-          ))}
+          <FactRow label={t('organization.fields.taxOffice')} value={organization.taxOffice} />
+          <FactRow label={t('organization.fields.taxNo')} value={organization.taxNo} />
+          <FactRow label={t('organization.fields.sgkNo')} value={formatSgkNo(organization.sgkNo)} />
+          <FactRow label={t('organization.fields.naceCode')} value={formatNaceCode(organization.naceCode)} />
         </RowGroup>
         <SectionHeader title={t('organization.profile.contact')} />
         <RowGroup>
           {CONTACT_FIELDS.map((field) => (
             <FactRow key={field} label={t(`organization.fields.${field}`)} value={organization[field]} />
           ))}
+          <FactRow label={t('organization.fields.timeZone')} value={formatTimeZone(organization.timeZone)} />
         </RowGroup>
+        {canEdit && <RecordHistory type="organization" id={organization.id} />}
       </ScreenContent>
     </Screen>
   );

@@ -1,28 +1,32 @@
 import { Stack } from '@/components/screen/stack';
-import { findOrganization } from '@/models/organization';
+import { findOrganization, listSafetyTeam } from '@/models/organization';
 import type { FeatureManifest } from '@/types/features';
 import { CompanyProfileFormScreen } from './CompanyProfileFormScreen';
 import { CompanyProfileScreen } from './CompanyProfileScreen';
-import { CompanyProfileTile } from './tiles';
-import { UnitFormScreen } from './UnitFormScreen';
+import { ModuleSettingsScreen } from './ModuleSettingsScreen';
+import { SafetyTeam } from './SafetyTeam';
+import { SafetyTeamFormScreen } from './SafetyTeamFormScreen';
+import { CompanyProfileTile, ModuleSettingsTile } from './tiles';
 
 declare module '@/types/navigation' {
   interface RouteParameters {
     CompanyProfile: undefined;
     CompanyProfileForm: undefined;
-    UnitForm: { id?: string; parentId?: string };
+    SafetyTeamForm: undefined;
+    ModuleSettings: undefined;
   }
 }
 
 export const organizationFeature: FeatureManifest = {
-  detailScreens: <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />,
+  detailScreens: (<><Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} /><Stack.Screen name="ModuleSettings" component={ModuleSettingsScreen} /></>),
   formScreens: (
     <>
       <Stack.Screen name="CompanyProfileForm" component={CompanyProfileFormScreen} />
-      <Stack.Screen name="UnitForm" component={UnitFormScreen} />
+      <Stack.Screen name="SafetyTeamForm" component={SafetyTeamFormScreen} />
     </>
   ),
-  tiles: [{ menu: 'organization', order: 10, Component: CompanyProfileTile }],
+  tiles: [{ menu: 'organization', order: 10, Component: CompanyProfileTile }, { menu: 'organization', order: 50, permissions: ['module:write'], Component: ModuleSettingsTile }],
+  dashboardCards: [{ order: 60, Component: SafetyTeam }],
   drawerLinks: [
     {
       order: 10,
@@ -42,13 +46,13 @@ export const organizationFeature: FeatureManifest = {
       open: (navigation) => navigation.navigate('CompanyProfileForm'),
     },
     {
-      order: 20,
-      permissions: ['unit:write'],
-      icon: 'git-network-outline',
-      titleKey: 'organization.setup.unitTitle',
-      descriptionKey: 'organization.setup.unitDescription',
-      isDone: async (replica) => (await replica.countRecords('unit')) > 0,
-      open: (navigation) => navigation.navigate('UnitForm', {}),
+      order: 50,
+      permissions: ['organization:write'],
+      icon: 'medkit-outline',
+      titleKey: 'organization.setup.teamTitle',
+      descriptionKey: 'organization.setup.teamDescription',
+      isDone: async (replica) => (await listSafetyTeam(replica)).length > 0,
+      open: (navigation) => navigation.navigate('SafetyTeamForm'),
     },
   ],
   recordLinks: [

@@ -5,7 +5,6 @@ export const auditLog = {
   emptyMessage: 'Every change to your company’s records appears here.',
   offlineMessage: 'The audit log is read from the server. It loads when you reconnect.',
   hiddenRecord: 'Details hidden',
-  deletedRecord: 'Deleted since',
   fieldChanged: '{{label}}: changed',
   otherEvent: 'Updated',
   commonEvents: {

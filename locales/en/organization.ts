@@ -1,3 +1,5 @@
+import { modules } from './modules';
+
 const hazardClasses = { low: 'Low hazard', hazardous: 'Hazardous', veryHazardous: 'Very hazardous' };
 const unitTypes = { department: 'Department', branch: 'Branch', annex: 'Annex' };
 
@@ -12,6 +14,12 @@ const fields = {
   address: 'Street address',
   district: 'District',
   province: 'Province',
+  naceCode: 'NACE code',
+  timeZone: 'Time zone',
+  specialistUserId: 'Safety specialist',
+  physicianUserId: 'Workplace physician',
+  modules: 'Modules',
+  signatureModules: 'Signature required in',
 };
 
 const unitFields = {
@@ -29,6 +37,8 @@ export const organization = {
     edit: 'Edit profile',
     registration: 'Tax and social security',
     contact: 'Contact',
+    naceCodeHint: 'The 6-digit activity code on your tax certificate.',
+    timeZoneHint: 'Due dates and reminders follow this city’s time.',
   },
   onboarding: {
     title: 'Set up your company',
@@ -43,8 +53,41 @@ export const organization = {
     profileDescription: 'Tax, social security and contact details',
     unitTitle: 'Add your first department',
     unitDescription: 'People and records belong to units',
+    teamTitle: 'Assign your safety team',
+    teamDescription: 'Specialist and workplace physician',
   },
-  unit: { add: 'Add unit', edit: 'Edit unit', inheritedHint: 'Leave empty if it is the same as the company’s.' },
+  team: {
+    title: 'Your safety team',
+    assign: 'Assign',
+    empty: 'No specialist or physician is assigned yet.',
+    introduction: 'They appear on everyone’s dashboard, with their phone number and e-mail address.',
+    duties: { specialist: 'Specialist', physician: 'Physician' },
+    invite: { specialist: 'Invite a specialist', physician: 'Invite a physician' },
+  },
+  timeZoneCities: { Istanbul: 'Istanbul', London: 'London', Bucharest: 'Bucharest', Moscow: 'Moscow', Algiers: 'Algiers', Cairo: 'Cairo', Nicosia: 'Nicosia', Riyadh: 'Riyadh', Baku: 'Baku', Tashkent: 'Tashkent' },
+  unit: {
+    treeTitle: 'Organization',
+    count_one: '{{count}} unit',
+    count_other: '{{count}} units',
+    emptyTitle: 'No units yet',
+    emptyMessage: 'Branches, departments and annexes give people and records their place in the company.',
+    expand: 'Expand {{name}}',
+    collapse: 'Collapse {{name}}',
+    addBelow: 'Add a unit below',
+    rename: 'Rename or edit',
+    move: 'Move',
+    moveTitle: 'Move {{name}} to',
+    moved: 'Moved',
+    topLevel: 'Top level',
+    deleteTitle: 'Delete this unit?',
+    refusalTitle: '{{name}} can’t be deleted',
+    refusalLinks: { unit_has_children: 'Show its units', unit_has_people: 'Show personnel', unit_has_records: 'Show records', unit_in_scope: 'Show users' },
+    children: 'Units below',
+    records: 'Records',
+    recordsSummary: 'Everything filed under this unit',
+    noRecordsTitle: 'No records to show',
+    noRecordsMessage: 'Records of a switched-off module, and those your role cannot read, are not listed.',
+ add: 'Add unit', edit: 'Edit unit', inheritedHint: 'Leave empty if it is the same as the company’s.' },
   unitTypeHints: {
     department: 'A part of a workplace, such as production or the warehouse.',
     branch: 'A separate site, which can have its own registration.',
@@ -55,15 +98,10 @@ export const organization = {
   fields,
   unitFields,
   records: {
-    organization: { name: 'Company profile', fields, values: hazardClasses },
+    organization: { name: 'Company profile', fields, values: { ...hazardClasses, ...modules.names }, events: { configureModule: 'Modules changed' } },
     unit: { name: 'Unit', fields: unitFields, values: { ...unitTypes, ...hazardClasses } },
-    member: { name: 'User' },
   },
   errors: {
-    admin_restricted: 'An administrator covers the whole company and cannot belong to a firm.',
-    already_member: 'This person has already been invited.',
-    last_admin: 'The company needs at least one active administrator.',
-    member_not_invited: 'This invitation is no longer open.',
     unit_cycle: 'A unit cannot move below itself.',
     unit_has_children: 'This unit has units below it. Move or delete them first.',
     unit_has_people: 'People belong to this unit. Move them to another unit first.',

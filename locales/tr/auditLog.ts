@@ -7,7 +7,6 @@ export const auditLog: typeof english = {
   emptyMessage: 'İşletmenizin kayıtlarında yapılan her değişiklik burada görünür.',
   offlineMessage: 'İşlem kayıtları sunucudan okunur. Bağlantı gelince yüklenir.',
   hiddenRecord: 'Ayrıntılar gizli',
-  deletedRecord: 'Sonradan silindi',
   fieldChanged: '{{label}}: değişti',
   otherEvent: 'Güncellendi',
   commonEvents: {

@@ -52,7 +52,7 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
   schemas:
     Permission: { enum: ['member:write'] }
-    ErrorCode: { enum: [already_member, last_admin, admin_restricted, member_not_invited] }
+    ErrorCode: { enum: [already_member, last_admin, admin_restricted, member_not_invited, person_linked] }
     FeedRecords:
       properties:
         member: { type: array, items: { $ref: '#/components/schemas/Member' }, x-search-fields: [name, email] }
@@ -69,6 +69,7 @@ components:
           items: { $ref: '#/components/schemas/Id' }
         firmId: { $ref: '#/components/schemas/NullableId' }
         phone: { $ref: '#/components/schemas/NullablePhone' }
+        personId: { $ref: '#/components/schemas/NullableId' }
     MemberEditFields:
       allOf:
         - $ref: '#/components/schemas/MemberFields'
@@ -90,7 +91,7 @@ components:
     Member:
       type: object
       description: A user's membership. Its id is the user's id.
-      required: [phone, firmId]
+      required: [phone, personId, firmId]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
         - $ref: '#/components/schemas/MemberFields'

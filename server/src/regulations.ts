@@ -40,6 +40,8 @@ export const REGULATIONS: Schemas['Regulations'] = {
       ],
     },
   },
+  // Law 6769, article 23.
+  trademarkTermYears: 10,
 
   // Law 6331 and its regulations.
   drillIntervalMonths: 12,

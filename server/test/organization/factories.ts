@@ -19,3 +19,9 @@ export function inviteMember(admin: TestClient, fields: Partial<Schemas['Invitat
 export function configureModule(admin: TestClient, module: ModuleName, settings: Schemas['ModuleSettings']): Test {
   return admin.post(`/modules/${module}/configure`, settings);
 }
+
+export const TRADEMARK_FIELDS: Schemas['TrademarkFields'] = { name: 'Marsol', renewalAt: '2035-06-01' };
+
+export function createTrademark(admin: TestClient): Promise<Schemas['Trademark']> {
+  return admin.createRecord('trademarks', TRADEMARK_FIELDS);
+}

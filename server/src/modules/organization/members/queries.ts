@@ -19,7 +19,7 @@ export const memberType: RecordType<Schemas['Member']> = {
   // Everyone may call or mail the assigned specialist and physician.
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('memberships')}, memberships.name, role, unit_scope AS "unitScope", firm_id AS "firmId",
-      status, contact.email, contact.phone,
+      person_id AS "personId", status, contact.email, contact.phone,
       EXISTS (SELECT FROM active_members AS active WHERE active.org_id = memberships.org_id AND active.user_id = memberships.id) AS "hasAccess"
     FROM memberships
     JOIN organizations ON organizations.id = memberships.org_id
@@ -39,8 +39,9 @@ export async function insertMembership(
   fields: Schemas['MemberFields'],
 ): Promise<boolean> {
   const rowCount = await database.execute(sql`
-    INSERT INTO memberships (${EDIT_COLUMNS}, name, role, unit_scope, firm_id, phone)
-    VALUES (${listEditValues(edit)}, ${name}, ${fields.role}, ${fields.unitScope}, ${fields.firmId}, ${fields.phone})
+    INSERT INTO memberships (${EDIT_COLUMNS}, name, role, unit_scope, firm_id, phone, person_id)
+    VALUES (${listEditValues(edit)}, ${name}, ${fields.role}, ${fields.unitScope}, ${fields.firmId}, ${fields.phone},
+      ${fields.personId})
     ON CONFLICT (org_id, id) DO NOTHING`);
   return rowCount === 1;
 }
@@ -53,7 +54,7 @@ export async function updateMembership(
   await database.execute(sql`
     UPDATE memberships
     SET ${listEditAssignments(edit)}, role = ${fields.role}, unit_scope = ${fields.unitScope}, firm_id = ${fields.firmId},
-      name = coalesce(${fields.name}, name), phone = ${fields.phone}
+      name = coalesce(${fields.name}, name), phone = ${fields.phone}, person_id = ${fields.personId}
     WHERE org_id = ${edit.orgId} AND id = ${edit.id}`);
 }
 
@@ -81,6 +82,12 @@ export async function hasOtherActiveAdmin({ database, member }: ReadContext, use
   const rowCount = await database.execute(sql`
     SELECT 1 FROM memberships WHERE org_id = ${member.orgId} AND id <> ${userId} AND role = 'admin' AND status = 'active'`);
   return rowCount > 0;
+}
+
+export async function findUserIdOfPerson({ database, member }: ReadContext, personId: string): Promise<string | undefined> {
+  const row = await database.findRow<{ id: string }>(sql`
+    SELECT id FROM memberships WHERE org_id = ${member.orgId} AND person_id = ${personId}`);
+  return row?.id;
 }
 
 export function listOpenInvitations(database: Database, userId: string): Promise<{ orgId: string }[]> {

@@ -11,9 +11,11 @@ import { applyCommand, createRecordEdit, getRecord, type Saved, saveRecord } fro
 import { executeWrite } from '../../../sync/write-path.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import { findOrCreateUser, type NewUser } from '../../accounts/account/queries.js';
+import { personType } from '../../personnel/people/queries.js';
 import { firmType } from '../firms/queries.js';
 import { invitationMailJob } from './invitation-mail.js';
 import {
+  findUserIdOfPerson,
   hasOtherActiveAdmin,
   insertMembership,
   listOpenInvitations,
@@ -24,9 +26,15 @@ import {
   updateOwnMembershipName,
 } from './queries.js';
 
+async function requireUnlinkedPerson(context: WriteContext, personId: string): Promise<void> {
+  await getRecord(context, personType, personId);
+  const userId = await findUserIdOfPerson(context, personId);
+  if (userId) throw new ValidationError({ field: 'personId', code: 'person_linked', message: `is linked to user ${userId}` });
+}
+
 async function requireValidAccess(
   context: WriteContext,
-  { role, unitScope, firmId }: Schemas['MemberFields'],
+  { role, unitScope, firmId, personId }: Schemas['MemberFields'],
   existing?: Schemas['Member'],
 ): Promise<void> {
   // An admin could lift their own restriction, so it would only mislead.
@@ -41,6 +49,7 @@ async function requireValidAccess(
   if (firmId && firmId !== existing?.firmId && !(await getRecord(context, firmType, firmId)).isLinked) {
     throw new ValidationError({ field: 'firmId', code: 'firm_unlinked', message: `firm ${firmId} is unlinked` });
   }
+  if (personId && personId !== existing?.personId) await requireUnlinkedPerson(context, personId);
 }
 
 /** An admin who is only invited does not count, since the invitation may never be accepted. */

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -11,7 +12,8 @@ import { buildUnitSave } from '@/models/units';
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { HazardClassField } from './HazardClassField';
+import { HazardClassField } from '../HazardClassField';
+import { useParentOptions } from './useParentOptions';
 
 const UNIT_TYPES = ['department', 'branch', 'annex'] as const;
 
@@ -24,6 +26,7 @@ interface Props {
 function UnitForm({ title, target, parentId }: Props): ReactElement {
   const t = useTranslate();
   const { sendOnline } = useWrites();
+  const parentOptions = useParentOptions(target.id);
   const form = useRecordForm<Schemas['UnitFields']>({
     target,
     schemaName: 'UnitFields',
@@ -43,6 +46,7 @@ function UnitForm({ title, target, parentId }: Props): ReactElement {
         hint={t(`organization.unitTypeHints.${type}`)}
         options={UNIT_TYPES.map((value) => ({ value, label: t(`organization.unitTypes.${value}`) }))}
       />
+      <SelectField control={control} name="parentId" label={t('organization.unitFields.parentId')} options={parentOptions} />
       {(type === 'branch' || form.formState.errors.sgkNo) && (
         <>
           <HazardClassField control={control} name="hazardClass" hint={t('organization.unit.inheritedHint')} />

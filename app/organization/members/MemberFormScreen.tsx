@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { EditTargetLoader } from '@/components/form/EditTargetLoader';
+import { FormScreen } from '@/components/form/FormScreen';
+import { MoreDetails } from '@/components/form/MoreDetails';
+import { PersonField } from '@/components/form/PersonField';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { useUnitOptions } from '@/components/form/UnitField';
+import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import { listFirms } from '@/models/firms';
+import { buildMemberSave, type MemberFormValues } from '@/models/members';
+import type { EditTarget } from '@/models/writes';
+import type { Schemas } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+
+const ROLES: Schemas['Role'][] = ['field', 'ops', 'safety', 'physician', 'hazmat', 'hr', 'admin'];
+
+function RestrictionFields({ control }: { control: Control<MemberFormValues> }): ReactElement {
+  const t = useTranslate();
+  const unitOptions = useUnitOptions();
+  const firmId = useWatch({ control, name: 'firmId' });
+  const firmOptions = (useReplicaQuery(listFirms).data ?? [])
+    .filter((firm) => firm.isLinked || firm.id === firmId)
+    .map(({ id, name, kind }) => ({ value: id, label: name, description: t(`firms.kinds.${kind}`) }));
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="unitScope"
+        label={t('members.fields.unitScope')}
+        hint={t('members.hints.unitScope')}
+        placeholder={t('common.wholeOrganization')}
+        options={unitOptions}
+        isMultiple
+        isClearable
+      />
+      <SelectField
+        control={control}
+        name="firmId"
+        label={t('members.fields.firmId')}
+        hint={t('members.hints.firmId')}
+        options={[{ value: null, label: t('members.noFirm') }, ...firmOptions]}
+      />
+    </>
+  );
+}
+
+interface Props {
+  title: string;
+  target: EditTarget<'member'>;
+  defaults: Pick<MemberFormValues, 'role' | 'firmId'>;
+}
+
+function MemberForm({ title, target, defaults }: Props): ReactElement {
+  const t = useTranslate();
+  const { sendOnline } = useWrites();
+  const isInvitation = !target.existing;
+  const form = useRecordForm<MemberFormValues>({
+    target,
+    schemaName: isInvitation ? 'InvitationInput' : 'MemberEditFields',
+    defaultValues: { name: '', unitScope: [], phone: null, personId: null, ...defaults },
+    onSubmit: (fields) => sendOnline(buildMemberSave(target, fields)),
+  });
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={target.existing?.email ?? undefined}
+      submitLabel={t(isInvitation ? 'members.sendInvitation' : 'common.save')}
+      offlineBehavior="onlineOnly"
+    >
+      <TextField control={control} name="name" kind="name" label={t('members.fields.name')} autoFocus={isInvitation} />
+      {isInvitation && <TextField control={control} name="email" kind="email" label={t('members.fields.email')} />}
+      <SelectField
+        control={control}
+        name="role"
+        label={t('members.fields.role')}
+        hint={t(`members.roleDescriptions.${role}`)}
+        options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`), description: t(`members.roleDescriptions.${value}`) }))}
+      />
+      {role !== 'admin' && <RestrictionFields control={control} />}
+      <MoreDetails control={control} names={['phone', 'personId']} isInitiallyOpen={!isInvitation}>
+        <TextField control={control} name="phone" kind="phone" label={t('members.fields.phone')} hint={t('members.hints.phone')} />
+        <PersonField control={control} name="personId" label={t('members.fields.personId')} hint={t('members.hints.personId')} isClearable />
+      </MoreDetails>
+    </FormScreen>
+  );
+}
+
+export function MemberFormScreen({ route }: ScreenProps<'MemberForm'>): ReactElement {
+  const t = useTranslate();
+  const { id, role = 'field', firmId = null } = route.params;
+  const title = t(id ? 'members.edit' : 'members.invite');
+  return (
+    <EditTargetLoader type="member" id={id} title={title}>
+      {(target) => <MemberForm title={title} target={target} defaults={{ role, firmId }} />}
+    </EditTargetLoader>
+  );
+}

@@ -1,0 +1,55 @@
+const fields = {
+  logoUrl: 'Logo',
+  accentColor: 'Accent colour',
+  displayName: 'Name in the header',
+  headerText: 'Lines under the name',
+  footerText: 'Footer',
+};
+
+const trademarkFields = {
+  name: 'Trademark',
+  registrationNo: 'Registration number',
+  classes: 'Classes',
+  filedAt: 'Filing date',
+  renewalAt: 'Renewal date',
+  notes: 'Notes',
+};
+
+export const brand = {
+  title: 'Letterhead',
+  summary: 'Logo and accent colour',
+  introduction: 'Every report and certificate is printed on this letterhead.',
+  edit: 'Edit letterhead',
+  sample: { title: 'Sample report', share: 'Share a sample PDF' },
+  logoFile: 'File',
+  logoPhoto: 'Photo',
+  colorCode: 'Colour code',
+  colorCodeError: 'Choose a colour, or enter a code like #2e78b7.',
+  colors: { blue: 'Blue', teal: 'Teal', green: 'Green', orange: 'Orange', red: 'Red', purple: 'Purple', grey: 'Grey' },
+  fields,
+  trademarkFields,
+  hints: {
+    logoUrl: 'A PNG file keeps its transparent background.',
+    displayName: 'Leave empty to print the legal name.',
+    headerText: 'Leave empty to print the company’s address and contact details.',
+    classes: 'The classes of goods and services, such as 1, 2, 35.',
+  },
+  trademarks: {
+    title: 'Trademarks',
+    detailTitle: 'Trademark',
+    count_one: '{{count}} trademark',
+    count_other: '{{count}} trademarks',
+    dueCount: '{{count}} to renew',
+    search: 'Search trademarks',
+    add: 'Add trademark',
+    edit: 'Edit trademark',
+    classList: 'Class {{classes}}',
+    renewal: 'Renewal',
+    renew: 'Mark as renewed',
+    renewMessage: 'Confirm once the patent office has the renewal. The next one is then due on {{date}}.',
+    emptyTitle: 'No trademarks yet',
+    emptyMessage: 'List your registered trademarks, and Baret reminds you before each renewal.',
+  },
+  records: { brand: { name: 'Letterhead', fields }, trademark: { name: 'Trademark', fields: trademarkFields } },
+  errors: { logo_invalid: 'Choose a PNG or JPEG image of at most 2 MB.' },
+};
