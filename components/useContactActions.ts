@@ -24,11 +24,21 @@ export function useContactActions({ phone, email }: Contact): ContactAction[] {
   const actions: ContactAction[] = [];
   if (phone) {
     const url = `tel:${phone.replace(/[^\d+]/g, '')}`;
-    actions.push({ label: t('members.contact.call'), icon: 'call-outline', address: phone, onPress: () => openUrl(url) });
+    actions.push({
+      label: t('members.contact.call'),
+      icon: 'call-outline',
+      address: phone,
+      onPress: () => openUrl(url),
+    });
   }
   if (email) {
     const url = `mailto:${encodeURI(email)}`;
-    actions.push({ label: t('members.contact.mail'), icon: 'mail-outline', address: email, onPress: () => openUrl(url) });
+    actions.push({
+      label: t('members.contact.mail'),
+      icon: 'mail-outline',
+      address: email,
+      onPress: () => openUrl(url),
+    });
   }
   return actions;
 }

@@ -6,6 +6,8 @@ import { truncateText } from '@/utils/text';
 import { findFieldLabel, formatFieldValue, getNamesById } from './recordText';
 
 const MAX_VALUE_LENGTH = 120;
+// Their changes would repeat the whole record.
+const CREATION_ACTIONS = ['create', 'invite'];
 
 export interface AuditEvent extends Omit<Schemas['AuditEvent'], 'id'> {
   id: string;
@@ -50,16 +52,36 @@ export function getEventLabel({ recordType, action }: Pick<AuditEvent, 'recordTy
   );
 }
 
+function subtractItems(items: unknown[], otherItems: unknown[]): unknown[] {
+  const otherTexts = new Set(otherItems.map((item) => JSON.stringify(item)));
+  return items.filter((item) => !otherTexts.has(JSON.stringify(item)));
+}
+
+/** Empty if the values are withheld or read the same. */
+function formatChange({ from, to }: Schemas['AuditFieldChange'], formatValue: (value: unknown) => string): string {
+  if (Array.isArray(from) && Array.isArray(to)) {
+    const addedText = formatValue(subtractItems(to, from));
+    const removedText = formatValue(subtractItems(from, to));
+    const parts = [
+      addedText && translate('auditLog.itemsAdded', { items: addedText }),
+      removedText && translate('auditLog.itemsRemoved', { items: removedText }),
+    ];
+    return parts.filter(Boolean).join('; ');
+  }
+  const fromText = formatValue(from);
+  const toText = formatValue(to);
+  if (fromText === toText) return '';
+  return fromText ? `${fromText} → ${toText || '–'}` : toText;
+}
+
 /** One line per changed field that has a label, such as "Role: Field user → HR officer". */
-export function listChangeLines({ recordType, action, changes, namesById }: AuditEvent): string[] {
-  if (action === 'create') return [];
-  return changes.flatMap(({ field, from, to }) => {
-    const label = findFieldLabel(recordType, field);
-    if (!label) return [];
-    const [fromText, toText] = [from, to].map((value) =>
-      truncateText(formatFieldValue(recordType, value, namesById), MAX_VALUE_LENGTH),
-    );
-    if (fromText === toText) return translate('auditLog.fieldChanged', { label });
-    return fromText ? `${label}: ${fromText} → ${toText || '–'}` : `${label}: ${toText}`;
+export function listChangeLines(event: Pick<AuditEvent, 'recordType' | 'action' | 'changes' | 'namesById'>): string[] {
+  const { recordType, action, changes, namesById } = event;
+  if (CREATION_ACTIONS.includes(action)) return [];
+  const formatValue = (value: unknown): string =>
+    truncateText(formatFieldValue(recordType, value, namesById), MAX_VALUE_LENGTH);
+  return changes.flatMap((change) => {
+    const label = findFieldLabel(recordType, change.field);
+    return label ? `${label}: ${formatChange(change, formatValue) || translate('auditLog.changed')}` : [];
   });
 }

@@ -67,6 +67,9 @@ export function buildMemberSave({ id, existing }: EditTarget<'member'>, values: 
   return { method: 'PUT', path: `/members/${id}`, body: { ...fields, baseVersion: existing.version } };
 }
 
-export function buildMemberCommand(id: string, command: 'resend-invitation' | 'deactivate' | 'reactivate'): OnlineRequest {
+export function buildMemberCommand(
+  id: string,
+  command: 'resend-invitation' | 'deactivate' | 'reactivate',
+): OnlineRequest {
   return { method: 'POST', path: `/members/${id}/${command}` };
 }

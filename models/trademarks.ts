@@ -18,7 +18,10 @@ export function listTrademarks(replica: Replica, search: string, page: Page): Pr
 
 export async function countTrademarks(replica: Replica, today: string): Promise<{ all: number; due: number }> {
   const isDue = sql`body ->> 'renewalAt' <= ${addToDate(today, RENEWAL_WARNING_DAYS, 'day')}`;
-  return { all: await replica.countRecords('trademark'), due: await replica.countRecords('trademark', { where: isDue }) };
+  return {
+    all: await replica.countRecords('trademark'),
+    due: await replica.countRecords('trademark', { where: isDue }),
+  };
 }
 
 export function buildTrademarkSave(target: EditTarget<'trademark'>, fields: Schemas['TrademarkFields']): WriteRequest {

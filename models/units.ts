@@ -48,10 +48,16 @@ export function countUnits(replica: Replica): Promise<number> {
 }
 
 /** The records of `types` that belong to the unit itself, newest first. */
-export async function listUnitRecords(replica: Replica, { unitId, types }: { unitId: string; types: RecordTypeName[] }, page: Page): Promise<UnitRecord[]> {
-  const selections = types.map((type) => sql`
+export async function listUnitRecords(
+  replica: Replica,
+  { unitId, types }: { unitId: string; types: RecordTypeName[] },
+  page: Page,
+): Promise<UnitRecord[]> {
+  const selections = types.map(
+    (type) => sql`
       SELECT type, id, body ->> 'createdAt' AS createdAt
-      FROM ${replica.selectRecords(type)} WHERE body ->> 'unitId' = ${unitId}`);
+      FROM ${replica.selectRecords(type)} WHERE body ->> 'unitId' = ${unitId}`,
+  );
   const rows = await replica.listRows<Omit<UnitRecord, 'name'>>(sql`
     ${join(selections, ' UNION ALL ')} ORDER BY createdAt DESC, id LIMIT ${page.limit} OFFSET ${page.offset}`);
   const namesById = await getNamesById(replica, rows);

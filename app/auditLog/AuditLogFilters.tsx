@@ -73,7 +73,14 @@ export function AuditLogFilters({ control }: { control: Control<FilterValues> })
                 options={listRecordTypeOptions()}
                 isClearable
               />
-              <DatePickerField control={control} name="lastDate" label={t('auditLog.filters.lastDate')} placeholder={t('auditLog.filters.anyDate')} isPastOnly isClearable />
+              <DatePickerField
+                control={control}
+                name="lastDate"
+                label={t('auditLog.filters.lastDate')}
+                placeholder={t('auditLog.filters.anyDate')}
+                isPastOnly
+                isClearable
+              />
             </FieldRow>
           </View>
         )}
@@ -81,7 +88,10 @@ export function AuditLogFilters({ control }: { control: Control<FilterValues> })
       <FilterPills
         value={action}
         onChange={setAction}
-        options={[{ value: 'all', label: t('common.all') }, ...ACTIONS.map((value) => ({ value, label: t(`auditLog.commonEvents.${value}`) }))]}
+        options={[
+          { value: 'all', label: t('common.all') },
+          ...ACTIONS.map((value) => ({ value, label: t(`auditLog.commonEvents.${value}`) })),
+        ]}
       />
     </>
   );

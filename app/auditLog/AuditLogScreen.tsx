@@ -41,7 +41,12 @@ export function AuditLogScreen(): ReactElement {
         />
       ) : (
         <ScreenContent>
-          <EmptyState icon="cloud-offline-outline" tone="warning" title={t('common.offline')} message={t('auditLog.offlineMessage')} />
+          <EmptyState
+            icon="cloud-offline-outline"
+            tone="warning"
+            title={t('common.offline')}
+            message={t('auditLog.offlineMessage')}
+          />
         </ScreenContent>
       )}
     </Screen>

@@ -6,5 +6,12 @@ import { useTranslate } from '@/hooks/useTranslate';
 export function AuditLogTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  return <MenuTile icon="time-outline" title={t('auditLog.title')} subtitle={t('auditLog.summary')} onPress={() => navigation.navigate('AuditLog')} />;
+  return (
+    <MenuTile
+      icon="time-outline"
+      title={t('auditLog.title')}
+      subtitle={t('auditLog.summary')}
+      onPress={() => navigation.navigate('AuditLog')}
+    />
+  );
 }

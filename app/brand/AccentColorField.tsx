@@ -24,13 +24,27 @@ const SWATCHES = [
 
 export function AccentColorField({ control }: { control: Control<Schemas['BrandFields']> }): ReactElement {
   const t = useTranslate();
-  const { field: { ref: focusRef, value, onChange }, fieldState } = useController({ control, name: 'accentColor' });
+  const {
+    field: { ref: focusRef, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'accentColor' });
 
   return (
-    <FieldFrame label={t('brand.fields.accentColor')} error={fieldState.error && t('brand.colorCodeError')} focusRef={focusRef}>
+    <FieldFrame
+      label={t('brand.fields.accentColor')}
+      error={fieldState.error && t('brand.colorCodeError')}
+      focusRef={focusRef}
+    >
       <Row role="radiogroup" isWrapping style={styles.swatches}>
         {SWATCHES.map(({ name, color }) => (
-          <Touchable key={name} role="radio" aria-label={t(`brand.colors.${name}`)} aria-checked={color === value} onPress={() => onChange(color)} style={styles.target}>
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={t(`brand.colors.${name}`)}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={styles.target}
+          >
             <View style={[styles.swatch, { backgroundColor: color }]}>
               {color === value && <Icon name="checkmark" color={PALETTE.light.onPrimary} />}
             </View>

@@ -35,8 +35,20 @@ function BrandForm({ target }: { target: EditTarget<'brand'> }): ReactElement {
       <LetterheadPreview letterhead={buildLetterhead(organization, values)} />
       <LogoField control={control} />
       <AccentColorField control={control} />
-      <TextField control={control} name="displayName" kind="name" label={t('brand.fields.displayName')} hint={t('brand.hints.displayName')} />
-      <TextField control={control} name="headerText" kind="multiline" label={t('brand.fields.headerText')} hint={t('brand.hints.headerText')} />
+      <TextField
+        control={control}
+        name="displayName"
+        kind="name"
+        label={t('brand.fields.displayName')}
+        hint={t('brand.hints.displayName')}
+      />
+      <TextField
+        control={control}
+        name="headerText"
+        kind="multiline"
+        label={t('brand.fields.headerText')}
+        hint={t('brand.hints.headerText')}
+      />
       <TextField control={control} name="footerText" label={t('brand.fields.footerText')} />
     </FormScreen>
   );

@@ -17,9 +17,13 @@ import { translate } from '@/locales/i18n';
 import { getLetterhead } from '@/models/letterhead';
 import { renderSection, type Report } from '@/services/reports/layout';
 import type { ScreenProps } from '@/types/navigation';
+import { LetterheadPreview } from './LetterheadPreview';
 
 async function buildSampleReport(): Promise<Report> {
-  return { title: translate('brand.sample.title'), body: renderSection(translate('brand.title'), translate('brand.introduction')) };
+  return {
+    title: translate('brand.sample.title'),
+    body: renderSection(translate('brand.title'), translate('brand.introduction')),
+  };
 }
 
 export function BrandScreen({ navigation }: ScreenProps<'Brand'>): ReactElement {
@@ -34,7 +38,13 @@ export function BrandScreen({ navigation }: ScreenProps<'Brand'>): ReactElement 
   return (
     <Screen
       title={t('brand.title')}
-      footer={<Button label={t('brand.edit')} icon="create-outline" onPress={() => navigation.navigate('BrandForm', { id: brand?.id })} />}
+      footer={
+        <Button
+          label={t('brand.edit')}
+          icon="create-outline"
+          onPress={() => navigation.navigate('BrandForm', { id: brand?.id })}
+        />
+      }
     >
       <ScreenContent>
         <SyncNotice state={syncState} />
@@ -43,7 +53,13 @@ export function BrandScreen({ navigation }: ScreenProps<'Brand'>): ReactElement 
           <SyncBadge state={syncState} />
         </Row>
         <LetterheadPreview letterhead={query.data} />
-        <Button label={t('brand.sample.share')} icon="share-outline" variant="secondary" isBusy={sharing.isRunning} onPress={sharing.run} />
+        <Button
+          label={t('brand.sample.share')}
+          icon="share-outline"
+          variant="secondary"
+          isBusy={sharing.isRunning}
+          onPress={sharing.run}
+        />
         {brand && <RecordHistory type="brand" id={brand.id} />}
       </ScreenContent>
     </Screen>

@@ -20,7 +20,9 @@ export function LetterheadPreview({ letterhead }: { letterhead: Letterhead }): R
     <PaletteContext value={PALETTE.light}>
       <Card>
         <Row gap="md" style={[styles.header, { borderBottomColor: accentColor }]}>
-          {logoUrl && <StoredImage url={logoUrl} label={t('brand.fields.logoUrl')} contentFit="contain" style={styles.logo} />}
+          {logoUrl && (
+            <StoredImage url={logoUrl} label={t('brand.fields.logoUrl')} contentFit="contain" style={styles.logo} />
+          )}
           <Fill>
             <Typography variant="bodyStrong">{name}</Typography>
             <Typography tone="neutral" style={styles.smallText}>

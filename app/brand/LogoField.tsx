@@ -22,7 +22,10 @@ export function LogoField({ control }: { control: Control<Schemas['BrandFields']
   const { files } = useSession().workspace;
   const { orgId } = useMembership();
   const { trackPendingInput } = useFormLayout();
-  const { field: { ref: focusRef, value, onChange }, fieldState } = useController({ control, name: 'logoUrl' });
+  const {
+    field: { ref: focusRef, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'logoUrl' });
   const label = t('brand.fields.logoUrl');
   const photoPicker = useFilePicker({ title: label, maxCount: 1, onPicked: ([photo]) => onChange(photo?.url) });
 
@@ -38,9 +41,29 @@ export function LogoField({ control }: { control: Control<Schemas['BrandFields']
   return (
     <FieldFrame label={label} hint={t('brand.hints.logoUrl')} error={fieldState.error?.message} focusRef={focusRef}>
       <Row isWrapping>
-        <Button label={t('brand.logoFile')} icon="document-outline" variant="secondary" isBusy={fileImport.isRunning} onPress={fileImport.run} style={styles.button} />
-        <Button label={t('brand.logoPhoto')} icon="images-outline" variant="secondary" isBusy={photoPicker.isImporting} onPress={photoPicker.open} style={styles.button} />
-        {value && <IconButton icon="trash-outline" label={t('common.form.clearField', { label })} onPress={() => onChange(null)} />}
+        <Button
+          label={t('brand.logoFile')}
+          icon="document-outline"
+          variant="secondary"
+          isBusy={fileImport.isRunning}
+          onPress={fileImport.run}
+          style={styles.button}
+        />
+        <Button
+          label={t('brand.logoPhoto')}
+          icon="images-outline"
+          variant="secondary"
+          isBusy={photoPicker.isImporting}
+          onPress={photoPicker.open}
+          style={styles.button}
+        />
+        {value && (
+          <IconButton
+            icon="trash-outline"
+            label={t('common.form.clearField', { label })}
+            onPress={() => onChange(null)}
+          />
+        )}
       </Row>
       {photoPicker.sheets}
     </FieldFrame>

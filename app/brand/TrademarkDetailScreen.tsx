@@ -53,7 +53,14 @@ function TrademarkDetail({ trademark }: { trademark: Trademark }): ReactElement 
   return (
     <Screen
       title={t('brand.trademarks.detailTitle')}
-      actions={[{ label: t('common.edit'), icon: 'create-outline', onPress: () => navigation.navigate('TrademarkForm', { id }) }, deleteAction]}
+      actions={[
+        {
+          label: t('common.edit'),
+          icon: 'create-outline',
+          onPress: () => navigation.navigate('TrademarkForm', { id }),
+        },
+        deleteAction,
+      ]}
       footer={termYears !== undefined && <RenewalButton trademark={trademark} termYears={termYears} />}
     >
       <ScreenContent>

@@ -34,13 +34,30 @@ function TrademarkForm({ title, target }: { title: string; target: EditTarget<'t
 
   return (
     <FormScreen form={form} title={title}>
-      <TextField control={control} name="name" kind="name" label={t('brand.trademarkFields.name')} autoFocus={!target.existing} />
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('brand.trademarkFields.name')}
+        autoFocus={!target.existing}
+      />
       <FieldRow>
-        <DatePickerField control={control} name="filedAt" label={t('brand.trademarkFields.filedAt')} isPastOnly onSelect={prefillRenewalDate} />
+        <DatePickerField
+          control={control}
+          name="filedAt"
+          label={t('brand.trademarkFields.filedAt')}
+          isPastOnly
+          onSelect={prefillRenewalDate}
+        />
         <DatePickerField control={control} name="renewalAt" label={t('brand.trademarkFields.renewalAt')} />
       </FieldRow>
       <TextField control={control} name="registrationNo" label={t('brand.trademarkFields.registrationNo')} />
-      <TextField control={control} name="classes" label={t('brand.trademarkFields.classes')} hint={t('brand.hints.classes')} />
+      <TextField
+        control={control}
+        name="classes"
+        label={t('brand.trademarkFields.classes')}
+        hint={t('brand.hints.classes')}
+      />
       <TextField control={control} name="notes" kind="multiline" label={t('brand.trademarkFields.notes')} />
     </FormScreen>
   );

@@ -19,17 +19,31 @@ export function TrademarkListScreen({ navigation }: ScreenProps<'TrademarkList'>
   const addAction = { label: t('brand.trademarks.add'), onPress: () => navigation.navigate('TrademarkForm', {}) };
 
   return (
-    <Screen title={t('brand.trademarks.title')} subtitle={counts && t('brand.trademarks.count', { count: counts.all })} addAction={hasTrademarks && addAction}>
+    <Screen
+      title={t('brand.trademarks.title')}
+      subtitle={counts && t('brand.trademarks.count', { count: counts.all })}
+      addAction={hasTrademarks && addAction}
+    >
       <RecordList
         query={trademarks}
         renderItem={(trademark) => (
           <RowGroup>
-            <TrademarkRow trademark={trademark} onPress={() => navigation.navigate('TrademarkDetail', { id: trademark.id })} />
+            <TrademarkRow
+              trademark={trademark}
+              onPress={() => navigation.navigate('TrademarkDetail', { id: trademark.id })}
+            />
           </RowGroup>
         )}
-        controls={hasTrademarks && <SearchBar label={t('brand.trademarks.search')} value={search} onChange={setSearch} />}
+        controls={
+          hasTrademarks && <SearchBar label={t('brand.trademarks.search')} value={search} onChange={setSearch} />
+        }
         isFiltered={hasTrademarks}
-        empty={{ icon: 'pricetag-outline', title: t('brand.trademarks.emptyTitle'), message: t('brand.trademarks.emptyMessage'), action: { ...addAction, icon: 'add' } }}
+        empty={{
+          icon: 'pricetag-outline',
+          title: t('brand.trademarks.emptyTitle'),
+          message: t('brand.trademarks.emptyMessage'),
+          action: { ...addAction, icon: 'add' },
+        }}
       />
     </Screen>
   );

@@ -9,7 +9,14 @@ import { getToday } from '@/utils/dates';
 export function BrandTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  return <MenuTile icon="color-palette-outline" title={t('brand.title')} subtitle={t('brand.summary')} onPress={() => navigation.navigate('Brand')} />;
+  return (
+    <MenuTile
+      icon="color-palette-outline"
+      title={t('brand.title')}
+      subtitle={t('brand.summary')}
+      onPress={() => navigation.navigate('Brand')}
+    />
+  );
 }
 
 export function TrademarksTile(): ReactElement {
@@ -21,7 +28,9 @@ export function TrademarksTile(): ReactElement {
       icon="pricetag-outline"
       title={t('brand.trademarks.title')}
       subtitle={counts && t('brand.trademarks.count', { count: counts.all })}
-      badge={counts && counts.due > 0 && { tone: 'warning', label: t('brand.trademarks.dueCount', { count: counts.due }) }}
+      badge={
+        counts && counts.due > 0 && { tone: 'warning', label: t('brand.trademarks.dueCount', { count: counts.due }) }
+      }
       onPress={() => navigation.navigate('TrademarkList')}
     />
   );

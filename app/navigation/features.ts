@@ -1,12 +1,17 @@
 import { actionsFeature } from '@/app/actions/manifest';
+import { auditLogFeature } from '@/app/auditLog/manifest';
 import { auditsFeature } from '@/app/audits/manifest';
+import { brandFeature } from '@/app/brand/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
 import { hazmatFeature } from '@/app/hazmat/manifest';
 import { inboxFeature } from '@/app/inbox/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
+import { firmsFeature } from '@/app/organization/firms/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
+import { membersFeature } from '@/app/organization/members/manifest';
+import { unitsFeature } from '@/app/organization/units/manifest';
 import { personnelFeature } from '@/app/personnel/manifest';
 import { analysesFeature } from '@/app/safety/analyses/manifest';
 import { emergencyFeature } from '@/app/safety/emergency/manifest';
@@ -21,14 +26,19 @@ import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
   actionsFeature,
+  auditLogFeature,
   auditsFeature,
+  brandFeature,
   dashboardFeature,
   documentsFeature,
   hazmatFeature,
   inboxFeature,
   incidentsFeature,
   menusFeature,
+  firmsFeature,
   organizationFeature,
+  membersFeature,
+  unitsFeature,
   personnelFeature,
   analysesFeature,
   emergencyFeature,

@@ -15,6 +15,7 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildModuleChange, findOrganization } from '@/models/organization';
+import type { OnlineRequest } from '@/services/sync/writes';
 
 const MODULES = [
   { name: 'safety', icon: MODULE_MANIFESTS.safety.icon },
@@ -31,7 +32,7 @@ export function ModuleSettingsScreen(): ReactElement {
   const t = useTranslate();
   const { isOnline } = useConnectivity();
   const query = useReplicaQuery(findOrganization);
-  const change = useOperation(useWrites().sendOnline, t('common.saved'));
+  const change = useOperation<OnlineRequest>(useWrites().sendOnline, t('common.saved'));
   // The module outlives `isConfirming`, so that the confirmation keeps its text while it closes.
   const [selectedModule, setSelectedModule] = useState<(typeof MODULES)[number]>(MODULES[0]);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -88,7 +89,10 @@ export function ModuleSettingsScreen(): ReactElement {
         tone="warning"
         title={t('modules.disableTitle', { name: t(`modules.names.${selectedModule.name}`) })}
         message={t(selectedModule.name === 'approvals' ? 'modules.disableApprovalsMessage' : 'modules.disableMessage')}
-        confirm={{ label: t('modules.disable'), onPress: () => change.run(buildModuleChange(selectedModule.name, { isEnabled: false })) }}
+        confirm={{
+          label: t('modules.disable'),
+          onPress: () => change.run(buildModuleChange(selectedModule.name, { isEnabled: false })),
+        }}
         onClose={() => setIsConfirming(false)}
       />
     </Screen>

@@ -24,7 +24,13 @@ export function ProfileFields({ control }: { control: Control<Schemas['Organizat
         warning={hasChecksumError(taxNo) && t('common.validation.checksum')}
       />
       <TextField control={control} name="sgkNo" kind="digits" label={t('organization.fields.sgkNo')} />
-      <TextField control={control} name="naceCode" kind="digits" label={t('organization.fields.naceCode')} hint={t('organization.profile.naceCodeHint')} />
+      <TextField
+        control={control}
+        name="naceCode"
+        kind="digits"
+        label={t('organization.fields.naceCode')}
+        hint={t('organization.profile.naceCodeHint')}
+      />
       <HazardClassField control={control} name="hazardClass" />
       <SectionHeader title={t('organization.profile.contact')} />
       <TextField control={control} name="phone" kind="phone" label={t('organization.fields.phone')} />

@@ -16,7 +16,10 @@ import { joinParts } from '@/utils/text';
 function TeamMemberCard({ duty, member }: SafetyTeamMember): ReactElement {
   const t = useTranslate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const actions = useContactActions(member).map((action) => ({ ...action, label: joinParts(action.label, action.address) }));
+  const actions = useContactActions(member).map((action) => ({
+    ...action,
+    label: joinParts(action.label, action.address),
+  }));
 
   return (
     <>
@@ -33,7 +36,12 @@ function TeamMemberCard({ duty, member }: SafetyTeamMember): ReactElement {
           </Fill>
         </Row>
       </Card>
-      <ActionSheet isVisible={isSheetOpen} title={member.name} actions={actions} onClose={() => setIsSheetOpen(false)} />
+      <ActionSheet
+        isVisible={isSheetOpen}
+        title={member.name}
+        actions={actions}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

@@ -18,14 +18,22 @@ declare module '@/types/navigation' {
 }
 
 export const organizationFeature: FeatureManifest = {
-  detailScreens: (<><Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} /><Stack.Screen name="ModuleSettings" component={ModuleSettingsScreen} /></>),
+  detailScreens: (
+    <>
+      <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
+      <Stack.Screen name="ModuleSettings" component={ModuleSettingsScreen} />
+    </>
+  ),
   formScreens: (
     <>
       <Stack.Screen name="CompanyProfileForm" component={CompanyProfileFormScreen} />
       <Stack.Screen name="SafetyTeamForm" component={SafetyTeamFormScreen} />
     </>
   ),
-  tiles: [{ menu: 'organization', order: 10, Component: CompanyProfileTile }, { menu: 'organization', order: 50, permissions: ['module:write'], Component: ModuleSettingsTile }],
+  tiles: [
+    { menu: 'organization', order: 10, Component: CompanyProfileTile },
+    { menu: 'organization', order: 50, permissions: ['module:write'], Component: ModuleSettingsTile },
+  ],
   dashboardCards: [{ order: 60, Component: SafetyTeam }],
   drawerLinks: [
     {

@@ -25,26 +25,57 @@ export function UnitsTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const count = useReplicaQuery(countUnits).data;
-  return <MenuTile icon="git-network-outline" title={t('organization.unit.treeTitle')} subtitle={count === undefined ? undefined : t('organization.unit.count', { count })}  onPress={() => navigation.navigate('UnitTree')} />;
+  return (
+    <MenuTile
+      icon="git-network-outline"
+      title={t('organization.unit.treeTitle')}
+      subtitle={count === undefined ? undefined : t('organization.unit.count', { count })}
+      onPress={() => navigation.navigate('UnitTree')}
+    />
+  );
 }
 
 export function MembersTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const counts = useReplicaQuery(countMembersByGroup).data;
-  return <MenuTile icon="key-outline" title={t('members.title')} subtitle={counts && t('members.count', { count: counts.all })} badge={counts && counts.invited > 0 && { tone: 'warning', label: t('members.invitedCount', { count: counts.invited }) }} onPress={() => navigation.navigate('MemberList', {})} />;
+  return (
+    <MenuTile
+      icon="key-outline"
+      title={t('members.title')}
+      subtitle={counts && t('members.count', { count: counts.all })}
+      badge={
+        counts && counts.invited > 0 && { tone: 'warning', label: t('members.invitedCount', { count: counts.invited }) }
+      }
+      onPress={() => navigation.navigate('MemberList', {})}
+    />
+  );
 }
 
 export function FirmsTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const linkedFirms = useReplicaQuery(listFirms).data?.filter((firm) => firm.isLinked);
-  return <MenuTile icon="link-outline" title={t('firms.title')} subtitle={linkedFirms && t('firms.linkedCount', { count: linkedFirms.length })}  onPress={() => navigation.navigate('FirmList')} />;
+  return (
+    <MenuTile
+      icon="link-outline"
+      title={t('firms.title')}
+      subtitle={linkedFirms && t('firms.linkedCount', { count: linkedFirms.length })}
+      onPress={() => navigation.navigate('FirmList')}
+    />
+  );
 }
 
 export function ModuleSettingsTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { modules } = useMembership();
-  return <MenuTile icon="toggle-outline" title={t('modules.title')} subtitle={t('modules.enabledCount', { count: modules.length })}  onPress={() => navigation.navigate('ModuleSettings')} />;
+  return (
+    <MenuTile
+      icon="toggle-outline"
+      title={t('modules.title')}
+      subtitle={t('modules.enabledCount', { count: modules.length })}
+      onPress={() => navigation.navigate('ModuleSettings')}
+    />
+  );
 }

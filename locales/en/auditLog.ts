@@ -5,7 +5,9 @@ export const auditLog = {
   emptyMessage: 'Every change to your company’s records appears here.',
   offlineMessage: 'The audit log is read from the server. It loads when you reconnect.',
   hiddenRecord: 'Details hidden',
-  fieldChanged: '{{label}}: changed',
+  changed: 'changed',
+  itemsAdded: '{{items}} added',
+  itemsRemoved: '{{items}} removed',
   otherEvent: 'Updated',
   commonEvents: {
     create: 'Created',

@@ -3,6 +3,7 @@ import { analyses } from './analyses';
 import { auditLog } from './auditLog';
 import { audits } from './audits';
 import { auth } from './auth';
+import { brand } from './brand';
 import { common } from './common';
 import { contracts } from './contracts';
 import { dashboard } from './dashboard';
@@ -16,6 +17,8 @@ import { incidents } from './incidents';
 import { instructions } from './instructions';
 import { materials } from './materials';
 import { measurements } from './measurements';
+import { members } from './members';
+import { modules } from './modules';
 import { organization } from './organization';
 import { people } from './people';
 import { peopleImport } from './peopleImport';
@@ -37,6 +40,7 @@ export const en = {
   auditLog,
   audits,
   auth,
+  brand,
   common,
   contracts,
   dashboard,
@@ -50,6 +54,8 @@ export const en = {
   instructions,
   materials,
   measurements,
+  members,
+  modules,
   organization,
   people,
   peopleImport,

@@ -35,7 +35,8 @@ export const members = {
   firmUnlinked: 'Firm unlinked',
   deactivate: 'Deactivate',
   deactivateTitle: 'Deactivate {{name}}?',
-  deactivateMessage: 'Their access ends at once, and your records are removed from their phone. What they recorded stays. You can reactivate them later.',
+  deactivateMessage:
+    'Their access ends at once, and your records are removed from their phone. What they recorded stays. You can reactivate them later.',
   reactivate: 'Reactivate',
   groups: { all: 'All', active: 'Active', invited: 'Invited', noAccess: 'No access' },
   statuses,

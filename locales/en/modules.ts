@@ -21,8 +21,10 @@ export const modules = {
   disable: 'Switch off',
   disableTitle: 'Switch off {{name}}?',
   disableMessage: 'It disappears from everyone’s app. Its records are kept, and return when you switch it on again.',
-  disableApprovalsMessage: 'Hires, offers and terminations will take effect at once, without approval. Earlier decisions are kept.',
+  disableApprovalsMessage:
+    'Hires, offers and terminations will take effect at once, without approval. Earlier decisions are kept.',
   signatureTitle: 'Require a drawn signature',
   signatures: { approvals: 'Hires and terminations', hr: 'Job offers', safety: 'Risk analyses' },
-  signatureNote: 'A drawn signature records an internal approval. It is not a qualified electronic signature under Law 5070.',
+  signatureNote:
+    'A drawn signature records an internal approval. It is not a qualified electronic signature under Law 5070.',
 };

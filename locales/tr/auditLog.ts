@@ -7,7 +7,9 @@ export const auditLog: typeof english = {
   emptyMessage: 'İşletmenizin kayıtlarında yapılan her değişiklik burada görünür.',
   offlineMessage: 'İşlem kayıtları sunucudan okunur. Bağlantı gelince yüklenir.',
   hiddenRecord: 'Ayrıntılar gizli',
-  fieldChanged: '{{label}}: değişti',
+  changed: 'değişti',
+  itemsAdded: '{{items}} eklendi',
+  itemsRemoved: '{{items}} çıkarıldı',
   otherEvent: 'Güncellendi',
   commonEvents: {
     create: 'Oluşturuldu',

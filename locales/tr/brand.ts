@@ -27,7 +27,15 @@ export const brand: typeof english = {
   logoPhoto: 'Fotoğraf',
   colorCode: 'Renk kodu',
   colorCodeError: 'Bir renk seçin ya da #2e78b7 gibi bir kod yazın.',
-  colors: { blue: 'Mavi', teal: 'Petrol yeşili', green: 'Yeşil', orange: 'Turuncu', red: 'Kırmızı', purple: 'Mor', grey: 'Gri' },
+  colors: {
+    blue: 'Mavi',
+    teal: 'Petrol yeşili',
+    green: 'Yeşil',
+    orange: 'Turuncu',
+    red: 'Kırmızı',
+    purple: 'Mor',
+    grey: 'Gri',
+  },
   fields,
   trademarkFields,
   hints: {

@@ -36,7 +36,8 @@ export const members: typeof english = {
   firmUnlinked: 'Firması bağlı değil',
   deactivate: 'Pasife al',
   deactivateTitle: '{{name}} pasife alınsın mı?',
-  deactivateMessage: 'Erişimi hemen kapanır ve kayıtlarınız telefonundan silinir. Girdiği kayıtlar sizde kalır. Sonra yeniden aktif edebilirsiniz.',
+  deactivateMessage:
+    'Erişimi hemen kapanır ve kayıtlarınız telefonundan silinir. Girdiği kayıtlar sizde kalır. Sonra yeniden aktif edebilirsiniz.',
   reactivate: 'Yeniden aktif et',
   groups: { all: 'Tümü', active: 'Aktif', invited: 'Davetli', noAccess: 'Erişimi yok' },
   statuses,

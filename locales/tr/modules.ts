@@ -23,8 +23,10 @@ export const modules: typeof english = {
   disable: 'Modülü kapat',
   disableTitle: '{{name}} kapatılsın mı?',
   disableMessage: 'Modül herkesin uygulamasından kalkar. Kayıtları saklanır ve yeniden açtığınızda geri gelir.',
-  disableApprovalsMessage: 'İşe alım, teklif ve işten çıkışlar onay beklemeden hemen geçerli olur. Önceki kararlar saklanır.',
+  disableApprovalsMessage:
+    'İşe alım, teklif ve işten çıkışlar onay beklemeden hemen geçerli olur. Önceki kararlar saklanır.',
   signatureTitle: 'Onaylarda imza iste',
   signatures: { approvals: 'İşe alım ve işten çıkış', hr: 'İş teklifleri', safety: 'Risk değerlendirmeleri' },
-  signatureNote: 'Ekrana atılan imza şirket içi onayı belgeler; 5070 sayılı Kanun kapsamında güvenli elektronik imza değildir.',
+  signatureNote:
+    'Ekrana atılan imza şirket içi onayı belgeler; 5070 sayılı Kanun kapsamında güvenli elektronik imza değildir.',
 };

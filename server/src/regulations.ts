@@ -40,6 +40,7 @@ export const REGULATIONS: Schemas['Regulations'] = {
       ],
     },
   },
+
   // Law 6769, article 23.
   trademarkTermYears: 10,
 

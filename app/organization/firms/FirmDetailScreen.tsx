@@ -59,7 +59,13 @@ function NextStepButton({ firm: { id, kind, isLinked } }: { firm: Firm }): React
   const { sendOnline } = useWrites();
   const linking = useOperation(() => sendOnline(buildFirmCommand(id, 'link')), t('common.saved'));
   if (!isLinked) return <Button label={t('firms.link')} icon="link" isBusy={linking.isRunning} onPress={linking.run} />;
-  return <Button label={t('firms.invite')} icon="person-add-outline" onPress={() => navigation.navigate('MemberForm', { role: kind, firmId: id })} />;
+  return (
+    <Button
+      label={t('firms.invite')}
+      icon="person-add-outline"
+      onPress={() => navigation.navigate('MemberForm', { role: kind, firmId: id })}
+    />
+  );
 }
 
 function FirmDetail({ firm }: { firm: Firm }): ReactElement {
@@ -71,7 +77,11 @@ function FirmDetail({ firm }: { firm: Firm }): ReactElement {
   const actions = useFirmActions(firm, hasNoConsultants);
 
   return (
-    <Screen title={t('firms.detailTitle')} actions={canEdit ? actions : undefined} footer={canEdit && <NextStepButton firm={firm} />}>
+    <Screen
+      title={t('firms.detailTitle')}
+      actions={canEdit ? actions : undefined}
+      footer={canEdit && <NextStepButton firm={firm} />}
+    >
       <ScreenContent>
         <RowGroup>
           <FirmRow firm={firm} />
@@ -87,7 +97,11 @@ function FirmDetail({ firm }: { firm: Firm }): ReactElement {
         )}
         <RowGroup>
           {consultants?.map((member) => (
-            <MemberRow key={member.id} member={member} onPress={() => navigation.navigate('MemberDetail', { id: member.id })} />
+            <MemberRow
+              key={member.id}
+              member={member}
+              onPress={() => navigation.navigate('MemberDetail', { id: member.id })}
+            />
           ))}
         </RowGroup>
         <RecordHistory type="firm" id={firm.id} />
@@ -99,5 +113,9 @@ function FirmDetail({ firm }: { firm: Firm }): ReactElement {
 export function FirmDetailScreen({ route }: ScreenProps<'FirmDetail'>): ReactElement {
   const t = useTranslate();
   const query = useRecord('firm', route.params.id);
-  return query.data ? <FirmDetail firm={query.data} /> : <FallbackScreen title={t('firms.detailTitle')} query={query} />;
+  return query.data ? (
+    <FirmDetail firm={query.data} />
+  ) : (
+    <FallbackScreen title={t('firms.detailTitle')} query={query} />
+  );
 }

@@ -29,13 +29,29 @@ function FirmForm({ title, target }: { title: string; target: EditTarget<'firm'>
 
   return (
     <FormScreen form={form} title={title} offlineBehavior="onlineOnly">
-      <TextField control={control} name="name" kind="name" label={t('firms.fields.name')} autoFocus={!target.existing} />
-      <TextField control={control} name="taxNo" kind="digits" label={t('firms.fields.taxNo')} warning={hasChecksumError(taxNo) && t('common.validation.checksum')} />
+      <TextField
+        control={control}
+        name="name"
+        kind="name"
+        label={t('firms.fields.name')}
+        autoFocus={!target.existing}
+      />
+      <TextField
+        control={control}
+        name="taxNo"
+        kind="digits"
+        label={t('firms.fields.taxNo')}
+        warning={hasChecksumError(taxNo) && t('common.validation.checksum')}
+      />
       <SelectField
         control={control}
         name="kind"
         label={t('firms.fields.kind')}
-        options={FIRM_KINDS.map((value) => ({ value, label: t(`firms.kinds.${value}`), description: t(`firms.kindHints.${value}`) }))}
+        options={FIRM_KINDS.map((value) => ({
+          value,
+          label: t(`firms.kinds.${value}`),
+          description: t(`firms.kindHints.${value}`),
+        }))}
       />
       <TextField control={control} name="phone" kind="phone" label={t('firms.fields.phone')} />
       <TextField control={control} name="email" kind="email" label={t('firms.fields.email')} />

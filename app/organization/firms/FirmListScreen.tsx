@@ -26,7 +26,12 @@ export function FirmListScreen({ navigation }: ScreenProps<'FirmList'>): ReactEl
             <FirmRow firm={firm} onPress={() => navigation.navigate('FirmDetail', { id: firm.id })} />
           </RowGroup>
         )}
-        empty={{ icon: 'link-outline', title: t('firms.emptyTitle'), message: t('firms.emptyMessage'), action: { ...addAction, icon: 'add' } }}
+        empty={{
+          icon: 'link-outline',
+          title: t('firms.emptyTitle'),
+          message: t('firms.emptyMessage'),
+          action: { ...addAction, icon: 'add' },
+        }}
       />
     </Screen>
   );

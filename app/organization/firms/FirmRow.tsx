@@ -19,7 +19,11 @@ export function FirmRow({ firm, onPress }: { firm: Firm; onPress?(): void }): Re
       subtitle={t(`firms.kinds.${kind}`)}
       badges={
         <>
-          {isLinked ? <Badge tone="success" icon="link" label={t('firms.linked')} /> : <Badge tone="warning" icon="unlink" label={t('firms.unlinked')} />}
+          {isLinked ? (
+            <Badge tone="success" icon="link" label={t('firms.linked')} />
+          ) : (
+            <Badge tone="warning" icon="unlink" label={t('firms.unlinked')} />
+          )}
           {consultants && <Badge label={t('firms.consultantCount', { count: consultants.length })} />}
         </>
       }

@@ -18,5 +18,7 @@ export const firmsFeature: FeatureManifest = {
   detailScreens: <Stack.Screen name="FirmDetail" component={FirmDetailScreen} />,
   formScreens: <Stack.Screen name="FirmForm" component={FirmFormScreen} />,
   tiles: [{ menu: 'organization', order: 40, permissions: ['firm:write'], Component: FirmsTile }],
-  recordLinks: [{ type: 'firm', icon: 'link-outline', open: (navigation, id) => navigation.navigate('FirmDetail', { id }) }],
+  recordLinks: [
+    { type: 'firm', icon: 'link-outline', open: (navigation, id) => navigation.navigate('FirmDetail', { id }) },
+  ],
 };

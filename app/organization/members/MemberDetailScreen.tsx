@@ -32,17 +32,31 @@ function AccessSection({ member }: { member: Member }): ReactElement {
     <>
       <SectionHeader title={t('members.access')} />
       <RowGroup>
-        <ListRow icon="key-outline" title={t(`common.roles.${role}`)} subtitle={t(`members.roleDescriptions.${role}`)} />
+        <ListRow
+          icon="key-outline"
+          title={t(`common.roles.${role}`)}
+          subtitle={t(`members.roleDescriptions.${role}`)}
+        />
         <ListRow
           icon="git-network-outline"
           title={t('members.fields.unitScope')}
           subtitle={unitScope.map(getUnitName).join(', ') || t('common.wholeOrganization')}
         />
         {firm && (
-          <ListRow icon="link-outline" title={firm.name} subtitle={t('members.fields.firmId')} onPress={() => navigation.navigate('FirmDetail', { id: firm.id })} />
+          <ListRow
+            icon="link-outline"
+            title={firm.name}
+            subtitle={t('members.fields.firmId')}
+            onPress={() => navigation.navigate('FirmDetail', { id: firm.id })}
+          />
         )}
         {person && (
-          <ListRow icon="id-card-outline" title={person.fullName} subtitle={t('members.fields.personId')} onPress={() => navigation.navigate('PersonFile', { id: person.id })} />
+          <ListRow
+            icon="id-card-outline"
+            title={person.fullName}
+            subtitle={t('members.fields.personId')}
+            onPress={() => navigation.navigate('PersonFile', { id: person.id })}
+          />
         )}
       </RowGroup>
     </>
@@ -59,7 +73,11 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
   const deactivation = useOperation(() => sendOnline(buildMemberCommand(id, 'deactivate')), t('common.saved'));
   const reactivation = useOperation(() => sendOnline(buildMemberCommand(id, 'reactivate')), t('common.saved'));
 
-  const editAction: SheetAction = { label: t('members.edit'), icon: 'create-outline', onPress: () => navigation.navigate('MemberForm', { id }) };
+  const editAction: SheetAction = {
+    label: t('members.edit'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('MemberForm', { id }),
+  };
   const deactivateAction: SheetAction = {
     label: t('members.deactivate'),
     icon: 'lock-closed-outline',
@@ -75,13 +93,21 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
     );
 
   return (
-    <Screen title={t('members.detailTitle')} actions={[canEdit && (status === 'disabled' ? editAction : deactivateAction)]} footer={canEdit && footer}>
+    <Screen
+      title={t('members.detailTitle')}
+      actions={[canEdit && (status === 'disabled' ? editAction : deactivateAction)]}
+      footer={canEdit && footer}
+    >
       <ScreenContent>
         <RowGroup>
           <MemberRow member={member} />
         </RowGroup>
         {canEdit && hasAccess && status === 'invited' && (
-          <Banner tone="info" message={t('members.notJoined')} action={!resending.isRunning && { label: t('members.resend'), onPress: resending.run }} />
+          <Banner
+            tone="info"
+            message={t('members.notJoined')}
+            action={!resending.isRunning && { label: t('members.resend'), onPress: resending.run }}
+          />
         )}
         <ContactRows phone={member.phone} email={member.email} />
         <AccessSection member={member} />

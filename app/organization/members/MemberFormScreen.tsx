@@ -83,12 +83,28 @@ function MemberForm({ title, target, defaults }: Props): ReactElement {
         name="role"
         label={t('members.fields.role')}
         hint={t(`members.roleDescriptions.${role}`)}
-        options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`), description: t(`members.roleDescriptions.${value}`) }))}
+        options={ROLES.map((value) => ({
+          value,
+          label: t(`common.roles.${value}`),
+          description: t(`members.roleDescriptions.${value}`),
+        }))}
       />
       {role !== 'admin' && <RestrictionFields control={control} />}
       <MoreDetails control={control} names={['phone', 'personId']} isInitiallyOpen={!isInvitation}>
-        <TextField control={control} name="phone" kind="phone" label={t('members.fields.phone')} hint={t('members.hints.phone')} />
-        <PersonField control={control} name="personId" label={t('members.fields.personId')} hint={t('members.hints.personId')} isClearable />
+        <TextField
+          control={control}
+          name="phone"
+          kind="phone"
+          label={t('members.fields.phone')}
+          hint={t('members.hints.phone')}
+        />
+        <PersonField
+          control={control}
+          name="personId"
+          label={t('members.fields.personId')}
+          hint={t('members.hints.personId')}
+          isClearable
+        />
       </MoreDetails>
     </FormScreen>
   );

@@ -40,7 +40,11 @@ export function MemberListScreen({ navigation, route }: ScreenProps<'MemberList'
             <FilterPills
               value={group}
               onChange={setGroup}
-              options={MEMBER_GROUPS.map((value) => ({ value, label: t(`members.groups.${value}`), count: counts?.[value] }))}
+              options={MEMBER_GROUPS.map((value) => ({
+                value,
+                label: t(`members.groups.${value}`),
+                count: counts?.[value],
+              }))}
             />
           </>
         }

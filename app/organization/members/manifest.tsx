@@ -32,5 +32,7 @@ export const membersFeature: FeatureManifest = {
       open: (navigation) => navigation.navigate('MemberForm', {}),
     },
   ],
-  recordLinks: [{ type: 'member', icon: 'key-outline', open: (navigation, id) => navigation.navigate('MemberDetail', { id }) }],
+  recordLinks: [
+    { type: 'member', icon: 'key-outline', open: (navigation, id) => navigation.navigate('MemberDetail', { id }) },
+  ],
 };

@@ -12,9 +12,18 @@ const REFUSAL_CODES = ['unit_has_children', 'unit_has_people', 'unit_has_records
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 const DEPENDENT_LINKS: Record<RefusalCode, { icon: GlyphName; open(navigation: Navigation, unitId: string): void }> = {
-  unit_has_children: { icon: 'git-network-outline', open: (navigation, id) => navigation.navigate('UnitDetail', { id }) },
-  unit_has_people: { icon: 'people-outline', open: (navigation, unitId) => navigation.navigate('PersonList', { unitId }) },
-  unit_has_records: { icon: 'documents-outline', open: (navigation, unitId) => navigation.navigate('UnitRecordList', { unitId }) },
+  unit_has_children: {
+    icon: 'git-network-outline',
+    open: (navigation, id) => navigation.navigate('UnitDetail', { id }),
+  },
+  unit_has_people: {
+    icon: 'people-outline',
+    open: (navigation, unitId) => navigation.navigate('PersonList', { unitId }),
+  },
+  unit_has_records: {
+    icon: 'documents-outline',
+    open: (navigation, unitId) => navigation.navigate('UnitRecordList', { unitId }),
+  },
   unit_in_scope: { icon: 'key-outline', open: (navigation, unitId) => navigation.navigate('MemberList', { unitId }) },
 };
 

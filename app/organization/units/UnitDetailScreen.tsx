@@ -28,9 +28,16 @@ function UnitFacts({ unit }: { unit: Unit }): ReactElement {
   const ancestorNames = unit.pathIds.slice(0, -1).map(getUnitName).filter(Boolean);
   return (
     <RowGroup>
-      <ListRow icon={UNIT_ICONS[unit.type]} title={unit.name} subtitle={ancestorNames.join(' › ') || organization?.name} />
+      <ListRow
+        icon={UNIT_ICONS[unit.type]}
+        title={unit.name}
+        subtitle={ancestorNames.join(' › ') || organization?.name}
+      />
       <FactRow label={t('organization.unitFields.type')} value={t(`organization.unitTypes.${unit.type}`)} />
-      <FactRow label={t('organization.fields.hazardClass')} value={hazardClass && t(`organization.hazardClasses.${hazardClass}`)} />
+      <FactRow
+        label={t('organization.fields.hazardClass')}
+        value={hazardClass && t(`organization.hazardClasses.${hazardClass}`)}
+      />
       <FactRow label={t('organization.fields.sgkNo')} value={formatSgkNo(unit.branchSgkNo ?? organization?.sgkNo)} />
     </RowGroup>
   );
@@ -66,7 +73,13 @@ function UnitDetail({ unit }: { unit: Unit }): ReactElement {
         {childUnits.length > 0 && <SectionHeader title={t('organization.unit.children')} />}
         <RowGroup>
           {childUnits.map(({ id, name, type }) => (
-            <ListRow key={id} icon={UNIT_ICONS[type]} title={name} subtitle={formatHeadCount(id)} onPress={() => navigation.push('UnitDetail', { id })} />
+            <ListRow
+              key={id}
+              icon={UNIT_ICONS[type]}
+              title={name}
+              subtitle={formatHeadCount(id)}
+              onPress={() => navigation.push('UnitDetail', { id })}
+            />
           ))}
         </RowGroup>
         <RecordHistory type="unit" id={unit.id} />

@@ -46,7 +46,12 @@ function UnitForm({ title, target, parentId }: Props): ReactElement {
         hint={t(`organization.unitTypeHints.${type}`)}
         options={UNIT_TYPES.map((value) => ({ value, label: t(`organization.unitTypes.${value}`) }))}
       />
-      <SelectField control={control} name="parentId" label={t('organization.unitFields.parentId')} options={parentOptions} />
+      <SelectField
+        control={control}
+        name="parentId"
+        label={t('organization.unitFields.parentId')}
+        options={parentOptions}
+      />
       {(type === 'branch' || form.formState.errors.sgkNo) && (
         <>
           <HazardClassField control={control} name="hazardClass" hint={t('organization.unit.inheritedHint')} />

@@ -42,7 +42,11 @@ export function UnitRecordListScreen({ navigation, route }: ScreenProps<'UnitRec
       <RecordList
         query={records}
         renderItem={renderRecord}
-        empty={{ icon: 'documents-outline', title: t('organization.unit.noRecordsTitle'), message: t('organization.unit.noRecordsMessage') }}
+        empty={{
+          icon: 'documents-outline',
+          title: t('organization.unit.noRecordsTitle'),
+          message: t('organization.unit.noRecordsMessage'),
+        }}
       />
     </Screen>
   );

@@ -29,7 +29,9 @@ export function UnitTree({ units, onOpenMenu }: Props): ReactElement {
   function renderRow(unit: UnitNode, index: number): ReactElement {
     const colors = { backgroundColor: palette.surface, borderTopColor: palette.border };
     return (
-      <View style={[colors, index === 0 ? styles.firstRow : styles.dividedRow, index === rows.length - 1 && styles.lastRow]}>
+      <View
+        style={[colors, index === 0 ? styles.firstRow : styles.dividedRow, index === rows.length - 1 && styles.lastRow]}
+      >
         <UnitTreeRow
           unit={unit}
           headCount={headCounts?.[unit.id] ?? 0}

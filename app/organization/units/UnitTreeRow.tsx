@@ -58,7 +58,12 @@ export function UnitTreeRow({ unit, headCount, isExpanded, onToggle, onOpenMenu 
         </Row>
       </Touchable>
       {onOpenMenu && (
-        <IconButton icon="ellipsis-vertical" size={18} label={t('common.moreActions', { title: name })} onPress={onOpenMenu} />
+        <IconButton
+          icon="ellipsis-vertical"
+          size={18}
+          label={t('common.moreActions', { title: name })}
+          onPress={onOpenMenu}
+        />
       )}
     </Row>
   );

@@ -36,9 +36,16 @@ export function UnitTreeScreen({ navigation }: ScreenProps<'UnitTree'>): ReactEl
   const title = t('organization.unit.treeTitle');
   if (!units) return <FallbackScreen title={title} query={query} />;
 
-  const addAction = canEdit && { label: t('organization.unit.add'), onPress: () => navigation.navigate('UnitForm', {}) };
+  const addAction = canEdit && {
+    label: t('organization.unit.add'),
+    onPress: () => navigation.navigate('UnitForm', {}),
+  };
   return (
-    <Screen title={title} subtitle={t('organization.unit.count', { count: units.length })} addAction={units.length > 0 && addAction}>
+    <Screen
+      title={title}
+      subtitle={t('organization.unit.count', { count: units.length })}
+      addAction={units.length > 0 && addAction}
+    >
       {units.length > 0 ? (
         <UnitTree units={units} onOpenMenu={canEdit ? (unit) => setMenu({ unit, isVisible: true }) : undefined} />
       ) : (

@@ -9,6 +9,8 @@ export function useParentOptions(unitId: string): PickerOption<string | null>[] 
   const units = useReplicaQuery(listUnitTree).data ?? [];
   return [
     { value: null, label: t('organization.unit.topLevel') },
-    ...units.filter((unit) => !unit.pathIds.includes(unitId)).map(({ id, name, depth }) => ({ value: id, label: name, depth })),
+    ...units
+      .filter((unit) => !unit.pathIds.includes(unitId))
+      .map(({ id, name, depth }) => ({ value: id, label: name, depth })),
   ];
 }

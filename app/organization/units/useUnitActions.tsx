@@ -26,7 +26,10 @@ export function useUnitActions(unit: Unit, onDeleted?: () => void): UnitActions 
   const [refusalCode, setRefusalCode] = useState<RefusalCode>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
-  const move = useOperation((parentId: string | null) => sendOnline(buildUnitMove(unit, parentId)), t('organization.unit.moved'));
+  const move = useOperation(
+    (parentId: string | null) => sendOnline(buildUnitMove(unit, parentId)),
+    t('organization.unit.moved'),
+  );
   const deletion = useOperation(async () => {
     try {
       await sendOnline(buildUnitDeletion(id));
@@ -41,8 +44,16 @@ export function useUnitActions(unit: Unit, onDeleted?: () => void): UnitActions 
   });
 
   const actions: SheetAction[] = [
-    { label: t('organization.unit.addBelow'), icon: 'add', onPress: () => navigation.navigate('UnitForm', { parentId: id }) },
-    { label: t('organization.unit.rename'), icon: 'create-outline', onPress: () => navigation.navigate('UnitForm', { id }) },
+    {
+      label: t('organization.unit.addBelow'),
+      icon: 'add',
+      onPress: () => navigation.navigate('UnitForm', { parentId: id }),
+    },
+    {
+      label: t('organization.unit.rename'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('UnitForm', { id }),
+    },
     { label: t('organization.unit.move'), icon: 'move-outline', onPress: () => setOpenSheet('move') },
     {
       label: t('common.delete'),
@@ -62,7 +73,9 @@ export function useUnitActions(unit: Unit, onDeleted?: () => void): UnitActions 
         onSelect={(parentId) => parentId !== unit.parentId && move.run(parentId)}
         onClose={closeSheet}
       />
-      {refusalCode && <DeletionRefusalSheet isVisible={openSheet === 'refusal'} unit={unit} code={refusalCode} onClose={closeSheet} />}
+      {refusalCode && (
+        <DeletionRefusalSheet isVisible={openSheet === 'refusal'} unit={unit} code={refusalCode} onClose={closeSheet} />
+      )}
     </>
   );
   return { actions, sheets };

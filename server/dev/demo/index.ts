@@ -2,6 +2,7 @@ import { findUserWithAccess } from '../../src/modules/accounts/account/queries.j
 import type { Runtime } from '../../src/runtime.js';
 import { DEMO_LOGINS } from '../logins.js';
 import { seedAudits } from './audits.js';
+import { seedBrand } from './brand.js';
 import { seedEmergency } from './emergency.js';
 import { seedHazmat } from './hazmat.js';
 import { seedIncidents } from './incidents.js';
@@ -18,6 +19,7 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   if (await findUserWithAccess(runtime.database, DEMO_LOGINS.admin.email)) return;
 
   const demo = await seedOrganizations(runtime);
+  await seedBrand(demo);
   await seedPersonnel(demo);
   await seedIncidents(demo);
   await seedAudits(demo);

@@ -1,5 +1,6 @@
 import { actionsManifest } from './actions/manifest.js';
 import { auditsManifest } from './audits/manifest.js';
+import { brandManifest } from './brand/manifest.js';
 import { coreManifest } from './core-manifest.js';
 import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
@@ -22,6 +23,7 @@ import type { ModuleManifest } from './manifest.js';
 export const MANIFESTS: ModuleManifest[] = [
   actionsManifest,
   auditsManifest,
+  brandManifest,
   coreManifest,
   deadlinesManifest,
   documentsManifest,

@@ -1,20 +1,10 @@
-import { io, type Socket } from 'socket.io-client';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createServer } from '../../src/server.js';
 import { createIncident } from '../incidents/factories.js';
 import { sendRequest } from '../support/client.js';
 import { createAdminClient } from '../support/organization.js';
-import { getRuntime, getTestServer } from '../support/test-server.js';
-
-function openSocket(token: string, url = getTestServer().url): Socket {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnection: false });
-  onTestFinished(() => void socket.disconnect());
-  return socket;
-}
-
-function waitForEvent(socket: Socket, eventName: string): Promise<unknown> {
-  return new Promise((resolve) => socket.once(eventName, resolve));
-}
+import { openSocket, waitForEvent } from '../support/sockets.js';
+import { getRuntime } from '../support/test-server.js';
 
 it("announces the writes of the member's own organization only", async () => {
   const [admin, otherAdmin] = [await createAdminClient(), await createAdminClient()];

@@ -8,7 +8,11 @@ export const brandManifest: ModuleManifest = {
   deadlineSources: [trademarkDeadlineSource],
   permissionGrants: [
     // Every role prints reports on the letterhead.
-    { permission: 'brand:read', module: 'brand', roles: ['admin', 'safety', 'hazmat', 'hr', 'ops', 'field', 'physician'] },
+    {
+      permission: 'brand:read',
+      module: 'brand',
+      roles: ['admin', 'safety', 'hazmat', 'hr', 'ops', 'field', 'physician'],
+    },
     { permission: 'brand:write', module: 'brand', roles: ['admin'] },
     { permission: 'trademark:write', module: 'brand', roles: ['admin'] },
   ],

@@ -2,7 +2,13 @@ import sql from 'sql-template-tag';
 import { isPermitted } from '../../access/queries.js';
 import type { Schemas } from '../../api.js';
 import type { WriteContext } from '../../sync/context.js';
-import { EDIT_ASSIGNMENTS, EDIT_COLUMNS, listEditValues, listMetadataColumns, type RecordEdit } from '../../sync/queries.js';
+import {
+  EDIT_ASSIGNMENTS,
+  EDIT_COLUMNS,
+  listEditValues,
+  listMetadataColumns,
+  type RecordEdit,
+} from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
 import type { DeadlineSource } from '../manifest.js';
 
@@ -38,7 +44,11 @@ export const trademarkDeadlineSource: DeadlineSource = {
     FROM trademarks`,
 };
 
-export async function upsertBrand({ database }: WriteContext, edit: RecordEdit, fields: Schemas['BrandFields']): Promise<void> {
+export async function upsertBrand(
+  { database }: WriteContext,
+  edit: RecordEdit,
+  fields: Schemas['BrandFields'],
+): Promise<void> {
   await database.execute(sql`
     INSERT INTO brands (${EDIT_COLUMNS}, logo_url, accent_color, display_name, header_text, footer_text)
     VALUES (${listEditValues(edit)}, ${fields.logoUrl}, lower(${fields.accentColor}), ${fields.displayName},
@@ -48,7 +58,11 @@ export async function upsertBrand({ database }: WriteContext, edit: RecordEdit, 
       footer_text = excluded.footer_text`);
 }
 
-export async function upsertTrademark({ database }: WriteContext, edit: RecordEdit, fields: Schemas['TrademarkFields']): Promise<void> {
+export async function upsertTrademark(
+  { database }: WriteContext,
+  edit: RecordEdit,
+  fields: Schemas['TrademarkFields'],
+): Promise<void> {
   await database.execute(sql`
     INSERT INTO trademarks (${EDIT_COLUMNS}, name, registration_no, classes, filed_at, renewal_at, notes)
     VALUES (${listEditValues(edit)}, ${fields.name}, ${fields.registrationNo}, ${fields.classes}, ${fields.filedAt},

@@ -12,10 +12,18 @@ const MAX_LOGO_BYTE_COUNT = 2 * 1024 * 1024;
 async function requirePrintableLogo(context: WriteContext, logoUrl: string): Promise<void> {
   const { contentType, byteCount } = await getReadableFile(context, logoUrl.slice(logoUrl.lastIndexOf('/') + 1));
   if (contentType.startsWith('image/') && byteCount <= MAX_LOGO_BYTE_COUNT) return;
-  throw new ValidationError({ field: 'logoUrl', code: 'logo_invalid', message: 'must be a JPEG or PNG of at most 2 MB' });
+  throw new ValidationError({
+    field: 'logoUrl',
+    code: 'logo_invalid',
+    message: 'must be a JPEG or PNG of at most 2 MB',
+  });
 }
 
-export async function saveBrand(context: WriteContext, id: string, input: Schemas['BrandInput']): Promise<Saved<Schemas['Brand']>> {
+export async function saveBrand(
+  context: WriteContext,
+  id: string,
+  input: Schemas['BrandInput'],
+): Promise<Saved<Schemas['Brand']>> {
   requirePermission(context.member, 'brand:write');
   if (id !== context.member.orgId) throw new NotFoundError('brand', id);
   return saveRecord(context, brandType, id, input, async (edit) => {
@@ -25,7 +33,11 @@ export async function saveBrand(context: WriteContext, id: string, input: Schema
   });
 }
 
-export async function saveTrademark(context: WriteContext, id: string, input: Schemas['TrademarkInput']): Promise<Saved<Schemas['Trademark']>> {
+export async function saveTrademark(
+  context: WriteContext,
+  id: string,
+  input: Schemas['TrademarkInput'],
+): Promise<Saved<Schemas['Trademark']>> {
   requirePermission(context.member, 'trademark:write');
   return saveRecord(context, trademarkType, id, input, (edit) => upsertTrademark(context, edit, input));
 }

@@ -12,7 +12,13 @@ export default {
       prepareRequest: async ({ owner }) => ({
         method: 'put',
         path: `/brands/${owner.orgId}`,
-        body: { accentColor: '#0f766e', logoUrl: await owner.uploadFile() },
+        body: {
+          displayName: 'Test Kimya',
+          headerText: 'Gebze',
+          footerText: 'Kontrollü kopya',
+          accentColor: '#0f766e',
+          logoUrl: await owner.uploadFile(),
+        },
       }),
     },
     {
@@ -27,7 +33,10 @@ export default {
       allowedRoles: ['admin'],
       module: 'brand',
       isUnitScoped: false,
-      prepareRequest: async ({ owner }) => ({ method: 'delete', path: `/trademarks/${(await createTrademark(owner)).id}` }),
+      prepareRequest: async ({ owner }) => ({
+        method: 'delete',
+        path: `/trademarks/${(await createTrademark(owner)).id}`,
+      }),
     },
   ],
   feed: [

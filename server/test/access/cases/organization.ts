@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createIncident } from '../../incidents/factories.js';
 import { buildFirmFields, createFirm, inviteMember } from '../../organization/factories.js';
+import { createPerson } from '../../personnel/factories.js';
 import { createMemberClient, createUnit } from '../../support/organization.js';
 import { type AccessCases, ALL_ROLES } from '../matrix.js';
+
+const CONTACT_FIELDS = { phone: '0262 000 00 00', email: 'info@example.com' };
 
 export default {
   accountOperations: { setName: 'token', setLanguage: 'token', listSessions: 'token', revokeSession: 'token' },
@@ -16,6 +19,9 @@ export default {
         path: '',
         body: {
           name: 'Test Kimya',
+          naceCode: '203011',
+          timeZone: 'Europe/Istanbul',
+          ...CONTACT_FIELDS,
           specialistUserId: clients.safety.userId,
           physicianUserId: clients.physician.userId,
         },
@@ -60,7 +66,14 @@ export default {
       prepareRequest: async ({ owner, unitId }) => ({
         method: 'put',
         path: `/members/${(await createMemberClient(owner, 'field')).userId}`,
-        body: { role: 'ops', unitScope: [unitId], firmId: (await createFirm(owner)).id },
+        body: {
+          name: 'Onur Çelik',
+          phone: CONTACT_FIELDS.phone,
+          personId: (await createPerson(owner)).id,
+          role: 'ops',
+          unitScope: [unitId],
+          firmId: (await createFirm(owner)).id,
+        },
       }),
     },
     {
@@ -94,7 +107,11 @@ export default {
       operationId: 'saveFirm',
       allowedRoles: ['admin'],
       isUnitScoped: false,
-      prepareRequest: async () => ({ method: 'put', path: `/firms/${randomUUID()}`, body: buildFirmFields() }),
+      prepareRequest: async () => ({
+        method: 'put',
+        path: `/firms/${randomUUID()}`,
+        body: { ...buildFirmFields(), ...CONTACT_FIELDS },
+      }),
     },
     {
       operationId: 'deleteFirm',
@@ -118,7 +135,11 @@ export default {
       operationId: 'configureModule',
       allowedRoles: ['admin'],
       isUnitScoped: false,
-      prepareRequest: async () => ({ method: 'post', path: '/modules/hr/configure', body: { isEnabled: true } }),
+      prepareRequest: async () => ({
+        method: 'post',
+        path: '/modules/hr/configure',
+        body: { isEnabled: true, requiresSignature: false },
+      }),
     },
     {
       operationId: 'listAuditEvents',

@@ -84,7 +84,10 @@ export async function hasOtherActiveAdmin({ database, member }: ReadContext, use
   return rowCount > 0;
 }
 
-export async function findUserIdOfPerson({ database, member }: ReadContext, personId: string): Promise<string | undefined> {
+export async function findUserIdOfPerson(
+  { database, member }: ReadContext,
+  personId: string,
+): Promise<string | undefined> {
   const row = await database.findRow<{ id: string }>(sql`
     SELECT id FROM memberships WHERE org_id = ${member.orgId} AND person_id = ${personId}`);
   return row?.id;

@@ -29,7 +29,8 @@ import {
 async function requireUnlinkedPerson(context: WriteContext, personId: string): Promise<void> {
   await getRecord(context, personType, personId);
   const userId = await findUserIdOfPerson(context, personId);
-  if (userId) throw new ValidationError({ field: 'personId', code: 'person_linked', message: `is linked to user ${userId}` });
+  if (userId)
+    throw new ValidationError({ field: 'personId', code: 'person_linked', message: `is linked to user ${userId}` });
 }
 
 async function requireValidAccess(

@@ -1,0 +1,142 @@
+import { translate as t } from '@/locales/i18n';
+import { expect, test } from '../support/fixtures';
+import { captureReport, captureScreen, signInToDemo } from '../support/screenshots';
+
+test('company profile and organization tree', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'admin');
+  await phone.tap(new RegExp(`^Elif Demir ${t('organization.team.duties.specialist')}`));
+  await captureScreen(phone, 'organization-01-safety-team');
+  await phone.chooseInSheet(t('common.dismiss'));
+  await phone.openTile('organization', t('organization.profile.title'));
+  await captureScreen(phone, 'organization-02-profile');
+  await phone.tap(t('organization.team.assign'));
+  await captureScreen(phone, 'organization-03-team-form');
+  await phone.goBack();
+  await phone.tap(t('organization.profile.edit'));
+  await phone.tap(`${t('organization.fields.timeZone')}:`);
+  await captureScreen(phone, 'organization-04-time-zone');
+  await phone.chooseInSheet(t('common.dismiss'));
+  await phone.goBack();
+  await phone.goBack();
+  await captureScreen(phone, 'organization-05-menu');
+
+  await phone.tap(t('organization.unit.treeTitle'));
+  await captureScreen(phone, 'organization-06-tree');
+  await phone.tap(t('common.moreActions', { title: 'Üretim' }));
+  await captureScreen(phone, 'organization-07-unit-menu');
+  await phone.chooseInSheet(t('common.delete'));
+  await phone.chooseInSheet(t('common.delete'));
+  await expect(phone.getText(t('organization.errors.unit_has_children'))).toBeVisible();
+  await captureScreen(phone, 'organization-08-refusal');
+  await phone.chooseInSheet(t('organization.unit.refusalLinks.unit_has_children'));
+  await captureScreen(phone, 'organization-09-unit');
+  await phone.tap('Tank sahası');
+  await phone.tap(t('organization.unit.records'));
+  await captureScreen(phone, 'organization-10-unit-records');
+});
+
+test('users, firms and modules', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'admin');
+  await phone.openTile('organization', t('members.title'));
+  await captureScreen(phone, 'organization-11-users');
+  await phone.openTile('organization', t('firms.title'));
+  await captureScreen(phone, 'organization-12-firms');
+  await phone.tap('Körfez OSGB');
+  await captureScreen(phone, 'organization-13-firm');
+  await phone.tap('Elif Demir');
+  await captureScreen(phone, 'organization-14-user');
+  await phone.tap(t('members.edit'));
+  await captureScreen(phone, 'organization-15-user-form');
+  await phone.tap(`${t('members.fields.role')}:`);
+  await captureScreen(phone, 'organization-16-role-picker');
+  await phone.page.reload();
+  await phone.openTile('organization', t('modules.title'));
+  await captureScreen(phone, 'organization-17-modules');
+  await phone.tap(t('modules.names.hazmat'));
+  await captureScreen(phone, 'organization-18-module-off');
+});
+
+test('brand and audit log', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'admin');
+  await phone.openTile('organization', t('auditLog.title'));
+  await captureScreen(phone, 'organization-19-audit-log');
+  await phone.tap(t('auditLog.filters.title'));
+  await phone.selectOption(t('auditLog.filters.recordType'), t('members.records.member.name'));
+  await captureScreen(phone, 'organization-20-audit-filters');
+  await phone.setOffline(true);
+  await expect(phone.getText(t('auditLog.offlineMessage'))).toBeVisible();
+  await phone.openTile('organization', t('brand.trademarks.title'));
+  await captureScreen(phone, 'organization-21-trademarks');
+  await phone.openTile('organization', t('brand.title'));
+  await expect(phone.page.getByRole('img', { name: t('brand.fields.logoUrl') })).toBeVisible();
+  await captureScreen(phone, 'organization-22-letterhead-offline');
+  await captureReport(phone, 'organization-sample', () => phone.tap(t('brand.sample.share')));
+});
+
+test('unit, firm and invitation forms', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const phone = await openPhone(admin);
+  await phone.openTile('organization', t('organization.unit.treeTitle'));
+  await captureScreen(phone, 'organization-23-tree-empty');
+  await phone.tap(t('organization.unit.add'));
+  await phone.fillField(t('organization.unitFields.name'), 'İzmir deposu');
+  await phone.tap(t('organization.unitTypes.branch'));
+  await captureScreen(phone, 'organization-24-unit-form');
+  await phone.tap(t('common.save'));
+  await api.createRecord(admin, 'units', { name: 'Yemekhane', type: 'annex' });
+  await phone.tap(t('common.moreActions', { title: 'Yemekhane' }));
+  await phone.chooseInSheet(t('organization.unit.move'));
+  await captureScreen(phone, 'organization-25-move');
+  await phone.chooseInSheet('İzmir deposu');
+  await phone.tap(t('organization.unit.collapse', { name: 'İzmir deposu' }));
+  await expect(phone.getControl('Yemekhane')).toBeHidden();
+
+  await phone.openTile('organization', t('firms.title'));
+  await phone.tap(t('firms.add'));
+  await phone.fillField(t('firms.fields.name'), 'Körfez OSGB');
+  await phone.fillField(t('firms.fields.taxNo'), '1234567890');
+  await captureScreen(phone, 'organization-26-firm-form');
+  await phone.tap(t('common.save'));
+  await phone.tap('Körfez OSGB');
+  await phone.tap(t('firms.invite'));
+  await phone.fillField(t('members.fields.name'), 'Zeynep Arslan');
+  await phone.fillField(t('members.fields.email'), 'zeynep@example.com');
+  await phone.tap(t('members.sendInvitation'));
+  await phone.tap('Zeynep Arslan');
+  await phone.tap(t('members.resend'));
+  await expect(phone.getText(t('members.resent'))).toBeVisible();
+  await captureScreen(phone, 'organization-27-invited');
+  await phone.chooseAction(t('members.deactivate'));
+  await phone.chooseInSheet(t('members.deactivate'));
+  await expect(phone.getControl(t('members.reactivate'))).toBeVisible();
+  await captureScreen(phone, 'organization-28-deactivated');
+  await phone.goBack();
+  await phone.chooseAction(t('firms.unlink'));
+  await phone.chooseInSheet(t('firms.unlink'));
+  await expect(phone.getText(t('firms.unlinkedNotice'))).toBeVisible();
+  await captureScreen(phone, 'organization-29-unlinked');
+});
+
+test('letterhead and trademark forms', async ({ api, openPhone }) => {
+  const phone = await openPhone(await api.createOrganization());
+  await phone.openTile('organization', t('brand.title'));
+  await phone.tap(t('brand.edit'));
+  await phone.chooseFile('server/dev/demo/files/logo.png', () => phone.tap(t('brand.logoFile')));
+  await phone.tap(t('brand.colors.orange'));
+  await captureScreen(phone, 'organization-30-letterhead-form');
+  await phone.tap(t('common.save'));
+  await expect(phone.getText(t('auditLog.history.title'))).toBeVisible();
+  await phone.goBack();
+
+  await phone.tap(t('brand.trademarks.title'));
+  await phone.tap(t('brand.trademarks.add'));
+  await phone.fillField(t('brand.trademarkFields.name'), 'Marsol');
+  await phone.pickDate(t('brand.trademarkFields.filedAt'), '2019-04-15');
+  await captureScreen(phone, 'organization-31-trademark-form');
+  await phone.tap(t('common.save'));
+  await phone.tap('Marsol');
+  await phone.tap(t('brand.trademarks.renew'));
+  await phone.chooseInSheet(t('brand.trademarks.renew'));
+  await expect(phone.getText(/2029 → .* 2039/)).toBeVisible();
+  await captureScreen(phone, 'organization-32-trademark');
+});
