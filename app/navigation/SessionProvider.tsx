@@ -14,7 +14,8 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // Not 0: the collector polls at this interval for as long as an unmounted mutation is pending.
+      mutations: { networkMode: 'always', gcTime: 500 },
     },
   });
 }

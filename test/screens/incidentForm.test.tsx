@@ -6,6 +6,9 @@ import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { TestPhone } from '../support/testPhone';
 
+let endLocationRequest: (() => void) | undefined;
+afterEach(() => endLocationRequest?.());
+
 async function openForm(device: Partial<DeviceServices> = {}): Promise<TestPhone> {
   const phone = await new TestPhone(new FakeServer({ permissions: ['incident:write'] }), device).signIn();
   renderScreen(phone, incidentsFeature, 'IncidentForm', {});
@@ -37,7 +40,7 @@ it('saves the coordinates of a location fix', async () => {
 
 it.each<[string, DeviceServices['getPosition']]>([
   ['is denied', async () => 'denied'],
-  ['has no fix yet', () => new Promise(() => {})],
+  ['has no fix yet', () => new Promise((resolve) => (endLocationRequest = () => resolve('denied')))],
 ])('saves without coordinates when location %s', async (_name, getPosition) => {
   const { server } = await openForm({ getPosition });
 
