@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const PORT = Number(process.env.E2E_PORT ?? 3100);
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function getChromiumPath(): string {
   const path =
