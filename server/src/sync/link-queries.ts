@@ -5,6 +5,7 @@ import type { RecordType } from './record-type.js';
 
 /** SQL condition: the member may read the record that `table` names in its link_type and link_id columns. */
 export function canReadLink(member: Member, table: string, linkedTypes: RecordType[]): Sql {
+  if (linkedTypes.length === 0) return sql`false`;
   // Unlike EXISTS, a scalar subquery is never planned as a hash of all of the organization's records.
   const branches = linkedTypes.map(
     (type) => sql`
@@ -16,10 +17,13 @@ export function canReadLink(member: Member, table: string, linkedTypes: RecordTy
 
 /**
  * Gives new sequence numbers to the notifications and deadlines of the records that changed after `startSequence`, so
- * that the feed re-evaluates their visibility. Resolves to the types of those records.
+ * that the feed re-evaluates their visibility. Resolves to the ids of those records, by type.
  */
-export async function markLinksChanged({ database, member }: WriteContext, startSequence: number): Promise<string[]> {
-  const rows = await database.listRows<{ recordType: string }>(sql`
+export async function markLinksChanged(
+  { database, member }: WriteContext,
+  startSequence: number,
+): Promise<Map<string, string[]>> {
+  const rows = await database.listRows<{ recordType: string; ids: string[] }>(sql`
     WITH changed AS (
       SELECT org_id, record_type, record_id FROM changes WHERE org_id = ${member.orgId} AND change_seq > ${startSequence}
     ), marked AS (
@@ -35,6 +39,6 @@ export async function markLinksChanged({ database, member }: WriteContext, start
       WHERE link.org_id = changed.org_id AND link.link_type = changed.record_type
       ON CONFLICT (org_id, record_type, record_id) DO UPDATE SET change_seq = excluded.change_seq
     )
-    SELECT DISTINCT record_type AS "recordType" FROM changed`);
-  return rows.map((row) => row.recordType);
+    SELECT record_type AS "recordType", array_agg(record_id) AS ids FROM changed GROUP BY record_type`);
+  return new Map(rows.map((row) => [row.recordType, row.ids]));
 }

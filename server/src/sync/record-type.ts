@@ -12,6 +12,8 @@ export interface RecordType<Entity extends ApiRecord = ApiRecord> {
    * definition of visibility: the feed, writes, notifications and file downloads narrow it by id.
    */
   selectVisible(member: Member): Sql;
+  /** For a table with a link_type column: this type with only those links, which PostgreSQL plans much faster. */
+  narrowToLinks?(linkTypeNames: string[]): RecordType<Entity>;
   /** Names a record in notifications and the audit log, so it holds no national ID, salary or health detail. May be empty. */
   getTitle(record: Entity): string;
 }

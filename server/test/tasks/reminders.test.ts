@@ -3,7 +3,7 @@ import { createTask as createFollowUpTask } from '../../src/modules/tasks/servic
 import { createServer } from '../../src/server.js';
 import { executeWrite } from '../../src/sync/write-path.js';
 import type { TestClient } from '../support/client.js';
-import { createAdminClient, createMemberClient } from '../support/organization.js';
+import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
 import { clock, getRuntime, runQueuedJobs, runScheduledJob } from '../support/test-server.js';
 import { createTask, editTask, TASK_FIELDS } from './factories.js';
 
@@ -149,6 +149,27 @@ describe('the reminder job', () => {
       [],
       ['15 Mart, 14:00 (7 gün sonra)'],
     ]);
+  });
+
+  it('reminds the admins if the assignee was deactivated', async () => {
+    const field = await createMemberClient(admin, 'field');
+    await createTask(field);
+    await admin.post(`/members/${field.userId}/deactivate`).expect(200);
+
+    await runJobAt(FIRST_REMINDER_TIME, '2027-03-08T08:05');
+
+    expect(await listReminderBodies()).toEqual([FIRST_BODY]);
+  });
+
+  it("reminds the admins if the task has left the assignee's scope", async () => {
+    const field = await createMemberClient(admin, 'field');
+    await createTask(field, { unitId: (await createUnit(admin)).id });
+    const otherUnit = await createUnit(admin, { name: 'Laboratory' });
+    await admin.put(`/members/${field.userId}`, { role: 'field', unitScope: [otherUnit.id] }).expect(200);
+
+    await runJobAt(FIRST_REMINDER_TIME);
+
+    expect(await listReminderBodies()).toEqual([FIRST_BODY]);
   });
 
   it('does not remind a member who muted reminders', async () => {

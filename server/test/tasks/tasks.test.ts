@@ -51,6 +51,14 @@ describe('linking a task', () => {
     expect(response.body.errors).toMatchObject([{ field: 'linkId', code: 'unknown_reference' }]);
   });
 
+  it('accepts a link to a record that was deleted meanwhile', async () => {
+    const admin = await createAdminClient();
+    const link = { linkType: 'incident', linkId: (await createIncident(admin)).id };
+    await admin.delete(`/incidents/${link.linkId}`).expect(204);
+
+    expect(await createTask(admin, link)).toMatchObject(link);
+  });
+
   it('keeps a link that the editor cannot read', async () => {
     const admin = await createAdminClient();
     const field = await createMemberClient(admin, 'field');

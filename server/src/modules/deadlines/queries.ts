@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
+import type { Member } from '../../access/members.js';
 import type { Schemas } from '../../api.js';
 import type { Database } from '../../database/database.js';
 import type { WriteContext } from '../../sync/context.js';
@@ -36,6 +37,7 @@ export function createDeadlineType(sources: DeadlineSource[]): RecordType<Schema
     name: 'deadline',
     table: 'deadlines',
     getTitle: (deadline) => deadline.title,
+    narrowToLinks: (names) => createDeadlineType(sources.filter((source) => names.includes(source.recordType.name))),
     selectVisible: (member) => sql`
       SELECT ${listMetadataColumns('deadlines')}, kind, ${labelsByKind}::jsonb -> kind AS label, title,
         link_type AS "linkType", link_id AS "linkId", unit_id AS "unitId", due_date AS "dueDate",
@@ -51,32 +53,30 @@ export function createDeadlineType(sources: DeadlineSource[]): RecordType<Schema
 }
 
 /**
- * Recomputes the deadlines of `source` for the records that changed after `startSequence`.
+ * Recomputes the deadlines of `source` for the records with `recordIds`.
  * Resolves to whether one of them has a reminder that is due at once.
  */
 export async function replaceDeadlines(
   { database, member, now }: WriteContext,
   source: DeadlineSource,
-  startSequence: number,
+  recordIds: string[],
 ): Promise<boolean> {
   const isSameSchedule = sql`
     (deadlines.due_date, deadlines.recipient_id) IS NOT DISTINCT FROM (excluded.due_date, excluded.recipient_id)`;
   const { hasDueReminder } = await database.getRow<{ hasDueReminder: boolean }>(sql`
     WITH computed AS (
-      SELECT md5(${source.kind} || ':' || changes.record_id)::uuid AS id, changes.record_id, source.unit_id, source.title,
+      SELECT md5(${source.kind} || ':' || changed.record_id)::uuid AS id, changed.record_id, source.unit_id, source.title,
         source.recipient_id, source.due_at,
         coalesce(source.due_date, date(source.due_at AT TIME ZONE ${member.timeZone})) AS due_date
-      FROM changes
+      FROM unnest(${recordIds}::uuid[]) AS changed (record_id)
       LEFT JOIN LATERAL (
         SELECT unit_id::uuid, title, recipient_id, due_date::date, due_at::timestamptz
         FROM (${source.selectDeadlines}) AS deadline
-        WHERE deadline.org_id = changes.org_id AND deadline.record_id = changes.record_id LIMIT 1
+        WHERE deadline.org_id = ${member.orgId} AND deadline.record_id = changed.record_id LIMIT 1
       ) AS source ON true
-      WHERE changes.org_id = ${member.orgId} AND changes.change_seq > ${startSequence}
-        AND changes.record_type = ${source.recordType.name}
     ), deleted AS (
-      DELETE FROM deadlines
-      WHERE org_id = ${member.orgId} AND id = ANY (ARRAY(SELECT id FROM computed WHERE due_date IS NULL))
+      DELETE FROM deadlines USING computed
+      WHERE deadlines.org_id = ${member.orgId} AND deadlines.id = computed.id AND computed.due_date IS NULL
     ), stored AS (
       INSERT INTO deadlines (org_id, id, created_at, created_by, updated_at, updated_by, kind, link_type, link_id,
         unit_id, title, recipient_id, due_date, due_at, scheduled_at)
@@ -131,4 +131,17 @@ export function claimDueReminders({ database, member, now }: WriteContext, limit
     WHERE deadlines.org_id = due.org_id AND deadlines.id = due.deadline_id
     RETURNING due.id, recipient_id AS "recipientId", kind, title, link_type AS "linkType", link_id AS "linkId",
       due_date AS "dueDate", due_at AS "dueAt", remaining_day_count AS "remainingDayCount"`);
+}
+
+/** Those of `reminders`, which all link to records of `type`, whose record `member` may read. */
+export async function filterReadableReminders(
+  database: Database,
+  member: Member,
+  type: RecordType,
+  reminders: DueReminder[],
+): Promise<DueReminder[]> {
+  if (reminders.length === 0) return [];
+  const rows = await database.listRows<{ id: string }>(sql`
+    SELECT id FROM (${type.selectVisible(member)}) AS record WHERE id = ANY (${reminders.map(({ linkId }) => linkId)})`);
+  return reminders.filter(({ linkId }) => rows.some((row) => row.id === linkId));
 }

@@ -6,7 +6,7 @@ const LOCALES = { en: 'en-GB', tr: 'tr-TR' };
 /** For example "Task: Inspect the eyewash stations" and "15 March, 14:00 (in 7 days)". */
 export function formatReminder(
   { title, dueDate, dueAt, remainingDayCount }: DueReminder,
-  label: string | undefined,
+  label: string,
   { language, timeZone }: { language: Language; timeZone: string },
 ): { title: string; body: string } {
   const locale = LOCALES[language];

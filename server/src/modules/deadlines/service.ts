@@ -10,11 +10,11 @@ export const ORGANIZATION_REMINDER_JOB_NAME = 'sendOrganizationReminders';
  * A write that changed no record of a deadline source costs one query.
  */
 export async function refreshLinkedRecords(context: WriteContext, startSequence: number): Promise<void> {
-  const changedTypes = await markLinksChanged(context, startSequence);
-  const sources = context.registry.deadlineSources.filter(({ recordType }) => changedTypes.includes(recordType.name));
+  const changedIdsByType = await markLinksChanged(context, startSequence);
   let hasDueReminder = false;
-  for (const source of sources) {
-    if (await replaceDeadlines(context, source, startSequence)) hasDueReminder = true;
+  for (const source of context.registry.deadlineSources) {
+    const recordIds = changedIdsByType.get(source.recordType.name);
+    if (recordIds && (await replaceDeadlines(context, source, recordIds))) hasDueReminder = true;
   }
   if (hasDueReminder) await enqueueJob(context, { name: ORGANIZATION_REMINDER_JOB_NAME }, context.member.orgId);
 }

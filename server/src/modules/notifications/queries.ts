@@ -15,6 +15,7 @@ export function createNotificationType(linkedTypes: RecordType[]): RecordType<Sc
     name: 'notification',
     table: 'notifications',
     getTitle: (notification) => notification.title,
+    narrowToLinks: (names) => createNotificationType(linkedTypes.filter((type) => names.includes(type.name))),
     selectVisible: (member) => sql`
       SELECT ${listMetadataColumns('notifications')}, user_id AS "userId", category, title, body, link_type AS "linkType",
         link_id AS "linkId", format_instant(read_at) AS "readAt", field_changes AS "fieldChanges"

@@ -4,7 +4,7 @@ import type { Schemas } from '../../api.js';
 import { ValidationError } from '../../http/errors.js';
 import { calculateFieldChanges } from '../../sync/audit.js';
 import type { WriteContext } from '../../sync/context.js';
-import { findRecord } from '../../sync/queries.js';
+import { findEditState, findRecord } from '../../sync/queries.js';
 import {
   applyCommand,
   createRecordEdit,
@@ -38,7 +38,7 @@ function notifyAssignee(
   });
 }
 
-/** An unchanged link is not checked: the editor may not read its record, or the record may be deleted. */
+/** An unchanged link is not checked, because the editor may not read its record. */
 async function requireReadableLink(
   context: WriteContext,
   { linkType = null, linkId = null }: Schemas['TaskFields'],
@@ -48,6 +48,8 @@ async function requireReadableLink(
   if (linkType === existing?.linkType && linkId === existing.linkId) return;
   const type = linkType && context.registry.recordTypes.get(linkType);
   if (type && linkId && (await findRecord(context, type, linkId))) return;
+  // A task outlives its linked record, so one that was queued offline is accepted after that record's deletion.
+  if (type && linkId && (await findEditState(context, type, linkId))?.isDeleted) return;
   throw new ValidationError({
     field: 'linkId',
     code: 'unknown_reference',

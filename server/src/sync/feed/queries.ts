@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import type { Database } from '../../database/database.js';
 import type { ReadContext } from '../context.js';
 import type { RecordType } from '../record-type.js';
@@ -50,6 +50,22 @@ export function listChangeGroups(
       ORDER BY change_seq LIMIT ${limit}
     ) AS page
     GROUP BY record_type`);
+}
+
+/** The distinct link_type values among the changed records of `type`. */
+export async function listLinkTypeNames(
+  { database, member }: ReadContext,
+  type: RecordType,
+  range: SequenceRange,
+): Promise<string[]> {
+  const rows = await database.listRows<{ name: string }>(sql`
+    SELECT DISTINCT record.link_type AS name
+    FROM changes, LATERAL (
+      SELECT link_type FROM ${raw(type.table)} WHERE org_id = changes.org_id AND id = changes.record_id LIMIT 1
+    ) AS record
+    WHERE changes.org_id = ${member.orgId} AND changes.record_type = ${type.name}
+      AND changes.change_seq > ${range.after} AND changes.change_seq <= ${range.through}`);
+  return rows.map((row) => row.name);
 }
 
 export function serializeChanges(

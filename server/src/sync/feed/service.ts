@@ -3,7 +3,7 @@ import { runTransaction } from '../../database/queries.js';
 import { ValidationError } from '../../http/errors.js';
 import type { ReadContext } from '../context.js';
 import { calculateAccessHash, type Cursor, formatCursor, parseCursor } from './cursor.js';
-import { getFeedHead, listChangeGroups, serializeChanges } from './queries.js';
+import { getFeedHead, listChangeGroups, listLinkTypeNames, serializeChanges } from './queries.js';
 
 interface FeedRequest {
   cursor?: string;
@@ -36,7 +36,8 @@ async function readPageContent(
   for (const group of groups) {
     const type = context.registry.recordTypes.get(group.recordType);
     if (!type) throw new Error(`Record type ${group.recordType} is not in any module manifest.`);
-    const { recordsJson, removedIdsJson } = await serializeChanges(context, type, range);
+    const narrowedType = type.narrowToLinks ? type.narrowToLinks(await listLinkTypeNames(context, type, range)) : type;
+    const { recordsJson, removedIdsJson } = await serializeChanges(context, narrowedType, range);
     if (recordsJson) content.records.push(`"${type.name}":${recordsJson}`);
     if (removedIdsJson) content.removedIds.push(`"${type.name}":${removedIdsJson}`);
   }
