@@ -6,6 +6,7 @@ import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useWorkbookExport } from '@/hooks/useWorkbookExport';
 import { countIncidentsByCategory, type IncidentFilter, listIncidents } from '@/models/incidents';
 import type { ScreenProps } from '@/types/navigation';
 import { INCIDENT_TYPES } from './appearance';
@@ -14,6 +15,9 @@ import { IncidentCard } from './IncidentCard';
 export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>): ReactElement {
   const t = useTranslate();
   const canReport = usePermission('incident:write');
+  const canReadAll = usePermission('incident:read');
+  const canReadAccidents = usePermission('incident:readAccidents');
+  const workbookExport = useWorkbookExport();
   const [filter, setFilter] = useState<IncidentFilter>({ category: 'all', search: '' });
   const incidents = usePagedReplicaQuery(listIncidents, filter);
   const counts = useReplicaQuery(countIncidentsByCategory).data;
@@ -46,6 +50,14 @@ export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>):
     <Screen
       title={t('incidents.title')}
       subtitle={counts && t('common.itemCount', { count: counts.all })}
+      actions={[
+        hasIncidents &&
+          (canReadAll || canReadAccidents) && {
+            label: t('incidents.export'),
+            icon: 'download-outline',
+            onPress: () => workbookExport.run({ path: '/exports/incidents', name: t('incidents.register') }),
+          },
+      ]}
       addAction={hasIncidents && reportAction}
     >
       <RecordList

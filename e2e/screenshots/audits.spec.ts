@@ -60,7 +60,7 @@ test('an audit from a starter checklist, resumed from its draft', async ({ api, 
   await phone.tap(t('audits.photo'));
   await phone.chooseFile(PHOTO_PATH, () => phone.tapInSheet(t('common.photos.camera')));
   await phone.tap(t('audits.action'));
-  await phone.fillField(t('actions.fields.description'), 'Söndürücüleri değiştir');
+  await phone.fillField(t('actions.descriptionPrompt'), 'Söndürücüleri değiştir');
   await captureScreen(phone, 'audits-12-action');
   await phone.chooseInSheet(t('common.done'));
   await captureScreen(phone, 'audits-13-questions');

@@ -1,11 +1,13 @@
 import { translate as t } from '@/locales/i18n';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, signInToDemo } from '../support/screenshots';
+import { captureReport, captureScreen, signInToDemo } from '../support/screenshots';
 
 test('incident list and detail', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'safety');
   await phone.openTile('safety', t('incidents.title'));
+  await expect(phone.getControl(t('incidents.unclosed'))).toBeVisible();
   await captureScreen(phone, 'incidents-01-list');
+  await Promise.all([phone.page.waitForEvent('download'), phone.chooseAction(t('incidents.export'))]);
   await phone.tapText('Forklift 2 numaralı');
   await captureScreen(phone, 'incidents-02-detail');
   await phone.tap(t('common.photos.open', { number: 1 }));

@@ -79,6 +79,15 @@ paths:
         '200': { $ref: '#/components/responses/Incident' }
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+  /organizations/{orgId}/exports/incidents:
+    parameters: [$ref: '#/components/parameters/OrgId']
+    get:
+      operationId: exportIncidents
+      summary: Export the register of the incidents that the member may read
+      parameters: [$ref: '#/components/parameters/Language']
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   responses:
     Incident:

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
@@ -6,6 +7,7 @@ import { useDeleteAction } from '@/components/screen/useDeleteAction';
 import { SyncNotice } from '@/components/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Fill, Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -55,7 +57,15 @@ function ChecklistDetail({ checklist }: { checklist: Checklist }): ReactElement 
             <SectionHeader title={title} />
             <Card>
               {questions.map(({ text }, index) => (
-                <Typography key={index}>{`${getQuestionNumber(sections, sectionIndex, index)}. ${text}`}</Typography>
+                <Row key={index} style={styles.question}>
+                  <Typography
+                    tone="neutral"
+                    style={styles.number}
+                  >{`${getQuestionNumber(sections, sectionIndex, index)}.`}</Typography>
+                  <Fill>
+                    <Typography>{text}</Typography>
+                  </Fill>
+                </Row>
               ))}
             </Card>
           </Fragment>
@@ -71,3 +81,5 @@ export function ChecklistDetailScreen({ route }: ScreenProps<'ChecklistDetail'>)
   if (!query.data) return <FallbackScreen title={t('audits.checklists.checklist')} query={query} />;
   return <ChecklistDetail checklist={query.data} />;
 }
+
+const styles = StyleSheet.create({ question: { alignItems: 'flex-start' }, number: { minWidth: 22 } });

@@ -41,6 +41,15 @@ it('clears the overdue audit when a newer one is saved', async () => {
   expect((await fetchOverdueAudits(admin)).count).toBe(0);
 });
 
+it('keeps a deadline for the newest audit only', async () => {
+  const admin = await createAdminClient();
+  await createAudit(admin, OVERDUE_DATES);
+
+  const audit = await createAudit(admin, { nextDueAt: '2027-02-10' });
+
+  expect(await admin.listRecords('deadline')).toMatchObject([{ linkId: audit.id, dueDate: '2027-02-10' }]);
+});
+
 it.each<[string, (admin: TestClient) => Promise<Partial<Schemas['AuditFields']>>]>([
   ['another module', async () => ({ module: 'hazmat' })],
   ['another unit', async (admin) => ({ unitId: (await createUnit(admin)).id })],

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../access/queries.js';
 import type { Schemas } from '../../api.js';
-import type { WriteContext } from '../../sync/context.js';
+import type { ReadContext, WriteContext } from '../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -10,6 +10,15 @@ import {
   type RecordEdit,
 } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
+import { personType } from '../personnel/people/queries.js';
+
+export type RegisterRow = Schemas['Incident'] & {
+  localDate: string;
+  localTime: string;
+  unitName: string | null;
+  personName: string | null;
+  reporterName: string | null;
+};
 
 export const incidentType: RecordType<Schemas['Incident']> = {
   name: 'incident',
@@ -36,6 +45,18 @@ export const SELECT_SGK_DEADLINES = sql`
   FROM incidents
   LEFT JOIN units ON units.org_id = incidents.org_id AND units.id = incidents.unit_id
   WHERE incidents.type = 'accident' AND sgk_reference IS NULL AND sgk_due_at IS NOT NULL`;
+
+export function listRegisterRows({ database, member }: ReadContext): Promise<RegisterRow[]> {
+  const localTimestamp = sql`(incident."occurredAt"::timestamptz AT TIME ZONE ${member.timeZone})`;
+  return database.listRows(sql`
+    SELECT incident.*, ${localTimestamp}::date AS "localDate", to_char(${localTimestamp}, 'HH24:MI') AS "localTime",
+      units.name AS "unitName", person."fullName" AS "personName", memberships.name AS "reporterName"
+    FROM (${incidentType.selectVisible(member)}) AS incident
+    LEFT JOIN units ON units.org_id = ${member.orgId} AND units.id = incident."unitId"
+    LEFT JOIN (${personType.selectVisible(member)}) AS person ON person.id = incident."personId"
+    LEFT JOIN memberships ON memberships.org_id = ${member.orgId} AND memberships.id = incident."createdBy"
+    ORDER BY incident."occurredAt" DESC`);
+}
 
 export async function upsertIncident(
   { database }: WriteContext,

@@ -1,7 +1,9 @@
 import { Router } from 'express';
-import { handleRecordWrite } from '../../http/handlers.js';
+import { getReadContext, handleRecordWrite } from '../../http/handlers.js';
+import { getRequestedLanguage, sendWorkbook } from '../../spreadsheets/write.js';
 import { closeIncident, investigateIncident, recordSgkNotice, reopenIncident } from './commands.js';
 import { incidentType } from './queries.js';
+import { buildIncidentRegister } from './register.js';
 import { deleteIncident, saveIncident } from './service.js';
 
 export const incidentRouter = Router();
@@ -12,3 +14,7 @@ incidentRouter.post('/incidents/:id/investigate', handleRecordWrite(incidentType
 incidentRouter.post('/incidents/:id/record-sgk-notice', handleRecordWrite(incidentType, recordSgkNotice));
 incidentRouter.post('/incidents/:id/close', handleRecordWrite(incidentType, closeIncident));
 incidentRouter.post('/incidents/:id/reopen', handleRecordWrite(incidentType, reopenIncident));
+incidentRouter.get('/exports/incidents', async (request, response) => {
+  const language = getRequestedLanguage(request, response);
+  await sendWorkbook(response, await buildIncidentRegister(getReadContext(response), language));
+});

@@ -78,6 +78,13 @@ export default {
         return { method: 'post', path: `/incidents/${id}/reopen` };
       },
     },
+    {
+      operationId: 'exportIncidents',
+      allowedRoles: ['admin', 'safety', 'hr', 'ops', 'physician'],
+      module: 'safety',
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'get', path: '/exports/incidents' }),
+    },
   ],
   feed: [
     {

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { buildAuditReport } from '@/app/audits/auditReport';
+import { buildAuditSave, listRefusedActions } from '@/models/audits';
+import { buildChecklistSave } from '@/models/checklists';
+import type { Report } from '@/services/reports/layout';
+import type { Schemas } from '@/types/api';
+import { createOfflinePhone } from './sync/incidentWrites';
+import type { TestPhone } from './support/testPhone';
+
+const AUDIT_ID = randomUUID();
+const CHECKLIST_ID = randomUUID();
+const ANSWERS = ['pass', 'pass', 'fail', 'notApplicable'] as const;
+
+const AUDIT_FIELDS: Required<Schemas['AuditFields']> = {
+  module: 'safety',
+  title: 'Fire safety',
+  checklistId: CHECKLIST_ID,
+  unitId: null,
+  date: '2027-01-04',
+  nextDueAt: null,
+  result: 'findings',
+  findings: null,
+  sections: [{ title: 'Exits', questions: ANSWERS.map((answer) => ({ text: 'Is the exit clear?', answer })) }],
+  photoUrls: [],
+  lat: null,
+  lng: null,
+};
+
+function saveAudit(phone: TestPhone, fields = AUDIT_FIELDS, actions: Schemas['NewAction'][] = []): Promise<void> {
+  return phone.queueWrite(buildAuditSave({ id: AUDIT_ID, existing: null }, fields, actions));
+}
+
+async function saveChecklist(phone: TestPhone, name: string, text: string): Promise<void> {
+  const target = { id: CHECKLIST_ID, existing: await phone.replica.findRecord('checklist', CHECKLIST_ID) };
+  const sections = [{ title: 'Exits', questions: ANSWERS.map(() => ({ text })) }];
+  await phone.queueWrite(buildChecklistSave(target, { module: 'safety', name, sections }));
+}
+
+async function buildReport({ replica }: TestPhone): Promise<Report> {
+  return buildAuditReport({ replica, loadImages: async () => [] }, (await replica.findRecord('audit', AUDIT_ID))!);
+}
+
+it('scores an offline audit without its N/A answers, rounding down', async () => {
+  const phone = await createOfflinePhone();
+
+  await saveAudit(phone);
+
+  expect(await phone.replica.findRecord('audit', AUDIT_ID)).toMatchObject({ score: 66 });
+});
+
+it('builds the same report after the checklist is edited', async () => {
+  const phone = await createOfflinePhone();
+  await saveChecklist(phone, 'Fire safety', 'Is the exit clear?');
+  await saveAudit(phone);
+  const expectedReport = await buildReport(phone);
+
+  await saveChecklist(phone, 'Alarms', 'Is the panel on?');
+
+  expect(await buildReport(phone)).toEqual(expectedReport);
+});
+
+it("offers a refused audit's actions to its correction", async () => {
+  const phone = await createOfflinePhone();
+  const action = { id: randomUUID(), description: 'Clear the exit', ownerUserId: randomUUID(), dueAt: '2027-01-20' };
+  const sections = [
+    { title: 'Exits', questions: [{ text: 'Is the exit clear?', answer: 'fail' as const, actionId: action.id }] },
+  ];
+  await saveAudit(phone, { ...AUDIT_FIELDS, sections }, [action]);
+  await phone.syncAll();
+  phone.server.failOnce(/^PUT/, { status: 422, code: 'validation_failed' });
+
+  await phone.setOnline(true);
+
+  expect(await listRefusedActions(phone.replica, AUDIT_ID)).toMatchObject([action]);
+});
