@@ -64,7 +64,7 @@ export function LinkedActions({ source, description, sourceIds = [source.sourceI
                 <SyncBadge state={action.syncState} />
               </>
             }
-            onPress={() => navigation.navigate('ActionForm', { id: action.id })}
+            onPress={() => navigation.navigate('ActionDetail', { id: action.id })}
           />
         ))}
       </RowGroup>

@@ -1,12 +1,18 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Overlay } from '@/services/database/overlays';
-import { isOneOf, type Replica } from '@/services/database/replica';
+import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate, getToday } from '@/utils/dates';
-import { buildSave, type Collection, type EditTarget } from './writes';
+import { createId } from '@/utils/ids';
+import { buildCommentOverlay, hasCommentContent } from './actionComments';
+import { findDashboard } from './dashboard';
+import { getNamesById } from './recordText';
+import { listSubtreeIds } from './units';
+import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Action = LocalRecord<'action'>;
+export type ActionView = 'active' | 'overdue' | 'mine' | 'toVerify' | 'verified';
 
 /** The record that an action is raised from. */
 export interface ActionSource {
@@ -16,17 +22,87 @@ export interface ActionSource {
   unitId: string | null;
 }
 
+interface ActionScope {
+  /** Both modules if absent. */
+  module?: Schemas['ActionModule'];
+  /** Includes the units below it. */
+  unitId?: string | null;
+}
+
+interface ActionFilter extends ActionScope {
+  view: ActionView;
+  search?: string;
+}
+
 const ACTIONS: Collection<'action'> = { type: 'action', path: '/actions' };
 const DEFAULT_DAYS_UNTIL_DUE = 14;
+const IS_UNFINISHED = sql`body ->> 'status' IN ('open', 'inProgress')`;
+const MOST_URGENT_FIRST = sql`body ->> 'status' = 'done', body ->> 'dueAt', body ->> 'priority' <> 'high', id`;
+const LAST_CLOSED_FIRST = sql`body ->> 'closedAt' DESC, id`;
+
+function getViewConditions(userId: string): Record<ActionView, Sql> {
+  return {
+    active: sql`body ->> 'status' IN ('open', 'inProgress', 'done')`,
+    overdue: sql`${IS_UNFINISHED} AND body ->> 'dueAt' < ${getToday()}`,
+    mine: sql`${IS_UNFINISHED} AND body ->> 'ownerUserId' = ${userId}`,
+    toVerify: sql`body ->> 'status' = 'done'`,
+    verified: sql`body ->> 'status' = 'verified'`,
+  };
+}
+
+async function getScopeCondition(replica: Replica, { module, unitId }: ActionScope): Promise<Sql> {
+  const isInModule = module ? sql`body ->> 'module' = ${module}` : sql`true`;
+  const isInUnit = unitId ? isOneOf(sql`body ->> 'unitId'`, await listSubtreeIds(replica, unitId)) : sql`true`;
+  return sql`${isInModule} AND ${isInUnit}`;
+}
+
+export async function listActions(replica: Replica, filter: ActionFilter, page: Page): Promise<Action[]> {
+  const { view, search } = filter;
+  const where = sql`${getViewConditions(replica.userId)[view]} AND ${await getScopeCondition(replica, filter)}`;
+  const orderBy = view === 'verified' ? LAST_CLOSED_FIRST : MOST_URGENT_FIRST;
+  return replica.listRecords('action', { where, search, orderBy, page });
+}
+
+export async function countActionsByView(replica: Replica, scope: ActionScope): Promise<Record<ActionView, number>> {
+  const { active, overdue, mine, toVerify, verified } = getViewConditions(replica.userId);
+  return replica.getRow(sql`
+    SELECT count(*) FILTER (WHERE ${active}) AS active, count(*) FILTER (WHERE ${overdue}) AS overdue,
+      count(*) FILTER (WHERE ${mine}) AS mine, count(*) FILTER (WHERE ${toVerify}) AS toVerify,
+      count(*) FILTER (WHERE ${verified}) AS verified
+    FROM ${replica.selectRecords('action')} WHERE ${await getScopeCondition(replica, scope)}`);
+}
+
+/** Exactly the overdue actions that the compliance score counts. */
+export async function listCountedActions(replica: Replica, search: string, page: Page): Promise<Action[]> {
+  const where = isOneOf(sql`id`, (await findDashboard(replica))?.overdueActions.ids ?? []);
+  return replica.listRecords('action', { where, search, orderBy: MOST_URGENT_FIRST, page });
+}
 
 export function listSourceActions(replica: Replica, sourceIds: string[]): Promise<Action[]> {
   const where = isOneOf(sql`body ->> 'sourceId'`, sourceIds);
   return replica.listRecords('action', { where, orderBy: sql`body ->> 'createdAt', sort_key` });
 }
 
+/** Finds the action by `id`, or as the parent of comment `commentId`. */
+export async function findAction(
+  replica: Replica,
+  { id, commentId }: { id?: string; commentId?: string },
+): Promise<Action | null> {
+  return replica.findRecord('action', id ?? (await replica.findRecord('actionComment', commentId))?.actionId);
+}
+
+/** Empty for a source that has no name, and null for one that is not in the replica. */
+export async function findSourceName(replica: Replica, sourceId: string): Promise<string | null> {
+  if ((await replica.listRecordsOfAnyType([sourceId])).length === 0) return null;
+  return (await getNamesById(replica, sourceId))[sourceId] ?? '';
+}
+
+export function getDefaultDueDate(): string {
+  return addToDate(getToday(), DEFAULT_DAYS_UNTIL_DUE, 'day');
+}
+
 export function createDefaultActionPlan(ownerUserId: string): Schemas['ActionPlan'] {
-  const dueAt = addToDate(getToday(), DEFAULT_DAYS_UNTIL_DUE, 'day');
-  return { description: '', ownerUserId, dueAt, priority: 'medium', kind: 'corrective' };
+  return { description: '', ownerUserId, dueAt: getDefaultDueDate(), priority: 'medium', kind: 'corrective' };
 }
 
 function buildNewRecord(fields: Schemas['ActionFields']): Omit<Schemas['Action'], keyof Schemas['RecordMetadata']> {
@@ -51,4 +127,49 @@ export function buildActionSave(target: EditTarget<'action'>, fields: Schemas['A
 /** For a write that creates the action together with its source. */
 export function buildActionOverlay(source: ActionSource, { id, ...plan }: Schemas['NewAction']): Overlay {
   return { type: 'action', id, kind: 'create', fields: buildNewRecord({ ...plan, ...source }) };
+}
+
+export function buildActionDeletion({ id, description }: Action): WriteRequest {
+  return buildDeletion(ACTIONS, id, description);
+}
+
+export function buildActionStart({ id, description }: Action): WriteRequest {
+  return buildCommand(ACTIONS, id, { command: 'start', title: description, changes: { status: 'inProgress' } });
+}
+
+export function buildActionCompletion(
+  { id, description }: Action,
+  commentId: string,
+  evidence: Schemas['ActionCommentContent'],
+): WriteRequest {
+  const request = buildCommand(ACTIONS, id, {
+    command: 'complete',
+    body: { commentId, ...evidence },
+    title: description,
+    changes: { status: 'done', completedAt: getToday() },
+  });
+  if (hasCommentContent(evidence)) {
+    request.overlays.push(buildCommentOverlay(commentId, { ...evidence, actionId: id, kind: 'evidence' }));
+  }
+  return request;
+}
+
+export function buildActionVerification({ id, description }: Action): WriteRequest {
+  return buildCommand(ACTIONS, id, {
+    command: 'verify',
+    title: description,
+    changes: { status: 'verified', closedAt: getToday() },
+  });
+}
+
+export function buildActionReturn({ id, description }: Action, reason: string): WriteRequest {
+  const commentId = createId();
+  const request = buildCommand(ACTIONS, id, {
+    command: 'return',
+    body: { commentId, reason },
+    title: description,
+    changes: { status: 'inProgress', completedAt: null },
+  });
+  request.overlays.push(buildCommentOverlay(commentId, { text: reason, actionId: id, kind: 'returnReason' }));
+  return request;
 }

@@ -1,15 +1,70 @@
 import { Stack } from '@/components/screen/stack';
-import type { ActionSource } from '@/models/actions';
+import type { ActionSource, ActionView } from '@/models/actions';
 import type { Schemas } from '@/types/api';
-import type { FeatureManifest } from '@/types/features';
+import type { FeatureManifest, TileContribution } from '@/types/features';
+import { ActionCommentFormScreen } from './ActionCommentFormScreen';
+import { ActionCompletionFormScreen } from './ActionCompletionFormScreen';
+import { ActionDetailScreen } from './ActionDetailScreen';
 import { ActionFormScreen } from './ActionFormScreen';
+import { ActionListScreen } from './ActionListScreen';
+import { ActionsTile } from './ActionsTile';
+import { OverdueActionListScreen } from './OverdueActionListScreen';
+import { OwnActionsCard } from './OwnActionsCard';
 
 declare module '@/types/navigation' {
   interface RouteParameters {
+    /** Both modules if `module` is absent. */
+    ActionList: { module?: Schemas['ActionModule']; view?: ActionView };
+    OverdueActionList: undefined;
+    ActionDetail: { id: string } | { commentId: string };
     ActionForm: { id?: string; module?: Schemas['ActionModule']; source?: ActionSource; description?: string };
+    ActionCompletionForm: { actionId: string };
+    /** `id` to edit a comment, or `actionId` to add one. */
+    ActionCommentForm: { id?: string; actionId?: string };
   }
 }
 
+function createTile(module: Schemas['ActionModule'], order: number): TileContribution {
+  return {
+    menu: module,
+    order,
+    permissions: [`${module}Action:read`, `${module}Action:write`],
+    Component: () => <ActionsTile module={module} />,
+  };
+}
+
 export const actionsFeature: FeatureManifest = {
-  formScreens: <Stack.Screen name="ActionForm" component={ActionFormScreen} />,
+  listScreens: (
+    <>
+      <Stack.Screen name="ActionList" component={ActionListScreen} />
+      <Stack.Screen name="OverdueActionList" component={OverdueActionListScreen} />
+    </>
+  ),
+  detailScreens: <Stack.Screen name="ActionDetail" component={ActionDetailScreen} />,
+  formScreens: (
+    <>
+      <Stack.Screen name="ActionForm" component={ActionFormScreen} />
+      <Stack.Screen name="ActionCompletionForm" component={ActionCompletionFormScreen} />
+      <Stack.Screen name="ActionCommentForm" component={ActionCommentFormScreen} />
+    </>
+  ),
+  tiles: [createTile('safety', 20), createTile('hazmat', 40)],
+  dashboardCards: [{ order: 55, Component: OwnActionsCard }],
+  complianceLinks: [
+    { order: 10, name: 'overdueActions', open: (navigation) => navigation.navigate('OverdueActionList') },
+  ],
+  recordLinks: [
+    {
+      type: 'action',
+      icon: 'construct-outline',
+      open: (navigation, id) => navigation.navigate('ActionDetail', { id }),
+      edit: (navigation, id) => navigation.navigate('ActionForm', { id }),
+    },
+    {
+      type: 'actionComment',
+      icon: 'chatbubble-outline',
+      open: (navigation, commentId) => navigation.navigate('ActionDetail', { commentId }),
+      edit: (navigation, id) => navigation.navigate('ActionCommentForm', { id }),
+    },
+  ],
 };

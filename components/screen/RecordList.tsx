@@ -15,6 +15,8 @@ interface Props<Item> {
   renderItem(item: Item): ReactElement;
   /** The search bar and filter pills, fixed above the list. */
   controls?: ReactNode;
+  /** Scrolls with the list, above its first item. */
+  header?: ReactNode;
   /** Whether a search or filter can be hiding records. It decides between "no match" and `empty`. */
   isFiltered?: boolean;
   empty: EmptyStateProps;
@@ -24,6 +26,7 @@ export function RecordList<Item extends { id: string }>({
   query,
   renderItem,
   controls,
+  header,
   isFiltered,
   empty,
 }: Props<Item>): ReactElement {
@@ -46,6 +49,7 @@ export function RecordList<Item extends { id: string }>({
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+          ListHeaderComponent={header ? <View style={styles.item}>{header}</View> : null}
           onEndReached={query.loadMore}
           onEndReachedThreshold={2}
           // Otherwise a record that arrives at the top is inserted above the visible area.
@@ -60,6 +64,7 @@ export function RecordList<Item extends { id: string }>({
         />
       ) : (
         <ScreenContent>
+          {header}
           {items ? <EmptyState {...(hasNoRecords ? empty : noMatch)} /> : <QueryFallback query={query} />}
         </ScreenContent>
       )}

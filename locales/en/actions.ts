@@ -42,8 +42,6 @@ export const actions = {
   export: 'Export register to Excel',
   registerName: 'Action register',
   descriptionPrompt: 'What must be done?',
-  raisedBy: 'Raised by',
-  highPriority: 'High priority',
   emptyTitle: 'No actions yet',
   emptyMessage: 'Raise one from a hazard, an audit or an incident, or add one here.',
   noLinkedActions: 'No action has been raised yet.',

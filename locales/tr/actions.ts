@@ -44,8 +44,6 @@ export const actions: typeof english = {
   export: 'Listeyi Excel’e aktar',
   registerName: 'DÖF takip listesi',
   descriptionPrompt: 'Ne yapılmalı?',
-  raisedBy: 'Açan',
-  highPriority: 'Yüksek öncelik',
   emptyTitle: 'Henüz DÖF yok',
   emptyMessage: 'Bir tehlikeden, denetimden, olaydan ya da buradan düzeltici ve önleyici faaliyet açılabilir.',
   noLinkedActions: 'Henüz DÖF açılmadı.',

@@ -1,7 +1,7 @@
 import type { risks as english } from '../en/risks';
 
 const methods = { matrix: '5×5 matris', fineKinney: 'Fine-Kinney' };
-const statuses = { draft: 'Taslak', approved: 'Onaylı', superseded: 'Eski revizyon' };
+const statuses = { current: 'Güncel', draft: 'Taslak', approved: 'Onaylı', superseded: 'Eski revizyon' };
 
 const levels = {
   low: 'Düşük',
@@ -50,7 +50,6 @@ export const risks: typeof english = {
   emptyMessage: 'Bir birim seçin, tehlikelerini yazın ve her birini puanlayın.',
   approvedCount: '{{count}} onaylı',
   highCount: '{{count}} yüksek',
-  current: 'Güncel',
   revision: 'Revizyon {{number}}',
   reviewOn: 'Yenileme {{date}}',
   approvedBy: 'Onaylayan',
@@ -66,8 +65,6 @@ export const risks: typeof english = {
     title: 'Risk haritası',
     initial: 'Mevcut risk',
     residual: 'Önlem sonrası',
-    hint: 'Tehlikelerini görmek için bir hücreye dokunun.',
-    cell: 'Olasılık {{likelihood}}, şiddet {{severity}}',
     showAll: 'Tümünü göster',
   },
   items: {
@@ -90,13 +87,14 @@ export const risks: typeof english = {
     },
     ratingRequired: 'Puanlamayı tamamlayın.',
     addResidual: 'Kalan riski puanla',
-    residualHint: 'Önlemler alındıktan sonra kalan risk.',
+    residualTitle: 'Önlemlerden sonra kalan risk',
+    controlsLine: 'Mevcut önlemler: {{controls}}',
   },
   approval: {
     title: 'Analizi onayla',
     submit: 'Onayla',
     message: 'Onaylanan analiz kilitlenir. Sonraki değişiklikler yeni bir revizyonda yapılır.',
-    supersedes: '{{number}}. revizyonun yerini alır; eski revizyon arşivde kalır.',
+    supersedes: 'Onaylanan revizyon kilitlenir ve {{number}}. revizyonun yerini alır. Eski revizyon arşivde kalır.',
     unsynced: 'Bazı değişiklikler sunucuya ulaşmadı. Gönderildikten sonra onaylayabilirsiniz.',
   },
   revising: {
@@ -114,33 +112,52 @@ export const risks: typeof english = {
     unitsHint: 'Her birim için aynı tehlikeleri içeren ayrı bir taslak açılır.',
     unitsRequired: 'En az bir birim seçin.',
     submit: 'Kopyaları oluştur',
-    done: 'Kopyalandı',
+    done_one: '{{count}} taslak oluşturuldu',
+    done_other: '{{count}} taslak oluşturuldu',
     highNotice_one:
       'Yüksek risk için her birimde yeni bir DÖF açılır ve size atanır. Sorumluyu sonra değiştirebilirsiniz.',
     highNotice_other:
       '{{count}} yüksek risk için her birimde yeni DÖF açılır ve size atanır. Sorumluyu sonra değiştirebilirsiniz.',
     dueAt: 'DÖF termini',
   },
-  scales: {
-    matrix: {
-      likelihood: ['Çok küçük', 'Küçük', 'Orta', 'Yüksek', 'Çok yüksek'],
-      severity: ['Çok hafif', 'Hafif', 'Orta', 'Ciddi', 'Çok ciddi'],
-    },
-    fineKinney: {
-      likelihood: [
-        'Neredeyse imkânsız',
-        'Beklenmez',
-        'Beklenmez fakat mümkün',
-        'Mümkün fakat düşük',
-        'Olası',
-        'Oldukça mümkün',
-        'Beklenir',
-      ],
-      frequency: ['Yılda bir ya da daha az', 'Yılda birkaç kez', 'Ayda bir', 'Haftada bir', 'Her gün', 'Sürekli'],
-      severity: ['İlk yardım', 'İş günü kaybı', 'Ağır yaralanma', 'Bir ölüm', 'Birden fazla ölüm', 'Çok sayıda ölüm'],
-    },
+  factorValues: {
+    rare: 'Çok küçük',
+    unlikely: 'Küçük',
+    possible: 'Orta',
+    likely: 'Yüksek',
+    almostCertain: 'Çok yüksek',
+    negligible: 'Çok hafif',
+    minor: 'Hafif',
+    moderate: 'Orta',
+    major: 'Ciddi',
+    catastrophic: 'Çok ciddi',
+    virtuallyImpossible: 'Neredeyse imkânsız',
+    practicallyImpossible: 'Beklenmez',
+    conceivable: 'Beklenmez fakat mümkün',
+    remotelyPossible: 'Mümkün fakat düşük',
+    unusual: 'Olası',
+    quitePossible: 'Oldukça mümkün',
+    expected: 'Beklenir',
+    yearly: 'Yılda bir ya da daha az',
+    severalTimesAYear: 'Yılda birkaç kez',
+    monthly: 'Ayda bir',
+    weekly: 'Haftada bir',
+    daily: 'Her gün',
+    continuous: 'Sürekli',
+    firstAid: 'İlk yardım',
+    lostTime: 'İş günü kaybı',
+    seriousInjury: 'Ağır yaralanma',
+    oneDeath: 'Bir ölüm',
+    severalDeaths: 'Birden fazla ölüm',
+    manyDeaths: 'Çok sayıda ölüm',
   },
-  report: { abbreviations: { likelihood: 'O', frequency: 'F', severity: 'Ş' }, summary: 'Özet', number: 'No' },
+  report: {
+    number: 'No',
+    status: 'Durum',
+    approvedAt: 'Onay tarihi',
+    levels: 'Risk düzeyleri',
+    heatMapCaption: 'Olasılık (satır) ve şiddete (sütun) göre tehlike sayısı',
+  },
   methods,
   statuses,
   levels,

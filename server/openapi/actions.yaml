@@ -70,6 +70,20 @@ paths:
       operationId: deleteActionComment
       summary: Delete one's own comment on an action that is not verified
       responses: *deletionResponses
+  /organizations/{orgId}/exports/actions:
+    parameters: [$ref: '#/components/parameters/OrgId']
+    get:
+      operationId: exportActions
+      summary: Download one module's action register
+      parameters:
+        - $ref: '#/components/parameters/Language'
+        - name: module
+          in: query
+          description: '`safety` by default.'
+          schema: { $ref: '#/components/schemas/ActionModule' }
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   responses:
     Action:

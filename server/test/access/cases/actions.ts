@@ -15,7 +15,7 @@ const READER_ROLES: Record<Module, Role[]> = {
   hazmat: ['admin', 'safety', 'hazmat', 'ops'],
 };
 // One operation per access check. The others share these checks.
-const HAZMAT_OPERATION_IDS = ['saveAction', 'deleteAction', 'startAction', 'verifyAction'];
+const HAZMAT_OPERATION_IDS = ['saveAction', 'deleteAction', 'startAction', 'verifyAction', 'exportActions'];
 
 function listOperationCases(module: Module): OperationCase[] {
   const writerCase = { variant: module, module, isUnitScoped: true, allowedRoles: WRITER_ROLES[module] };
@@ -38,7 +38,13 @@ function listOperationCases(module: Module): OperationCase[] {
       prepareRequest: async ({ owner, unitId }) => ({
         method: 'put',
         path: `/actions/${randomUUID()}`,
-        body: buildActionFields(owner.userId, { module, unitId, photoUrls: [await owner.uploadFile()] }),
+        body: buildActionFields(owner.userId, {
+          module,
+          unitId,
+          priority: 'high',
+          kind: 'preventive',
+          photoUrls: [await owner.uploadFile()],
+        }),
       }),
     },
     {
@@ -60,7 +66,7 @@ function listOperationCases(module: Module): OperationCase[] {
       prepareRequest: async (scenario) => ({
         method: 'post',
         path: `/actions/${await createOpenAction(scenario)}/complete`,
-        body: { photoUrls: [await scenario.owner.uploadFile()] },
+        body: { text: 'The guard is fitted.', photoUrls: [await scenario.owner.uploadFile()] },
       }),
     },
     {
@@ -81,6 +87,14 @@ function listOperationCases(module: Module): OperationCase[] {
         path: `/actions/${await createDoneAction(scenario)}/return`,
         body: { reason: 'The guard is loose.' },
       }),
+    },
+    {
+      operationId: 'exportActions',
+      variant: module,
+      module,
+      allowedRoles: READER_ROLES[module],
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'get', path: `/exports/actions?module=${module}` }),
     },
     {
       ...writerCase,

@@ -35,7 +35,7 @@ export default {
       prepareRequest: async ({ unitId }) => ({
         method: 'put',
         path: `/risk-analyses/${randomUUID()}`,
-        body: { ...ANALYSIS_FIELDS, unitId },
+        body: { ...ANALYSIS_FIELDS, unitId, title: 'Filling line', team: 'Elif Demir' },
       }),
     },
     {
@@ -85,7 +85,10 @@ export default {
           ...ITEM_FIELDS,
           analysisId: (await createRiskAnalysis(owner, { unitId })).id,
           photoUrls: [await owner.uploadFile()],
-          action: buildNewAction(owner.userId),
+          controls: 'Warning sign',
+          residualLikelihood: 1,
+          residualSeverity: 3,
+          action: buildNewAction(owner.userId, { priority: 'high', kind: 'preventive' }),
         },
       }),
     },

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { EditTargetLoader } from '@/components/form/EditTargetLoader';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PhotoField } from '@/components/form/PhotoField';
+import { TextField } from '@/components/form/TextField';
+import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useRecord } from '@/hooks/useReplicaQuery';
+import { useTranslate } from '@/hooks/useTranslate';
+import { useWrites } from '@/hooks/useWrites';
+import { type Action, buildActionCompletion } from '@/models/actions';
+import type { EditTarget } from '@/models/writes';
+import type { Schemas } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+
+interface Props {
+  /** The comment that will hold the evidence. */
+  target: EditTarget<'actionComment'>;
+  action: Action;
+}
+
+function ActionCompletionForm({ target, action }: Props): ReactElement {
+  const t = useTranslate();
+  const { queueWrite } = useWrites();
+  const form = useRecordForm<Schemas['ActionCommentContent']>({
+    target,
+    schemaName: 'ActionCommentContent',
+    defaultValues: { text: '', photoUrls: [] },
+    onSubmit: (evidence) => queueWrite(buildActionCompletion(action, target.id, evidence)),
+  });
+  const title = t('actions.steps.complete');
+
+  return (
+    <FormScreen form={form} title={title} subtitle={action.description} submitLabel={title}>
+      <PhotoField
+        control={form.control}
+        name="photoUrls"
+        label={t('actions.steps.evidencePhotos')}
+        hint={t('actions.steps.evidenceHint')}
+      />
+      <TextField control={form.control} name="text" kind="multiline" label={t('actions.fields.text')} />
+    </FormScreen>
+  );
+}
+
+export function ActionCompletionFormScreen({ route }: ScreenProps<'ActionCompletionForm'>): ReactElement {
+  const title = useTranslate()('actions.steps.complete');
+  const query = useRecord('action', route.params.actionId);
+  const action = query.data;
+  if (!action) return <FallbackScreen title={title} leading="close" query={query} />;
+
+  return (
+    <EditTargetLoader type="actionComment" id={undefined} draftKey={`actionCompletion:${action.id}`} title={title}>
+      {(target) => <ActionCompletionForm target={target} action={action} />}
+    </EditTargetLoader>
+  );
+}

@@ -1,0 +1,78 @@
+import { pickSchemaFields } from '@/services/api/schemas';
+import type { Overlay } from '@/services/database/overlays';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import type { Schemas } from '@/types/api';
+import { createId } from '@/utils/ids';
+import { buildActionOverlay } from './actions';
+import { DRAFT_STATE, RISK_ANALYSES, type RiskAnalysisDetail } from './riskAnalyses';
+import { getItemSource, type RiskItem } from './riskItems';
+
+function buildItemOverlay(source: RiskItem, ids: Pick<RiskItem, 'id' | 'analysisId' | 'originId'>): Overlay {
+  const fields = {
+    ...pickSchemaFields('RiskItemContent', source),
+    ...pickSchemaFields('RiskItemScores', source),
+    ...ids,
+  };
+  return { type: 'riskItem', id: ids.id, kind: 'create', fields };
+}
+
+/** The request's record is the new draft, so that later writes of that draft wait for it. */
+function buildDraftCommand(
+  source: RiskAnalysisDetail,
+  command: 'revise' | 'copy',
+  { items, ...fields }: Schemas['RiskAnalysisRevision'] | Schemas['RiskAnalysisCopy'],
+  lineage?: Pick<RiskAnalysisDetail, 'revision' | 'previousId'>,
+): WriteRequest {
+  const draft = { ...pickSchemaFields('RiskAnalysisSubject', source), ...fields, ...DRAFT_STATE, ...lineage };
+  return {
+    method: 'POST',
+    path: `${RISK_ANALYSES.path}/${source.id}/${command}`,
+    body: { ...fields, items },
+    recordType: 'riskAnalysis',
+    recordId: fields.id,
+    title: source.name,
+    overlays: [{ type: 'riskAnalysis', id: fields.id, kind: 'create', fields: draft }],
+  };
+}
+
+export function buildRiskAnalysisRevision(
+  previous: RiskAnalysisDetail,
+  sourceItems: RiskItem[],
+  dates: Schemas['RiskAnalysisDates'],
+): WriteRequest {
+  const analysisId = createId();
+  const items: Schemas['RiskItemCopy'][] = [];
+  const overlays: Overlay[] = [];
+  for (const item of sourceItems) {
+    const id = createId();
+    items.push({ sourceId: item.id, id });
+    overlays.push(buildItemOverlay(item, { id, analysisId, originId: item.originId }));
+  }
+  const lineage = { revision: previous.revision + 1, previousId: previous.id };
+  const request = buildDraftCommand(previous, 'revise', { ...dates, id: analysisId, items }, lineage);
+  return { ...request, overlays: [...request.overlays, ...overlays] };
+}
+
+/** Each high item gets a new action under `assignment`, worded like its first action in the source. */
+export function buildRiskAnalysisCopy(
+  source: RiskAnalysisDetail,
+  sourceItems: RiskItem[],
+  destination: Schemas['RiskAnalysisDates'] & { unitId: string },
+  assignment: Pick<Schemas['ActionPlan'], 'ownerUserId' | 'dueAt'>,
+): WriteRequest {
+  const analysisId = createId();
+  const items: Schemas['RiskItemCopy'][] = [];
+  const overlays: Overlay[] = [];
+  for (const item of sourceItems) {
+    const id = createId();
+    const description = item.actions[0]?.description ?? item.hazard;
+    const action: Schemas['NewAction'] | undefined = item.isActionRequired
+      ? { ...assignment, id: createId(), description, priority: 'high', kind: 'preventive' }
+      : undefined;
+    items.push({ sourceId: item.id, id, action });
+    overlays.push(buildItemOverlay(item, { id, analysisId, originId: id }));
+    if (action) overlays.push(buildActionOverlay(getItemSource(id, destination.unitId), action));
+  }
+  const request = buildDraftCommand(source, 'copy', { ...destination, id: analysisId, items });
+  return { ...request, overlays: [...request.overlays, ...overlays] };
+}
