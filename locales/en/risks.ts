@@ -170,7 +170,7 @@ export const risks = {
     risk_analysis_revised: 'This analysis already has a later revision.',
     risk_analysis_empty: 'Add at least one hazard before you approve.',
     risk_method_locked: 'The method cannot change once hazards are rated.',
-    risk_unit_locked: 'A revision stays in its unit. Copy the analysis instead.',
+    risk_unit_locked: 'An analysis with actions or an earlier revision stays in its unit. Copy it instead.',
   },
   records: {
     riskAnalysis: {

@@ -172,7 +172,7 @@ export const risks: typeof english = {
     risk_analysis_revised: 'Bu analizin daha yeni bir revizyonu var.',
     risk_analysis_empty: 'Onaylamadan önce en az bir tehlike ekleyin.',
     risk_method_locked: 'Tehlikeler puanlandıktan sonra yöntem değiştirilemez.',
-    risk_unit_locked: 'Revizyonun birimi değiştirilemez. Bunun yerine analizi kopyalayın.',
+    risk_unit_locked: 'DÖF’ü ya da önceki revizyonu olan analizin birimi değiştirilemez. Bunun yerine kopyalayın.',
   },
   records: {
     riskAnalysis: {

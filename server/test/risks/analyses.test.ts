@@ -36,10 +36,20 @@ describe('a draft risk analysis', () => {
     expect(response.body).toMatchObject({ status: 422, errors: [{ field: 'method', code: 'risk_method_locked' }] });
   });
 
+  it('keeps its unit while an item has an action', async () => {
+    const { analysisId } = await createHighItem(admin);
+    const unitId = (await createUnit(admin)).id;
+
+    const response = await admin.put(`/risk-analyses/${analysisId}`, { ...ANALYSIS_FIELDS, unitId });
+
+    expect(response.body).toMatchObject({ status: 422, errors: [{ field: 'unitId', code: 'risk_unit_locked' }] });
+  });
+
   it('removes its items from a replica when it moves out of scope', async () => {
     const unitId = (await createUnit(admin)).id;
     const ops = await createMemberClient(admin, 'ops', { unitScope: [unitId] });
-    const { item, analysisId } = await createHighItem(admin, unitId);
+    const analysisId = (await createRiskAnalysis(admin, { unitId })).id;
+    const item = await createRiskItem(admin, analysisId);
     const { cursor } = await ops.pullChanges();
 
     await admin.put(`/risk-analyses/${analysisId}`, { ...ANALYSIS_FIELDS, unitId: (await createUnit(admin)).id });

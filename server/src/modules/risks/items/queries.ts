@@ -48,6 +48,14 @@ export async function countRiskItems({ database, member }: ReadContext, analysis
   return count;
 }
 
+export async function hasItemActions({ database, member }: ReadContext, analysisId: string): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    SELECT 1 FROM risk_items AS item
+    WHERE org_id = ${member.orgId} AND analysis_id = ${analysisId} AND EXISTS (${SELECT_ITEM_ACTIONS})
+    LIMIT 1`);
+  return rowCount > 0;
+}
+
 export function findHighItemWithoutAction(
   { database, member }: ReadContext,
   itemIds: string[],
