@@ -5,9 +5,8 @@ import { useMemberNames } from '@/hooks/useNames';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { type ActionSource, listSourceActions } from '@/models/actions';
-import { formatDay } from '@/utils/format';
-import { joinParts } from '@/utils/text';
 import { ActionStatusBadge } from './actions/ActionStatusBadge';
+import { DueBadge } from './DueBadge';
 import { QueryFallback } from './screen/QueryFallback';
 import { SyncBadge } from './SyncBadge';
 import { Card } from './ui/Card';
@@ -57,10 +56,11 @@ export function LinkedActions({ source, description, sourceIds = [source.sourceI
           <ListRow
             key={action.id}
             title={action.description}
-            subtitle={joinParts(getMemberName(action.ownerUserId), formatDay(action.dueAt))}
+            subtitle={getMemberName(action.ownerUserId)}
             badges={
               <>
                 <ActionStatusBadge status={action.status} />
+                {!action.completedAt && <DueBadge dueAt={action.dueAt} />}
                 <SyncBadge state={action.syncState} />
               </>
             }

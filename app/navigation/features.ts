@@ -17,6 +17,7 @@ import { analysesFeature } from '@/app/safety/analyses/manifest';
 import { emergencyFeature } from '@/app/safety/emergency/manifest';
 import { measurementsFeature } from '@/app/safety/measurements/manifest';
 import { responsibilitiesFeature } from '@/app/safety/responsibilities/manifest';
+import { risksFeature } from '@/app/safety/risks/manifest';
 import { trainingsFeature } from '@/app/safety/trainings/manifest';
 import { settingsFeature } from '@/app/settings/manifest';
 import { syncFeature } from '@/app/sync/manifest';
@@ -44,6 +45,7 @@ export const FEATURES: FeatureManifest[] = [
   emergencyFeature,
   measurementsFeature,
   responsibilitiesFeature,
+  risksFeature,
   trainingsFeature,
   settingsFeature,
   syncFeature,

@@ -81,7 +81,7 @@ export const risks = {
     rateHints: { matrix: 'Tap a cell of the matrix', fineKinney: 'Choose the three factors' },
     factors: {
       matrix: 'Likelihood {{likelihood}}, severity {{severity}}',
-      fineKinney: 'Likelihood {{likelihood}}, frequency {{frequency}}, severity {{severity}}',
+      fineKinney: '{{likelihood}} × {{frequency}} × {{severity}}',
     },
     ratingRequired: 'Complete the rating.',
     addResidual: 'Rate the residual risk',

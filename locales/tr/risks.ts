@@ -83,7 +83,7 @@ export const risks: typeof english = {
     rateHints: { matrix: 'Matriste bir hücreye dokunun', fineKinney: 'Üç çarpanı da seçin' },
     factors: {
       matrix: 'Olasılık {{likelihood}}, şiddet {{severity}}',
-      fineKinney: 'Olasılık {{likelihood}}, frekans {{frequency}}, şiddet {{severity}}',
+      fineKinney: '{{likelihood}} × {{frequency}} × {{severity}}',
     },
     ratingRequired: 'Puanlamayı tamamlayın.',
     addResidual: 'Kalan riski puanla',

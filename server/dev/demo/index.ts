@@ -1,6 +1,7 @@
 import { findUserWithAccess } from '../../src/modules/accounts/account/queries.js';
 import type { Runtime } from '../../src/runtime.js';
 import { DEMO_LOGINS } from '../logins.js';
+import { seedActions } from './actions.js';
 import { seedAudits } from './audits.js';
 import { seedBrand } from './brand.js';
 import { seedEmergency } from './emergency.js';
@@ -10,6 +11,7 @@ import { seedMeasurements } from './measurements.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
 import { seedResponsibilities } from './responsibilities.js';
+import { seedRisks } from './risks.js';
 import { seedTasks } from './tasks.js';
 import { seedTrainings } from './trainings.js';
 import { seedVisits } from './visits.js';
@@ -22,6 +24,8 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedBrand(demo);
   await seedPersonnel(demo);
   await seedIncidents(demo);
+  await seedActions(demo);
+  await seedRisks(demo);
   await seedAudits(demo);
   await seedTrainings(demo);
   await seedMeasurements(demo);

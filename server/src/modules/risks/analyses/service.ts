@@ -6,7 +6,13 @@ import type { WriteContext } from '../../../sync/context.js';
 import { markChildRecordsChanged } from '../../../sync/queries.js';
 import { applyCommand, deleteRecord, getEditableRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { createSignature } from '../../signatures/service.js';
-import { countRiskItems, deleteRiskItems, hasItemActions, listRiskItems, moveActionsToOrigins } from '../items/queries.js';
+import {
+  countRiskItems,
+  deleteRiskItems,
+  hasItemActions,
+  listRiskItems,
+  moveActionsToOrigins,
+} from '../items/queries.js';
 import { markApproved, markSuperseded, riskAnalysisType, upsertRiskAnalysis } from './queries.js';
 
 type RiskAnalysis = Schemas['RiskAnalysis'];
@@ -32,7 +38,11 @@ async function requireValidEdit(
   }
   // Earlier revisions and actions would stay behind in the previous unit.
   if (unitId !== existing.unitId && (existing.previousId || (await hasItemActions(context, existing.id)))) {
-    throw new ValidationError({ field: 'unitId', code: 'risk_unit_locked', message: 'is fixed in a later revision and while items have actions' });
+    throw new ValidationError({
+      field: 'unitId',
+      code: 'risk_unit_locked',
+      message: 'is fixed in a later revision and while items have actions',
+    });
   }
 }
 
