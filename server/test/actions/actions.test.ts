@@ -100,6 +100,14 @@ it('refuses a safety user who saves a hazmat action under the safety module', as
   expect(response.body).toMatchObject({ status: 422, errors: [{ field: 'module' }] });
 });
 
+it('has a deadline only until it is done', async () => {
+  const { id, dueAt } = await createAction(admin);
+
+  await admin.post(`/actions/${(await createAction(admin)).id}/complete`).expect(200);
+
+  expect(await admin.listRecords('deadline')).toMatchObject([{ kind: 'actionDue', linkId: id, dueDate: dueAt }]);
+});
+
 describe('an action comment', () => {
   it('needs text or a photo', async () => {
     const actionId = (await createAction(admin)).id;

@@ -62,6 +62,13 @@ describe('a revision', () => {
     expect(analyses.filter((analysis) => analysis.isSuperseded)).toMatchObject([{ id: analysisId }]);
   });
 
+  it('replaces the review deadline when it is approved', async () => {
+    await approveRiskAnalysis(admin, revision.id);
+
+    const deadlines = await admin.listRecords('deadline');
+    expect(deadlines.filter(({ kind }) => kind === 'riskReview')).toMatchObject([{ linkId: revision.id }]);
+  });
+
   it('is the only successor of its analysis', async () => {
     const response = await admin.post(`/risk-analyses/${analysisId}/revise`, { ...ANALYSIS_DATES, id: randomUUID() });
 
