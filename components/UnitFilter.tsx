@@ -10,12 +10,11 @@ interface Props {
   onChange(unitId: string | null): void;
 }
 
-/** Narrows a list to one unit. It is hidden while there is no choice. */
-export function UnitFilter({ unitId, onChange }: Props): ReactElement | null {
+/** Narrows a list to one unit. */
+export function UnitFilter({ unitId, onChange }: Props): ReactElement {
   const t = useTranslate();
   const unitOptions = useUnitOptions();
   const [isOpen, setIsOpen] = useState(false);
-  if (unitOptions.length < 2) return null;
   const options: PickerOption<string | null>[] = [{ value: null, label: t('common.allUnits') }, ...unitOptions];
 
   return (

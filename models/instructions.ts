@@ -60,13 +60,13 @@ export async function countRecipients(
   replica: Replica,
   instructionId: string,
 ): Promise<Record<RecipientFilter['state'] | 'audience', number>> {
-  const countPeople = async (filter: Promise<RecordFilter>): Promise<number> =>
-    replica.countRecords('person', await filter);
-  return {
-    audience: await countPeople(buildAudienceFilter(replica, instructionId)),
-    pending: await countPeople(buildRecipientFilter(replica, { instructionId, state: 'pending' })),
-    acknowledged: await countPeople(buildRecipientFilter(replica, { instructionId, state: 'acknowledged' })),
-  };
+  const isInAudience = (await buildAudienceFilter(replica, instructionId)).where;
+  const isAcknowledged = hasAcknowledged(replica, instructionId);
+  return replica.getRow(sql`
+    SELECT count(*) FILTER (WHERE ${isInAudience}) AS audience,
+      count(*) FILTER (WHERE ${isInAudience} AND NOT ${isAcknowledged}) AS pending,
+      count(*) FILTER (WHERE ${isAcknowledged}) AS acknowledged
+    FROM ${replica.selectRecords('person')} AS record`);
 }
 
 function listAcknowledgementsOfPeople(replica: Replica, personIds: string[]): Promise<Acknowledgement[]> {

@@ -23,8 +23,6 @@ export const people = {
   count_other: '{{count, number}} people',
   export: 'Export to Excel',
   exporting: 'Preparing the spreadsheet…',
-  call: 'Call',
-  sendMail: 'Send e-mail',
   employed: 'Employed',
   leavesOn: 'Leaves on {{date}}',
   emptyTitle: 'No employees yet',

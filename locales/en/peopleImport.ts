@@ -33,6 +33,7 @@ export const peopleImport = {
   outcomes: { new: 'New', changed: 'Changed', unchanged: 'Same', faulty: 'Faulty' },
   sections: { new: 'New people', changed: 'Changes', faulty: 'Rows to correct' },
   faultyNotice: 'Nothing is imported while a row is faulty. Correct the file, then choose it again.',
+  upToDateNotice: 'Everyone in this file is already up to date.',
   columns: 'Columns',
   columnsNote: 'Tap to correct',
   missingFields: 'No column was recognized for: {{fields}}. Tap a column below to match it.',
@@ -83,6 +84,8 @@ export const peopleImport = {
       'The spreadsheet turned this ID into scientific notation. Format the column as text and type the ID again.',
     import_national_id_repeated: 'Another row has the same national ID.',
     import_date_invalid: 'There is no such date. Write it day first, like 31.01.2024.',
+    import_date_month_first:
+      'This date has the month first. Write every date of this column day first, like 31.01.2024.',
     import_phone_invalid: 'Write one phone number, like 0532 000 00 00.',
     import_email_invalid: 'Write one address, like name@example.com.',
     import_unit_missing: 'None of your units has this name.',

@@ -25,8 +25,6 @@ export const people: typeof english = {
   count_other: '{{count, number}} kişi',
   export: 'Excel’e aktar',
   exporting: 'Excel dosyası hazırlanıyor…',
-  call: 'Telefon et',
-  sendMail: 'E-posta gönder',
   employed: 'Çalışan',
   leavesOn: 'Çıkış tarihi {{date}}',
   emptyTitle: 'Henüz çalışan yok',

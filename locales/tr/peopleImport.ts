@@ -36,6 +36,7 @@ export const peopleImport: typeof english = {
   outcomes: { new: 'Yeni', changed: 'Değişen', unchanged: 'Aynı', faulty: 'Hatalı' },
   sections: { new: 'Yeni çalışanlar', changed: 'Değişiklikler', faulty: 'Düzeltilecek satırlar' },
   faultyNotice: 'Hatalı satır varken hiçbir kayıt aktarılmaz. Dosyayı düzeltip yeniden seçin.',
+  upToDateNotice: 'Bu dosyadaki herkesin bilgileri zaten güncel.',
   columns: 'Sütunlar',
   columnsNote: 'Düzeltmek için dokunun',
   missingFields: 'Şu bilgiler için sütun bulunamadı: {{fields}}. Eşleştirmek için aşağıdaki sütuna dokunun.',
@@ -86,6 +87,8 @@ export const peopleImport: typeof english = {
       'Excel bu numarayı bilimsel gösterime çevirmiş. Sütunu metin olarak biçimlendirip numarayı yeniden yazın.',
     import_national_id_repeated: 'Aynı kimlik numarası başka bir satırda da var.',
     import_date_invalid: 'Böyle bir tarih yok. 31.01.2024 gibi, önce günü yazın.',
+    import_date_month_first:
+      'Bu tarihte önce ay yazılmış. Sütundaki bütün tarihleri 31.01.2024 gibi, önce gün olacak şekilde yazın.',
     import_phone_invalid: '0532 000 00 00 gibi tek bir numara yazın.',
     import_email_invalid: 'ad@example.com gibi tek bir adres yazın.',
     import_unit_missing: 'Birimleriniz arasında bu adda birim yok.',

@@ -61,6 +61,7 @@ components:
         - import_national_id_scientific
         - import_national_id_repeated
         - import_date_invalid
+        - import_date_month_first
         - import_phone_invalid
         - import_email_invalid
         - import_unit_missing

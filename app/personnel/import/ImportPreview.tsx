@@ -75,8 +75,9 @@ function MissingUnits({ report: { missingUnits }, request, onChange }: Props): R
 export function ImportPreview(props: Props): ReactElement {
   const t = useTranslate();
   const { report, request, onChange } = props;
+  const isUpToDate = report.unchangedCount > 0 && report.new.count + report.changed.count + report.faulty.count === 0;
   const columnSection = (
-    <ColumnSection key="columns" columns={report.columns} onChange={(columns) => onChange({ ...request, columns })} />
+    <ColumnSection columns={report.columns} onChange={(columns) => onChange({ ...request, columns })} />
   );
 
   if (report.missingFields.length > 0) {
@@ -99,6 +100,7 @@ export function ImportPreview(props: Props): ReactElement {
         </Row>
       </Card>
       {report.faulty.count > 0 && <Banner tone="danger" message={t('peopleImport.faultyNotice')} />}
+      {isUpToDate && <Banner tone="success" message={t('peopleImport.upToDateNotice')} />}
       {report.missingUnits.length > 0 && <MissingUnits {...props} />}
       <RowSection outcome="faulty" group={report.faulty} />
       {columnSection}

@@ -22,9 +22,10 @@ function InstructionCard({ instruction }: { instruction: Instruction }): ReactEl
   const t = useTranslate();
   const navigation = useAppNavigation();
   const getUnitName = useUnitNames();
-  const { audience = 0, pending = 0 } = useReplicaQuery(countRecipients, instruction.id).data ?? {};
+  const counts = useReplicaQuery(countRecipients, instruction.id).data;
+  const { audience = 0, pending = 0 } = counts ?? {};
   const acknowledged = audience - pending;
-  const progressText = t('instructions.progress', { acknowledged, total: audience });
+  const progressText = counts ? t('instructions.progress', { acknowledged, total: audience }) : t('common.loading');
 
   return (
     <Card onPress={() => navigation.navigate('InstructionDetail', { id: instruction.id })}>

@@ -39,6 +39,7 @@ describe('a preview', () => {
     ['Ada Ak,1234567890', { column: 'National ID', code: 'import_national_id_invalid' }],
     ['Ada Ak,31415926590', { column: 'National ID', code: 'import_national_id_repeated', otherRowNumber: 2 }],
     ['Ada Ak,12345678901,,,30.02.2022', { column: 'Hire date', code: 'import_date_invalid', value: '30.02.2022' }],
+    ['Ada Ak,12345678901,,,12/25/2022', { column: 'Hire date', code: 'import_date_month_first' }],
     [',12345678901', { column: 'Full name', code: 'import_value_missing' }],
     ['I??k Ak,12345678901', { column: 'Full name', code: 'import_letters_lost' }],
     ['Ada Ak,12345678901,Usta, gece,,01.02.2022', { code: 'import_extra_cells' }],

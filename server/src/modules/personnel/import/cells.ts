@@ -32,6 +32,14 @@ function parseNationalId(text: string): CellResult {
   return NATIONAL_ID_PATTERN.test(value) ? { value } : { code: 'import_national_id_invalid' };
 }
 
+function parseDate(text: string, currentYear: number): CellResult {
+  const value = parseDateCell(text, currentYear);
+  if (value) return { value };
+  // Named as its own cause, because the column's other dates would be misread without an error.
+  const isMonthFirst = parseDateCell(text.replace(/^(\d\d?)(\D)(\d\d)/, '$3$2$1'), currentYear) !== undefined;
+  return { code: isMonthFirst ? 'import_date_month_first' : 'import_date_invalid' };
+}
+
 /** `text` is cleaned and not empty. */
 export function parseCell(field: Schemas['ImportField'], text: string, currentYear: number): CellResult {
   if (text.length > ShortText.maxLength) return { code: 'import_text_too_long' };
@@ -39,10 +47,8 @@ export function parseCell(field: Schemas['ImportField'], text: string, currentYe
     case 'nationalId':
       return parseNationalId(text);
     case 'hireDate':
-    case 'birthDate': {
-      const value = parseDateCell(text, currentYear);
-      return value ? { value } : { code: 'import_date_invalid' };
-    }
+    case 'birthDate':
+      return parseDate(text, currentYear);
     case 'phone':
       return PHONE_PATTERN.test(text) ? { value: text } : { code: 'import_phone_invalid' };
     case 'email':
