@@ -12,6 +12,7 @@ import { documents } from './documents';
 import { emergency } from './emergency';
 import { firms } from './firms';
 import { hazmat } from './hazmat';
+import { health } from './health';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
 import { instructions } from './instructions';
@@ -49,6 +50,7 @@ export const tr = {
   emergency,
   firms,
   hazmat,
+  health,
   inbox,
   incidents,
   instructions,

@@ -6,6 +6,7 @@ import { seedAudits } from './audits.js';
 import { seedBrand } from './brand.js';
 import { seedEmergency } from './emergency.js';
 import { seedHazmat } from './hazmat.js';
+import { seedHealth } from './health.js';
 import { seedIncidents } from './incidents.js';
 import { seedMeasurements } from './measurements.js';
 import { seedOrganizations } from './organizations.js';
@@ -34,4 +35,5 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedVisits(demo);
   await seedTasks(demo);
   await seedHazmat(demo);
+  await seedHealth(demo);
 }

@@ -5,6 +5,7 @@ import { coreManifest } from './core-manifest.js';
 import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
 import { hazmatManifest } from './hazmat/manifest.js';
+import { healthManifest } from './health/manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
@@ -28,6 +29,7 @@ export const MANIFESTS: ModuleManifest[] = [
   deadlinesManifest,
   documentsManifest,
   hazmatManifest,
+  healthManifest,
   incidentsManifest,
   maintenanceManifest,
   notificationsManifest,
