@@ -177,7 +177,7 @@ export const risks = {
       name: 'Risk analysis',
       fields: analysisFields,
       values: methods,
-      events: { approve: 'Approved', revise: 'Revision started', copy: 'Copied' },
+      events: { approve: 'Approved', revise: 'Revision started' },
     },
     riskItem: { name: 'Hazard', fields: itemFields, values: levels },
   },

@@ -107,7 +107,7 @@ export const risks: typeof english = {
     previous: 'Önceki revizyon',
   },
   copy: {
-    title: 'Başka birimlere kopyala',
+    title: 'Birimlere kopyala',
     units: 'Birimler',
     unitsHint: 'Her birim için aynı tehlikeleri içeren ayrı bir taslak açılır.',
     unitsRequired: 'En az bir birim seçin.',
@@ -179,7 +179,7 @@ export const risks: typeof english = {
       name: 'Risk analizi',
       fields: analysisFields,
       values: methods,
-      events: { approve: 'Onaylandı', revise: 'Revizyon başlatıldı', copy: 'Kopyalandı' },
+      events: { approve: 'Onaylandı', revise: 'Revizyon başlatıldı' },
     },
     riskItem: { name: 'Tehlike', fields: itemFields, values: levels },
   },

@@ -26,7 +26,7 @@ components:
         physicianMinutesPerEmployee: { type: integer, description: Per month. }
     Regulations:
       type: object
-      description: Figures of Turkish law that prefill forms and advise. They never block a write.
+      description: Figures of Turkish law that prefill forms and advise. Only `riskScales` can block a write.
       required: [checkedOn, hazardClasses, drillIntervalMonths, accidentNoticeBusinessDays]
       properties:
         checkedOn: { type: string, description: 'The month in which the figures were last checked, as YYYY-MM.' }
