@@ -13,6 +13,13 @@ export const MEMBER_GROUPS = ['all', 'active', 'invited', 'noAccess'] as const;
 
 export type MemberGroup = (typeof MEMBER_GROUPS)[number];
 
+export interface WorkItem {
+  type: 'task' | 'action';
+  id: string;
+  title: string;
+  dueAt: string;
+}
+
 interface MemberFilter {
   group: MemberGroup;
   /** A unit that the member's scope names. */
@@ -46,6 +53,17 @@ export async function countMembersByGroup(replica: Replica, unitId?: string): Pr
 
 export function listConsultants(replica: Replica, firmId: string): Promise<Member[]> {
   return replica.listRecords('member', { where: sql`body ->> 'firmId' = ${firmId}` });
+}
+
+/** The unfinished tasks and actions that are assigned to `userId`, the earliest due first. */
+export function listOpenWork(replica: Replica, userId: string): Promise<WorkItem[]> {
+  return replica.listRows(sql`
+    SELECT type, id, body ->> 'title' AS title, body ->> 'dueAt' AS dueAt FROM ${replica.selectRecords('task')}
+    WHERE body ->> 'assigneeId' = ${userId} AND body ->> 'status' = 'open'
+    UNION ALL
+    SELECT type, id, body ->> 'description', body ->> 'dueAt' FROM ${replica.selectRecords('action')}
+    WHERE body ->> 'ownerUserId' = ${userId} AND body ->> 'status' IN ('open', 'inProgress')
+    ORDER BY dueAt`);
 }
 
 export async function getMemberNames(replica: Replica): Promise<Record<string, string>> {

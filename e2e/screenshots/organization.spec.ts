@@ -38,6 +38,7 @@ test('company profile and organization tree', async ({ openPhone }) => {
 test('users, firms and modules', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'admin');
   await phone.openTile('organization', t('members.title'));
+  await expect(phone.getControl(t('members.groups.all'))).toContainText(/\d/);
   await captureScreen(phone, 'organization-11-users');
   await phone.openTile('organization', t('firms.title'));
   await captureScreen(phone, 'organization-12-firms');
@@ -59,6 +60,7 @@ test('users, firms and modules', async ({ openPhone }) => {
 test('brand and audit log', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'admin');
   await phone.openTile('organization', t('auditLog.title'));
+  await expect(phone.getText(new RegExp(` · ${t('common.today')}, `))).toBeVisible();
   await captureScreen(phone, 'organization-19-audit-log');
   await phone.tap(t('auditLog.filters.title'));
   await phone.selectOption(t('auditLog.filters.recordType'), t('members.records.member.name'));

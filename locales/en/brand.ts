@@ -17,7 +17,7 @@ const trademarkFields = {
 
 export const brand = {
   title: 'Letterhead',
-  summary: 'Logo and accent colour',
+  summary: 'Logo and colour',
   introduction: 'Every report and certificate is printed on this letterhead.',
   edit: 'Edit letterhead',
   sample: { title: 'Sample report', share: 'Share a sample PDF' },

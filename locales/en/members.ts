@@ -38,6 +38,12 @@ export const members = {
   deactivateMessage:
     'Their access ends at once, and your records are removed from their phone. What they recorded stays. You can reactivate them later.',
   reactivate: 'Reactivate',
+  openWork: {
+    title: 'Open work',
+    warning_one: '{{count}} open task or action is assigned to them. Nobody is reminded of it until you reassign it.',
+    warning_other:
+      '{{count}} open tasks and actions are assigned to them. Nobody is reminded of these until you reassign them.',
+  },
   groups: { all: 'All', active: 'Active', invited: 'Invited', noAccess: 'No access' },
   statuses,
   fields,

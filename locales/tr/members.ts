@@ -39,6 +39,11 @@ export const members: typeof english = {
   deactivateMessage:
     'Erişimi hemen kapanır ve kayıtlarınız telefonundan silinir. Girdiği kayıtlar sizde kalır. Sonra yeniden aktif edebilirsiniz.',
   reactivate: 'Yeniden aktif et',
+  openWork: {
+    title: 'Açık işleri',
+    warning_one: 'Üzerinde {{count}} açık görev ya da DÖF var. Başkasına atanana kadar kimseye hatırlatma gitmez.',
+    warning_other: 'Üzerinde {{count}} açık görev ya da DÖF var. Başkasına atanana kadar kimseye hatırlatma gitmez.',
+  },
   groups: { all: 'Tümü', active: 'Aktif', invited: 'Davetli', noAccess: 'Erişimi yok' },
   statuses,
   fields,

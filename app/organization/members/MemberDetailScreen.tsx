@@ -13,13 +13,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord } from '@/hooks/useReplicaQuery';
+import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { buildMemberCommand, type Member } from '@/models/members';
+import { buildMemberCommand, listOpenWork, type Member } from '@/models/members';
 import type { ScreenProps } from '@/types/navigation';
 import { MemberRow } from './MemberRow';
+import { OpenWorkSection } from './OpenWorkSection';
 
 function AccessSection({ member }: { member: Member }): ReactElement {
   const t = useTranslate();
@@ -69,6 +70,8 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
   const canEdit = usePermission('member:write');
   const { sendOnline } = useWrites();
   const { id, name, status, hasAccess } = member;
+  const openWork = useReplicaQuery(listOpenWork, id).data ?? [];
+  const workWarning = openWork.length > 0 ? `\n\n${t('members.openWork.warning', { count: openWork.length })}` : '';
   const resending = useOperation(() => sendOnline(buildMemberCommand(id, 'resend-invitation')), t('members.resent'));
   const deactivation = useOperation(() => sendOnline(buildMemberCommand(id, 'deactivate')), t('common.saved'));
   const reactivation = useOperation(() => sendOnline(buildMemberCommand(id, 'reactivate')), t('common.saved'));
@@ -82,7 +85,10 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
     label: t('members.deactivate'),
     icon: 'lock-closed-outline',
     tone: 'danger',
-    confirmation: { title: t('members.deactivateTitle', { name }), message: t('members.deactivateMessage') },
+    confirmation: {
+      title: t('members.deactivateTitle', { name }),
+      message: t('members.deactivateMessage') + workWarning,
+    },
     onPress: deactivation.run,
   };
   const footer =
@@ -111,6 +117,7 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
         )}
         <ContactRows phone={member.phone} email={member.email} />
         <AccessSection member={member} />
+        <OpenWorkSection items={openWork} hasAccess={hasAccess} />
         {canEdit && <RecordHistory type="member" id={id} />}
       </ScreenContent>
     </Screen>

@@ -1,13 +1,14 @@
 import { expect, it } from 'vitest';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
+import { createTask } from '../tasks/factories.js';
 import { inviteMember } from './factories.js';
 
 const name = 'Test Kimya';
 
-it('returns 422 for an unknown time zone', async () => {
+it.each(['Europe/Gebze', '+03:00', 'asia/baku', 'SystemV/AST4'])('returns 422 for time zone %s', async (timeZone) => {
   const admin = await createAdminClient();
 
-  const response = await admin.put('', { name, timeZone: 'Europe/Gebze' });
+  const response = await admin.put('', { name, timeZone });
 
   expect(response.body.errors).toMatchObject([{ field: 'timeZone', code: 'invalid' }]);
 });
@@ -17,6 +18,15 @@ it('keeps the time zone when an edit omits it', async () => {
   await admin.put('', { name, timeZone: 'Asia/Baku' }).expect(200);
 
   expect((await admin.put('', { name })).body.timeZone).toBe('Asia/Baku');
+});
+
+it("moves a deadline to its instant's date in a new time zone", async () => {
+  const admin = await createAdminClient();
+  await createTask(admin, { dueAt: '2035-03-10T01:00:00+03:00' });
+
+  await admin.put('', { name, timeZone: 'Europe/London' }).expect(200);
+
+  expect(await admin.listRecords('deadline')).toMatchObject([{ dueDate: '2035-03-09' }]);
 });
 
 it("syncs the assigned specialist's contact details to every member", async () => {

@@ -40,3 +40,15 @@ export async function updateOrganization(
       specialist_user_id = ${fields.specialistUserId}, physician_user_id = ${fields.physicianUserId}
     WHERE id = ${edit.id}`);
 }
+
+export async function hasTimeZone(database: Database, name: string): Promise<boolean> {
+  return (await database.execute(sql`SELECT 1 FROM pg_timezone_names WHERE name = ${name}`)) > 0;
+}
+
+/** Gives a new sequence number to every record that has a deadline, so that the write path recomputes the deadline. */
+export async function markDeadlineRecordsChanged({ database, member }: WriteContext): Promise<void> {
+  await database.execute(sql`
+    UPDATE changes SET change_seq = nextval('change_sequence')
+    WHERE org_id = ${member.orgId}
+      AND (record_type, record_id) IN (SELECT link_type, link_id FROM deadlines WHERE org_id = ${member.orgId})`);
+}

@@ -13,16 +13,33 @@ import { normalizeEmail } from '../../../utils/text.js';
 import type { NewUser } from '../../accounts/account/queries.js';
 import { addStatutoryTopics } from '../../safety/trainings/topics/service.js';
 import { addMember } from '../members/service.js';
-import { insertEmptyOrganization, organizationType, updateOrganization } from './queries.js';
+import {
+  hasTimeZone,
+  insertEmptyOrganization,
+  markDeadlineRecordsChanged,
+  organizationType,
+  updateOrganization,
+} from './queries.js';
 
 const SAFETY_TEAM_FIELDS = ['specialistUserId', 'physicianUserId'] as const;
 
-function requireKnownTimeZone(timeZone: string): void {
+function isIntlTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
+    return true;
   } catch {
+    return false;
+  }
+}
+
+async function applyTimeZoneChange(context: WriteContext, timeZone: string): Promise<void> {
+  // Node and PostgreSQL both calculate dates, each with its own time zone database.
+  if (!isIntlTimeZone(timeZone) || !(await hasTimeZone(context.database, timeZone))) {
     throw new ValidationError({ field: 'timeZone', code: 'invalid', message: `${timeZone} is not an IANA time zone` });
   }
+  // The deadlines are recomputed at the end of this write, in the member's time zone.
+  context.member.timeZone = timeZone;
+  await markDeadlineRecordsChanged(context);
 }
 
 /** Creates an organization with no name or profile, and resolves to its first admin. */
@@ -40,7 +57,6 @@ export async function saveOrganization(
   input: Schemas['OrganizationInput'],
 ): Promise<Saved<Schemas['Organization']>> {
   requirePermission(context.member, 'organization:write');
-  if (input.timeZone) requireKnownTimeZone(input.timeZone);
   const fields = { ...input, email: input.email && normalizeEmail(input.email) };
   return saveRecord(context, organizationType, context.member.orgId, input, async (edit, existing) => {
     for (const field of SAFETY_TEAM_FIELDS) {
@@ -55,6 +71,7 @@ export async function saveOrganization(
         [previousId, userId].filter((id) => id !== null),
       );
     }
+    if (input.timeZone && input.timeZone !== existing?.timeZone) await applyTimeZoneChange(context, input.timeZone);
     await updateOrganization(context, edit, fields);
   });
 }

@@ -62,8 +62,9 @@ export async function updateSubtreePaths({ database, member }: WriteContext, uni
 export function countUnitDependents(
   { database, member }: ReadContext,
   unitId: string,
-): Promise<{ childCount: number; scopedMemberCount: number }> {
+): Promise<{ childCount: number; personCount: number; scopedMemberCount: number }> {
   return database.getRow(sql`
     SELECT (SELECT count(*) FROM units WHERE org_id = ${member.orgId} AND parent_id = ${unitId}) AS "childCount",
+      (SELECT count(*) FROM people WHERE org_id = ${member.orgId} AND unit_id = ${unitId}) AS "personCount",
       (SELECT count(*) FROM memberships WHERE org_id = ${member.orgId} AND ${unitId} = ANY (unit_scope)) AS "scopedMemberCount"`);
 }

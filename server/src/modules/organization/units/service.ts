@@ -34,8 +34,9 @@ export async function saveUnit(
 
 export async function deleteUnit(context: WriteContext, id: string): Promise<void> {
   requirePermission(context.member, 'unit:write');
-  const { childCount, scopedMemberCount } = await countUnitDependents(context, id);
+  const { childCount, personCount, scopedMemberCount } = await countUnitDependents(context, id);
   if (childCount > 0) throw new ConflictError('unit_has_children', `Unit ${id} has ${childCount} child units.`);
+  if (personCount > 0) throw new ConflictError('unit_has_people', `Unit ${id} has ${personCount} people.`);
   // An emptied unitScope would grant the whole organization.
   if (scopedMemberCount > 0)
     throw new ConflictError('unit_in_scope', `Unit ${id} is in the unitScope of ${scopedMemberCount} members.`);
@@ -44,7 +45,6 @@ export async function deleteUnit(context: WriteContext, id: string): Promise<voi
     await deleteRecord(context, unitType, id);
   } catch (error) {
     if (!(error instanceof pg.DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION) throw error;
-    const code = error.table === 'people' ? 'unit_has_people' : 'unit_has_records';
-    throw new ConflictError(code, `Unit ${id} is referenced by ${error.table}.`);
+    throw new ConflictError('unit_has_records', `Unit ${id} is referenced by ${error.table}.`);
   }
 }
