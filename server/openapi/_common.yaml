@@ -47,8 +47,19 @@ components:
   schemas:
     Id: { type: string, pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
     NullableId: { type: [string, 'null'], pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
-    Instant: { type: string, format: date-time, pattern: '^(19|2[01])' }
-    NullableInstant: { type: [string, 'null'], format: date-time, pattern: '^(19|2[01])' }
+    # The date-time format also admits leap seconds and offsets without minutes, which Date cannot parse.
+    Instant:
+      {
+        type: string,
+        format: date-time,
+        pattern: '^(19|2[01])\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$',
+      }
+    NullableInstant:
+      {
+        type: [string, 'null'],
+        format: date-time,
+        pattern: '^(19|2[01])\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$',
+      }
     CalendarDate: { type: string, format: date, pattern: '^(19|2[01])' }
     NullableCalendarDate: { type: [string, 'null'], format: date, pattern: '^(19|2[01])' }
     ShortText: { type: string, maxLength: 200, pattern: '\S' }
