@@ -51,13 +51,15 @@ export function formatReading({ value, unit }: Pick<Reading, 'value' | 'unit'>):
   return `${formatNumber(value)} ${unit}`;
 }
 
-async function getViewCondition(replica: Replica, view: MeasurementView): Promise<Sql> {
-  if (view === 'all') return sql`true`;
-  if (view === 'overdue') return isOneOf(sql`id`, (await findDashboard(replica))?.overdueMeasurements.ids ?? []);
+async function getViewConditions(replica: Replica): Promise<Record<MeasurementView, Sql>> {
   const isNewest = isNewestInSeries(replica, MEASUREMENT_SERIES);
-  if (view === 'latest') return isNewest;
-  return sql`${isNewest} AND iif(
-    body ->> 'limitType' = 'minimum', body ->> 'value' < body ->> 'limit', body ->> 'value' > body ->> 'limit')`;
+  return {
+    latest: isNewest,
+    breaches: sql`${isNewest} AND iif(
+      body ->> 'limitType' = 'minimum', body ->> 'value' < body ->> 'limit', body ->> 'value' > body ->> 'limit')`,
+    overdue: isOneOf(sql`id`, (await findDashboard(replica))?.overdueMeasurements.ids ?? []),
+    all: sql`true`,
+  };
 }
 
 export async function listMeasurements(
@@ -66,32 +68,22 @@ export async function listMeasurements(
   page: Page,
 ): Promise<Measurement[]> {
   const isMatch = matchesSearch(replica, search, MEASUREMENT_KINDS, getMeasurementKindLabel);
-  const where = sql`${await getViewCondition(replica, view)} AND ${isMatch}`;
+  const where = sql`${(await getViewConditions(replica))[view]} AND ${isMatch}`;
   return replica.listRecords('measurement', { where, orderBy: getSeriesOrder(MEASUREMENT_SERIES), page });
 }
 
 export async function countMeasurements(replica: Replica): Promise<Record<MeasurementView, number>> {
-  const counts = { latest: 0, breaches: 0, overdue: 0, all: 0 };
-  for (const view of MEASUREMENT_VIEWS) {
-    counts[view] = await replica.countRecords('measurement', { where: await getViewCondition(replica, view) });
-  }
-  return counts;
+  return replica.countByCondition('measurement', await getViewConditions(replica));
 }
 
-export async function listCustomKinds(replica: Replica): Promise<string[]> {
-  const rows = await replica.listRows<{ kind: string }>(sql`
-    SELECT body ->> 'kind' AS kind FROM ${replica.selectRecords('measurement')} GROUP BY 1 ORDER BY sort_key`);
-  return rows.map((row) => row.kind).filter((kind) => !findStandardKind(kind));
+/** The newest measurement of each kind, in any unit. */
+export function listNewestByKind(replica: Replica): Promise<Measurement[]> {
+  const where = isNewestInSeries(replica, { ...MEASUREMENT_SERIES, keyFields: ['kind'] });
+  return replica.listRecords('measurement', { where });
 }
 
-/** The unit and limit last used for `kind`, else the kind's usual unit. */
-export async function getKindDefaults(replica: Replica, kind: string): Promise<Omit<Reading, 'value'>> {
-  const [previous] = await replica.listRecords('measurement', {
-    where: sql`body ->> 'kind' = ${kind}`,
-    orderBy: getSeriesOrder(MEASUREMENT_SERIES),
-    page: { limit: 1, offset: 0 },
-  });
-  if (previous) return previous;
+/** For the first measurement of `kind`. */
+export function getKindDefaults(kind: string): Omit<Reading, 'value'> {
   const standardKind = findStandardKind(kind);
   const unit = standardKind ? STANDARD_UNITS[standardKind] : '';
   return { unit, limit: null, limitType: kind === 'lighting' ? 'minimum' : 'maximum' };

@@ -28,6 +28,15 @@ export function isNewestInSeries<Type extends RecordTypeName>(replica: Replica, 
     FROM ${replica.selectRecords(series.type)})`;
 }
 
+export async function listNewestIds<Type extends RecordTypeName>(
+  replica: Replica,
+  series: Series<Type>,
+): Promise<string[]> {
+  const rows = await replica.listRows<{ id: string }>(sql`
+    SELECT id FROM ${replica.selectRecords(series.type)} WHERE ${isNewestInSeries(replica, series)}`);
+  return rows.map((row) => row.id);
+}
+
 /** The latest records in the series of record `id`, newest first. */
 export async function listSeries<Type extends RecordTypeName>(
   replica: Replica,

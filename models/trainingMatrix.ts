@@ -26,16 +26,17 @@ export interface TopicScope {
 
 function selectCells(replica: Replica, condition: Sql): Sql {
   const today = getToday();
+  // Materializing parses each body once, and lets `condition` choose the index instead of GROUP BY.
   // SQLite takes the bare columns of a group from the row with its max().
   return sql`(
-    SELECT id AS attendanceId, body ->> 'personId' AS personId,
-      body ->> 'topicId' AS topicId, body ->> 'validUntil' AS validUntil, max(body ->> 'plannedAt') AS plannedAt,
-      CASE WHEN body ->> 'validUntil' < ${today} THEN 'expired'
-        WHEN body ->> 'validUntil' <= ${getWarningLimit(today)} THEN 'expiring'
+    WITH attended AS MATERIALIZED (
+      SELECT id, body ->> 'personId' AS personId, body ->> 'topicId' AS topicId, body ->> 'plannedAt' AS plannedAt,
+        body ->> 'validUntil' AS validUntil
+      FROM ${replica.selectRecords('attendance')} WHERE ${condition} AND body ->> 'present')
+    SELECT id AS attendanceId, personId, topicId, validUntil, max(plannedAt) AS plannedAt,
+      CASE WHEN validUntil < ${today} THEN 'expired' WHEN validUntil <= ${getWarningLimit(today)} THEN 'expiring'
         ELSE 'valid' END AS state
-    FROM ${replica.selectRecords('attendance')}
-    WHERE ${condition} AND body ->> 'present'
-    GROUP BY personId, topicId)`;
+    FROM attended GROUP BY personId, topicId)`;
 }
 
 function selectTopicCells(replica: Replica, topicId: string): Sql {
@@ -94,12 +95,14 @@ export async function listDuePersonIds(replica: Replica, { topicId, unitId }: To
   const isDue = topic?.isRequiredForAll
     ? sql`id NOT IN (${trainedIds} WHERE state = 'valid')`
     : sql`id IN (${trainedIds} WHERE state <> 'valid')`;
+  const upcomingTrainingIds = sql`
+    SELECT id FROM ${replica.selectRecords('training')}
+    WHERE body ->> 'topicId' = ${topicId} AND body ->> 'plannedAt' >= ${getStartInstant(getToday(), 'day')}`;
   const rows = await replica.listRows<{ id: string }>(sql`
     SELECT id FROM ${replica.selectRecords('person')}
     WHERE ${isDue} AND ${where} AND id NOT IN (
       SELECT body ->> 'personId' FROM ${replica.selectRecords('attendance')}
-      WHERE body ->> 'topicId' = ${topicId} AND body ->> 'markedAt' IS NULL
-        AND body ->> 'plannedAt' >= ${getStartInstant(getToday(), 'day')})
+      WHERE body ->> 'trainingId' IN (${upcomingTrainingIds}) AND body ->> 'markedAt' IS NULL)
     ORDER BY sort_key`);
   return rows.map((row) => row.id);
 }

@@ -6,7 +6,7 @@ import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate, toCalendarDate } from '@/utils/dates';
 import { findDashboard } from './dashboard';
 import { findHazardClassRules } from './regulations';
-import { listTrainingTopics } from './trainingTopics';
+import { listTrainingTopics, type TrainingTopic } from './trainingTopics';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export const TRAINING_VIEWS = ['all', 'planned', 'held', 'certified', 'expired'] as const;
@@ -15,7 +15,7 @@ export const TRAININGS: Collection<'training'> = { type: 'training', path: '/tra
 export type Training = LocalRecord<'training'>;
 export type TrainingFields = Required<Schemas['TrainingFields']>;
 export type TrainingView = (typeof TRAINING_VIEWS)[number];
-export type TopicDefaults = Pick<Training, 'topicId' | 'topic' | 'durationHours' | 'validMonths'>;
+type TopicDefaults = Pick<Training, 'topicId' | 'topic' | 'durationHours' | 'validMonths'>;
 
 const DEFAULT_DURATION_HOURS = 2;
 const DEFAULT_RENEWAL_YEARS = 1;
@@ -32,9 +32,14 @@ export async function listExpiredTrainingIds(replica: Replica): Promise<string[]
   return (await findDashboard(replica))?.expiredTrainings.ids ?? [];
 }
 
-async function getViewCondition(replica: Replica, view: TrainingView): Promise<Sql> {
-  if (view === 'expired') return isOneOf(sql`id`, await listExpiredTrainingIds(replica));
-  return view === 'all' ? sql`true` : sql`body ->> 'status' = ${view}`;
+async function getViewConditions(replica: Replica): Promise<Record<TrainingView, Sql>> {
+  return {
+    all: sql`true`,
+    planned: sql`body ->> 'status' = 'planned'`,
+    held: sql`body ->> 'status' = 'held'`,
+    certified: sql`body ->> 'status' = 'certified'`,
+    expired: isOneOf(sql`id`, await listExpiredTrainingIds(replica)),
+  };
 }
 
 /** Planned trainings, soonest first, then the others, newest first. */
@@ -45,30 +50,19 @@ export async function listTrainings(
 ): Promise<Training[]> {
   const orderBy = sql`
     iif(body ->> 'status' = 'planned', body ->> 'plannedAt', NULL) NULLS LAST, body ->> 'plannedAt' DESC, id`;
-  return replica.listRecords('training', { where: await getViewCondition(replica, view), search, orderBy, page });
+  return replica.listRecords('training', { where: (await getViewConditions(replica))[view], search, orderBy, page });
 }
 
 export async function countTrainings(replica: Replica): Promise<Record<TrainingView, number>> {
-  const counts = { all: 0, planned: 0, held: 0, certified: 0, expired: 0 };
-  for (const view of TRAINING_VIEWS) {
-    counts[view] = await replica.countRecords('training', { where: await getViewCondition(replica, view) });
-  }
-  return counts;
+  return replica.countByCondition('training', await getViewConditions(replica));
 }
 
 export function countTrainingsOfTopic(replica: Replica, topicId: string): Promise<number> {
   return replica.countRecords('training', { where: sql`body ->> 'topicId' = ${topicId}` });
 }
 
-/** What the topic and the unit's hazard class prefill. Without `topicId`, for the basic training. */
-export async function findTopicDefaults(
-  replica: Replica,
-  topicId: string | undefined,
-  unitId: string | null,
-): Promise<TopicDefaults | null> {
-  const topic = (await replica.findRecord('trainingTopic', topicId)) ?? (await listTrainingTopics(replica))[0];
-  if (!topic) return null;
-  const rules = await findHazardClassRules(replica, unitId);
+/** What the topic and the hazard class prefill. */
+export function calculateTopicDefaults(topic: TrainingTopic, rules: Schemas['HazardClassRules'] | null): TopicDefaults {
   const statutoryHours = topic.statutoryKind === 'basic' ? rules?.firstTrainingHours : undefined;
   const renewalMonths = 12 * (rules?.trainingRenewalYears ?? DEFAULT_RENEWAL_YEARS);
   return {
@@ -77,6 +71,16 @@ export async function findTopicDefaults(
     durationHours: topic.durationHours ?? statutoryHours ?? DEFAULT_DURATION_HOURS,
     validMonths: topic.validMonths ?? (topic.statutoryKind === 'induction' ? null : renewalMonths),
   };
+}
+
+/** Without `topicId`, for the basic training. */
+export async function findTopicDefaults(
+  replica: Replica,
+  topicId: string | undefined,
+  unitId: string | null,
+): Promise<TopicDefaults | null> {
+  const topic = (await replica.findRecord('trainingTopic', topicId)) ?? (await listTrainingTopics(replica))[0];
+  return topic ? calculateTopicDefaults(topic, await findHazardClassRules(replica, unitId)) : null;
 }
 
 export function buildTrainingSave(target: EditTarget<'training'>, values: TrainingFields): WriteRequest {

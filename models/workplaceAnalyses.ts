@@ -21,15 +21,14 @@ export const ANALYSIS_SERIES: Series<'workplaceAnalysis'> = {
 
 const ANALYSES: Collection<'workplaceAnalysis'> = { type: 'workplaceAnalysis', path: '/workplace-analyses' };
 
-function getViewCondition(replica: Replica, view: AnalysisView): Sql {
+function getViewConditions(replica: Replica): Record<AnalysisView, Sql> {
   const isNewest = isNewestInSeries(replica, ANALYSIS_SERIES);
-  const conditions = {
+  return {
     latest: isNewest,
     nonCompliant: sql`${isNewest} AND body ->> 'result' = 'nonCompliant'`,
     overdue: sql`${isNewest} AND body ->> 'nextDueAt' < ${getToday()}`,
     all: sql`true`,
   };
-  return conditions[view];
 }
 
 export function listWorkplaceAnalyses(
@@ -38,16 +37,12 @@ export function listWorkplaceAnalyses(
   page: Page,
 ): Promise<WorkplaceAnalysis[]> {
   const isMatch = matchesSearch(replica, search, ANALYSIS_KINDS, (kind) => translate(`analyses.kinds.${kind}`));
-  const where = sql`${getViewCondition(replica, view)} AND ${isMatch}`;
+  const where = sql`${getViewConditions(replica)[view]} AND ${isMatch}`;
   return replica.listRecords('workplaceAnalysis', { where, orderBy: getSeriesOrder(ANALYSIS_SERIES), page });
 }
 
-export async function countWorkplaceAnalyses(replica: Replica): Promise<Record<AnalysisView, number>> {
-  const counts = { latest: 0, nonCompliant: 0, overdue: 0, all: 0 };
-  for (const view of ANALYSIS_VIEWS) {
-    counts[view] = await replica.countRecords('workplaceAnalysis', { where: getViewCondition(replica, view) });
-  }
-  return counts;
+export function countWorkplaceAnalyses(replica: Replica): Promise<Record<AnalysisView, number>> {
+  return replica.countByCondition('workplaceAnalysis', getViewConditions(replica));
 }
 
 export function buildWorkplaceAnalysisSave(

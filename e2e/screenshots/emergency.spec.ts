@@ -5,9 +5,11 @@ import { captureScreen, signInToDemo } from '../support/screenshots';
 test('teams and plans offline', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'field');
   await phone.openTile('safety', t('emergency.title'));
+  await expect(phone.getText('Esra Yalçın')).toBeVisible();
   await captureScreen(phone, 'emergency-01-teams');
   await phone.setOffline(true);
   await phone.tapText(t('emergency.team.kinds.firstAid'));
+  await expect(phone.getText('Gizem Özkan')).toBeVisible();
   await captureScreen(phone, 'emergency-02-team');
   await phone.goBack();
   await phone.tap(t('emergency.views.plans'));
@@ -25,6 +27,7 @@ test('drills and responsibilities', async ({ openPhone }) => {
   await captureScreen(phone, 'emergency-05-drill');
   await phone.goBack();
   await phone.openTile('safety', t('responsibilities.title'));
+  await expect(phone.getText('Ahmet Yılmaz')).toBeVisible();
   await captureScreen(phone, 'emergency-06-responsibilities');
   await phone.tapText(t('responsibilities.kinds.employeeRepresentative'));
   await captureScreen(phone, 'emergency-07-responsibility');

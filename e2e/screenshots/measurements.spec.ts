@@ -5,11 +5,14 @@ import { captureScreen, signInToDemo } from '../support/screenshots';
 test('measurements and workplace analyses', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'safety');
   await phone.openTile('safety', t('measurements.title'));
+  await expect(phone.getText(t('measurements.next'))).toBeVisible();
   await captureScreen(phone, 'measurements-01-list');
   await phone.tapText(t('measurements.kinds.noise'));
+  await expect(phone.getText(t('measurements.trend'))).toBeVisible();
   await captureScreen(phone, 'measurements-02-detail');
   await phone.goBack();
   await phone.openTile('safety', t('analyses.title'));
+  await expect(phone.getText(t('measurements.next'))).toBeVisible();
   await captureScreen(phone, 'measurements-03-analyses');
   await phone.tapText('İçme suyu');
   await captureScreen(phone, 'measurements-04-analysis');
@@ -37,5 +40,6 @@ test('a first measurement and analysis', async ({ api, openPhone }) => {
   await phone.tapText('Bağıl nem');
   await expect(phone.getText(t('measurements.breachHasNoAction'))).toBeVisible();
   await phone.tap(t('actions.add'));
+  await expect(phone.page.getByRole('textbox').first()).toBeVisible();
   await captureScreen(phone, 'measurements-08-action');
 });

@@ -85,6 +85,17 @@ export class Replica {
     ).count;
   }
 
+  /** Counts the records that meet each named condition, in one scan. */
+  countByCondition<Name extends string>(
+    type: RecordTypeName,
+    conditions: Record<Name, Sql>,
+  ): Promise<Record<Name, number>> {
+    const counts = Object.entries<Sql>(conditions).map(
+      ([name, condition]) => sql`count(*) FILTER (WHERE ${condition}) AS "${raw(name)}"`,
+    );
+    return this.getRow(sql`SELECT ${join(counts)} FROM ${this.selectRecords(type)} AS record`);
+  }
+
   /** Resolves ids whose record type is unknown. */
   async listRecordsOfAnyType(ids: string[]): Promise<{ type: string; id: string; body: Record<string, unknown> }[]> {
     const rows = await this.listRows<{ type: string; id: string; body: string }>(sql`

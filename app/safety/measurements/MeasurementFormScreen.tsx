@@ -14,8 +14,7 @@ import { UnitField } from '@/components/form/UnitField';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useOperation } from '@/hooks/useOperation';
-import { useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -23,7 +22,7 @@ import {
   buildMeasurementSave,
   getKindDefaults,
   getMeasurementKindLabel,
-  listCustomKinds,
+  listNewestByKind,
   findStandardKind,
   type Measurement,
   MEASUREMENT_KINDS,
@@ -63,9 +62,9 @@ function LimitPreview({ control }: { control: Control<Values> }): ReactElement |
 function MeasurementForm({ title, target, previous }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
-  const createReplica = useReplicaFactory();
   const defaultUnitId = useDefaultUnitId();
-  const customKinds = useReplicaQuery(listCustomKinds).data ?? [];
+  const newestByKind = useReplicaQuery(listNewestByKind).data ?? [];
+  const kinds = new Set([...MEASUREMENT_KINDS, ...newestByKind.map(({ kind }) => kind)]);
   const intervalMonths = calculateIntervalMonths(previous?.measuredAt, previous?.nextDueAt);
   const form = useRecordForm<Values>({
     target,
@@ -93,12 +92,12 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
   const selectedKind = useWatch({ control, name: 'kind' });
   const numberKind = selectedKind === 'temperature' || !findStandardKind(selectedKind) ? 'signed' : 'decimal';
 
-  const kindPrefill = useOperation(async (kind: string) => {
-    const { unit, limit, limitType } = await getKindDefaults(createReplica(), kind);
+  function prefillFromKind(kind: string): void {
+    const { unit, limit, limitType } = newestByKind.find((newest) => newest.kind === kind) ?? getKindDefaults(kind);
     form.setValue('unit', unit, { shouldValidate: unit !== '' });
     form.setValue('limit', limit);
     form.setValue('limitType', limitType);
-  });
+  }
 
   return (
     <FormScreen form={form} title={title}>
@@ -107,13 +106,13 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
         name="kind"
         label={t('measurements.fields.kind')}
         options={[
-          ...[...MEASUREMENT_KINDS, ...customKinds].map((kind) => ({
+          ...[...kinds].map((kind) => ({
             value: kind,
             label: getMeasurementKindLabel(kind),
           })),
           { value: NEW_KIND_OPTION, label: t('measurements.otherKind') },
         ]}
-        onSelect={kindPrefill.run}
+        onSelect={prefillFromKind}
       />
       {selectedKind === NEW_KIND_OPTION && (
         <TextField control={control} name="newKind" label={t('measurements.newKind')} maxLength={MAX_KIND_LENGTH} />

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Typography } from '@/components/ui/Typography';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { listSeries, type Series } from '@/models/safetyLists';
+import { listNewestIds, type Series } from '@/models/safetyLists';
 import type { RecordTypeName } from '@/types/api';
 
 const WARNING_DAYS = 30;
@@ -30,8 +30,8 @@ interface Props<Type extends RecordTypeName> {
 /** The record's next due date, unless a newer record of its series supersedes it. */
 export function NextDue<Type extends RecordTypeName>({ series, record }: Props<Type>): ReactElement | null {
   const t = useTranslate();
-  const newest = useReplicaQuery(listSeries<Type>, series, record.id).data?.[0];
-  if (!record.nextDueAt || newest?.id !== record.id) return null;
+  const newestIds = useReplicaQuery(listNewestIds<Type>, series).data;
+  if (!record.nextDueAt || !newestIds?.includes(record.id)) return null;
   return <DueDate label={t('measurements.next')} dueAt={record.nextDueAt} />;
 }
 

@@ -17,13 +17,19 @@ import { Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
 import { type RecordForm, useRecordForm } from '@/hooks/form/useRecordForm';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord, useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { MAX_PEOPLE_PER_REQUEST } from '@/models/attendances';
 import { listPeople } from '@/models/people';
 import { findHazardClassRules } from '@/models/regulations';
-import { buildTrainingSave, calculateValidUntil, findTopicDefaults, type TrainingFields } from '@/models/trainings';
+import {
+  buildTrainingSave,
+  calculateTopicDefaults,
+  calculateValidUntil,
+  findTopicDefaults,
+  type TrainingFields,
+} from '@/models/trainings';
 import { listTrainingTopics } from '@/models/trainingTopics';
 import type { EditTarget } from '@/models/writes';
 import { countDaysUntil } from '@/utils/dates';
@@ -74,18 +80,30 @@ function AttendeesField({ form, label }: { form: RecordForm<Values>; label: stri
   );
 }
 
-function TopicFields({ form }: { form: RecordForm<Values> }): ReactElement {
+function TopicFields({ form, isNew }: { form: RecordForm<Values>; isNew: boolean }): ReactElement {
   const t = useTranslate();
   const createReplica = useReplicaFactory();
   const { control } = form;
   const [topicId, unitId] = useWatch({ control, name: ['topicId', 'unitId'] });
   const topics = useReplicaQuery(listTrainingTopics).data ?? [];
-  const isBasic = useRecord('trainingTopic', topicId).data?.statutoryKind === 'basic';
-  const rules = useReplicaQuery(findHazardClassRules, unitId).data;
+  const isBasic = topics.find(({ id }) => id === topicId)?.statutoryKind === 'basic';
+  const rules = useReplicaQuery(findHazardClassRules, unitId).data ?? null;
 
-  const prefill = useOperation(async (names: ('topic' | 'durationHours' | 'validMonths')[]) => {
-    const defaults = await findTopicDefaults(createReplica(), form.getValues('topicId'), form.getValues('unitId'));
-    if (defaults) names.forEach((name) => form.setValue(name, defaults[name]));
+  function prefillFromTopic(selectedId: string): void {
+    const topic = topics.find(({ id }) => id === selectedId);
+    if (!topic) return;
+    const { durationHours, validMonths } = calculateTopicDefaults(topic, rules);
+    form.setValue('topic', topic.name);
+    form.setValue('durationHours', durationHours);
+    form.setValue('validMonths', validMonths);
+  }
+
+  // A value that the user has typed stays.
+  const unitPrefill = useOperation(async (selectedUnitId: string | null) => {
+    const defaults = await findTopicDefaults(createReplica(), topicId, selectedUnitId);
+    for (const name of ['durationHours', 'validMonths'] as const) {
+      if (defaults && !form.getFieldState(name).isDirty) form.setValue(name, defaults[name]);
+    }
   });
 
   return (
@@ -100,9 +118,9 @@ function TopicFields({ form }: { form: RecordForm<Values> }): ReactElement {
             ? t('trainings.basicHours', { first: rules.firstTrainingHours, repeat: rules.repeatTrainingHours })
             : undefined
         }
-        onSelect={() => prefill.run(['topic', 'durationHours', 'validMonths'])}
+        onSelect={prefillFromTopic}
       />
-      <UnitField control={control} name="unitId" onSelect={() => prefill.run(['validMonths'])} />
+      <UnitField control={control} name="unitId" onSelect={isNew ? unitPrefill.run : undefined} />
     </>
   );
 }
@@ -143,7 +161,7 @@ export function TrainingForm({ title, target, isPast, defaults }: Props): ReactE
   return (
     <FormScreen form={form} title={title}>
       {status === 'certified' && <Banner tone="info" message={t('trainings.certifiedEditNotice')} />}
-      <TopicFields form={form} />
+      <TopicFields form={form} isNew={!target.existing} />
       <DatePickerField
         control={control}
         name="plannedAt"

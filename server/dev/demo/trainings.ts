@@ -1,5 +1,6 @@
 import type { Schemas } from '../../src/api.js';
 import { addAttendees, markAttendance } from '../../src/modules/safety/trainings/attendances/service.js';
+import { issueCertificates } from '../../src/modules/safety/trainings/certificates/service.js';
 import { saveTraining } from '../../src/modules/safety/trainings/service.js';
 import { saveTrainingTopic } from '../../src/modules/safety/trainings/topics/service.js';
 import { createAs, type Demo, type DemoUnitName, getRelativeInstant, writeAs } from './demo.js';
@@ -11,10 +12,10 @@ interface DemoTraining extends Omit<Schemas['TrainingFields'], 'plannedAt'> {
   absentName?: string;
 }
 
+const CERTIFICATION_DELAY_DAYS = 30;
 const BASIC = { topic: 'Temel İSG eğitimi', durationHours: 16, validMonths: 12, trainer: 'Elif Demir' };
 const PRODUCTION_UNITS: DemoUnitName[] = ['production', 'filling', 'tankFarm'];
 
-// Phones render certificates, so the past trainings are held and wait for theirs.
 async function seedTraining(demo: Demo, { dayOffset, unitNames, absentName, ...fields }: DemoTraining): Promise<void> {
   const plannedAt = getRelativeInstant(dayOffset, '09:00');
   const id = await createAs(demo, 'safety', saveTraining, { ...fields, plannedAt });
@@ -24,6 +25,8 @@ async function seedTraining(demo: Demo, { dayOffset, unitNames, absentName, ...f
     if (dayOffset >= 0) await addAttendees(context, id, { personIds });
     else await markAttendance(context, id, { personIds, present: true });
     if (absentId) await markAttendance(context, id, { personIds: [absentId], present: false });
+    // This assigns the numbers. The PDFs are rendered by a phone.
+    if (dayOffset < -CERTIFICATION_DELAY_DAYS) await issueCertificates(context, id);
   });
 }
 

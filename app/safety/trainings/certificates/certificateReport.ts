@@ -13,7 +13,8 @@ const DATE_PATTERN = 'D MMMM YYYY';
 const MAX_SHORT_NAME_LENGTH = 40;
 
 const STYLE = buildHtml`<style>
-  h1 { margin-top: 14pt; font-size: 22pt; letter-spacing: 2pt; text-transform: uppercase; color: var(--accent); }
+  body { display: flex; flex-direction: column; min-height: 490pt; }
+  h1 { margin-top: auto; padding-top: 8pt; font-size: 22pt; letter-spacing: 2pt; text-transform: uppercase; color: var(--accent); }
   h1, h1 + div, .holder { text-align: center; }
   .holder { margin: 12pt 0; font-size: 11pt; }
   .holder .name { font-family: Georgia, 'Noto Serif', serif; font-weight: bold; line-height: 1.2; }
@@ -22,7 +23,7 @@ const STYLE = buildHtml`<style>
   .details { display: grid; grid-template-columns: repeat(4, 1fr); gap: 6pt 12pt; padding: 9pt 12pt; border: 1pt solid var(--accent); border-radius: 6pt; }
   .details .muted, .contents { font-size: 8pt; }
   .contents { margin: 6pt 12pt 0; }
-  .signatures { margin: 40pt 80pt 0; gap: 80pt; }
+  .signatures { margin: auto 80pt 0; padding-top: 36pt; gap: 80pt; }
 </style>`;
 
 export function getCertificateFileName({ person, certificateNo }: Attendee): string {

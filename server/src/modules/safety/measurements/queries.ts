@@ -11,7 +11,7 @@ import {
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
 import type { DeadlineSource } from '../../manifest.js';
-import { isNewestInSeries, type Series } from '../series/queries.js';
+import { isNewestInSeries, selectNewestInSeries, type Series } from '../series/queries.js';
 
 const STANDARD_KIND_LABELS = {
   noise: { en: 'Noise measurement', tr: 'Gürültü ölçümü' },
@@ -64,9 +64,8 @@ export const measurementDeadlineSources: DeadlineSource[] = [
 export async function listOverdueMeasurementIds({ database, member }: ReadContext, today: string): Promise<string[]> {
   if (!member.modules.includes('safety')) return [];
   const rows = await database.listRows<{ id: string }>(sql`
-    SELECT id FROM measurements
-    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND next_due_at < ${today}
-      AND ${isNewestInSeries(measurementSeries)}`);
+    SELECT id FROM (${selectNewestInSeries(measurementSeries, member.orgId)}) AS newest
+    WHERE ${isInScope(member, sql`unit_id`)} AND next_due_at < ${today}`);
   return rows.map((row) => row.id);
 }
 

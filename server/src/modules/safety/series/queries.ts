@@ -22,7 +22,16 @@ function getSortKey({ dateColumn }: Series, alias: string): Sql {
   return raw(`(${alias}.${dateColumn}, ${alias}.created_at, ${alias}.id)`);
 }
 
-/** SQL condition on a row of the series' table. */
+/** The newest row of each of the organization's series, found with one sort. */
+export function selectNewestInSeries(series: Series, orgId: string): Sql {
+  const { table } = series.type;
+  const columns = raw(['unit_id', ...series.keyColumns].join(', '));
+  return sql`
+    SELECT DISTINCT ON (${columns}) * FROM ${raw(table)} WHERE org_id = ${orgId}
+    ORDER BY ${columns}, ${getSortKey(series, table)} DESC`;
+}
+
+/** SQL condition for single rows of the series' table. Over a whole table it is quadratic. */
 export function isNewestInSeries(series: Series): Sql {
   return sql`NOT EXISTS (
     SELECT FROM ${raw(series.type.table)} AS other
