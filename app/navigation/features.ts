@@ -1,10 +1,12 @@
 import { actionsFeature } from '@/app/actions/manifest';
+import { approvalsFeature } from '@/app/approvals/manifest';
 import { auditLogFeature } from '@/app/auditLog/manifest';
 import { auditsFeature } from '@/app/audits/manifest';
 import { brandFeature } from '@/app/brand/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
 import { hazmatFeature } from '@/app/hazmat/manifest';
+import { hrFeature } from '@/app/hr/manifest';
 import { inboxFeature } from '@/app/inbox/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { menusFeature } from '@/app/menus/manifest';
@@ -27,12 +29,14 @@ import type { FeatureManifest } from '@/types/features';
 
 export const FEATURES: FeatureManifest[] = [
   actionsFeature,
+  approvalsFeature,
   auditLogFeature,
   auditsFeature,
   brandFeature,
   dashboardFeature,
   documentsFeature,
   hazmatFeature,
+  hrFeature,
   inboxFeature,
   incidentsFeature,
   menusFeature,

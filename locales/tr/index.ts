@@ -1,5 +1,6 @@
 import { actions } from './actions';
 import { analyses } from './analyses';
+import { approvals } from './approvals';
 import { auditLog } from './auditLog';
 import { audits } from './audits';
 import { auth } from './auth';
@@ -13,6 +14,7 @@ import { emergency } from './emergency';
 import { firms } from './firms';
 import { hazmat } from './hazmat';
 import { health } from './health';
+import { hr } from './hr';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
 import { instructions } from './instructions';
@@ -31,6 +33,7 @@ import { shell } from './shell';
 import { signature } from './signature';
 import { sync } from './sync';
 import { tasks } from './tasks';
+import { termination } from './termination';
 import { trainings } from './trainings';
 import { visits } from './visits';
 import { workPlan } from './workPlan';
@@ -38,6 +41,7 @@ import { workPlan } from './workPlan';
 export const tr = {
   actions,
   analyses,
+  approvals,
   auditLog,
   audits,
   auth,
@@ -51,6 +55,7 @@ export const tr = {
   firms,
   hazmat,
   health,
+  hr,
   inbox,
   incidents,
   instructions,
@@ -69,6 +74,7 @@ export const tr = {
   signature,
   sync,
   tasks,
+  termination,
   trainings,
   visits,
   workPlan,

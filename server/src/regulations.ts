@@ -12,6 +12,18 @@ export const REGULATIONS: Schemas['Regulations'] = {
     reducedMultiplierUnNumbers: ['0081', '0082', '0084', '0241', '0331', '0332', '0482', '1005', '1017'],
   },
 
+  // Notice: Law 4857, article 17. Exit notice: Law 5510.
+  employment: {
+    noticePeriods: [
+      { minServiceMonths: 0, weeks: 2 },
+      { minServiceMonths: 6, weeks: 4 },
+      { minServiceMonths: 18, weeks: 6 },
+      { minServiceMonths: 36, weeks: 8 },
+    ],
+    noticeReasons: ['resignation', 'dismissal'],
+    exitNoticeDays: 10,
+  },
+
   // Law 5510, article 13.
   accidentNoticeBusinessDays: 3,
 

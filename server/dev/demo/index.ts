@@ -7,6 +7,7 @@ import { seedBrand } from './brand.js';
 import { seedEmergency } from './emergency.js';
 import { seedHazmat } from './hazmat.js';
 import { seedHealth } from './health.js';
+import { seedHr } from './hr.js';
 import { seedIncidents } from './incidents.js';
 import { seedMeasurements } from './measurements.js';
 import { seedOrganizations } from './organizations.js';
@@ -34,6 +35,7 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedResponsibilities(demo);
   await seedVisits(demo);
   await seedTasks(demo);
+  await seedHr(demo);
   await seedHazmat(demo);
   await seedHealth(demo);
 }

@@ -1,4 +1,5 @@
 import { actionsManifest } from './actions/manifest.js';
+import { approvalsManifest } from './approvals/manifest.js';
 import { auditsManifest } from './audits/manifest.js';
 import { brandManifest } from './brand/manifest.js';
 import { coreManifest } from './core-manifest.js';
@@ -6,6 +7,7 @@ import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
 import { hazmatManifest } from './hazmat/manifest.js';
 import { healthManifest } from './health/manifest.js';
+import { hrManifest } from './hr/manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
 import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
@@ -23,6 +25,7 @@ import type { ModuleManifest } from './manifest.js';
 
 export const MANIFESTS: ModuleManifest[] = [
   actionsManifest,
+  approvalsManifest,
   auditsManifest,
   brandManifest,
   coreManifest,
@@ -30,6 +33,7 @@ export const MANIFESTS: ModuleManifest[] = [
   documentsManifest,
   hazmatManifest,
   healthManifest,
+  hrManifest,
   incidentsManifest,
   maintenanceManifest,
   notificationsManifest,

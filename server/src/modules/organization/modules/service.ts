@@ -1,8 +1,9 @@
 import { requirePermission } from '../../../access/permissions.js';
 import type { ModuleName, Schemas } from '../../../api.js';
-import { ValidationError } from '../../../http/errors.js';
+import { ConflictError, ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { applyCommand, getRecord } from '../../../sync/records.js';
+import { countPendingRequests } from '../../approvals/requests/queries.js';
 import { organizationType } from '../profile/queries.js';
 import { updateModules } from './queries.js';
 
@@ -23,6 +24,9 @@ export async function configureModule(
   if (requiresSignature && !SIGNABLE_MODULES.includes(module)) {
     const message = `module ${module} has no approvals to sign`;
     throw new ValidationError({ field: 'requiresSignature', code: 'invalid', message });
+  }
+  if (module === 'approvals' && isEnabled === false && (await countPendingRequests(context)) > 0) {
+    throw new ConflictError('approvals_pending', 'Module approvals has pending requests.');
   }
 
   const organization = await getRecord(context, organizationType, context.member.orgId);

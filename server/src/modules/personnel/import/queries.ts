@@ -26,7 +26,9 @@ export function listPeopleByNationalIds(
   return database.listRows(sql`
     SELECT id, unit_id AS "unitId", full_name AS "fullName", national_id AS "nationalId", job_title AS "jobTitle",
       hire_date AS "hireDate", birth_date AS "birthDate", phone, email,
-      status = 'terminationPending' AND termination_date IS NULL AS "hasPendingRequest"
+      id IN (
+        SELECT person_id FROM approval_requests WHERE org_id = ${member.orgId} AND status = 'pending' AND person_id IS NOT NULL
+      ) AS "hasPendingRequest"
     FROM people
     WHERE org_id = ${member.orgId} AND national_id = ANY (${nationalIds})`);
 }

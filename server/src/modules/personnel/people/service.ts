@@ -15,6 +15,7 @@ import {
   saveRecord,
 } from '../../../sync/records.js';
 import { normalizeEmail } from '../../../utils/text.js';
+import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
 import { splitPersonEvent } from './audit.js';
 import {
   type Employment,
@@ -55,6 +56,7 @@ export async function savePerson(
     id,
     input,
     async (edit, existing) => {
+      if (existing) await requireNoPendingRequest(context, id);
       const holderId = await findPersonIdByNationalId(context, input.nationalId);
       if (holderId && holderId !== id) throw createNationalIdTakenError();
       await upsertPerson(context, edit, normalizePersonFields(input), 'active');

@@ -1,0 +1,84 @@
+import { translate as t } from '@/locales/i18n';
+import { expect, test } from '../support/fixtures';
+import { captureReport, captureScreen, signInToDemo } from '../support/screenshots';
+
+test('postings, pipeline, candidates and offers', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'hr');
+  await phone.openTile('hr', t('hr.postings.title'));
+  await captureScreen(phone, 'hr-01-postings');
+  await phone.tap('Proses teknisyeni');
+  await phone.tap(t('hr.applications.stages.interview'));
+  await expect(phone.getControl(t('hr.applications.stages.interview'))).toBeChecked();
+  await captureScreen(phone, 'hr-02-pipeline');
+  await phone.tap(t('common.moreActions', { title: 'Zeynep Arslan' }));
+  await captureScreen(phone, 'hr-03-card-menu');
+  await phone.chooseInSheet(t('hr.applications.reject'));
+  await phone.tapInSheet(t('hr.applications.rejectionReasons.salary'));
+  await captureScreen(phone, 'hr-04-rejection');
+  await phone.chooseInSheet(t('common.dismiss'));
+  await phone.tap('Zeynep Arslan');
+  await captureScreen(phone, 'hr-05-application');
+  await phone.goBack();
+  await phone.chooseAction(t('hr.postings.showDetails'));
+  await captureScreen(phone, 'hr-06-posting');
+  await phone.goBack();
+
+  await phone.openTile('hr', t('hr.candidates.title'));
+  await captureScreen(phone, 'hr-07-candidates');
+  await phone.fillField(t('hr.candidates.search'), 'irem');
+  await phone.tap('İrem Şahin');
+  await captureScreen(phone, 'hr-08-candidate');
+  await phone.goBack();
+  await phone.goBack();
+  await captureScreen(phone, 'hr-09-menu');
+  await phone.tap(t('hr.interviews.title'));
+  await captureScreen(phone, 'hr-10-interviews');
+  await phone.goBack();
+
+  await phone.tap(t('hr.offers.title'));
+  await captureScreen(phone, 'hr-11-offers');
+  await phone.tap('Deniz Karaca');
+  await captureScreen(phone, 'hr-12-offer');
+  const letter = await captureReport(phone, 'hr-offer-letter', () => phone.tap(t('hr.offers.shareLetter')));
+  expect(letter).toMatch(/Marmara Kimya[^]*Deniz Karaca[^]*₺62.500.00/);
+});
+
+test('recruitment forms', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  await api.createRecord(admin, 'units', { name: 'Üretim', type: 'department' });
+  await api.createRecord(admin, 'candidates', { fullName: 'Zeynep Arslan', phone: '+90 555 000 01 10' });
+  const phone = await openPhone(await api.createMember(admin, 'hr'));
+  await phone.openTile('hr', t('hr.postings.title'));
+  await captureScreen(phone, 'hr-13-no-postings');
+  await phone.tap(t('hr.postings.add'));
+  await phone.fillField(t('hr.postings.fields.title'), 'Proses teknisyeni');
+  await phone.selectOption(t('common.unit'), 'Üretim');
+  await captureScreen(phone, 'hr-14-posting-form');
+  await phone.tap(t('common.save'));
+  await phone.tap(t('hr.postings.open'));
+  await phone.tap(t('hr.postings.showBoard'));
+  await phone.tap(t('hr.applications.add'));
+  await captureScreen(phone, 'hr-15-candidate-picker');
+  await phone.chooseInSheet(t('hr.candidates.add'));
+  await phone.fillField(t('hr.candidates.fields.fullName'), 'Zehra Arslan');
+  await phone.fillField(t('hr.candidates.fields.phone'), '05550000110');
+  await expect(phone.getText(t('hr.candidates.duplicate.phone', { name: 'Zeynep Arslan' }))).toBeVisible();
+  await captureScreen(phone, 'hr-16-candidate-form');
+  await phone.tap(t('common.save'));
+
+  await phone.tap('Zehra Arslan');
+  await expect(phone.getText(t('hr.applications.appliedOn'))).toBeVisible();
+  await phone.chooseAction(t('hr.applications.moveTo.offer'));
+  await phone.tap(t('hr.offers.add'));
+  await phone.fillField(t('hr.offers.fields.salary'), '52500,75');
+  await captureScreen(phone, 'hr-17-offer-form');
+  await phone.tap(t('common.save'));
+  await expect(phone.getControl(t('approvals.submit'))).toBeEnabled();
+  await phone.goBack();
+  await phone.chooseAction(t('hr.hire.start'));
+  await phone.fillField(t('people.fields.nationalId'), '10000000146');
+  await captureScreen(phone, 'hr-18-hire-form');
+  await phone.tap(t('approvals.submit'));
+  await expect(phone.getText(t('approvals.waitingFor', { name: admin.name }))).toBeVisible();
+  await captureScreen(phone, 'hr-19-locked-application');
+});

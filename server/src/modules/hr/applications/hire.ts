@@ -1,0 +1,116 @@
+import { requireWritableUnit } from '../../../access/scope.js';
+import type { Schemas } from '../../../api.js';
+import { ConflictError, ValidationError } from '../../../http/errors.js';
+import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import { applyCommand, getRecord } from '../../../sync/records.js';
+import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
+import { type ApprovalOutcomes, type RequestedChange, submitForApproval } from '../../approvals/requests/submission.js';
+import { createDocument } from '../../documents/service.js';
+import { personType } from '../../personnel/people/queries.js';
+import { changeEmployment, findOrCreateCandidatePerson } from '../../personnel/people/service.js';
+import { candidateType } from '../candidates/queries.js';
+import { createHireTasks } from '../follow-up-tasks.js';
+import { findCurrentOffer } from '../offers/queries.js';
+import { postingType } from '../postings/queries.js';
+import { applicationType, updateApplicationPerson, updateApplicationStage } from './queries.js';
+import { getChangeableApplication } from './service.js';
+
+type Application = Schemas['Application'];
+
+const CV_DOCUMENT_NAMES = { en: 'CV', tr: 'Özgeçmiş' };
+
+function getHiredPerson(context: ReadContext, { personId, subjectId }: RequestedChange): Promise<Schemas['Person']> {
+  if (!personId) throw new Error(`The hire request of application ${subjectId} has no personId.`);
+  return getRecord(context, personType, personId);
+}
+
+export const hireOutcomes: ApprovalOutcomes = {
+  async applyChange(context, change) {
+    const { subjectId, unitId, jobTitle, effectiveDate } = change;
+    const person = await getHiredPerson(context, change);
+    await changeEmployment(context, person.id, {
+      status: 'active',
+      terminationDate: null,
+      hireDate: effectiveDate,
+      unitId,
+      jobTitle,
+    });
+
+    const application = await getRecord(context, applicationType, subjectId);
+    await applyCommand(context, applicationType, application, 'hire', () =>
+      updateApplicationStage(context, subjectId, 'hired'),
+    );
+
+    const { cvUrl } = await getRecord(context, candidateType, application.candidateId);
+    const name = CV_DOCUMENT_NAMES[context.member.language];
+    if (cvUrl) await createDocument(context, { ownerType: 'person', ownerId: person.id, name, url: cvUrl });
+    await createHireTasks(context, change);
+  },
+
+  async restoreSubject(context, change) {
+    const person = await getHiredPerson(context, change);
+    const isFormerEmployee = person.terminationDate !== null;
+    if (isFormerEmployee) await changeEmployment(context, person.id, { status: 'terminated' });
+  },
+};
+
+/** Resolves to the file that an earlier request opened, a former employee's file, or a new one. */
+async function openPersonnelFile(
+  context: WriteContext,
+  application: Application,
+  input: Schemas['HireInput'],
+): Promise<Schemas['Person']> {
+  const linkedPerson = application.personId && (await getRecord(context, personType, application.personId));
+  if (linkedPerson && linkedPerson.status === 'candidate') return linkedPerson;
+
+  const { nationalId } = input;
+  if (!nationalId)
+    throw new ValidationError({
+      field: 'nationalId',
+      code: 'required',
+      message: 'is required for a new personnel file',
+    });
+  const { fullName, phone, email } = await getRecord(context, candidateType, application.candidateId);
+  const person = await findOrCreateCandidatePerson(context, { ...input, nationalId, fullName, phone, email });
+  return person.status === 'candidate' ? person : changeEmployment(context, person.id, { status: 'candidate' });
+}
+
+export async function requestHire(
+  context: WriteContext,
+  id: string,
+  input: Schemas['HireInput'],
+): Promise<Application> {
+  const application = await getChangeableApplication(context, id);
+  if (application.stage !== 'offer') {
+    throw new ConflictError(
+      'application_not_at_offer',
+      `Application ${id} has stage ${application.stage}; expected offer.`,
+    );
+  }
+  const posting = await getRecord(context, postingType, application.postingId);
+  const unitId = input.unitId ?? posting.unitId;
+  const jobTitle = (input.jobTitle ?? posting.title).trim();
+  const hireDate = input.hireDate ?? (await findCurrentOffer(context, id))?.startAt;
+  await requireWritableUnit(context, unitId);
+  if (!hireDate)
+    throw new ValidationError({ field: 'hireDate', code: 'required', message: 'is required without an offer' });
+
+  const person = await openPersonnelFile(context, application, { ...input, unitId, jobTitle, hireDate });
+  await requireNoPendingRequest(context, person.id);
+  await applyCommand(context, applicationType, application, 'requestHire', () =>
+    updateApplicationPerson(context, id, person.id),
+  );
+  await submitForApproval(context, hireOutcomes, {
+    kind: 'hire',
+    subjectId: id,
+    subjectName: person.fullName,
+    applicationId: id,
+    personId: person.id,
+    unitId,
+    jobTitle,
+    effectiveDate: hireDate,
+    offerTerms: null,
+    termination: null,
+  });
+  return getRecord(context, applicationType, id);
+}
