@@ -7,6 +7,8 @@ export interface RecordType<Entity extends ApiRecord = ApiRecord> {
   table: string;
   /** The records that `selectVisible` depends on, each with the column of `table` that holds its id. */
   parents?: { type: RecordTypeName; column: string }[];
+  /** A file that is attached to a record of this type cannot be attached to a record of another type. */
+  hasExclusiveFiles?: boolean;
   /**
    * Selects, in the API's shape, every record of the organization that `member` may read. It is the type's only
    * definition of visibility: the feed, writes, notifications and file downloads narrow it by id.

@@ -68,6 +68,10 @@ async function canAttachFile(
   type: RecordType,
   recordId: string,
 ): Promise<boolean> {
+  const isHeldExclusively = file.attachments.some(
+    ({ recordType }) => recordType !== type.name && context.registry.recordTypes.get(recordType)?.hasExclusiveFiles,
+  );
+  if (isHeldExclusively) return false;
   // An offline edit can still list a file that a concurrent edit removed from the same record.
   const wasAttached = file.detachedFrom === `${type.name}:${recordId}`;
   return wasAttached || file.uploadedBy === context.member.userId || canReadFile(context, file);

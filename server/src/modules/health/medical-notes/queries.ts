@@ -16,6 +16,7 @@ export const medicalNoteType: RecordType<Schemas['MedicalNote']> = {
   name: 'medicalNote',
   table: 'medical_notes',
   parents: [{ type: 'person', column: 'person_id' }],
+  hasExclusiveFiles: true,
   getTitle: () => '',
   // The system user has every permission, and what a job produces can reach an admin.
   selectVisible: (member) => sql`

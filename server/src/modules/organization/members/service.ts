@@ -11,6 +11,7 @@ import { applyCommand, createRecordEdit, getRecord, type Saved, saveRecord } fro
 import { executeWrite } from '../../../sync/write-path.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import { findOrCreateUser, type NewUser } from '../../accounts/account/queries.js';
+import { notifyPhysiciansOfAppointment, requireOtherAppointee } from '../../health/physician-appointment.js';
 import { personType } from '../../personnel/people/queries.js';
 import { firmType } from '../firms/queries.js';
 import { invitationMailJob } from './invitation-mail.js';
@@ -86,6 +87,7 @@ export async function inviteMember(
   const { email, name, ...fields } = input;
   const member = await addMember(context, { email, name, language: context.member.language }, fields);
   await enqueueJob(context, invitationMailJob, member.id);
+  if (member.role === 'physician') await notifyPhysiciansOfAppointment(context, member);
   return member;
 }
 
@@ -99,7 +101,13 @@ export async function saveMember(
   await requireValidAccess(context, input, member);
   if (input.role !== 'admin') await requireOtherAdmin(context, member);
   context.accessChangedUserIds.push(id);
-  return saveRecord(context, memberType, id, input, (edit) => updateMembership(context, edit, input));
+  return saveRecord(context, memberType, id, input, async (edit) => {
+    if (input.role === 'physician' && member.role !== 'physician') {
+      requireOtherAppointee(context, member);
+      await notifyPhysiciansOfAppointment(context, member);
+    }
+    await updateMembership(context, edit, input);
+  });
 }
 
 export async function resendInvitation(context: WriteContext, id: string): Promise<Schemas['Member']> {
