@@ -65,6 +65,8 @@ export function buildIncidentSave(target: EditTarget<'incident'>, fields: Schema
       lng: null,
       photoUrls: [],
       lostDays: 0,
+      isFatal: false,
+      incapacityDegree: 0,
       personId: null,
       injury: null,
       witnesses: null,

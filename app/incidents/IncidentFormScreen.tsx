@@ -10,6 +10,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { PersonField } from '@/components/form/PersonField';
 import { PhotoField } from '@/components/form/PhotoField';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -22,7 +23,7 @@ import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { INCIDENT_TYPES } from './appearance';
 
-const NO_INJURY = { personId: null, injury: null, lostDays: 0 };
+const NO_INJURY = { personId: null, injury: null, lostDays: 0, isFatal: false, incapacityDegree: 0 };
 
 interface Props {
   title: string;
@@ -99,15 +100,29 @@ function IncidentForm({ title, target, initialType }: Props): ReactElement {
         <UnitField control={control} name="unitId" />
       </FieldRow>
       <LocationField hasCoordinates={hasCoordinates} shouldLocateOnOpen={isBlank} onChange={setCoordinates} />
-      <MoreDetails control={control} names={['lostDays', 'witnesses']} isInitiallyOpen={target.existing !== null}>
+      <MoreDetails
+        control={control}
+        names={['lostDays', 'incapacityDegree', 'witnesses']}
+        isInitiallyOpen={target.existing !== null}
+      >
         {isAccident && (
-          <NumberField
-            control={control}
-            name="lostDays"
-            kind="integer"
-            label={t('incidents.fields.lostDays')}
-            selectTextOnFocus
-          />
+          <>
+            <NumberField
+              control={control}
+              name="lostDays"
+              kind="integer"
+              label={t('incidents.fields.lostDays')}
+              selectTextOnFocus
+            />
+            <NumberField
+              control={control}
+              name="incapacityDegree"
+              kind="decimal"
+              label={t('incidents.fields.incapacityDegree')}
+              selectTextOnFocus
+            />
+            <SwitchField control={control} name="isFatal" label={t('incidents.fields.isFatal')} />
+          </>
         )}
         <TextField
           control={control}

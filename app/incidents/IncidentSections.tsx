@@ -57,6 +57,10 @@ export function InjurySection({ incident }: Props): ReactElement {
         )}
         <FactRow label={t('incidents.fields.injury')} value={incident.injury} />
         <FactRow label={t('incidents.fields.lostDays')} value={formatNumber(incident.lostDays)} />
+        {incident.incapacityDegree > 0 && (
+          <FactRow label={t('incidents.fields.incapacityDegree')} value={formatNumber(incident.incapacityDegree)} />
+        )}
+        {incident.isFatal && <FactRow label={t('incidents.fields.isFatal')} value={t('common.yes')} />}
       </RowGroup>
     </>
   );

@@ -14,7 +14,7 @@ import {
   renderSignatureLines,
   type Report,
 } from '@/services/reports/layout';
-import { formatCoordinates, formatDate } from '@/utils/format';
+import { formatCoordinates, formatDate, formatNumber } from '@/utils/format';
 import { STATUS_TONES } from './appearance';
 
 function renderAccidentSections(incident: Incident, person: Person | null): Content {
@@ -24,6 +24,8 @@ function renderAccidentSections(incident: Incident, person: Person | null): Cont
     [t('people.fields.jobTitle'), person?.jobTitle],
     [t('incidents.fields.injury'), incident.injury],
     [t('incidents.fields.lostDays'), incident.lostDays],
+    [t('incidents.fields.incapacityDegree'), incident.incapacityDegree > 0 && formatNumber(incident.incapacityDegree)],
+    [t('incidents.fields.isFatal'), incident.isFatal && t('common.yes')],
   ]);
   const noticeFacts = renderFacts([
     [t('incidents.fields.sgkDueAt'), sgkDueAt && formatDate(sgkDueAt)],

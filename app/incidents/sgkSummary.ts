@@ -20,6 +20,7 @@ export async function buildSgkSummary(replica: Replica, incident: Incident): Pro
     [t('common.unit'), unit?.name],
     [t('incidents.fields.injury'), incident.injury],
     [t('incidents.fields.lostDays'), incident.lostDays],
+    [t('incidents.fields.isFatal'), incident.isFatal && t('common.yes')],
     [t('incidents.fields.witnesses'), incident.witnesses],
     [t('incidents.description'), incident.description],
   ];

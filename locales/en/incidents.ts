@@ -24,6 +24,8 @@ const fields = {
   lat: 'Latitude',
   lng: 'Longitude',
   lostDays: 'Lost days',
+  incapacityDegree: 'Permanent incapacity (%)',
+  isFatal: 'Fatal accident',
   personId: 'Injured person',
   injury: 'Injury',
   witnesses: 'Witnesses',

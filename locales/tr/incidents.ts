@@ -26,6 +26,8 @@ const fields = {
   lat: 'Enlem',
   lng: 'Boylam',
   lostDays: 'Kayıp iş günü',
+  incapacityDegree: 'Sürekli iş göremezlik derecesi (%)',
+  isFatal: 'Ölümlü iş kazası',
   personId: 'Kazazede',
   injury: 'Yaralanma',
   witnesses: 'Tanıklar',

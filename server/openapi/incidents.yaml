@@ -130,6 +130,8 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
         photoUrls: { $ref: '#/components/schemas/PhotoUrls' }
         lostDays: { type: integer, minimum: 0, maximum: 7500 }
+        isFatal: { type: boolean }
+        incapacityDegree: { type: number, minimum: 0, maximum: 100, description: 'Permanent incapacity, in percent.' }
         personId: { $ref: '#/components/schemas/NullableId' }
         injury: { $ref: '#/components/schemas/NullableShortText' }
         witnesses: { type: [string, 'null'], maxLength: 2000 }
@@ -139,7 +141,7 @@ components:
       allOf: [$ref: '#/components/schemas/EditMetadata', $ref: '#/components/schemas/IncidentFields']
     Incident:
       type: object
-      required: [unitId, lat, lng, photoUrls, lostDays, personId, injury, witnesses]
+      required: [unitId, lat, lng, photoUrls, lostDays, isFatal, incapacityDegree, personId, injury, witnesses]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
         - $ref: '#/components/schemas/IncidentFields'

@@ -28,6 +28,7 @@ export const incidentType: RecordType<Schemas['Incident']> = {
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('incidents')}, unit_id AS "unitId", type, format_instant(occurred_at) AS "occurredAt",
       description, lat, lng, photo_urls AS "photoUrls", lost_days AS "lostDays", person_id AS "personId", injury,
+      is_fatal AS "isFatal", incapacity_degree AS "incapacityDegree",
       witnesses, status, root_cause AS "rootCause", root_cause_category AS "rootCauseCategory",
       investigation_notes AS "investigationNotes", investigated_by AS "investigatedBy",
       format_instant(closed_at) AS "closedAt", sgk_due_at AS "sgkDueAt", sgk_reference AS "sgkReference",
@@ -65,14 +66,15 @@ export async function upsertIncident(
 ): Promise<void> {
   await database.execute(sql`
     INSERT INTO incidents (${EDIT_COLUMNS}, unit_id, type, occurred_at, description, lat, lng, photo_urls, lost_days,
-      person_id, injury, witnesses, sgk_due_at)
+      person_id, injury, is_fatal, incapacity_degree, witnesses, sgk_due_at)
     VALUES (${listEditValues(edit)}, ${fields.unitId}, ${fields.type}, ${fields.occurredAt}, ${fields.description},
       ${fields.lat}, ${fields.lng}, ${fields.photoUrls ?? []}, ${fields.lostDays ?? 0}, ${fields.personId},
-      ${fields.injury}, ${fields.witnesses}, ${fields.sgkDueAt})
+      ${fields.injury}, ${fields.isFatal ?? false}, ${fields.incapacityDegree ?? 0}, ${fields.witnesses}, ${fields.sgkDueAt})
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, unit_id = excluded.unit_id, type = excluded.type,
       occurred_at = excluded.occurred_at, description = excluded.description, lat = excluded.lat, lng = excluded.lng,
       photo_urls = excluded.photo_urls, lost_days = excluded.lost_days, person_id = excluded.person_id,
-      injury = excluded.injury, witnesses = excluded.witnesses, sgk_due_at = excluded.sgk_due_at`);
+      injury = excluded.injury, is_fatal = excluded.is_fatal, incapacity_degree = excluded.incapacity_degree,
+      witnesses = excluded.witnesses, sgk_due_at = excluded.sgk_due_at`);
 }
 
 export async function updateInvestigation(

@@ -20,6 +20,8 @@ export default {
           injury: 'Cut',
           witnesses: 'Ali Güler',
           lostDays: 2,
+          isFatal: false,
+          incapacityDegree: 12.5,
           unitId,
           photoUrls: [await owner.uploadFile()],
         },
