@@ -83,7 +83,7 @@ export function QuestionCard({ form, path, question, number, onAddPhoto }: Props
         </Row>
       )}
       {isExpanded && (
-        <Row isWrapping style={styles.tools}>
+        <Row isWrapping gap="xl" style={styles.tools}>
           <TextButton icon="create-outline" label={t('audits.note')} onPress={() => setIsEditingNote(!isEditingNote)} />
           <TextButton icon="camera-outline" label={t('audits.photo')} onPress={onAddPhoto} />
           <TextButton icon="add-circle-outline" label={t('audits.action')} onPress={openAction} />
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   // The touch targets extend into the card's padding.
   expandButton: { margin: -SPACING.md },
-  tools: { columnGap: SPACING.xl, marginVertical: -SPACING.sm },
+  tools: { marginVertical: -SPACING.sm },
   photos: { flexShrink: 1 },
   action: { flexGrow: 1, flexBasis: 180 },
 });

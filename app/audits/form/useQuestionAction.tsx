@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { NewActionSheet } from '@/components/actions/NewActionSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useRecordLinks } from '@/hooks/useContributions';
 import { useRecord } from '@/hooks/useReplicaQuery';
 import type { Schemas } from '@/types/api';
 import type { AuditForm, QuestionPath } from './auditForm';
@@ -22,7 +21,6 @@ export function useQuestionAction(
   { actionId }: Schemas['AuditQuestion'],
 ): QuestionAction {
   const navigation = useAppNavigation();
-  const findLink = useRecordLinks();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [newActions, unitId] = useWatch({ control: form.control, name: ['actions', 'unitId'] });
   const newAction = newActions.find(({ id }) => id === actionId);
@@ -37,7 +35,8 @@ export function useQuestionAction(
 
   return {
     action: newAction ?? savedAction,
-    openAction: () => (savedAction ? findLink('action')?.open(navigation, savedAction.id) : setIsSheetOpen(true)),
+    openAction: () =>
+      savedAction ? navigation.navigate('ActionDetail', { id: savedAction.id }) : setIsSheetOpen(true),
     sheet: (
       <NewActionSheet
         isVisible={isSheetOpen}
