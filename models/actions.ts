@@ -16,7 +16,7 @@ export type ActionView = 'active' | 'overdue' | 'mine' | 'toVerify' | 'verified'
 
 /** The record that an action is raised from. */
 export interface ActionSource {
-  module: Schemas['ActionModule'];
+  module: Schemas['ServiceModule'];
   sourceType: NonNullable<Schemas['ActionSourceType']>;
   sourceId: string;
   unitId: string | null;
@@ -24,7 +24,7 @@ export interface ActionSource {
 
 interface ActionScope {
   /** Both modules if absent. */
-  module?: Schemas['ActionModule'];
+  module?: Schemas['ServiceModule'];
   /** Includes the units below it. */
   unitId?: string | null;
 }

@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { translate } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
-import type { LocalRecord, Schemas } from '@/types/api';
+import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { getToday } from '@/utils/dates';
 import { type ActionSource, buildActionOverlay, listSourceActions } from './actions';
 import { calculateAuditScore, countAnswers } from './auditAnswers';
@@ -10,10 +10,9 @@ import { findDashboard } from './dashboard';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Audit = LocalRecord<'audit'>;
-export type AuditModule = Schemas['AuditModule'];
 
 export interface AuditFilter {
-  module: AuditModule;
+  module: ServiceModule;
   status: 'all' | 'overdue' | Audit['result'];
   search: string;
 }
@@ -29,7 +28,7 @@ export const NEW_AUDIT_DRAFT_PREFIX = 'audit:new:';
 const AUDITS: Collection<'audit'> = { type: 'audit', path: '/audits' };
 const NEWEST_FIRST = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC`;
 
-function buildCondition(module: AuditModule, status: AuditFilter['status']): Sql {
+function buildCondition(module: ServiceModule, status: AuditFilter['status']): Sql {
   const isInModule = sql`body ->> 'module' = ${module}`;
   if (status === 'all') return isInModule;
   if (status === 'overdue') return sql`${isInModule} AND body ->> 'isLatest' AND body ->> 'nextDueAt' < ${getToday()}`;
@@ -42,7 +41,7 @@ export function listAudits(replica: Replica, { module, status, search }: AuditFi
 
 export function countAuditsByStatus(
   replica: Replica,
-  module: AuditModule,
+  module: ServiceModule,
 ): Promise<Record<AuditFilter['status'], number>> {
   return replica.getRow(sql`
     SELECT count(*) AS "all", count(*) FILTER (WHERE ${buildCondition(module, 'overdue')}) AS overdue,

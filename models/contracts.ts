@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import sql from 'sql-template-tag';
 import type { Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
-import type { LocalRecord, Schemas } from '@/types/api';
+import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { addToDate } from '@/utils/dates';
 import { countPeople } from './people';
 import { formatFieldValue } from './recordText';
@@ -10,7 +10,6 @@ import { findHazardClassRules } from './regulations';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Contract = LocalRecord<'contract'>;
-export type ServiceModule = Schemas['ServiceModule'];
 type ContractTerms = Pick<Contract, 'startAt' | 'endAt' | 'monthlyMinutes' | 'deliveredMinutes'>;
 
 export interface MonthMinutes {

@@ -5,7 +5,7 @@ import type { Language, Schemas } from '@/types/api';
 
 const TEXTS: Record<Language, typeof english> = { en: english, tr: turkish };
 
-const STARTERS: { starterKey: keyof typeof english; module: Schemas['AuditModule']; intervalMonths: number }[] = [
+const STARTERS: { starterKey: keyof typeof english; module: Schemas['ServiceModule']; intervalMonths: number }[] = [
   { starterKey: 'general', module: 'safety', intervalMonths: 3 },
   { starterKey: 'fire', module: 'safety', intervalMonths: 1 },
   { starterKey: 'electrical', module: 'safety', intervalMonths: 6 },
@@ -18,7 +18,7 @@ const STARTERS: { starterKey: keyof typeof english; module: Schemas['AuditModule
 
 /** The checklists that ship with the app, in the user's language. Adding one stores an editable copy. */
 export function listStarterChecklists(
-  module: Schemas['AuditModule'],
+  module: Schemas['ServiceModule'],
 ): (Schemas['ChecklistFields'] & { starterKey: string })[] {
   return STARTERS.filter((starter) => starter.module === module).map((starter) => {
     const { name, sections } = TEXTS[getLanguage()][starter.starterKey];

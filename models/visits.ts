@@ -2,10 +2,9 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import { translate } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
-import type { LocalRecord, Schemas } from '@/types/api';
+import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { formatDate } from '@/utils/format';
 import { type ActionSource, buildActionOverlay } from './actions';
-import type { ServiceModule } from './contracts';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Visit = LocalRecord<'visit'>;

@@ -3,6 +3,7 @@ import type { components } from './api.generated';
 export type Schemas = components['schemas'];
 export type Language = Schemas['Language'];
 export type Permission = Schemas['Permission'];
+export type ServiceModule = Schemas['ServiceModule'];
 export type RecordTypeName = keyof Schemas['FeedRecords'];
 export type ApiRecord<Type extends RecordTypeName> = NonNullable<Schemas['FeedRecords'][Type]>[number];
 

@@ -6,7 +6,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { countActionsByView } from '@/models/actions';
 import type { Schemas } from '@/types/api';
 
-export function ActionsTile({ module }: { module: Schemas['ActionModule'] }): ReactElement {
+export function ActionsTile({ module }: { module: Schemas['ServiceModule'] }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const counts = useReplicaQuery(countActionsByView, { module }).data;

@@ -14,17 +14,17 @@ import { OwnActionsCard } from './OwnActionsCard';
 declare module '@/types/navigation' {
   interface RouteParameters {
     /** Both modules if `module` is absent. */
-    ActionList: { module?: Schemas['ActionModule']; view?: ActionView };
+    ActionList: { module?: Schemas['ServiceModule']; view?: ActionView };
     OverdueActionList: undefined;
     ActionDetail: { id: string } | { commentId: string };
-    ActionForm: { id?: string; module?: Schemas['ActionModule']; source?: ActionSource; description?: string };
+    ActionForm: { id?: string; module?: Schemas['ServiceModule']; source?: ActionSource; description?: string };
     ActionCompletionForm: { actionId: string };
     /** `id` to edit a comment, or `actionId` to add one. */
     ActionCommentForm: { id?: string; actionId?: string };
   }
 }
 
-function createTile(module: Schemas['ActionModule'], order: number): TileContribution {
+function createTile(module: Schemas['ServiceModule'], order: number): TileContribution {
   return {
     menu: module,
     order,

@@ -12,16 +12,16 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId, useMembership, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { type AuditModule, getAuditTitle, listAuditDrafts } from '@/models/audits';
+import { getAuditTitle, listAuditDrafts } from '@/models/audits';
 import { buildChecklistSave, listChecklists } from '@/models/checklists';
 import { listStarterChecklists } from '@/models/starterChecklists';
-import type { Schemas } from '@/types/api';
+import type { Schemas, ServiceModule } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { createId } from '@/utils/ids';
 import { joinParts } from '@/utils/text';
 import { describeChecklist, describeProgress } from './appearance';
 
-const MODULES: AuditModule[] = ['safety', 'hazmat'];
+const MODULES: ServiceModule[] = ['safety', 'hazmat'];
 
 export function AuditStartScreen({ navigation, route }: ScreenProps<'AuditStart'>): ReactElement {
   const t = useTranslate();

@@ -1,6 +1,5 @@
 import { Stack } from '@/components/screen/stack';
-import type { AuditModule } from '@/models/audits';
-import type { Permission, Schemas } from '@/types/api';
+import type { Permission, Schemas, ServiceModule } from '@/types/api';
 import type { FeatureManifest } from '@/types/features';
 import { AuditDetailScreen } from './AuditDetailScreen';
 import { AuditListScreen, OverdueAuditListScreen } from './AuditListScreen';
@@ -14,17 +13,17 @@ import { AuditEntryTile, AuditsTile } from './tiles';
 
 declare module '@/types/navigation' {
   interface RouteParameters {
-    AuditList: { module: AuditModule };
+    AuditList: { module: ServiceModule };
     OverdueAuditList: undefined;
-    AuditStart: { module?: AuditModule };
+    AuditStart: { module?: ServiceModule };
     AuditDetail: { id: string };
     /** `id` edits an audit and `draftKey` resumes one. The others prefill a new audit. */
     AuditForm: { id?: string; draftKey?: string } & Partial<
       Pick<Schemas['Audit'], 'module' | 'checklistId' | 'unitId' | 'title'>
     >;
-    ChecklistList: { module: AuditModule };
+    ChecklistList: { module: ServiceModule };
     ChecklistDetail: { id: string };
-    ChecklistForm: { id?: string; module?: AuditModule; starterKey?: string | null };
+    ChecklistForm: { id?: string; module?: ServiceModule; starterKey?: string | null };
   }
 }
 

@@ -3,9 +3,10 @@ import { MenuTile } from '@/components/ui/MenuTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { type AuditModule, countAuditsByStatus } from '@/models/audits';
+import { countAuditsByStatus } from '@/models/audits';
+import type { ServiceModule } from '@/types/api';
 
-export function AuditsTile({ module }: { module: AuditModule }): ReactElement {
+export function AuditsTile({ module }: { module: ServiceModule }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const counts = useReplicaQuery(countAuditsByStatus, module).data;

@@ -1,7 +1,7 @@
-import type { ServiceModule } from '@/models/contracts';
 import { findDraft } from '@/models/syncQueue';
 import { getVisitDraftKey, listVisits } from '@/models/visits';
 import type { Replica } from '@/services/database/replica';
+import type { ServiceModule } from '@/types/api';
 import type { FieldActivity } from '@/types/features';
 
 export async function listVisitActivities(

@@ -1,6 +1,6 @@
 import { Stack } from '@/components/screen/stack';
-import type { Contract, ServiceModule } from '@/models/contracts';
-import type { Schemas } from '@/types/api';
+import type { Contract } from '@/models/contracts';
+import type { Schemas, ServiceModule } from '@/types/api';
 import type { FeatureManifest } from '@/types/features';
 import { ContractDetailScreen } from './ContractDetailScreen';
 import { ContractFormScreen } from './ContractFormScreen';

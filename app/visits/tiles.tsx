@@ -3,9 +3,10 @@ import { MenuTile } from '@/components/ui/MenuTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { calculateMonthMinutes, listActiveContracts, type ServiceModule } from '@/models/contracts';
+import { calculateMonthMinutes, listActiveContracts } from '@/models/contracts';
 import { getExpiryState } from '@/models/expiry';
 import { countVisitsByView } from '@/models/visits';
+import type { ServiceModule } from '@/types/api';
 import { getToday } from '@/utils/dates';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { PickerOption } from '@/components/ui/PickerSheet';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
-import type { ServiceModule } from '@/models/contracts';
 import { listFirms } from '@/models/firms';
+import type { ServiceModule } from '@/types/api';
 
 /** The module's linked firms, and the selected one even if it is unlinked. Undefined while loading. */
 export function useFirmOptions(module: ServiceModule, selectedId: string | null): PickerOption<string>[] | undefined {

@@ -80,7 +80,7 @@ paths:
         - name: module
           in: query
           description: '`safety` by default.'
-          schema: { $ref: '#/components/schemas/ActionModule' }
+          schema: { $ref: '#/components/schemas/ServiceModule' }
       responses:
         '200': { $ref: '#/components/responses/Workbook' }
         default: { $ref: '#/components/responses/Problem' }
@@ -112,7 +112,6 @@ components:
           type: array
           items: { $ref: '#/components/schemas/ActionComment' }
           x-indexed-fields: [actionId]
-    ActionModule: { type: string, enum: [safety, hazmat] }
     ActionStatus: { type: string, enum: [open, inProgress, done, verified] }
     ActionSourceType:
       type: [string, 'null']
@@ -137,7 +136,7 @@ components:
       type: object
       required: [module]
       properties:
-        module: { $ref: '#/components/schemas/ActionModule' }
+        module: { $ref: '#/components/schemas/ServiceModule' }
         sourceType: { $ref: '#/components/schemas/ActionSourceType' }
         sourceId: { $ref: '#/components/schemas/NullableId' }
         unitId: { $ref: '#/components/schemas/NullableId' }

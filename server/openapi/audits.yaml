@@ -41,7 +41,6 @@ components:
           items: { $ref: '#/components/schemas/Audit' }
           x-search-fields: [title, findings]
           x-indexed-fields: [date]
-    AuditModule: { type: string, enum: [safety, hazmat] }
     AuditQuestion:
       type: object
       additionalProperties: false
@@ -63,7 +62,7 @@ components:
       type: object
       required: [module, date, result]
       properties:
-        module: { $ref: '#/components/schemas/AuditModule' }
+        module: { $ref: '#/components/schemas/ServiceModule' }
         title: { $ref: '#/components/schemas/NullableShortText' }
         unitId: { $ref: '#/components/schemas/NullableId' }
         checklistId: { $ref: '#/components/schemas/NullableId' }

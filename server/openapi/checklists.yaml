@@ -54,7 +54,7 @@ components:
       type: object
       required: [module, name, sections]
       properties:
-        module: { $ref: '#/components/schemas/AuditModule' }
+        module: { $ref: '#/components/schemas/ServiceModule' }
         name: { $ref: '#/components/schemas/ShortText' }
         unitId: { $ref: '#/components/schemas/NullableId' }
         intervalMonths:

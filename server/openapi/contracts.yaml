@@ -32,7 +32,6 @@ components:
     FeedRecords:
       properties:
         contract: { type: array, items: { $ref: '#/components/schemas/Contract' }, x-search-fields: [kind, notes] }
-    ServiceModule: { type: string, enum: [safety, hazmat], description: Safety if omitted. It cannot be changed. }
     ContractFields:
       type: object
       required: [firmId, kind, startAt, endAt, monthlyMinutes]

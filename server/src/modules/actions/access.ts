@@ -3,7 +3,8 @@ import type { Schemas } from '../../api.js';
 import { ConflictError } from '../../http/errors.js';
 import type { ReadContext } from '../../sync/context.js';
 import { getEditableRecord, getRecord } from '../../sync/records.js';
-import { actionType, findActionModule } from './queries.js';
+import { findRecordModule } from '../service-modules/queries.js';
+import { actionType } from './queries.js';
 
 /** Requires `access` in the module of action `id`. Passes if there is no such action. */
 export async function requireActionPermission(
@@ -11,7 +12,7 @@ export async function requireActionPermission(
   id: string,
   access: 'readOwn' | 'write',
 ): Promise<void> {
-  const module = await findActionModule(context, id);
+  const module = await findRecordModule(context, actionType, id);
   if (module) requirePermission(context.member, `${module}Action:${access}`);
 }
 

@@ -7,7 +7,7 @@ import { actionRouter } from './routes.js';
 // Any member can own an action.
 const OWNER_ROLES: Role[] = ['admin', 'safety', 'hazmat', 'hr', 'ops', 'field', 'physician'];
 
-function createOverdueCounter(module: Schemas['ActionModule']): ComplianceCounter {
+function createOverdueCounter(module: Schemas['ServiceModule']): ComplianceCounter {
   return {
     name: 'overdueActions',
     readPermission: `${module}Action:read`,

@@ -16,7 +16,7 @@ export type ActionProgress = Pick<Schemas['Action'], 'status' | 'completedAt' | 
 
 const IS_UNFINISHED = sql`status IN ('open', 'inProgress')`;
 
-function isReadableInModule(member: Member, module: Schemas['ActionModule']): Sql {
+function isReadableInModule(member: Member, module: Schemas['ServiceModule']): Sql {
   return sql`(module = ${module} AND (
     ${isPermitted(member, `${module}Action:read`)}
     OR (${isPermitted(member, `${module}Action:readOwn`)} AND owner_user_id = ${member.userId})
@@ -41,19 +41,9 @@ export const SELECT_ACTION_DEADLINES = sql`
     NULL::timestamptz AS due_at
   FROM actions WHERE ${IS_UNFINISHED}`;
 
-/** Ignores visibility, so that a disabled module can be told apart from a missing action. */
-export async function findActionModule(
-  { database, member }: ReadContext,
-  id: string,
-): Promise<Schemas['ActionModule'] | undefined> {
-  const row = await database.findRow<Pick<Schemas['Action'], 'module'>>(sql`
-    SELECT module FROM actions WHERE org_id = ${member.orgId} AND id = ${id}`);
-  return row?.module;
-}
-
 export async function listOverdueActionIds(
   { database, member }: ReadContext,
-  module: Schemas['ActionModule'],
+  module: Schemas['ServiceModule'],
   today: string,
 ): Promise<string[]> {
   if (!member.modules.includes(module)) return [];

@@ -6,6 +6,7 @@ import type { WriteContext } from '../../sync/context.js';
 import { findEditState, markChildRecordsChanged } from '../../sync/queries.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../sync/records.js';
 import { attachFiles } from '../files/service.js';
+import { requireSameModule } from '../service-modules/rules.js';
 import { isOnlyActionOfHighItem } from '../risks/items/queries.js';
 import { requireActionPermission, requireUnverified } from './access.js';
 import { deleteCommentsOfAction } from './comments/queries.js';
@@ -14,11 +15,6 @@ import { actionType, upsertAction } from './queries.js';
 
 type ActionSource = Required<Pick<Schemas['ActionFields'], 'module' | 'sourceType' | 'sourceId'>> &
   Pick<Schemas['ActionFields'], 'unitId'>;
-
-function requireModule(fields: Schemas['ActionFields'], expectedModule: unknown): void {
-  if (fields.module === expectedModule) return;
-  throw new ValidationError({ field: 'module', code: 'invalid', message: `must be ${String(expectedModule)}` });
-}
 
 async function requireSource(context: WriteContext, fields: Schemas['ActionFields']): Promise<void> {
   const { sourceType, sourceId } = fields;
@@ -31,7 +27,7 @@ async function requireSource(context: WriteContext, fields: Schemas['ActionField
   // An action outlives its source, so one that was queued offline is accepted after the source's deletion.
   if ((await findEditState(context, type, sourceId))?.isDeleted) return;
   const source = await getRecord(context, type, sourceId);
-  requireModule(fields, 'module' in source ? source.module : 'safety');
+  requireSameModule(fields.module, { module: 'safety', ...source });
 }
 
 export async function saveAction(
@@ -46,7 +42,7 @@ export async function saveAction(
 
   return saveRecord(context, actionType, id, input, async (edit, existing) => {
     if (existing) {
-      requireModule(input, existing.module);
+      requireSameModule(input.module, existing);
       requireUnverified(existing);
     } else {
       await requireSource(context, input);

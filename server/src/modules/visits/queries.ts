@@ -1,4 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../access/queries.js';
 import type { Schemas } from '../../api.js';
 import type { ReadContext, WriteContext } from '../../sync/context.js';
@@ -26,17 +26,6 @@ export const visitType: RecordType<Schemas['Visit']> = {
       OR (module = 'safety' AND ${isPermitted(member, 'safetyVisit:readOwn')} AND ${member.userId} IN (created_by, visitor_user_id))
       OR (module = 'hazmat' AND ${isPermitted(member, 'hazmatVisit:read')}))`,
 };
-
-/** The module of a contract or visit, whether or not the member may read it. */
-export async function findStoredModule(
-  { database, member }: ReadContext,
-  type: RecordType,
-  id: string,
-): Promise<Schemas['ServiceModule'] | undefined> {
-  const row = await database.findRow<{ module: Schemas['ServiceModule'] }>(sql`
-    SELECT module FROM ${raw(type.table)} WHERE org_id = ${member.orgId} AND id = ${id}`);
-  return row?.module;
-}
 
 /** The contracts of the visit's firm and module whose term and unit include it. */
 export function listCoveringContracts(

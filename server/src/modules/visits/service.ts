@@ -8,14 +8,9 @@ import { applyCommand, deleteRecord, getRecord, type Saved, saveRecord } from '.
 import { createLinkedAction } from '../actions/service.js';
 import { attachFiles } from '../files/service.js';
 import { firmType } from '../organization/firms/queries.js';
-import {
-  findStoredModule,
-  linkRecommendationAction,
-  listCoveringContracts,
-  upsertVisit,
-  visitType,
-} from './queries.js';
-import { requireSameModule } from './service-module.js';
+import { findRecordModule } from '../service-modules/queries.js';
+import { requireSameModule } from '../service-modules/rules.js';
+import { linkRecommendationAction, listCoveringContracts, upsertVisit, visitType } from './queries.js';
 
 /**
  * The contract that the visit counts toward. A field user cannot see contracts, so without a `contractId` it is the
@@ -70,7 +65,7 @@ export async function createRecommendationAction(
   id: string,
   { recommendationId, action }: Schemas['RecommendationActionInput'],
 ): Promise<Schemas['Visit']> {
-  const module = await findStoredModule(context, visitType, id);
+  const module = await findRecordModule(context, visitType, id);
   if (module) requirePermission(context.member, `${module}Action:write`);
   const visit = await getRecord(context, visitType, id);
   if (!visit.recommendations.some((recommendation) => recommendation.id === recommendationId)) {
@@ -88,7 +83,7 @@ export async function createRecommendationAction(
 }
 
 export async function deleteVisit(context: WriteContext, id: string): Promise<void> {
-  const module = await findStoredModule(context, visitType, id);
+  const module = await findRecordModule(context, visitType, id);
   if (module) requirePermission(context.member, `${module}Visit:write`);
   await deleteRecord(context, visitType, id, (visit) => refreshDeliveredMinutes(context, [visit.contractId]));
 }

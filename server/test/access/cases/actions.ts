@@ -3,7 +3,7 @@ import type { Role, Schemas } from '../../../src/api.js';
 import { buildActionFields, createAction, createActionComment } from '../../actions/factories.js';
 import type { AccessCases, FeedCase, OperationCase, Scenario } from '../matrix.js';
 
-type Module = Schemas['ActionModule'];
+type Module = Schemas['ServiceModule'];
 
 const MODULES: Module[] = ['safety', 'hazmat'];
 const WRITER_ROLES: Record<Module, Role[]> = {

@@ -10,7 +10,7 @@ import {
 } from '../../audits/factories.js';
 import type { AccessCases, FeedCase, OperationCase } from '../matrix.js';
 
-function listOperationCases(module: Schemas['AuditModule'], specialistRole: Role): OperationCase[] {
+function listOperationCases(module: Schemas['ServiceModule'], specialistRole: Role): OperationCase[] {
   const shared = { module, variant: module, isUnitScoped: true };
   return [
     {
@@ -66,7 +66,7 @@ function listOperationCases(module: Schemas['AuditModule'], specialistRole: Role
   ];
 }
 
-function listFeedCases(module: Schemas['AuditModule'], readerRoles: Role[]): FeedCase[] {
+function listFeedCases(module: Schemas['ServiceModule'], readerRoles: Role[]): FeedCase[] {
   const shared = { module, variant: module, isUnitScoped: true };
   return [
     {

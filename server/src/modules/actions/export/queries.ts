@@ -11,7 +11,7 @@ export type RegisterRow = Schemas['Action'] & {
 
 export function listRegisterRows(
   { database, member }: ReadContext,
-  module: Schemas['ActionModule'],
+  module: Schemas['ServiceModule'],
 ): Promise<RegisterRow[]> {
   return database.listRows(sql`
     SELECT action.*, units.name AS "unitName", owner.name AS "ownerName", creator.name AS "creatorName"

@@ -8,7 +8,7 @@ import { listRegisterRows, type RegisterRow } from './queries.js';
 
 export async function buildActionWorkbook(
   context: ReadContext,
-  module: Schemas['ActionModule'],
+  module: Schemas['ServiceModule'],
   language: Language,
 ): Promise<Workbook<RegisterRow>> {
   const { member } = context;

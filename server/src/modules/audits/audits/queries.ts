@@ -73,7 +73,7 @@ export async function updateLatestAudit(
 
 export async function listOverdueAuditIds(
   { database, member }: ReadContext,
-  module: Schemas['AuditModule'],
+  module: Schemas['ServiceModule'],
   today: string,
 ): Promise<string[]> {
   if (!member.modules.includes(module)) return [];

@@ -7,9 +7,9 @@ import { findEditState } from '../../../sync/queries.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { createLinkedAction } from '../../actions/service.js';
 import { attachFiles } from '../../files/service.js';
+import { findRecordModule } from '../../service-modules/queries.js';
+import { requireSameModule } from '../../service-modules/rules.js';
 import { checklistType } from '../checklists/queries.js';
-import { requireSameModule } from '../module-rules.js';
-import { findRecordModule } from '../queries.js';
 import { auditType, updateLatestAudit, upsertAudit } from './queries.js';
 
 const MAX_PHOTO_COUNT = 20;
@@ -36,7 +36,7 @@ async function resolveChecklistId(
   if (!checklistId) return null;
   if (checklistId === existing?.checklistId) return checklistId;
   if ((await findEditState(context, checklistType, checklistId))?.isDeleted) return null;
-  requireSameModule('checklistId', module, await getRecord(context, checklistType, checklistId));
+  requireSameModule(module, await getRecord(context, checklistType, checklistId), 'checklistId');
   return checklistId;
 }
 
@@ -54,7 +54,7 @@ export async function saveAudit(
   const result = questions.some(({ answer }) => answer === 'fail') ? 'findings' : input.result;
 
   const audit = await saveRecord(context, auditType, id, input, async (edit, existing) => {
-    requireSameModule('module', module, existing);
+    requireSameModule(module, existing);
     const checklistId = await resolveChecklistId(context, input, existing);
     await upsertAudit(context, edit, { ...input, checklistId, result, score: calculateScore(questions) });
     await attachFiles(context, auditType, id, photoUrls);

@@ -3,8 +3,8 @@ import { requireWritableUnit } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
-import { requireSameModule } from '../module-rules.js';
-import { findRecordModule } from '../queries.js';
+import { findRecordModule } from '../../service-modules/queries.js';
+import { requireSameModule } from '../../service-modules/rules.js';
 import { checklistType, upsertChecklist } from './queries.js';
 
 export async function saveChecklist(
@@ -15,7 +15,7 @@ export async function saveChecklist(
   requirePermission(context.member, `${input.module}Checklist:write`);
   await requireWritableUnit(context, input.unitId);
   return saveRecord(context, checklistType, id, input, async (edit, existing) => {
-    requireSameModule('module', input.module, existing);
+    requireSameModule(input.module, existing);
     await upsertChecklist(context, edit, input);
   });
 }

@@ -1,21 +1,12 @@
 import { requirePermission } from '../../../access/permissions.js';
 import type { Schemas } from '../../../api.js';
-import { ValidationError } from '../../../http/errors.js';
 import { addAuditEvent, calculateFieldChanges } from '../../../sync/audit.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { findRecord } from '../../../sync/queries.js';
 import { createRecordEdit, deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { requireDateOrder } from '../../date-order.js';
 import { requireEditablePeople } from '../people/service.js';
 import { insertPpeIssues, ppeIssueType, updateSupersededPpeIssues, upsertPpeIssue } from './queries.js';
-
-function requireDateOrder({ issuedAt, replaceBy }: Schemas['PpeItemFields']): void {
-  if (!replaceBy || replaceBy >= issuedAt) return;
-  throw new ValidationError({
-    field: 'replaceBy',
-    code: 'replacement_before_issue',
-    message: `${replaceBy} is before issuedAt ${issuedAt}`,
-  });
-}
 
 export async function savePpeIssue(
   context: WriteContext,
@@ -23,7 +14,7 @@ export async function savePpeIssue(
   input: Schemas['PpeIssueInput'],
 ): Promise<Saved<Schemas['PpeIssue']>> {
   requirePermission(context.member, 'ppeIssue:write');
-  requireDateOrder(input);
+  requireDateOrder('replaceBy', input.issuedAt, input.replaceBy, 'replacement_before_issue');
   return saveRecord(context, ppeIssueType, id, input, async (edit, existing) => {
     const personIds = existing ? [existing.personId, input.personId] : [input.personId];
     await requireEditablePeople(context, personIds);
@@ -34,7 +25,7 @@ export async function savePpeIssue(
 
 export async function distributePpe(context: WriteContext, input: Schemas['PpeDistributionInput']): Promise<void> {
   requirePermission(context.member, 'ppeIssue:write');
-  requireDateOrder(input);
+  requireDateOrder('replaceBy', input.issuedAt, input.replaceBy, 'replacement_before_issue');
   const personIds = input.issues.map((issue) => issue.personId);
   await requireEditablePeople(context, personIds);
 

@@ -7,10 +7,10 @@ import { addAuditEvent } from '../../../sync/audit.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { findEditState } from '../../../sync/queries.js';
 import { createRecordEdit, getEditableRecord, getRecord } from '../../../sync/records.js';
+import { requireDateOrder } from '../../date-order.js';
 import { insertRiskItemCopies, listRiskItems } from '../items/queries.js';
 import { createRiskItemAction, requireActionsOfHighItems } from '../items/service.js';
 import { hasNextRevision, riskAnalysisType, upsertRiskAnalysis } from './queries.js';
-import { requireOrderedDates } from './service.js';
 
 type RiskAnalysis = Schemas['RiskAnalysis'];
 
@@ -19,7 +19,7 @@ async function createDraft(
   fields: Schemas['RiskAnalysisFields'] & { id: string },
   previous?: RiskAnalysis,
 ): Promise<RiskAnalysis> {
-  requireOrderedDates(fields);
+  requireDateOrder('nextReviewAt', fields.date, fields.nextReviewAt);
   if (await findEditState(context, riskAnalysisType, fields.id)) {
     throw new ConflictError('duplicate', `Risk analysis id ${fields.id} is taken.`);
   }

@@ -5,6 +5,7 @@ import { ConflictError, ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { markChildRecordsChanged } from '../../../sync/queries.js';
 import { applyCommand, deleteRecord, getEditableRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { requireDateOrder } from '../../date-order.js';
 import { createSignature } from '../../signatures/service.js';
 import {
   countRiskItems,
@@ -20,11 +21,6 @@ type RiskAnalysis = Schemas['RiskAnalysis'];
 export function requireDraft(analysis: RiskAnalysis): void {
   if (analysis.status === 'draft') return;
   throw new ConflictError('risk_analysis_approved', `Risk analysis ${analysis.id} is approved; expected draft.`);
-}
-
-export function requireOrderedDates({ date, nextReviewAt }: Schemas['RiskAnalysisDates']): void {
-  if (nextReviewAt >= date) return;
-  throw new ValidationError({ field: 'nextReviewAt', code: 'invalid', message: `must not be before date ${date}` });
 }
 
 async function requireValidEdit(
@@ -54,7 +50,7 @@ export async function saveRiskAnalysis(
   const { unitId = null } = input;
   requirePermission(context.member, 'risk:write');
   await requireWritableUnit(context, unitId);
-  requireOrderedDates(input);
+  requireDateOrder('nextReviewAt', input.date, input.nextReviewAt);
   return saveRecord(context, riskAnalysisType, id, input, async (edit, existing) => {
     if (existing) await requireValidEdit(context, existing, input);
     await upsertRiskAnalysis(context, edit, input);

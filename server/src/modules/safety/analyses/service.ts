@@ -4,7 +4,7 @@ import type { Schemas } from '../../../api.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { attachFiles } from '../../files/service.js';
-import { requireDateOrder } from '../date-order.js';
+import { requireDateOrder } from '../../date-order.js';
 import { markSeriesChanged } from '../series/queries.js';
 import { analysisSeries, upsertWorkplaceAnalysis, workplaceAnalysisType } from './queries.js';
 

@@ -5,10 +5,11 @@ import { ConflictError, ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { markRecordsChanged } from '../../../sync/queries.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { requireDateOrder } from '../../date-order.js';
 import { attachFiles } from '../../files/service.js';
 import { firmType } from '../../organization/firms/queries.js';
-import { findStoredModule } from '../queries.js';
-import { requireSameModule } from '../service-module.js';
+import { findRecordModule } from '../../service-modules/queries.js';
+import { requireSameModule } from '../../service-modules/rules.js';
 import { contractType, listContractIdsOfFirms, upsertContract } from './queries.js';
 
 function hasVisits(contract: Schemas['Contract']): boolean {
@@ -29,13 +30,7 @@ export async function saveContract(
   requirePermission(context.member, `${module}Contract:write`);
   await requireWritableUnit(context, input.unitId);
   await getRecord(context, firmType, firmId);
-  if (endAt < startAt) {
-    throw new ValidationError({
-      field: 'endAt',
-      code: 'contract_ends_before_start',
-      message: `precedes startAt ${startAt}`,
-    });
-  }
+  requireDateOrder('endAt', startAt, endAt, 'contract_ends_before_start');
 
   return saveRecord(context, contractType, id, input, async (edit, existing) => {
     requireSameModule(module, existing);
@@ -53,7 +48,7 @@ export async function saveContract(
 }
 
 export async function deleteContract(context: WriteContext, id: string): Promise<void> {
-  const module = await findStoredModule(context, contractType, id);
+  const module = await findRecordModule(context, contractType, id);
   if (module) requirePermission(context.member, `${module}Contract:write`);
   await deleteRecord(context, contractType, id, async (contract) => {
     if (hasVisits(contract)) throw new ConflictError('contract_has_visits', `Contract ${id} has visits.`);

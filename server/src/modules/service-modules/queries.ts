@@ -8,8 +8,8 @@ export async function findRecordModule(
   { database, member }: ReadContext,
   type: RecordType,
   id: string,
-): Promise<Schemas['AuditModule'] | undefined> {
-  const row = await database.findRow<{ module: Schemas['AuditModule'] }>(sql`
+): Promise<Schemas['ServiceModule'] | undefined> {
+  const row = await database.findRow<{ module: Schemas['ServiceModule'] }>(sql`
     SELECT module FROM ${raw(type.table)} WHERE org_id = ${member.orgId} AND id = ${id}`);
   return row?.module;
 }

@@ -1,8 +1,0 @@
-import { ValidationError } from '../../http/errors.js';
-
-/** Requires that `dueDate`, the value of request field `field`, is absent or not before `startDate`. */
-export function requireDateOrder(field: string, startDate: string, dueDate: string | null | undefined): void {
-  if (dueDate && dueDate < startDate) {
-    throw new ValidationError({ field, code: 'invalid', message: `${dueDate} is before ${startDate}` });
-  }
-}
