@@ -27,6 +27,9 @@ export const REGULATIONS: Schemas['Regulations'] = {
   // Law 5510, article 13.
   accidentNoticeBusinessDays: 3,
 
+  // The method of SGK's annual statistics.
+  accidentRates: { referenceHours: 1_000_000, daysPerDeath: 7500, daysPerIncapacityDegree: 75 },
+
   // The law prescribes no scale. These are the ones in common use, and the only figures here that block a write.
   riskScales: {
     matrix: {

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
+import { DetailLayout } from '@/components/screen/DetailLayout';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,8 +15,6 @@ import { listSeries } from '@/models/safetyLists';
 import { ANALYSIS_SERIES, buildWorkplaceAnalysisDeletion, type WorkplaceAnalysis } from '@/models/workplaceAnalyses';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/format';
-import { DetailLayout } from '../shared/DetailLayout';
-import { RecordLoader } from '../shared/RecordLoader';
 import { FileSection, TextSection } from '../shared/sections';
 import { AnalysisCard, ResultBadge } from './AnalysisCard';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
+import { DetailLayout } from '@/components/screen/DetailLayout';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Button } from '@/components/ui/Button';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { buildDrillDeletion, type Drill } from '@/models/drills';
 import type { ScreenProps } from '@/types/navigation';
-import { DetailLayout } from '../shared/DetailLayout';
-import { RecordLoader } from '../shared/RecordLoader';
 import { FileSection, TextSection } from '../shared/sections';
 import { DrillCard } from './DrillCard';
 

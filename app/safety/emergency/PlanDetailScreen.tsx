@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { DetailLayout } from '@/components/screen/DetailLayout';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Banner } from '@/components/ui/Banner';
 import { FactRow } from '@/components/ui/FactRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -8,8 +10,6 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { buildEmergencyPlanDeletion, type EmergencyPlan } from '@/models/emergencyPlans';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/format';
-import { DetailLayout } from '../shared/DetailLayout';
-import { RecordLoader } from '../shared/RecordLoader';
 import { FileSection, TextSection } from '../shared/sections';
 import { PlanCard } from './PlanCard';
 

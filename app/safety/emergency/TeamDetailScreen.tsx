@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { PersonRow } from '@/components/PersonRow';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { QueryFallback } from '@/components/screen/QueryFallback';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -17,9 +20,6 @@ import {
   getTeamStaffing,
 } from '@/models/emergencyTeams';
 import type { ScreenProps } from '@/types/navigation';
-import { DetailLayout } from '../shared/DetailLayout';
-import { PersonRow } from '../shared/PersonRow';
-import { RecordLoader } from '../shared/RecordLoader';
 import { FileSection } from '../shared/sections';
 import { TeamCard } from './TeamCard';
 

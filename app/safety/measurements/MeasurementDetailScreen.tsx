@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
+import { DetailLayout } from '@/components/screen/DetailLayout';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useCanAddAction } from '@/hooks/useActionAccess';
@@ -16,8 +18,6 @@ import {
   type Measurement,
 } from '@/models/measurements';
 import type { ScreenProps } from '@/types/navigation';
-import { DetailLayout } from '../shared/DetailLayout';
-import { RecordLoader } from '../shared/RecordLoader';
 import { FileSection, TextSection } from '../shared/sections';
 import { MeasurementCard } from './MeasurementCard';
 import { MeasurementTrend } from './MeasurementTrend';

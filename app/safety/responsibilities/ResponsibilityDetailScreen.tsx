@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { PersonRow } from '@/components/PersonRow';
+import { DetailLayout } from '@/components/screen/DetailLayout';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecord } from '@/hooks/useReplicaQuery';
@@ -6,9 +9,6 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { buildResponsibilityDeletion, type Responsibility } from '@/models/responsibilities';
 import type { ScreenProps } from '@/types/navigation';
-import { DetailLayout } from '../shared/DetailLayout';
-import { PersonRow } from '../shared/PersonRow';
-import { RecordLoader } from '../shared/RecordLoader';
 import { FileSection, TextSection } from '../shared/sections';
 import { DutyRow } from './DutyRow';
 

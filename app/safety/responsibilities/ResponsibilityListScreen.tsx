@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { PersonRow } from '@/components/PersonRow';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,7 +15,6 @@ import {
 } from '@/models/responsibilities';
 import type { ScreenProps } from '@/types/navigation';
 import { ListControls, type ListFilter } from '../shared/ListControls';
-import { PersonRow } from '../shared/PersonRow';
 import { DutyRow } from './DutyRow';
 
 export function ResponsibilityListScreen({ navigation }: ScreenProps<'ResponsibilityList'>): ReactElement {

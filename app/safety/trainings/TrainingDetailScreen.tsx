@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
@@ -17,8 +19,6 @@ import { buildTrainingDeletion, listExpiredTrainingIds, type Training } from '@/
 import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/format';
 import { joinParts } from '@/utils/text';
-import { DetailLayout } from '../shared/DetailLayout';
-import { RecordLoader } from '../shared/RecordLoader';
 import { buildAttendanceSheet } from './attendance/attendanceSheet';
 import { CertificateBatch } from './certificates/CertificateBatch';
 import { useCertificateBatch } from './certificates/useCertificateBatch';

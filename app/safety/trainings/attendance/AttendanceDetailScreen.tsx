@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { PersonRow } from '@/components/PersonRow';
 import { RecordHistory } from '@/components/RecordHistory';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -15,8 +17,6 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { type Attendee, buildAttendanceDeletion } from '@/models/attendances';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDate, formatDayAndTime } from '@/utils/format';
-import { PersonRow } from '../../shared/PersonRow';
-import { RecordLoader } from '../../shared/RecordLoader';
 import { FileSection } from '../../shared/sections';
 import { getCertificateFileName } from '../certificates/certificateReport';
 import { MarkBadge } from './AttendeeCard';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { PersonPickerSheet } from '@/components/PersonPickerSheet';
 import { RecordList } from '@/components/screen/RecordList';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { SyncNotice } from '@/components/SyncNotice';
 import { Banner } from '@/components/ui/Banner';
@@ -17,7 +18,6 @@ import type { ScreenProps } from '@/types/navigation';
 import { countDaysUntil } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
 import { ListControls, type ListFilter } from '../../shared/ListControls';
-import { RecordLoader } from '../../shared/RecordLoader';
 import { AttendeeCard } from './AttendeeCard';
 import { useAttendanceWrites } from './useAttendanceWrites';
 
