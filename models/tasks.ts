@@ -38,10 +38,12 @@ export function listTasks(replica: Replica, { view, search }: TaskFilter, page: 
   return replica.listRecords('task', { where: isInView(replica, view), search, orderBy, page });
 }
 
-export async function countTasksByView(replica: Replica): Promise<Record<TaskView, number>> {
-  const countView = (view: TaskView): Promise<number> =>
-    replica.countRecords('task', { where: isInView(replica, view) });
-  return { mine: await countView('mine'), all: await countView('all'), done: await countView('done') };
+export function countTasksByView(replica: Replica): Promise<Record<TaskView, number>> {
+  const countView = (view: TaskView): Sql =>
+    sql`(SELECT count(*) FROM ${replica.selectRecords('task')} WHERE ${isInView(replica, view)})`;
+  return replica.getRow(
+    sql`SELECT ${countView('mine')} AS mine, ${countView('all')} AS "all", ${countView('done')} AS done`,
+  );
 }
 
 /** The open tasks that are overdue or due within 7 days of `today`: their count, and the first `limit`. */

@@ -21,13 +21,12 @@ import { formatDayAndTime } from '@/utils/format';
 import { joinParts } from '@/utils/text';
 
 function ValueBox({ label, value, tone }: { label: string; value: string; tone: Tone }): ReactElement {
-  const t = useTranslate();
   return (
     <View style={[styles.value, { backgroundColor: usePalette().tones[tone].tint }]}>
       <Typography variant="label" tone={tone}>
         {label}
       </Typography>
-      <Typography selectable>{value || t('inbox.replaced.empty')}</Typography>
+      <Typography selectable>{value}</Typography>
     </View>
   );
 }
@@ -37,8 +36,17 @@ function ReplacedEdit({ notification }: { notification: Notification }): ReactEl
   const t = useTranslate();
   const navigation = useAppNavigation();
   const link = useRecordLinks()(linkType);
-  const namesById = useReplicaQuery(getNamesById, fieldChanges).data ?? {};
+  const namesById = useReplicaQuery(getNamesById, fieldChanges).data;
   const changes = Object.entries(fieldChanges).filter(([field]) => findFieldLabel(linkType, field));
+
+  function formatValue(value: unknown): string {
+    if (!namesById) return t('common.loading');
+    // Text that formats as empty is the id of a record that the replica lacks.
+    const fallback = t(
+      typeof value === 'string' && value !== '' ? 'inbox.replaced.unavailable' : 'inbox.replaced.empty',
+    );
+    return formatFieldValue(linkType, value, namesById) || fallback;
+  }
 
   return (
     <Screen
@@ -58,16 +66,8 @@ function ReplacedEdit({ notification }: { notification: Notification }): ReactEl
             <Typography role="heading" variant="bodyStrong">
               {findFieldLabel(linkType, field)}
             </Typography>
-            <ValueBox
-              tone="neutral"
-              label={t('inbox.replaced.yours')}
-              value={formatFieldValue(linkType, from, namesById)}
-            />
-            <ValueBox
-              tone="success"
-              label={t('inbox.replaced.kept')}
-              value={formatFieldValue(linkType, to, namesById)}
-            />
+            <ValueBox tone="neutral" label={t('inbox.replaced.yours')} value={formatValue(from)} />
+            <ValueBox tone="success" label={t('inbox.replaced.kept')} value={formatValue(to)} />
           </Card>
         ))}
       </ScreenContent>

@@ -15,7 +15,10 @@ import { type Deadline, listAgendaItems } from '@/models/calendar';
 import { getToday } from '@/utils/dates';
 import { formatDate, formatTime } from '@/utils/format';
 import { joinParts } from '@/utils/text';
-import { MARK_SIZE, TaskRow } from './TaskRow';
+import { TaskRow } from './TaskRow';
+
+// The size of a task's checkbox, so that the titles align.
+const ICON_SIZE = 26;
 
 function DeadlineRow({ deadline }: { deadline: Deadline }): ReactElement {
   const { title, linkType, linkId, unitId, dueDate, dueAt } = deadline;
@@ -26,7 +29,7 @@ function DeadlineRow({ deadline }: { deadline: Deadline }): ReactElement {
   return (
     <ListRow
       leading={
-        <Icon name={link?.icon ?? 'time-outline'} tone={dueDate < getToday() ? 'danger' : 'warning'} size={MARK_SIZE} />
+        <Icon name={link?.icon ?? 'time-outline'} tone={dueDate < getToday() ? 'danger' : 'warning'} size={ICON_SIZE} />
       }
       title={title || label}
       subtitle={joinParts(title && label, dueAt && formatTime(dueAt), getUnitName(unitId))}

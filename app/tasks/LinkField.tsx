@@ -13,18 +13,19 @@ import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { filterLinkableTypes, type LinkTarget, listLinkTargets } from '@/models/linkTargets';
 import { getRecordTypeLabel } from '@/models/recordText';
-import type { RecordTypeName, Schemas } from '@/types/api';
+import type { Schemas } from '@/types/api';
 import { truncateText } from '@/utils/text';
 import { useLinkedRecordName } from './useLinkedRecordName';
 
 const MAX_TEXT_LENGTH = 90;
 
 interface OptionsProps {
+  selectedType: string | null | undefined;
   selectedId: string | null | undefined;
   onSelect(target: LinkTarget): void;
 }
 
-function LinkOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
+function LinkOptions({ selectedType, selectedId, onSelect }: OptionsProps): ReactElement {
   const t = useTranslate();
   const links = useAppContext().features.flatMap((feature) => feature.recordLinks ?? []);
   const types =
@@ -32,9 +33,9 @@ function LinkOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
       filterLinkableTypes,
       links.map((link) => link.type),
     ).data ?? [];
-  const [chosenType, setChosenType] = useState<RecordTypeName>();
+  const [chosenType, setChosenType] = useState(selectedType);
   const [search, setSearch] = useState('');
-  const type = chosenType ?? types[0];
+  const type = types.find((candidate) => candidate === chosenType) ?? types[0];
   const targets = usePagedReplicaQuery(listLinkTargets, { type, search });
 
   return (
@@ -52,7 +53,7 @@ function LinkOptions({ selectedId, onSelect }: OptionsProps): ReactElement {
         renderItem={({ item }) => (
           <PickerRow
             label={truncateText(item.name, MAX_TEXT_LENGTH) || getRecordTypeLabel(item.type)}
-            description={truncateText(item.description, MAX_TEXT_LENGTH)}
+            description={item.description}
             isSelected={item.id === selectedId}
             onPress={() => onSelect(item)}
           />
@@ -95,7 +96,7 @@ export function LinkField({ control }: { control: Control<Schemas['TaskFields']>
         onClear={() => selectTarget(null)}
       />
       <BottomSheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <LinkOptions selectedId={linkId} onSelect={selectTarget} />
+        <LinkOptions selectedType={typeField.value} selectedId={linkId} onSelect={selectTarget} />
       </BottomSheet>
     </FieldFrame>
   );

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DueBadge } from '@/components/DueBadge';
 import { SyncBadge } from '@/components/SyncBadge';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/layout';
+import { CompletionRow } from '@/components/ui/CompletionRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMemberNames, useUnitNames } from '@/hooks/useNames';
 import { useSession } from '@/hooks/useSession';
@@ -14,8 +10,6 @@ import type { Task } from '@/models/tasks';
 import { formatTime } from '@/utils/format';
 import { joinParts } from '@/utils/text';
 import { useTaskCompletion } from './useTaskCompletion';
-
-export const MARK_SIZE = 26;
 
 interface Props {
   task: Task;
@@ -33,47 +27,20 @@ export function TaskRow({ task, isInAgenda }: Props): ReactElement {
   const isDone = task.status === 'done';
 
   return (
-    <View>
-      <ListRow
-        title={task.title}
-        subtitle={joinParts(
-          isInAgenda && formatTime(task.dueAt),
-          task.assigneeId !== userId && getMemberName(task.assigneeId),
-          getUnitName(task.unitId),
-        )}
-        leading={<View style={styles.markSpace} />}
-        badges={task.syncState !== 'synced' && <SyncBadge state={task.syncState} />}
-        trailing={!isDone && !isInAgenda && <DueBadge dueAt={task.dueAt} />}
-        onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
-      />
-      {/* A sibling of the row, because a screen reader cannot reach a control inside a button. */}
-      <Touchable
-        role="checkbox"
-        aria-checked={isDone}
-        aria-label={t('tasks.checkbox', { title: task.title })}
-        disabled={!completion.isAllowed}
-        onPress={completion.run}
-        style={[styles.checkbox, !completion.isAllowed && styles.disabled]}
-      >
-        <Icon
-          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-          tone={isDone ? 'success' : 'neutral'}
-          size={MARK_SIZE}
-        />
-      </Touchable>
-    </View>
+    <CompletionRow
+      title={task.title}
+      subtitle={joinParts(
+        isInAgenda && formatTime(task.dueAt),
+        task.assigneeId !== userId && getMemberName(task.assigneeId),
+        getUnitName(task.unitId),
+      )}
+      badges={task.syncState !== 'synced' && <SyncBadge state={task.syncState} />}
+      trailing={!isDone && !isInAgenda && <DueBadge dueAt={task.dueAt} />}
+      isDone={isDone}
+      checkboxLabel={t('tasks.checkbox', { title: task.title })}
+      canToggle={completion.isAllowed}
+      onToggle={completion.run}
+      onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  markSpace: { width: MARK_SIZE },
-  checkbox: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    justifyContent: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
-  },
-  disabled: { opacity: 0.4 },
-});

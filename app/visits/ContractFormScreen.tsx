@@ -12,8 +12,9 @@ import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { Banner } from '@/components/ui/Banner';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
-import { useDefaultUnitId, useMembership } from '@/hooks/useSession';
+import { useDefaultUnitId, useMembership, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildContractSave, findLegalMinutes, formatContractKind } from '@/models/contracts';
@@ -37,6 +38,7 @@ function calculateDefaultEnd(startAt: string): string {
 
 function ContractForm({ title, target, initialValues }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const ownFirmId = useMembership().firmId;
   const defaultUnitId = useDefaultUnitId();
@@ -68,13 +70,18 @@ function ContractForm({ title, target, initialValues }: Props): ReactElement {
   }));
   const legalMinutes = useReplicaQuery(findLegalMinutes, kind, unitId ?? null).data;
 
+  const linkFirmAction = usePermission('firm:write') && {
+    label: t('firms.add'),
+    onPress: () => navigation.navigate('FirmForm', {}),
+  };
+
   function prefillEnd(newStartAt: string): void {
     if (!target.existing) form.setValue('endAt', calculateDefaultEnd(newStartAt));
   }
 
   return (
     <FormScreen form={form} title={title} submitLabel={t('contracts.save')}>
-      {firmOptions?.length === 0 && <Banner tone="info" message={t('contracts.noFirms')} />}
+      {firmOptions?.length === 0 && <Banner tone="info" message={t('contracts.noFirms')} action={linkFirmAction} />}
       <SelectField
         control={control}
         name="firmId"

@@ -8,12 +8,14 @@ test('task list, calendar and form', async ({ openPhone }) => {
   await phone.getControl(t('tasks.checkbox', { title: '' })).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'tasks-01-dashboard');
   await phone.openTab(t('tasks.title'));
+  await expect(phone.getControl(t('tasks.views.mine'))).toBeVisible();
   await captureScreen(phone, 'tasks-02-list');
   await phone.tap('Rampa için');
   await captureScreen(phone, 'tasks-03-detail');
   await phone.chooseAction(t('tasks.edit'));
   await captureScreen(phone, 'tasks-04-form');
   await phone.tap(`${t('tasks.fields.linkId')}:`);
+  await expect(phone.page.getByRole('radio', { name: 'Forklift', checked: true })).toBeVisible();
   await captureScreen(phone, 'tasks-05-link-picker');
   await phone.chooseInSheet(t('common.dismiss'));
   await phone.goBack();
@@ -44,6 +46,7 @@ test('permission prompt, replaced edit and notification settings', async ({ api,
   await phone.tap(t('inbox.markAllRead'));
   await expect(phone.getControl(t('inbox.markAllRead'))).toBeHidden();
   await phone.tap(new RegExp(task.title));
+  await expect(phone.getText(manager.name)).toBeVisible();
   await captureScreen(phone, 'tasks-11-replaced-edit');
   await phone.goBack();
 

@@ -33,6 +33,7 @@ export const inbox = {
     yours: 'Your edit',
     kept: 'Replaced by',
     empty: 'Left empty',
+    unavailable: 'A record that you cannot see',
     openRecord: 'Open the record',
   },
   notificationCategories: {

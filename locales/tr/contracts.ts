@@ -29,7 +29,7 @@ export const contracts: typeof english = {
   emptyTitle: 'Henüz sözleşme yok',
   emptyMessage:
     'Sözleşme, firmanın verdiği hizmet süresini vermesi gerekenle karşılaştırır ve bitmeden önce hatırlatır.',
-  noFirms: 'Henüz bağlı firma yok. Yönetici, Şirket menüsündeki Firmalar bölümünden firma bağlayabilir.',
+  noFirms: 'Henüz bağlı firma yok. Yönetici, İşletme menüsündeki Firmalar bölümünden firma bağlayabilir.',
   activeCount: '{{count}} yürürlükte',
   endingCount: '{{count}} bitiyor',
   startsOn: 'Başlangıç: {{date}}',

@@ -35,6 +35,7 @@ export const inbox: typeof english = {
     yours: 'Sizin düzenlemeniz',
     kept: 'Yerine geçen',
     empty: 'Boş bırakıldı',
+    unavailable: 'Erişiminiz olmayan bir kayıt',
     openRecord: 'Kaydı aç',
   },
   notificationCategories: {

@@ -22,7 +22,7 @@ export const visits: typeof english = {
   search: 'Tespitlerde ara',
   emptyTitle: 'Henüz ziyaret yok',
   emptyMessage: 'Her saha ziyaretini süresi, tespitleri ve önerileriyle kaydedin.',
-  inHouse: 'Şirket personeli',
+  inHouse: 'İşletme personeli',
   automaticContract: 'Otomatik eşleştirilir',
   underContract: 'Sözleşme: {{kind}}',
   minuteUnit: 'dk',
