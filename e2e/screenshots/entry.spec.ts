@@ -24,7 +24,7 @@ test('sign-in and onboarding', async ({ api, openPhone }) => {
   await expect(phone.getText(t('auth.setPassword.hint'))).toBeVisible();
   await captureScreen(phone, 'entry-04-set-password');
   await phone.tap(t('auth.setPassword.reset.skip'));
-  await captureScreen(phone, 'entry-05-first-sync');
+  await captureScreen(phone, 'entry-05-first-sync', { isLoading: true });
   await phone.page.unrouteAll();
   await phone.page.reload();
 

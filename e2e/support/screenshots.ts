@@ -25,8 +25,11 @@ export async function signInToDemo(phone: Phone, role: Schemas['Role']): Promise
 }
 
 /** Saves the screen. With CHECK_ACCESSIBILITY set, it also fails the test on a WCAG A or AA violation. */
-export async function captureScreen({ page }: Phone, name: string): Promise<void> {
-  await page.waitForTimeout(SETTLE_TIME_MS);
+export async function captureScreen({ page }: Phone, name: string, { isLoading = false } = {}): Promise<void> {
+  await page.waitForTimeout(SETTLE_TIME_MS / 2);
+  if (!isLoading)
+    await expect(page.getByRole('progressbar', { name: t('common.loading'), exact: true })).toHaveCount(0);
+  await page.waitForTimeout(SETTLE_TIME_MS / 2);
   await page.screenshot({ path: getOutputPath(`${name}.png`) });
   if (!process.env.CHECK_ACCESSIBILITY) return;
 
