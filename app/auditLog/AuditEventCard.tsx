@@ -20,8 +20,9 @@ export function AuditEventCard({ event }: { event: AuditEvent }): ReactElement {
   const { recordType, recordId, recordTitle } = event;
   const link = useRecordLinks()(recordType);
   const actorName = useMemberNames()(event.actorId);
-  // A type's title can be an enum value or a date.
-  const title = formatFieldValue(recordType, recordTitle, {});
+  // A record about a person, such as an examination, may have no title of its own.
+  const personId = event.changes.find(({ field }) => field === 'personId')?.to;
+  const title = formatFieldValue(recordType, recordTitle || personId, event.namesById);
   const changeLines = listChangeLines(event);
 
   return (
