@@ -46,7 +46,7 @@ export const measurements: typeof english = {
   limits: { maximum: 'En çok {{limit}}', minimum: 'En az {{limit}}' },
   breaches: { maximum: 'Sınırın üstünde', minimum: 'Sınırın altında' },
   breachHasNoAction: 'Bu değer sınır dışında ve henüz DÖF açılmadı.',
-  actionDescription: '{{kind}}: {{value}} ölçülen değeri {{limit}} sınırına uygun hale getir',
+  actionDescription: '{{kind}}: ölçülen {{value}} değerini {{limit}} sınırına uygun hale getir',
   kinds,
   limitTypes,
   fields,

@@ -108,7 +108,7 @@ export const trainings: typeof english = {
   validUntil: 'Geçerlilik sonu',
   noExpiry: 'Süresiz',
   expiredNotice: 'Bu eğitimin süresi doldu ve yenilemeyen çalışanlar var.',
-  planRenewal: 'Yenile',
+  planRenewal: 'Planla',
   certifiedEditNotice:
     'Belgelerde yazan bir bilgiyi değiştirirseniz PDF’lerin yeniden oluşturulması gerekir. Belge numaraları değişmez.',
   sheet: {
@@ -118,7 +118,7 @@ export const trainings: typeof english = {
   },
   matrix: {
     title: 'Eğitim matrisi',
-    hint: 'Kim hangi eğitimi aldı, kimin eğitimi geldi',
+    hint: 'Çalışanların eğitim durumu',
     views: { all: 'Tümü', expired: 'Süresi doldu', expiring: 'Yaklaşıyor', never: 'Hiç almadı', valid: 'Geçerli' },
     previousTopics: 'Önceki konular',
     nextTopics: 'Sonraki konular',
