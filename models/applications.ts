@@ -36,6 +36,7 @@ async function listApplicationDetails(
   query: { where: Sql; orderBy: Sql; page?: Page },
 ): Promise<ApplicationDetails[]> {
   const applications = await replica.listRecords('application', query);
+  if (applications.length === 0) return [];
   const listIds = (field: 'id' | 'candidateId' | 'postingId'): string[] =>
     applications.map((application) => application[field]);
   const isOfApplications = isOneOf(sql`body ->> 'applicationId'`, listIds('id'));

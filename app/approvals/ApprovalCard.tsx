@@ -40,7 +40,7 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }): ReactEl
       <ListRow
         leading={<Avatar name={subjectName} />}
         title={subjectName}
-        subtitle={joinParts(jobTitle, t(dateKey, { day: formatDay(effectiveDate) }))}
+        subtitle={joinParts(t(dateKey, { day: formatDay(effectiveDate) }), jobTitle)}
         badges={
           <>
             <Badge {...APPROVAL_KIND_APPEARANCE[kind]} label={t(`approvals.kinds.${kind}`)} />

@@ -1,6 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
 test('an HR officer goes from a posting to an active employee, through two approvers', async ({ api, openPhone }) => {
+  // Three browser contexts each start the app.
+  test.slow();
   const admin = await api.createOrganization();
   const ops = await api.createMember(admin, 'ops');
   await api.createRecord(admin, 'units', { name: 'Production', type: 'department' });

@@ -10,6 +10,7 @@ test('approvals inbox, detail and approver lists', async ({ openPhone }) => {
   await phone.openTab(t('inbox.tab'));
   await captureScreen(phone, 'approvals-02-inbox');
   await phone.tap('Barış Acar');
+  await expect(phone.getText(t('termination.holdings.equipment'))).toBeVisible();
   await captureScreen(phone, 'approvals-03-termination');
   await phone.tap(t('approvals.reject'));
   await phone.tapInSheet(t('approvals.reject'));

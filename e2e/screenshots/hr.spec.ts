@@ -5,10 +5,12 @@ import { captureReport, captureScreen, signInToDemo } from '../support/screensho
 test('postings, pipeline, candidates and offers', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'hr');
   await phone.openTile('hr', t('hr.postings.title'));
+  await expect(phone.getText(t('hr.applications.stages.screening'))).toBeVisible();
   await captureScreen(phone, 'hr-01-postings');
   await phone.tap('Proses teknisyeni');
   await phone.tap(t('hr.applications.stages.interview'));
   await expect(phone.getControl(t('hr.applications.stages.interview'))).toBeChecked();
+  await expect(phone.getControl('Zeynep Arslan')).toBeVisible();
   await captureScreen(phone, 'hr-02-pipeline');
   await phone.tap(t('common.moreActions', { title: 'Zeynep Arslan' }));
   await captureScreen(phone, 'hr-03-card-menu');
@@ -27,6 +29,7 @@ test('postings, pipeline, candidates and offers', async ({ openPhone }) => {
   await captureScreen(phone, 'hr-07-candidates');
   await phone.fillField(t('hr.candidates.search'), 'irem');
   await phone.tap('İrem Şahin');
+  await expect(phone.getControl('Kalite kontrol analisti')).toBeVisible();
   await captureScreen(phone, 'hr-08-candidate');
   await phone.goBack();
   await phone.goBack();
@@ -58,6 +61,7 @@ test('recruitment forms', async ({ api, openPhone }) => {
   await phone.tap(t('hr.postings.open'));
   await phone.tap(t('hr.postings.showBoard'));
   await phone.tap(t('hr.applications.add'));
+  await expect(phone.getControl('Zeynep Arslan')).toBeVisible();
   await captureScreen(phone, 'hr-15-candidate-picker');
   await phone.chooseInSheet(t('hr.candidates.add'));
   await phone.fillField(t('hr.candidates.fields.fullName'), 'Zehra Arslan');

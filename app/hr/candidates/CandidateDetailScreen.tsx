@@ -60,7 +60,7 @@ function CandidateDetail({ candidate }: { candidate: Candidate }): ReactElement 
       <ScreenContent>
         <SyncNotice state={syncState} />
         <CandidateProfile candidate={candidate} badges={<SyncBadge state={syncState} />} />
-        <SectionHeader title={t('hr.applications.title')} />
+        {applications && <SectionHeader title={t('hr.applications.title')} />}
         {hasNoApplications && <Typography tone="neutral">{t('hr.candidates.noApplications')}</Typography>}
         <RowGroup>
           {applications?.map((application) => (

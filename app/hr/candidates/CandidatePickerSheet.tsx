@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { QueryFallback } from '@/components/screen/QueryFallback';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { PickerRow } from '@/components/ui/PickerRow';
@@ -40,8 +41,10 @@ function CandidateOptions({ postingId, onSelect }: Pick<Props, 'postingId' | 'on
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListEmptyComponent={
-          candidates.data && (
+          candidates.data ? (
             <Typography tone="neutral">{t(search ? 'common.noMatchTitle' : 'hr.candidates.noOthers')}</Typography>
+          ) : (
+            <QueryFallback query={candidates} cardCount={1} />
           )
         }
       />
