@@ -5,6 +5,7 @@ import type { WriteContext } from '../../../sync/context.js';
 import { findRecord } from '../../../sync/queries.js';
 import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { getCalendarDate } from '../../../utils/dates.js';
+import { requireDateOrder } from '../../date-order.js';
 import { requireEditablePeople } from '../../personnel/people/service.js';
 import { examinationType, updateSupersededExaminations, upsertExamination } from './queries.js';
 
@@ -16,13 +17,7 @@ function requireValidDates({ examinedAt, nextDueAt }: Schemas['ExaminationFields
       message: `${examinedAt} is after today, ${today}`,
     });
   }
-  if (nextDueAt < examinedAt) {
-    throw new ValidationError({
-      field: 'nextDueAt',
-      code: 'next_examination_too_early',
-      message: `${nextDueAt} is before examinedAt ${examinedAt}`,
-    });
-  }
+  requireDateOrder('nextDueAt', examinedAt, nextDueAt, 'next_examination_too_early');
 }
 
 function getRestrictions({ result, restrictions }: Schemas['ExaminationFields']): string | null {

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { DueBadge } from '@/components/DueBadge';
+import { SyncBadge } from '@/components/SyncBadge';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnitNames } from '@/hooks/useNames';
+import { useTranslate } from '@/hooks/useTranslate';
+import { DUE_WINDOW_DAYS, type PersonFitness } from '@/models/examinations';
+import { joinParts } from '@/utils/text';
+import { RestrictionsRow } from './RestrictionsRow';
+import { ResultBadge } from './ResultBadge';
+
+export function FitnessCard({ person }: { person: PersonFitness }): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const getUnitName = useUnitNames();
+  const { id, fullName, examination } = person;
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={fullName} size={44} />}
+        title={fullName}
+        subtitle={joinParts(person.jobTitle, getUnitName(person.unitId))}
+        badges={
+          examination ? (
+            <>
+              <ResultBadge result={examination.result} />
+              <DueBadge dueAt={examination.nextDueAt} warningDays={DUE_WINDOW_DAYS} />
+              <SyncBadge state={examination.syncState} />
+            </>
+          ) : (
+            <Badge tone="danger" label={t('health.neverExamined')} />
+          )
+        }
+        onPress={() => navigation.navigate('PersonFile', { id, tab: 'health.tab' })}
+      />
+      {examination?.restrictions ? <RestrictionsRow text={examination.restrictions} /> : null}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { MenuTile } from '@/components/ui/MenuTile';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useTranslate } from '@/hooks/useTranslate';
+import { countFitness, type FitnessCategory } from '@/models/examinations';
+import type { GlyphName } from '@/types/icons';
+
+interface Props {
+  category: Exclude<FitnessCategory, 'candidates'>;
+  icon: GlyphName;
+}
+
+export function FitnessTile({ category, icon }: Props): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const count = useReplicaQuery(countFitness, { category, unitId: null }).data;
+  return (
+    <MenuTile
+      icon={icon}
+      tone={category === 'due' && count ? 'warning' : 'info'}
+      title={t(`health.tiles.${category}`)}
+      subtitle={count === undefined ? undefined : t('people.count', { count })}
+      onPress={() => navigation.navigate('ExaminationList', { category })}
+    />
+  );
+}
+
+export function NewExaminationTile(): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  return (
+    <MenuTile
+      icon="medkit-outline"
+      title={t('health.add')}
+      subtitle={t('health.addHint')}
+      onPress={() => navigation.navigate('ExaminationForm', {})}
+    />
+  );
+}
