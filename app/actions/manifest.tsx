@@ -7,6 +7,7 @@ import { ActionCompletionFormScreen } from './ActionCompletionFormScreen';
 import { ActionDetailScreen } from './ActionDetailScreen';
 import { ActionFormScreen } from './ActionFormScreen';
 import { ActionListScreen } from './ActionListScreen';
+import { ActionSelectionScreen } from './ActionSelectionScreen';
 import { ActionsTile } from './ActionsTile';
 import { OverdueActionListScreen } from './OverdueActionListScreen';
 import { OwnActionsCard } from './OwnActionsCard';
@@ -16,6 +17,7 @@ declare module '@/types/navigation' {
     /** Both modules if `module` is absent. */
     ActionList: { module?: Schemas['ServiceModule']; view?: ActionView };
     OverdueActionList: undefined;
+    ActionSelection: { title: string; ids: string[] };
     ActionDetail: { id: string } | { commentId: string };
     ActionForm: { id?: string; module?: Schemas['ServiceModule']; source?: ActionSource; description?: string };
     ActionCompletionForm: { actionId: string };
@@ -38,6 +40,7 @@ export const actionsFeature: FeatureManifest = {
     <>
       <Stack.Screen name="ActionList" component={ActionListScreen} />
       <Stack.Screen name="OverdueActionList" component={OverdueActionListScreen} />
+      <Stack.Screen name="ActionSelection" component={ActionSelectionScreen} />
     </>
   ),
   detailScreens: <Stack.Screen name="ActionDetail" component={ActionDetailScreen} />,

@@ -6,6 +6,7 @@ import { listIncidentActivities } from './fieldActivities';
 import { IncidentDetailScreen } from './IncidentDetailScreen';
 import { IncidentFormScreen } from './IncidentFormScreen';
 import { IncidentListScreen } from './IncidentListScreen';
+import { IncidentSelectionScreen } from './IncidentSelectionScreen';
 import { InvestigationFormScreen } from './InvestigationFormScreen';
 import { SgkNoticeFormScreen } from './SgkNoticeFormScreen';
 import { IncidentEntryTiles, IncidentsTile } from './tiles';
@@ -13,6 +14,7 @@ import { IncidentEntryTiles, IncidentsTile } from './tiles';
 declare module '@/types/navigation' {
   interface RouteParameters {
     IncidentList: undefined;
+    IncidentSelection: { title: string; ids: string[] };
     IncidentDetail: { id: string };
     IncidentForm: { id?: string; type?: IncidentType };
     InvestigationForm: { id: string };
@@ -21,7 +23,12 @@ declare module '@/types/navigation' {
 }
 
 export const incidentsFeature: FeatureManifest = {
-  listScreens: <Stack.Screen name="IncidentList" component={IncidentListScreen} />,
+  listScreens: (
+    <>
+      <Stack.Screen name="IncidentList" component={IncidentListScreen} />
+      <Stack.Screen name="IncidentSelection" component={IncidentSelectionScreen} />
+    </>
+  ),
   detailScreens: <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />,
   formScreens: (
     <>

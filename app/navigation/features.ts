@@ -6,9 +6,11 @@ import { brandFeature } from '@/app/brand/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
 import { hazmatFeature } from '@/app/hazmat/manifest';
+import { healthFeature } from '@/app/health/manifest';
 import { hrFeature } from '@/app/hr/manifest';
 import { inboxFeature } from '@/app/inbox/manifest';
 import { incidentsFeature } from '@/app/incidents/manifest';
+import { insightsFeature } from '@/app/insights/manifest';
 import { menusFeature } from '@/app/menus/manifest';
 import { firmsFeature } from '@/app/organization/firms/manifest';
 import { organizationFeature } from '@/app/organization/manifest';
@@ -36,9 +38,11 @@ export const FEATURES: FeatureManifest[] = [
   dashboardFeature,
   documentsFeature,
   hazmatFeature,
+  healthFeature,
   hrFeature,
   inboxFeature,
   incidentsFeature,
+  insightsFeature,
   menusFeature,
   firmsFeature,
   organizationFeature,

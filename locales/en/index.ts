@@ -17,6 +17,7 @@ import { health } from './health';
 import { hr } from './hr';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
+import { insights } from './insights';
 import { instructions } from './instructions';
 import { materials } from './materials';
 import { measurements } from './measurements';
@@ -58,6 +59,7 @@ export const en = {
   hr,
   inbox,
   incidents,
+  insights,
   instructions,
   materials,
   measurements,

@@ -9,6 +9,7 @@ import { seedHazmat } from './hazmat.js';
 import { seedHealth } from './health.js';
 import { seedHr } from './hr.js';
 import { seedIncidents } from './incidents.js';
+import { seedInsights } from './insights.js';
 import { seedMeasurements } from './measurements.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
@@ -38,4 +39,5 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedHr(demo);
   await seedHazmat(demo);
   await seedHealth(demo);
+  await seedInsights(demo);
 }

@@ -9,6 +9,7 @@ import { hazmatManifest } from './hazmat/manifest.js';
 import { healthManifest } from './health/manifest.js';
 import { hrManifest } from './hr/manifest.js';
 import { incidentsManifest } from './incidents/manifest.js';
+import { insightsManifest } from './insights/manifest.js';
 import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
@@ -35,6 +36,7 @@ export const MANIFESTS: ModuleManifest[] = [
   healthManifest,
   hrManifest,
   incidentsManifest,
+  insightsManifest,
   maintenanceManifest,
   notificationsManifest,
   organizationManifest,

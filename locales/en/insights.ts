@@ -1,0 +1,75 @@
+const hoursFields = { month: 'Month', unitId: 'Unit', hours: 'Total hours worked' };
+
+export const insights = {
+  title: 'Insights',
+  description: 'Trends and accident rates',
+  trailingPeriod: 'Last 12 months',
+  daysSinceAccident_one: 'day since the last accident',
+  daysSinceAccident_other: 'days since the last accident',
+  noAccident: 'No work accident has been recorded.',
+  byMonth: 'Incidents by month',
+  byUnit: 'Incidents by unit',
+  moreUnits: 'Show more units',
+  noIncidents: 'Nothing was reported in this period.',
+  accidentCount_one: '{{count}} accident',
+  accidentCount_other: '{{count, number}} accidents',
+  nearMissCount_one: '{{count}} near miss',
+  nearMissCount_other: '{{count, number}} near misses',
+  score: {
+    title: 'Score over time',
+    up: 'Up {{points}} points',
+    down: 'Down {{points}} points',
+    firstDay: 'The score is recorded once a day. A trend needs two days.',
+    none: 'No score was recorded in this period.',
+  },
+  frequencyRate: {
+    title: 'Frequency rate',
+    formula: 'Accidents × {{referenceHours, number}} ÷ hours worked',
+    calculation: '{{accidentCount, number}} × {{referenceHours, number}} ÷ {{hours, number}}',
+  },
+  severityRate: {
+    title: 'Severity rate',
+    formula:
+      '(Lost days + deaths × {{daysPerDeath, number}} + degrees of permanent incapacity × {{daysPerIncapacityDegree}}) × {{referenceHours, number}} ÷ hours worked',
+    calculation:
+      '({{lostDays, number}} + {{deathCount}} × {{daysPerDeath, number}} + {{incapacityDegrees, number}} × {{daysPerIncapacityDegree}}) × {{referenceHours, number}} ÷ {{hours, number}}',
+  },
+  rates: {
+    title: 'Accident rates',
+    accidents: 'Work accidents',
+    needHoursTitle: 'Hours worked are missing',
+    needHours: 'The frequency and severity rates need the hours worked in each month.',
+    askForHours:
+      'The frequency and severity rates need them. Ask HR or your safety specialist to enter the hours of your units.',
+    monthCount_one: 'Entered for {{count}} month',
+    monthCount_other: 'Entered for {{count}} months',
+    counted: 'Counted in both rates',
+    excluded_one: '{{count}} accident not counted',
+    excluded_other: '{{count, number}} accidents not counted',
+    excludedReason: 'No hours are entered for that month and unit',
+  },
+  actions: {
+    title: 'Time to close actions',
+    medianDays: 'median days from opening to verification',
+    onTime: 'done by their due date',
+    range: '{{minDays}}–{{maxDays}} days',
+    openRange: '{{minDays}} days or more',
+    closedIn: 'Closed in {{range}}',
+    none: 'No action was verified in this period.',
+  },
+  hours: {
+    title: 'Hours worked',
+    add: 'Enter hours worked',
+    edit: 'Edit hours worked',
+    count_one: '{{count}} hour worked',
+    count_other: '{{count, number}} hours worked',
+    short: '{{hours, number}} h',
+    hint: 'For everyone in this unit and the units below it. Include overtime; leave out holidays and leave.',
+    fields: hoursFields,
+  },
+  errors: {
+    hours_already_entered: 'This unit already has hours for this month. Edit that entry instead.',
+    hours_in_future: 'This month has not begun yet.',
+  },
+  records: { workedHours: { name: 'Hours worked', fields: hoursFields } },
+};
