@@ -20,6 +20,26 @@ export function useFile(url: string): QueryState<DeviceFile> {
   return { data, error, retry: refetch };
 }
 
+/** Downloads `urls` one at a time. A failed download is repeated on reconnect, and by the screen that shows the file. */
+export function useFilePrefetch(urls: string[] | undefined): void {
+  const { files } = useSession().workspace;
+  const { isOnline } = useConnectivity();
+
+  useEffect(() => {
+    let isCancelled = !isOnline;
+    async function downloadFiles(): Promise<void> {
+      for (const url of urls ?? []) {
+        if (isCancelled) return;
+        await files.getFile(url).catch(() => {});
+      }
+    }
+    void downloadFiles();
+    return () => {
+      isCancelled = true;
+    };
+  }, [files, isOnline, urls]);
+}
+
 /** Opens the share sheet for a record's file, which is named `title` plus its extension. */
 export function useShareFile(): Operation<{ url: string; title: string }> {
   const { documents } = useAppContext().services;

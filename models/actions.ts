@@ -64,12 +64,7 @@ export async function listActions(replica: Replica, filter: ActionFilter, page: 
 }
 
 export async function countActionsByView(replica: Replica, scope: ActionScope): Promise<Record<ActionView, number>> {
-  const { active, overdue, mine, toVerify, verified } = getViewConditions(replica.userId);
-  return replica.getRow(sql`
-    SELECT count(*) FILTER (WHERE ${active}) AS active, count(*) FILTER (WHERE ${overdue}) AS overdue,
-      count(*) FILTER (WHERE ${mine}) AS mine, count(*) FILTER (WHERE ${toVerify}) AS toVerify,
-      count(*) FILTER (WHERE ${verified}) AS verified
-    FROM ${replica.selectRecords('action')} WHERE ${await getScopeCondition(replica, scope)}`);
+  return replica.countByCondition('action', getViewConditions(replica.userId), await getScopeCondition(replica, scope));
 }
 
 /** Exactly the overdue actions that the compliance score counts. */

@@ -18,14 +18,13 @@ export interface ApprovalFilter {
 const IS_PENDING = sql`body ->> 'status' = 'pending'`;
 const NEWEST_FIRST = sql`coalesce(body ->> 'decidedAt', body ->> 'createdAt') DESC`;
 
-function isInGroup({ userId }: Replica, group: ApprovalGroup): Sql {
-  const conditions = {
+function getGroupConditions({ userId }: Replica): Record<ApprovalGroup, Sql> {
+  return {
     waiting: sql`${IS_PENDING} AND body -> 'approverIds' ->> (body ->> 'step') = ${userId}`,
     own: sql`body ->> 'requesterId' = ${userId}`,
     pending: IS_PENDING,
     decided: sql`NOT ${IS_PENDING}`,
   };
-  return conditions[group];
 }
 
 /** Requests that wait for the user are oldest first, and the others newest first. */
@@ -35,19 +34,15 @@ export function listApprovalRequests(
   page?: Page,
 ): Promise<ApprovalRequest[]> {
   const orderBy = group === 'waiting' ? sql`body ->> 'createdAt'` : NEWEST_FIRST;
-  return replica.listRecords('approvalRequest', { where: isInGroup(replica, group), search, orderBy, page });
+  return replica.listRecords('approvalRequest', { where: getGroupConditions(replica)[group], search, orderBy, page });
 }
 
 export function countWaitingRequests(replica: Replica): Promise<number> {
-  return replica.countRecords('approvalRequest', { where: isInGroup(replica, 'waiting') });
+  return replica.countRecords('approvalRequest', { where: getGroupConditions(replica).waiting });
 }
 
 export function countRequestsByGroup(replica: Replica): Promise<Record<ApprovalGroup, number>> {
-  const countGroup = (group: ApprovalGroup): Sql => sql`count(*) FILTER (WHERE ${isInGroup(replica, group)})`;
-  return replica.getRow(sql`
-    SELECT ${countGroup('waiting')} AS waiting, ${countGroup('own')} AS own, ${countGroup('pending')} AS pending,
-      ${countGroup('decided')} AS decided
-    FROM ${replica.selectRecords('approvalRequest')}`);
+  return replica.countByCondition('approvalRequest', getGroupConditions(replica));
 }
 
 export function listPersonRequests(replica: Replica, personId: string): Promise<ApprovalRequest[]> {

@@ -28,26 +28,25 @@ export const NEW_AUDIT_DRAFT_PREFIX = 'audit:new:';
 const AUDITS: Collection<'audit'> = { type: 'audit', path: '/audits' };
 const NEWEST_FIRST = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC`;
 
-function buildCondition(module: ServiceModule, status: AuditFilter['status']): Sql {
-  const isInModule = sql`body ->> 'module' = ${module}`;
-  if (status === 'all') return isInModule;
-  if (status === 'overdue') return sql`${isInModule} AND body ->> 'isLatest' AND body ->> 'nextDueAt' < ${getToday()}`;
-  return sql`${isInModule} AND body ->> 'result' = ${status}`;
+function getStatusConditions(): Record<AuditFilter['status'], Sql> {
+  return {
+    all: sql`true`,
+    overdue: sql`body ->> 'isLatest' AND body ->> 'nextDueAt' < ${getToday()}`,
+    findings: sql`body ->> 'result' = 'findings'`,
+    pass: sql`body ->> 'result' = 'pass'`,
+  };
 }
 
 export function listAudits(replica: Replica, { module, status, search }: AuditFilter, page: Page): Promise<Audit[]> {
-  return replica.listRecords('audit', { where: buildCondition(module, status), search, orderBy: NEWEST_FIRST, page });
+  const where = sql`body ->> 'module' = ${module} AND ${getStatusConditions()[status]}`;
+  return replica.listRecords('audit', { where, search, orderBy: NEWEST_FIRST, page });
 }
 
 export function countAuditsByStatus(
   replica: Replica,
   module: ServiceModule,
 ): Promise<Record<AuditFilter['status'], number>> {
-  return replica.getRow(sql`
-    SELECT count(*) AS "all", count(*) FILTER (WHERE ${buildCondition(module, 'overdue')}) AS overdue,
-      count(*) FILTER (WHERE ${buildCondition(module, 'findings')}) AS findings,
-      count(*) FILTER (WHERE ${buildCondition(module, 'pass')}) AS pass
-    FROM ${replica.selectRecords('audit')} WHERE ${buildCondition(module, 'all')}`);
+  return replica.countByCondition('audit', getStatusConditions(), sql`body ->> 'module' = ${module}`);
 }
 
 export function countAuditsOfChecklist(replica: Replica, checklistId: string): Promise<number> {

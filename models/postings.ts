@@ -12,19 +12,21 @@ export interface PostingFilter {
 }
 
 const POSTINGS: Collection<'posting'> = { type: 'posting', path: '/postings' };
+const STATUS_CONDITIONS = {
+  all: sql`true`,
+  open: sql`body ->> 'status' = 'open'`,
+  draft: sql`body ->> 'status' = 'draft'`,
+  closed: sql`body ->> 'status' = 'closed'`,
+};
 
 export function listPostings(replica: Replica, { status, search }: PostingFilter, page: Page): Promise<Posting[]> {
-  const where = status === 'all' ? undefined : sql`body ->> 'status' = ${status}`;
+  const where = STATUS_CONDITIONS[status];
   const orderBy = sql`CASE body ->> 'status' WHEN 'open' THEN 0 WHEN 'draft' THEN 1 ELSE 2 END, body ->> 'createdAt' DESC`;
   return replica.listRecords('posting', { where, search, orderBy, page });
 }
 
 export function countPostingsByStatus(replica: Replica): Promise<Record<PostingFilter['status'], number>> {
-  return replica.getRow(sql`
-    SELECT count(*) AS "all", count(*) FILTER (WHERE body ->> 'status' = 'open') AS open,
-      count(*) FILTER (WHERE body ->> 'status' = 'draft') AS draft,
-      count(*) FILTER (WHERE body ->> 'status' = 'closed') AS closed
-    FROM ${replica.selectRecords('posting')}`);
+  return replica.countByCondition('posting', STATUS_CONDITIONS);
 }
 
 /** The open postings that the candidate has not applied to. A member with a unit scope cannot add to an organization-wide one. */

@@ -84,11 +84,7 @@ export async function listRiskAnalyses(
 }
 
 export function countRiskAnalysesByView(replica: Replica): Promise<Record<RiskAnalysisView, number>> {
-  const { current, draft, approved, superseded } = VIEW_CONDITIONS;
-  return replica.getRow(sql`
-    SELECT count(*) FILTER (WHERE ${current}) AS current, count(*) FILTER (WHERE ${draft}) AS draft,
-      count(*) FILTER (WHERE ${approved}) AS approved, count(*) FILTER (WHERE ${superseded}) AS superseded
-    FROM ${replica.selectRecords('riskAnalysis')}`);
+  return replica.countByCondition('riskAnalysis', VIEW_CONDITIONS);
 }
 
 /** The high hazards of current analyses. One that is also in a draft revision counts once. */

@@ -62,19 +62,22 @@ export function ApprovalsDashboardCard(): ReactElement | null {
   if (!counts?.pending) return null;
 
   return (
-    <RowGroup>
-      <ListRow
-        icon="create-outline"
-        iconTone={oldest ? 'warning' : 'neutral'}
-        title={
-          oldest
-            ? t('approvals.waitingCount', { count: counts.waiting })
-            : t('approvals.pendingCount', { count: counts.pending })
-        }
-        subtitle={oldest ? t('approvals.oldest', { day: formatDay(oldest.createdAt) }) : t('approvals.empty.waiting')}
-        onPress={openList}
-      />
-    </RowGroup>
+    <>
+      <SectionHeader title={t('approvals.title')} />
+      <RowGroup>
+        <ListRow
+          icon="create-outline"
+          iconTone={oldest ? 'warning' : 'neutral'}
+          title={
+            oldest
+              ? t('approvals.waitingCount', { count: counts.waiting })
+              : t('approvals.pendingCount', { count: counts.pending })
+          }
+          subtitle={oldest ? t('approvals.oldest', { day: formatDay(oldest.createdAt) }) : t('approvals.empty.waiting')}
+          onPress={openList}
+        />
+      </RowGroup>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -18,7 +18,6 @@ import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMemberNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useReports } from '@/hooks/useReports';
 import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -93,6 +92,9 @@ function AuditDetail({ audit }: { audit: Audit }): ReactElement {
 
 export function AuditDetailScreen({ route }: ScreenProps<'AuditDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('audit', route.params.id);
-  return query.data ? <AuditDetail audit={query.data} /> : <FallbackScreen title={t('audits.audit')} query={query} />;
+  return (
+    <RecordLoader type="audit" id={route.params.id} title={t('audits.audit')}>
+      {(audit) => <AuditDetail audit={audit} />}
+    </RecordLoader>
+  );
 }

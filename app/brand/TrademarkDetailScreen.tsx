@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -11,7 +11,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { findRegulations } from '@/models/regulations';
@@ -79,7 +79,9 @@ function TrademarkDetail({ trademark }: { trademark: Trademark }): ReactElement 
 
 export function TrademarkDetailScreen({ route }: ScreenProps<'TrademarkDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('trademark', route.params.id);
-  if (!query.data) return <FallbackScreen title={t('brand.trademarks.detailTitle')} query={query} />;
-  return <TrademarkDetail trademark={query.data} />;
+  return (
+    <RecordLoader type="trademark" id={route.params.id} title={t('brand.trademarks.detailTitle')}>
+      {(trademark) => <TrademarkDetail trademark={trademark} />}
+    </RecordLoader>
+  );
 }

@@ -2,7 +2,7 @@ import { Stack } from '@/components/screen/stack';
 import type { FeatureManifest } from '@/types/features';
 import { BrandFormScreen } from './BrandFormScreen';
 import { BrandScreen } from './BrandScreen';
-import { LogoPrefetch } from './LogoPrefetch';
+import { LogoDownloader } from './LogoDownloader';
 import { BrandTile, TrademarksTile } from './tiles';
 import { TrademarkDetailScreen } from './TrademarkDetailScreen';
 import { TrademarkFormScreen } from './TrademarkFormScreen';
@@ -36,7 +36,7 @@ export const brandFeature: FeatureManifest = {
     { menu: 'organization', order: 60, permissions: ['brand:write'], Component: BrandTile },
     { menu: 'organization', order: 62, permissions: ['trademark:write'], Component: TrademarksTile },
   ],
-  effects: [{ order: 82, Component: LogoPrefetch }],
+  effects: [{ order: 82, Component: LogoDownloader }],
   recordLinks: [
     {
       type: 'brand',

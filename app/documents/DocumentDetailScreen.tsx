@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ExpiryBadge, formatExpiry } from '@/components/ExpiryBadge';
 import { FileRow } from '@/components/FileRow';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -77,7 +77,9 @@ function DocumentDetail({ document }: { document: StoredDocument }): ReactElemen
 
 export function DocumentDetailScreen({ route }: ScreenProps<'DocumentDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('document', route.params.id);
-  if (!query.data) return <FallbackScreen title={t('documents.detailTitle')} query={query} />;
-  return <DocumentDetail document={query.data} />;
+  return (
+    <RecordLoader type="document" id={route.params.id} title={t('documents.detailTitle')}>
+      {(document) => <DocumentDetail document={document} />}
+    </RecordLoader>
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { Banner } from '@/components/ui/Banner';
@@ -12,7 +12,7 @@ import type { Tone } from '@/constants/palette';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordLinks } from '@/hooks/useContributions';
 import { usePalette } from '@/hooks/usePalette';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Notification } from '@/models/notifications';
 import { findFieldLabel, formatFieldValue, getNamesById, getRecordTypeLabel } from '@/models/recordText';
@@ -77,11 +77,10 @@ function ReplacedEdit({ notification }: { notification: Notification }): ReactEl
 
 export function ReplacedEditScreen({ route }: ScreenProps<'ReplacedEdit'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('notification', route.params.id);
-  return query.data ? (
-    <ReplacedEdit notification={query.data} />
-  ) : (
-    <FallbackScreen title={t('inbox.replaced.title')} query={query} />
+  return (
+    <RecordLoader type="notification" id={route.params.id} title={t('inbox.replaced.title')}>
+      {(notification) => <ReplacedEdit notification={notification} />}
+    </RecordLoader>
   );
 }
 

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { SyncNotice } from '@/components/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { type Incident, isSgkNoticePending } from '@/models/incidents';
 import type { ScreenProps } from '@/types/navigation';
@@ -47,10 +46,9 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactElement {
 
 export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('incident', route.params.id);
-  return query.data ? (
-    <IncidentDetail incident={query.data} />
-  ) : (
-    <FallbackScreen title={t('incidents.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="incident" id={route.params.id} title={t('incidents.detailTitle')}>
+      {(incident) => <IncidentDetail incident={incident} />}
+    </RecordLoader>
   );
 }

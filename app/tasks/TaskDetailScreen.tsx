@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DueBadge } from '@/components/DueBadge';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -20,7 +20,6 @@ import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordLinks } from '@/hooks/useContributions';
 import { useMemberNames, useUnitNames } from '@/hooks/useNames';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getRecordTypeLabel } from '@/models/recordText';
@@ -122,10 +121,9 @@ function TaskDetail({ task }: { task: Task }): ReactElement {
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('task', route.params.id);
-  return query.data ? (
-    <TaskDetail task={query.data} />
-  ) : (
-    <FallbackScreen title={t('tasks.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="task" id={route.params.id} title={t('tasks.detailTitle')}>
+      {(task) => <TaskDetail task={task} />}
+    </RecordLoader>
   );
 }

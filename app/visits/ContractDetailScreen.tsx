@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { FileRow } from '@/components/FileRow';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -14,7 +14,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { buildContractDeletion, type Contract, getContractState, listContractMonths } from '@/models/contracts';
@@ -118,10 +117,9 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
 
 export function ContractDetailScreen({ route }: ScreenProps<'ContractDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('contract', route.params.id);
-  return query.data ? (
-    <ContractDetail contract={query.data} />
-  ) : (
-    <FallbackScreen title={t('contracts.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="contract" id={route.params.id} title={t('contracts.detailTitle')}>
+      {(contract) => <ContractDetail contract={contract} />}
+    </RecordLoader>
   );
 }

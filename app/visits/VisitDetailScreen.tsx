@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -72,10 +72,9 @@ function VisitDetail({ visit }: { visit: Visit }): ReactElement {
 
 export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('visit', route.params.id);
-  return query.data ? (
-    <VisitDetail visit={query.data} />
-  ) : (
-    <FallbackScreen title={t('visits.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="visit" id={route.params.id} title={t('visits.detailTitle')}>
+      {(visit) => <VisitDetail visit={visit} />}
+    </RecordLoader>
   );
 }

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { formatNumber } from '@/utils/format';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useCenteredSelection } from './useCenteredSelection';
 
 interface Props<Value> {
   options: { value: Value; label: string; count?: number }[];
@@ -16,23 +17,11 @@ export function FilterPills<Value extends string>({ options, value, onChange }: 
   const palette = usePalette();
   const selectedColors = { backgroundColor: palette.primary, borderColor: palette.primary };
   const unselectedColors = { backgroundColor: palette.surface, borderColor: palette.border };
-  const scrollView = useRef<ScrollView>(null);
-  const windowWidth = useWindowDimensions().width;
-  const [pillCenters, setPillCenters] = useState<Record<string, number>>({});
-  const selectedCenter = pillCenters[value];
-
-  useEffect(() => {
-    if (selectedCenter !== undefined)
-      scrollView.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
-  }, [selectedCenter, windowWidth]);
-
-  function storePillCenter(pillValue: Value, { x, width }: LayoutRectangle): void {
-    setPillCenters((centers) => ({ ...centers, [pillValue]: x + width / 2 }));
-  }
+  const { scrollViewRef, storeLayout } = useCenteredSelection(value);
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -48,7 +37,7 @@ export function FilterPills<Value extends string>({ options, value, onChange }: 
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent }) => storePillCenter(option.value, nativeEvent.layout)}
+            onLayout={(event) => storeLayout(option.value, event)}
             style={styles.target}
           >
             <View style={[styles.pill, isSelected ? selectedColors : unselectedColors]}>

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useCenteredSelection } from './useCenteredSelection';
 
 interface Props<Value> {
   options: { value: Value; label: string }[];
@@ -14,19 +15,12 @@ interface Props<Value> {
 /** Underlined tabs that scroll sideways and keep the selected one in view. */
 export function TabStrip<Value extends string>({ options, value, onChange }: Props<Value>): ReactElement {
   const palette = usePalette();
-  const { width } = useWindowDimensions();
-  const scrollView = useRef<ScrollView>(null);
-  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
-  const selectedCenter = tabCenters[value] ?? 0;
-
-  useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-  }, [selectedCenter, width]);
+  const { scrollViewRef, storeLayout } = useCenteredSelection(value);
 
   return (
     <View style={[styles.strip, { backgroundColor: palette.surface, borderBottomColor: palette.border }]}>
       <ScrollView
-        ref={scrollView}
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -40,9 +34,7 @@ export function TabStrip<Value extends string>({ options, value, onChange }: Pro
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabCenters((centers) => ({ ...centers, [option.value]: layout.x + layout.width / 2 }))
-              }
+              onLayout={(event) => storeLayout(option.value, event)}
               style={styles.tab}
             >
               <View style={[styles.label, isSelected && { borderBottomColor: palette.primary }]}>

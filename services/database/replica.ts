@@ -89,11 +89,12 @@ export class Replica {
   countByCondition<Name extends string>(
     type: RecordTypeName,
     conditions: Record<Name, Sql>,
+    where: Sql = sql`true`,
   ): Promise<Record<Name, number>> {
     const counts = Object.entries<Sql>(conditions).map(
       ([name, condition]) => sql`count(*) FILTER (WHERE ${condition}) AS "${raw(name)}"`,
     );
-    return this.getRow(sql`SELECT ${join(counts)} FROM ${this.selectRecords(type)} AS record`);
+    return this.getRow(sql`SELECT ${join(counts)} FROM ${this.selectRecords(type)} AS record WHERE ${where}`);
   }
 
   /** Resolves ids whose record type is unknown. */

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -11,7 +11,7 @@ import { Fill, Row } from '@/components/ui/Row';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countAuditsOfChecklist } from '@/models/audits';
@@ -77,9 +77,11 @@ function ChecklistDetail({ checklist }: { checklist: Checklist }): ReactElement 
 
 export function ChecklistDetailScreen({ route }: ScreenProps<'ChecklistDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('checklist', route.params.id);
-  if (!query.data) return <FallbackScreen title={t('audits.checklists.checklist')} query={query} />;
-  return <ChecklistDetail checklist={query.data} />;
+  return (
+    <RecordLoader type="checklist" id={route.params.id} title={t('audits.checklists.checklist')}>
+      {(checklist) => <ChecklistDetail checklist={checklist} />}
+    </RecordLoader>
+  );
 }
 
 const styles = StyleSheet.create({ question: { alignItems: 'flex-start' }, number: { minWidth: 22 } });

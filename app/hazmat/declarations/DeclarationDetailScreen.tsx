@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { SyncBadge } from '@/components/SyncBadge';
@@ -10,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useReports } from '@/hooks/useReports';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -106,10 +105,9 @@ function DeclarationDetail({ declaration }: { declaration: Declaration }): React
 
 export function DeclarationDetailScreen({ route }: ScreenProps<'DeclarationDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('transportDeclaration', route.params.id);
-  return query.data ? (
-    <DeclarationDetail declaration={query.data} />
-  ) : (
-    <FallbackScreen title={t('declarations.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="transportDeclaration" id={route.params.id} title={t('declarations.detailTitle')}>
+      {(declaration) => <DeclarationDetail declaration={declaration} />}
+    </RecordLoader>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { DueBadge } from '@/components/DueBadge';
 import { FileRow } from '@/components/FileRow';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -19,7 +19,6 @@ import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFile } from '@/hooks/useFile';
 import { useUnitNames } from '@/hooks/useNames';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { buildMaterialDeletion, type Material } from '@/models/materials';
@@ -130,10 +129,9 @@ function MaterialDetail({ material }: { material: Material }): ReactElement {
 
 export function MaterialDetailScreen({ route }: ScreenProps<'MaterialDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('material', route.params.id);
-  return query.data ? (
-    <MaterialDetail material={query.data} />
-  ) : (
-    <FallbackScreen title={t('materials.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="material" id={route.params.id} title={t('materials.detailTitle')}>
+      {(material) => <MaterialDetail material={material} />}
+    </RecordLoader>
   );
 }

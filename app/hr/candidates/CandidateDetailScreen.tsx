@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -15,7 +15,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit, useMembership } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -93,10 +93,9 @@ function CandidateDetail({ candidate }: { candidate: Candidate }): ReactElement 
 
 export function CandidateDetailScreen({ route }: ScreenProps<'CandidateDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('candidate', route.params.id);
-  return query.data ? (
-    <CandidateDetail candidate={query.data} />
-  ) : (
-    <FallbackScreen title={t('hr.records.candidate.name')} query={query} />
+  return (
+    <RecordLoader type="candidate" id={route.params.id} title={t('hr.records.candidate.name')}>
+      {(candidate) => <CandidateDetail candidate={candidate} />}
+    </RecordLoader>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BarChart } from '@/components/charts/BarChart';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countApplicationsByStage, STAGES } from '@/models/applications';
@@ -83,10 +83,9 @@ function PostingDetail({ posting }: { posting: Posting }): ReactElement {
 
 export function PostingDetailScreen({ route }: ScreenProps<'PostingDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('posting', route.params.id);
-  return query.data ? (
-    <PostingDetail posting={query.data} />
-  ) : (
-    <FallbackScreen title={t('hr.records.posting.name')} query={query} />
+  return (
+    <RecordLoader type="posting" id={route.params.id} title={t('hr.records.posting.name')}>
+      {(posting) => <PostingDetail posting={posting} />}
+    </RecordLoader>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ContactRows } from '@/components/ContactRows';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import type { SheetAction } from '@/components/ui/ActionSheet';
@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -112,10 +112,9 @@ function FirmDetail({ firm }: { firm: Firm }): ReactElement {
 
 export function FirmDetailScreen({ route }: ScreenProps<'FirmDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('firm', route.params.id);
-  return query.data ? (
-    <FirmDetail firm={query.data} />
-  ) : (
-    <FallbackScreen title={t('firms.detailTitle')} query={query} />
+  return (
+    <RecordLoader type="firm" id={route.params.id} title={t('firms.detailTitle')}>
+      {(firm) => <FirmDetail firm={firm} />}
+    </RecordLoader>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ContactRows } from '@/components/ContactRows';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import type { SheetAction } from '@/components/ui/ActionSheet';
@@ -126,7 +126,9 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
 
 export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('member', route.params.id);
-  if (!query.data) return <FallbackScreen title={t('members.detailTitle')} query={query} />;
-  return <MemberDetail member={query.data} />;
+  return (
+    <RecordLoader type="member" id={route.params.id} title={t('members.detailTitle')}>
+      {(member) => <MemberDetail member={member} />}
+    </RecordLoader>
+  );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FileRow } from '@/components/FileRow';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -15,7 +15,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
-import { usePagedReplicaQuery, useRecord, useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { usePagedReplicaQuery, useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import {
@@ -149,7 +149,9 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
 
 export function InstructionDetailScreen({ route }: ScreenProps<'InstructionDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('instruction', route.params.id);
-  if (!query.data) return <FallbackScreen title={t('instructions.detailTitle')} query={query} />;
-  return <InstructionDetail instruction={query.data} />;
+  return (
+    <RecordLoader type="instruction" id={route.params.id} title={t('instructions.detailTitle')}>
+      {(instruction) => <InstructionDetail instruction={instruction} />}
+    </RecordLoader>
+  );
 }

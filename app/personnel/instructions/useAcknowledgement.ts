@@ -3,6 +3,7 @@ import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildAcknowledgement, type Instruction, MAX_ACKNOWLEDGEMENT_COUNT } from '@/models/instructions';
+import { splitIntoChunks } from '@/utils/arrays';
 
 /** Records that the people with the given ids have read `instruction` now. */
 export function useAcknowledgement(instruction: Instruction, onRecorded?: () => void): Operation<string[]> {
@@ -12,8 +13,7 @@ export function useAcknowledgement(instruction: Instruction, onRecorded?: () => 
 
   return useOperation(async (allPersonIds: string[]) => {
     const acknowledgedAt = getNow().toISOString();
-    for (let start = 0; start < allPersonIds.length; start += MAX_ACKNOWLEDGEMENT_COUNT) {
-      const personIds = allPersonIds.slice(start, start + MAX_ACKNOWLEDGEMENT_COUNT);
+    for (const personIds of splitIntoChunks(allPersonIds, MAX_ACKNOWLEDGEMENT_COUNT)) {
       await queueWrite(buildAcknowledgement(instruction, { personIds, acknowledgedAt }));
     }
     onRecorded?.();

@@ -7,6 +7,7 @@ import {
   type TrainingSummary,
 } from '@/models/attendances';
 import type { WriteRequest } from '@/services/database/writeQueue';
+import { splitIntoChunks } from '@/utils/arrays';
 
 interface AttendanceWrites {
   addAttendees(training: TrainingSummary, personIds: string[]): Promise<void>;
@@ -18,9 +19,7 @@ export function useAttendanceWrites(): AttendanceWrites {
   const { getNow } = useSession().workspace;
 
   async function queueInChunks(personIds: string[], buildRequest: (chunk: string[]) => WriteRequest): Promise<void> {
-    for (let offset = 0; offset < personIds.length; offset += MAX_PEOPLE_PER_REQUEST) {
-      await queueWrite(buildRequest(personIds.slice(offset, offset + MAX_PEOPLE_PER_REQUEST)));
-    }
+    for (const chunk of splitIntoChunks(personIds, MAX_PEOPLE_PER_REQUEST)) await queueWrite(buildRequest(chunk));
   }
 
   return {

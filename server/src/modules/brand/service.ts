@@ -3,14 +3,14 @@ import type { Schemas } from '../../api.js';
 import { NotFoundError, ValidationError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
 import { deleteRecord, type Saved, saveRecord } from '../../sync/records.js';
-import { attachFiles, getReadableFile } from '../files/service.js';
+import { attachFiles, getFileId, getReadableFile } from '../files/service.js';
 import { brandType, trademarkType, upsertBrand, upsertTrademark } from './queries.js';
 
 // Every phone downloads the logo and embeds it in each PDF.
 const MAX_LOGO_BYTE_COUNT = 2 * 1024 * 1024;
 
 async function requirePrintableLogo(context: WriteContext, logoUrl: string): Promise<void> {
-  const { contentType, byteCount } = await getReadableFile(context, logoUrl.slice(logoUrl.lastIndexOf('/') + 1));
+  const { contentType, byteCount } = await getReadableFile(context, getFileId(logoUrl));
   if (contentType.startsWith('image/') && byteCount <= MAX_LOGO_BYTE_COUNT) return;
   throw new ValidationError({
     field: 'logoUrl',

@@ -18,6 +18,10 @@ export function getFileUrl(orgId: string, fileId: string): string {
   return `/organizations/${orgId}/files/${fileId}`;
 }
 
+export function getFileId(url: string): string {
+  return url.slice(url.lastIndexOf('/') + 1);
+}
+
 export async function storeFile(
   runtime: Runtime,
   uploader: Pick<Member, 'orgId' | 'userId'>,
@@ -87,7 +91,7 @@ export async function attachFiles(
   const fileIds: string[] = [];
   for (const url of urls) {
     if (!url) continue;
-    const fileId = url.slice(url.lastIndexOf('/') + 1);
+    const fileId = getFileId(url);
     const file = url === getFileUrl(context.member.orgId, fileId) ? await findFile(context, fileId) : undefined;
     if (!file || !(await canAttachFile(context, file, type, recordId))) {
       throw new ConflictError('file_missing', `File ${url} is not uploaded or not accessible.`);

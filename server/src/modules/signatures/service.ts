@@ -5,7 +5,7 @@ import type { ReadContext, WriteContext } from '../../sync/context.js';
 import type { RecordType } from '../../sync/record-type.js';
 import { getRecord } from '../../sync/records.js';
 import { findFile } from '../files/queries.js';
-import { attachFiles } from '../files/service.js';
+import { attachFiles, getFileId } from '../files/service.js';
 import { organizationType } from '../organization/profile/queries.js';
 
 interface SignatureRequest {
@@ -31,7 +31,7 @@ export function calculateContentHash(content: object): string {
 
 /** An image that is attached already could be an earlier signature, the member's own or another signer's. */
 async function requireNewOwnImage(context: ReadContext, url: string): Promise<void> {
-  const file = await findFile(context, url.slice(url.lastIndexOf('/') + 1));
+  const file = await findFile(context, getFileId(url));
   const isOwnImage = file?.uploadedBy === context.member.userId && file.contentType.startsWith('image/');
   if (isOwnImage && file.attachments.length === 0) return;
   throw new ValidationError({

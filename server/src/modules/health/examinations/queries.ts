@@ -11,6 +11,7 @@ import {
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
 import type { DeadlineSource } from '../../manifest.js';
+import { updateSupersededRows } from '../../personnel/supersession-queries.js';
 
 const EXAMINATIONS_WITH_PEOPLE = sql`
   examinations JOIN people ON people.org_id = examinations.org_id AND people.id = person_id`;
@@ -54,16 +55,7 @@ export async function upsertExamination(
 }
 
 /** Of each person's examinations, only the newest is current. */
-export async function updateSupersededExaminations(
-  { database, member }: WriteContext,
-  personIds: string[],
-): Promise<void> {
-  await database.execute(sql`
-    UPDATE examinations SET is_superseded = ranked.is_superseded
-    FROM (
-      SELECT id,
-        1 < row_number() OVER (PARTITION BY person_id ORDER BY examined_at DESC, created_at DESC, id) AS is_superseded
-      FROM examinations WHERE org_id = ${member.orgId} AND person_id = ANY (${personIds})
-    ) AS ranked
-    WHERE org_id = ${member.orgId} AND examinations.id = ranked.id AND examinations.is_superseded <> ranked.is_superseded`);
+export function updateSupersededExaminations(context: WriteContext, personIds: string[]): Promise<void> {
+  const rule = { table: 'examinations', partitionBy: sql`person_id`, orderBy: sql`examined_at DESC` };
+  return updateSupersededRows(context, rule, personIds);
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
 import type { DeadlineSource } from '../../manifest.js';
+import { updateSupersededRows } from '../supersession-queries.js';
 
 const ISSUES_WITH_PEOPLE = sql`ppe_issues JOIN people ON people.org_id = ppe_issues.org_id AND people.id = person_id`;
 const ISSUE_COLUMNS = sql`
@@ -68,17 +69,11 @@ export function insertPpeIssues(
 }
 
 /** Of each person's issues of one item, only the newest is current. */
-export async function updateSupersededPpeIssues(
-  { database, member }: WriteContext,
-  personIds: string[],
-): Promise<void> {
-  await database.execute(sql`
-    UPDATE ppe_issues SET is_superseded = ranked.is_superseded
-    FROM (
-      SELECT id, 1 < row_number() OVER (
-        PARTITION BY person_id, lower(item COLLATE "tr-x-icu") ORDER BY issued_at DESC, created_at DESC, id
-      ) AS is_superseded
-      FROM ppe_issues WHERE org_id = ${member.orgId} AND person_id = ANY (${personIds})
-    ) AS ranked
-    WHERE org_id = ${member.orgId} AND ppe_issues.id = ranked.id AND ppe_issues.is_superseded <> ranked.is_superseded`);
+export function updateSupersededPpeIssues(context: WriteContext, personIds: string[]): Promise<void> {
+  const rule = {
+    table: 'ppe_issues',
+    partitionBy: sql`person_id, lower(item COLLATE "tr-x-icu")`,
+    orderBy: sql`issued_at DESC`,
+  };
+  return updateSupersededRows(context, rule, personIds);
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
 import type { DeadlineSource } from '../../manifest.js';
+import { updateSupersededRows } from '../supersession-queries.js';
 
 const QUALIFICATIONS_WITH_PEOPLE = sql`
   qualifications JOIN people ON people.org_id = qualifications.org_id AND people.id = person_id`;
@@ -52,17 +53,11 @@ export async function upsertQualification(
 }
 
 /** Of each person's qualifications of one kind, only the one that lasts longest is current. */
-export async function updateSupersededQualifications(
-  { database, member }: WriteContext,
-  personIds: string[],
-): Promise<void> {
-  await database.execute(sql`
-    UPDATE qualifications SET is_superseded = ranked.is_superseded
-    FROM (
-      SELECT id, 1 < row_number() OVER (
-        PARTITION BY person_id, lower(kind COLLATE "tr-x-icu") ORDER BY expires_at DESC NULLS FIRST, created_at DESC, id
-      ) AS is_superseded
-      FROM qualifications WHERE org_id = ${member.orgId} AND person_id = ANY (${personIds})
-    ) AS ranked
-    WHERE org_id = ${member.orgId} AND qualifications.id = ranked.id AND qualifications.is_superseded <> ranked.is_superseded`);
+export function updateSupersededQualifications(context: WriteContext, personIds: string[]): Promise<void> {
+  const rule = {
+    table: 'qualifications',
+    partitionBy: sql`person_id, lower(kind COLLATE "tr-x-icu")`,
+    orderBy: sql`expires_at DESC NULLS FIRST`,
+  };
+  return updateSupersededRows(context, rule, personIds);
 }
