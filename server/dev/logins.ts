@@ -13,6 +13,7 @@ export const DEMO_LOGINS: Record<Role, { email: string; name: string }> = {
 };
 
 export const SECOND_ADMIN_LOGIN = { email: 'ege-admin@example.com', name: 'Deniz Koç' };
+export const THIRD_ADMIN_LOGIN = { email: 'trakya-admin@example.com', name: 'Nihan Soylu' };
 export const NEW_ADMIN_LOGIN = { email: 'new-admin@example.com', name: 'Gül Aydın' };
 
 export function formatLogins(): string {
@@ -20,6 +21,7 @@ export function formatLogins(): string {
     `Test logins (password ${DEMO_PASSWORD}):`,
     ...Object.entries(DEMO_LOGINS).map(([role, { email }]) => `  ${email.padEnd(24)} ${role} of Marmara Kimya`),
     `  ${SECOND_ADMIN_LOGIN.email.padEnd(24)} admin of Ege Lojistik`,
+    `  ${THIRD_ADMIN_LOGIN.email.padEnd(24)} admin of Trakya Ambalaj`,
     `  ${NEW_ADMIN_LOGIN.email.padEnd(24)} admin of an empty organization`,
   ].join('\n');
 }

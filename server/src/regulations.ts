@@ -61,6 +61,15 @@ export const REGULATIONS: Schemas['Regulations'] = {
 
   // Law 6331 and its regulations.
   drillIntervalMonths: 12,
+  representativeBands: [
+    { minEmployeeCount: 2, representativeCount: 1 },
+    { minEmployeeCount: 51, representativeCount: 2 },
+    { minEmployeeCount: 101, representativeCount: 3 },
+    { minEmployeeCount: 501, representativeCount: 4 },
+    { minEmployeeCount: 1001, representativeCount: 5 },
+    { minEmployeeCount: 2001, representativeCount: 6 },
+  ],
+  committeeMinEmployeeCount: 50,
   hazardClasses: {
     low: {
       hazardClass: 'low',

@@ -10,17 +10,20 @@ import { addToCalendarDate, getCalendarDate } from '../../src/utils/dates.js';
 export type DemoUnitName =
   'gebze' | 'production' | 'filling' | 'tankFarm' | 'warehouse' | 'laboratory' | 'maintenance' | 'canteen' | 'izmir';
 
-/** The main demo organization. */
-export interface Demo {
+export interface DemoOrganization {
   runtime: Runtime;
   orgId: string;
   userIds: Record<Role, string>;
+}
+
+/** The main demo organization. */
+export interface Demo extends DemoOrganization {
   unitIds: Record<DemoUnitName, string>;
   firmIds: Record<'safety' | 'hazmat', string>;
 }
 
 export function writeAs<Result>(
-  demo: Demo,
+  demo: DemoOrganization,
   role: Role,
   write: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
@@ -29,7 +32,7 @@ export function writeAs<Result>(
 
 /** Creates a record through its service's save function, and resolves to its id. */
 export async function createAs<Fields>(
-  demo: Demo,
+  demo: DemoOrganization,
   role: Role,
   save: (context: WriteContext, id: string, input: Fields & { updatedAt: string }) => Promise<unknown>,
   fields: Fields,

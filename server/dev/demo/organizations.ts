@@ -9,10 +9,10 @@ import { saveUnit } from '../../src/modules/organization/units/service.js';
 import type { Runtime } from '../../src/runtime.js';
 import type { WriteContext } from '../../src/sync/context.js';
 import { executeWrite } from '../../src/sync/write-path.js';
-import { DEMO_LOGINS, DEMO_PASSWORD, NEW_ADMIN_LOGIN, SECOND_ADMIN_LOGIN } from '../logins.js';
+import { DEMO_LOGINS, DEMO_PASSWORD, NEW_ADMIN_LOGIN } from '../logins.js';
 import type { Demo } from './demo.js';
 
-const SAFETY_FIRM: Schemas['FirmFields'] = {
+export const SAFETY_FIRM: Schemas['FirmFields'] = {
   name: 'Körfez OSGB',
   kind: 'safety',
   taxNo: '5840213670',
@@ -20,7 +20,7 @@ const SAFETY_FIRM: Schemas['FirmFields'] = {
   email: 'osgb@example.com',
 };
 
-const HAZMAT_FIRM: Schemas['FirmFields'] = {
+export const HAZMAT_FIRM: Schemas['FirmFields'] = {
   name: 'Anadolu TMGDK',
   kind: 'hazmat',
   taxNo: '0681934521',
@@ -34,13 +34,13 @@ async function addUnit(context: WriteContext, fields: Schemas['UnitFields']): Pr
   return id;
 }
 
-async function addFirm(context: WriteContext, fields: Schemas['FirmFields']): Promise<string> {
+export async function addFirm(context: WriteContext, fields: Schemas['FirmFields']): Promise<string> {
   const id = randomUUID();
   await saveFirm(context, id, { ...fields, updatedAt: context.now.toISOString() });
   return id;
 }
 
-async function addDemoMember(
+export async function addDemoMember(
   context: WriteContext,
   role: Role,
   fields: Partial<Schemas['MemberFields']> = {},
@@ -96,30 +96,16 @@ async function seedManufacturer(context: WriteContext): Promise<Pick<Demo, 'unit
   return { unitIds, userIds, firmIds };
 }
 
-async function seedCarrier(context: WriteContext): Promise<void> {
-  await saveOrganization(context, {
-    name: 'Ege Lojistik Ltd. Şti.',
-    district: 'Kemalpaşa',
-    province: 'İzmir',
-    hazardClass: 'hazardous',
-    updatedAt: context.now.toISOString(),
-  });
-  await addUnit(context, { name: 'Aktarma merkezi', type: 'department' });
-  await addUnit(context, { name: 'Araç bakım', type: 'department' });
-  await addDemoMember(context, 'safety', { firmId: await addFirm(context, SAFETY_FIRM) });
+export async function activateLogin(runtime: Runtime, userId: string): Promise<void> {
+  await updatePasswordHash(runtime.database, userId, await hash(DEMO_PASSWORD));
+  await acceptInvitations(runtime, userId);
 }
 
 export async function seedOrganizations(runtime: Runtime): Promise<Demo> {
   const admin = await createOrganization(runtime, { ...DEMO_LOGINS.admin, language: 'tr' });
-  const secondAdmin = await createOrganization(runtime, { ...SECOND_ADMIN_LOGIN, language: 'tr' });
   const newAdmin = await createOrganization(runtime, { ...NEW_ADMIN_LOGIN, language: 'tr' });
   const ids = await executeWrite(runtime, { orgId: admin.orgId, userId: admin.id }, seedManufacturer);
-  await executeWrite(runtime, { orgId: secondAdmin.orgId, userId: secondAdmin.id }, seedCarrier);
 
-  const passwordHash = await hash(DEMO_PASSWORD);
-  for (const userId of [...Object.values(ids.userIds), secondAdmin.id, newAdmin.id]) {
-    await updatePasswordHash(runtime.database, userId, passwordHash);
-    await acceptInvitations(runtime, userId);
-  }
+  for (const userId of [...Object.values(ids.userIds), newAdmin.id]) await activateLogin(runtime, userId);
   return { runtime, orgId: admin.orgId, ...ids };
 }

@@ -1,9 +1,8 @@
 import type { Router } from 'express';
 import type { Sql } from 'sql-template-tag';
 import type { PermissionGrant } from '../access/permissions.js';
-import type { Language, Permission } from '../api.js';
+import type { Language, ModuleName, Permission } from '../api.js';
 import type { QueuedJob, ScheduledJob } from '../jobs/job.js';
-import type { ReadContext } from '../sync/context.js';
 import type { RecordType } from '../sync/record-type.js';
 
 /** One of the counts that lower the compliance score. */
@@ -11,8 +10,10 @@ export interface ComplianceCounter {
   name: 'overdueActions' | 'expiredTrainings' | 'overdueAudits' | 'overdueMeasurements';
   /** A member without it gets the count and no ids. */
   readPermission: Permission;
-  /** The counted records within the member's unit scope and enabled modules, whatever the member's role. */
-  listIds(context: ReadContext, today: string): Promise<string[]>;
+  /** Nothing is counted while it is disabled. */
+  module: ModuleName;
+  /** Selects the ids of the counted records for one row of `buildViewerTable`, whatever the member's role. */
+  selectIds: Sql;
 }
 
 /** One kind of date that reaches the calendar and the reminders. */

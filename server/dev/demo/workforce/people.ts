@@ -92,7 +92,7 @@ const PEOPLE_BY_UNIT: [DemoUnitName, Record<string, string>][] = [
 ];
 
 /** A synthetic national ID with valid check digits. */
-function createNationalId(index: number): string {
+export function createNationalId(index: number): string {
   const digits = [...String(100_000_100 + index * 37)].map(Number);
   const weightedSum = digits.reduce((sum, digit, position) => sum + digit * (position % 2 === 0 ? 7 : 9), 0);
   digits.push(weightedSum % 10);

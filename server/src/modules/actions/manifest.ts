@@ -1,7 +1,7 @@
 import type { Role, Schemas } from '../../api.js';
 import type { ComplianceCounter, ModuleManifest } from '../manifest.js';
 import { actionCommentType } from './comments/queries.js';
-import { actionType, listOverdueActionIds, SELECT_ACTION_DEADLINES } from './queries.js';
+import { actionType, SELECT_ACTION_DEADLINES, selectOverdueActionIds } from './queries.js';
 import { actionRouter } from './routes.js';
 
 // Any member can own an action.
@@ -11,7 +11,8 @@ function createOverdueCounter(module: Schemas['ServiceModule']): ComplianceCount
   return {
     name: 'overdueActions',
     readPermission: `${module}Action:read`,
-    listIds: (context, today) => listOverdueActionIds(context, module, today),
+    module,
+    selectIds: selectOverdueActionIds(module),
   };
 }
 

@@ -1,8 +1,9 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Member } from '../../access/members.js';
 import { isInScope, isPermitted } from '../../access/queries.js';
+import { isInViewerScope } from '../../access/viewer-queries.js';
 import type { Schemas } from '../../api.js';
-import type { ReadContext, WriteContext } from '../../sync/context.js';
+import type { WriteContext } from '../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -41,18 +42,12 @@ export const SELECT_ACTION_DEADLINES = sql`
     NULL::timestamptz AS due_at
   FROM actions WHERE ${IS_UNFINISHED}`;
 
-export async function listOverdueActionIds(
-  { database, member }: ReadContext,
-  module: Schemas['ServiceModule'],
-  today: string,
-): Promise<string[]> {
-  if (!member.modules.includes(module)) return [];
-  const rows = await database.listRows<{ id: string }>(sql`
+export function selectOverdueActionIds(module: Schemas['ServiceModule']): Sql {
+  return sql`
     SELECT id FROM actions
-    WHERE org_id = ${member.orgId} AND module = ${module} AND ${IS_UNFINISHED} AND due_at < ${today}
-      AND ${isInScope(member, sql`unit_id`)}
-    ORDER BY due_at, id`);
-  return rows.map((row) => row.id);
+    WHERE org_id = viewer.org_id AND module = ${module} AND ${IS_UNFINISHED} AND due_at < viewer.today
+      AND ${isInViewerScope(sql`unit_id`)}
+    ORDER BY due_at, id`;
 }
 
 /** An update leaves the module and the source unchanged. */

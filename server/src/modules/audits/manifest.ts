@@ -1,5 +1,5 @@
 import type { ModuleManifest } from '../manifest.js';
-import { auditType, listOverdueAuditIds, SELECT_AUDIT_DEADLINES } from './audits/queries.js';
+import { auditType, SELECT_AUDIT_DEADLINES, selectOverdueAuditIds } from './audits/queries.js';
 import { auditRouter } from './audits/routes.js';
 import { checklistType } from './checklists/queries.js';
 import { checklistRouter } from './checklists/routes.js';
@@ -22,7 +22,8 @@ export const auditsManifest: ModuleManifest = {
   complianceCounters: (['safety', 'hazmat'] as const).map((module) => ({
     name: 'overdueAudits',
     readPermission: `${module}Audit:read`,
-    listIds: (context, today) => listOverdueAuditIds(context, module, today),
+    module,
+    selectIds: selectOverdueAuditIds(module),
   })),
   deadlineSources: [
     {

@@ -1,7 +1,8 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
+import { isInViewerScope } from '../../../access/viewer-queries.js';
 import type { Schemas } from '../../../api.js';
-import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import type { WriteContext } from '../../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -71,15 +72,9 @@ export async function updateLatestAudit(
     FROM newest WHERE ${isInSeries} AND is_latest <> (audits.id = newest.id)`);
 }
 
-export async function listOverdueAuditIds(
-  { database, member }: ReadContext,
-  module: Schemas['ServiceModule'],
-  today: string,
-): Promise<string[]> {
-  if (!member.modules.includes(module)) return [];
-  const rows = await database.listRows<{ id: string }>(sql`
+export function selectOverdueAuditIds(module: Schemas['ServiceModule']): Sql {
+  return sql`
     SELECT id FROM audits
-    WHERE org_id = ${member.orgId} AND module = ${module} AND is_latest AND next_due_at < ${today}
-      AND ${isInScope(member, sql`unit_id`)}`);
-  return rows.map((row) => row.id);
+    WHERE org_id = viewer.org_id AND module = ${module} AND is_latest AND next_due_at < viewer.today
+      AND ${isInViewerScope(sql`unit_id`)}`;
 }

@@ -1,5 +1,5 @@
 import type { ModuleManifest } from '../../manifest.js';
-import { listOverdueMeasurementIds, measurementDeadlineSources, measurementType } from './queries.js';
+import { measurementDeadlineSources, measurementType, SELECT_OVERDUE_MEASUREMENT_IDS } from './queries.js';
 import { measurementRouter } from './routes.js';
 
 export const measurementsManifest: ModuleManifest = {
@@ -10,7 +10,12 @@ export const measurementsManifest: ModuleManifest = {
     { permission: 'measurement:write', module: 'safety', roles: ['admin', 'safety'] },
   ],
   complianceCounters: [
-    { name: 'overdueMeasurements', readPermission: 'measurement:read', listIds: listOverdueMeasurementIds },
+    {
+      name: 'overdueMeasurements',
+      readPermission: 'measurement:read',
+      module: 'safety',
+      selectIds: SELECT_OVERDUE_MEASUREMENT_IDS,
+    },
   ],
   deadlineSources: measurementDeadlineSources,
 };

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
+import { isInViewerScope } from '../../../access/viewer-queries.js';
 import type { Schemas } from '../../../api.js';
-import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import type { WriteContext } from '../../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -61,13 +62,9 @@ export const measurementDeadlineSources: DeadlineSource[] = [
   },
 ];
 
-export async function listOverdueMeasurementIds({ database, member }: ReadContext, today: string): Promise<string[]> {
-  if (!member.modules.includes('safety')) return [];
-  const rows = await database.listRows<{ id: string }>(sql`
-    SELECT id FROM (${selectNewestInSeries(measurementSeries, member.orgId)}) AS newest
-    WHERE ${isInScope(member, sql`unit_id`)} AND next_due_at < ${today}`);
-  return rows.map((row) => row.id);
-}
+export const SELECT_OVERDUE_MEASUREMENT_IDS = sql`
+  SELECT id FROM (${selectNewestInSeries(measurementSeries, sql`viewer.org_id`)}) AS newest
+  WHERE ${isInViewerScope(sql`unit_id`)} AND next_due_at < viewer.today`;
 
 export async function upsertMeasurement(
   { database }: WriteContext,

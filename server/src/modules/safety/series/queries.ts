@@ -23,7 +23,7 @@ function getSortKey({ dateColumn }: Series, alias: string): Sql {
 }
 
 /** The newest row of each of the organization's series, found with one sort. */
-export function selectNewestInSeries(series: Series, orgId: string): Sql {
+export function selectNewestInSeries(series: Series, orgId: Sql): Sql {
   const { table } = series.type;
   const columns = raw(['unit_id', ...series.keyColumns].join(', '));
   return sql`

@@ -1,7 +1,8 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
+import { isInViewerScope } from '../../../access/viewer-queries.js';
 import type { Schemas } from '../../../api.js';
-import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import type { WriteContext } from '../../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -62,14 +63,10 @@ export const trainingDeadlineSources: DeadlineSource[] = [
   },
 ];
 
-export async function listExpiredTrainingIds({ database, member }: ReadContext, today: string): Promise<string[]> {
-  if (!member.modules.includes('safety')) return [];
-  const rows = await database.listRows<{ id: string }>(sql`
-    SELECT id FROM trainings
-    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND valid_until < ${today}
-      AND ${hasCurrentHolder(isInScope(member, sql`people.unit_id`))}`);
-  return rows.map((row) => row.id);
-}
+export const SELECT_EXPIRED_TRAINING_IDS = sql`
+  SELECT id FROM trainings
+  WHERE org_id = viewer.org_id AND ${isInViewerScope(sql`unit_id`)} AND valid_until < viewer.today
+    AND ${hasCurrentHolder(isInViewerScope(sql`people.unit_id`))}`;
 
 export async function upsertTraining(
   { database }: WriteContext,
