@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { findFeedState } from '@/services/database/feed';
+import { findLastSyncTime } from '@/models/syncQueue';
 import type { Replica } from '@/services/database/replica';
 import { findResponse, type StoredResponse } from '@/services/database/responses';
 import { fetchAndStore } from '@/services/sync/pull';
@@ -11,23 +11,19 @@ function findStoredResponse<Body>(replica: Replica, path: string): Promise<Store
   return findResponse(replica.readTable('responses'), path);
 }
 
-async function findCursor(replica: Replica): Promise<string | null> {
-  return (await findFeedState(replica.readTable('feed_states'), replica.orgId))?.cursor ?? null;
-}
-
 /**
  * Reads a result that the server calculates. The stored response shows at once and offline; it is fetched again on
- * mount, on reconnect, and when the open organization changes.
+ * mount, on reconnect, and after each sync of the open organization.
  */
 export function useServerQuery<Body>(path: string): QueryState<StoredResponse<Body>> {
   const { workspace } = useSession();
   const { isOnline } = useConnectivity();
   const stored = useReplicaQuery(findStoredResponse<Body>, path);
-  const cursor = useReplicaQuery(findCursor).data;
+  const syncedAt = useReplicaQuery(findLastSyncTime).data;
   const { error, refetch } = useQuery({
-    queryKey: ['server', path, cursor, isOnline],
+    queryKey: ['server', path, syncedAt, isOnline],
     queryFn: () => fetchAndStore<Body>(workspace, path),
-    enabled: cursor !== undefined,
+    enabled: syncedAt !== undefined,
     staleTime: 0,
     gcTime: 0,
   });

@@ -2,6 +2,12 @@ import type { Replica } from '@/services/database/replica';
 import { findResponse } from '@/services/database/responses';
 import type { Schemas } from '@/types/api';
 
+export const COMPLIANCE_COUNT_NAMES = [
+  'overdueActions',
+  'expiredTrainings',
+  'overdueAudits',
+  'overdueMeasurements',
+] as const;
 export const COMPLIANCE_TONES = { green: 'success', amber: 'warning', red: 'danger' } as const;
 
 export async function findDashboard(

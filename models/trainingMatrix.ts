@@ -12,6 +12,7 @@ export interface MatrixCell {
   attendanceId: string;
   personId: string;
   topicId: string;
+  plannedAt: string;
   validUntil: string | null;
   state: ExpiryState;
 }

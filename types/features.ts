@@ -12,6 +12,8 @@ export interface Contribution {
   order: number;
   /** Shown to members with any of these. Shown to all if absent. */
   permissions?: Permission[];
+  /** Hidden from users with fewer memberships. */
+  minOrganizationCount?: number;
 }
 
 export interface ComponentContribution<Props = object> extends Contribution {

@@ -13,10 +13,9 @@ import { useContributions } from '@/hooks/useContributions';
 import { usePalette } from '@/hooks/usePalette';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { COMPLIANCE_TONES, findDashboard } from '@/models/dashboard';
+import { COMPLIANCE_COUNT_NAMES, COMPLIANCE_TONES, findDashboard } from '@/models/dashboard';
 import type { Schemas } from '@/types/api';
 
-const COUNT_NAMES = ['overdueActions', 'expiredTrainings', 'overdueAudits', 'overdueMeasurements'] as const;
 const LEVEL_ICONS = { green: 'checkmark-circle', amber: 'warning', red: 'alert-circle' } as const;
 
 function ComplianceCounts({ dashboard }: { dashboard: Schemas['Dashboard'] }): ReactElement {
@@ -27,7 +26,7 @@ function ComplianceCounts({ dashboard }: { dashboard: Schemas['Dashboard'] }): R
 
   return (
     <View style={styles.counts}>
-      {COUNT_NAMES.map((name, index) => {
+      {COMPLIANCE_COUNT_NAMES.map((name, index) => {
         const { count, ids } = dashboard[name];
         const link = links.find((candidate) => candidate.name === name);
         const label = t(`dashboard.counts.${name}`);
@@ -62,7 +61,7 @@ export function ComplianceCard(): ReactElement {
 
   const { score, complianceLevel } = dashboard;
   const tone = COMPLIANCE_TONES[complianceLevel];
-  const itemCount = COUNT_NAMES.reduce((sum, name) => sum + dashboard[name].count, 0);
+  const itemCount = COMPLIANCE_COUNT_NAMES.reduce((sum, name) => sum + dashboard[name].count, 0);
   return (
     <RowGroup>
       <Row gap="lg" style={styles.summary}>

@@ -3,6 +3,7 @@ import { approvalsFeature } from '@/app/approvals/manifest';
 import { auditLogFeature } from '@/app/auditLog/manifest';
 import { auditsFeature } from '@/app/audits/manifest';
 import { brandFeature } from '@/app/brand/manifest';
+import { complianceFeature } from '@/app/compliance/manifest';
 import { dashboardFeature } from '@/app/dashboard/manifest';
 import { documentsFeature } from '@/app/documents/manifest';
 import { hazmatFeature } from '@/app/hazmat/manifest';
@@ -35,6 +36,7 @@ export const FEATURES: FeatureManifest[] = [
   auditLogFeature,
   auditsFeature,
   brandFeature,
+  complianceFeature,
   dashboardFeature,
   documentsFeature,
   hazmatFeature,

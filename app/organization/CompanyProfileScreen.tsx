@@ -15,7 +15,7 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { findOrganization } from '@/models/organization';
 import type { ScreenProps } from '@/types/navigation';
-import { formatNaceCode, formatSgkNo } from './registrationNumbers';
+import { formatNaceCode, formatSgkNo } from '@/utils/registrationNumbers';
 import { SafetyTeam } from './SafetyTeam';
 import { formatTimeZone } from './timeZones';
 

@@ -24,17 +24,18 @@ import { VisitorFields } from './VisitorFields';
 
 const DEFAULT_MINUTES = 60;
 
-interface Props extends Pick<RouteList['VisitForm'], 'module' | 'contract'> {
+interface Props extends Omit<RouteList['VisitForm'], 'id'> {
   title: string;
   target: EditTarget<'visit'>;
 }
 
-function VisitForm({ title, target, module, contract }: Props): ReactElement {
+function VisitForm({ title, target, module, contract, unitId, visitor }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const { userId } = useSession().workspace;
-  const { firmId } = useMembership();
-  const unitId = useDefaultUnitId();
+  const membership = useMembership();
+  const { firmId } = visitor ?? membership;
+  const defaultUnitId = useDefaultUnitId();
   const form = useRecordForm<Required<Schemas['VisitFields']>>({
     target,
     schemaName: 'VisitFields',
@@ -42,8 +43,8 @@ function VisitForm({ title, target, module, contract }: Props): ReactElement {
       module,
       date: getToday(),
       minutes: DEFAULT_MINUTES,
-      unitId: contract?.unitId ?? unitId,
-      visitorUserId: userId,
+      unitId: contract?.unitId ?? unitId ?? defaultUnitId,
+      visitorUserId: visitor?.id ?? userId,
       firmId: contract?.firmId ?? firmId,
       contractId: contract?.id ?? null,
       notes: null,
@@ -98,7 +99,7 @@ function VisitForm({ title, target, module, contract }: Props): ReactElement {
       <MoreDetails
         control={control}
         names={['visitorUserId', 'firmId', 'contractId']}
-        isInitiallyOpen={firmId === null}
+        isInitiallyOpen={firmId === null || visitor !== undefined}
       >
         <VisitorFields form={form} />
       </MoreDetails>
@@ -108,11 +109,11 @@ function VisitForm({ title, target, module, contract }: Props): ReactElement {
 
 export function VisitFormScreen({ route }: ScreenProps<'VisitForm'>): ReactElement {
   const t = useTranslate();
-  const { id, module = 'safety', contract } = route.params;
+  const { id, module = 'safety', ...prefill } = route.params;
   const title = t(id ? 'visits.edit' : 'visits.add');
   return (
     <EditTargetLoader type="visit" id={id} draftKey={getVisitDraftKey(id ?? module)} title={title}>
-      {(target) => <VisitForm title={title} target={target} module={module} contract={contract} />}
+      {(target) => <VisitForm title={title} target={target} module={module} {...prefill} />}
     </EditTargetLoader>
   );
 }

@@ -15,7 +15,13 @@ declare module '@/types/navigation' {
   interface RouteParameters {
     VisitList: { module: ServiceModule; contractId?: string };
     VisitDetail: { id: string };
-    VisitForm: { id?: string; module?: ServiceModule; contract?: Pick<Contract, 'id' | 'firmId' | 'unitId'> };
+    VisitForm: {
+      id?: string;
+      module?: ServiceModule;
+      contract?: Pick<Contract, 'id' | 'firmId' | 'unitId'>;
+      unitId?: string;
+      visitor?: Pick<Schemas['Member'], 'id' | 'firmId'>;
+    };
     ContractList: { module: ServiceModule };
     ContractDetail: { id: string };
     ContractForm: { id?: string; initialValues?: Partial<Schemas['ContractFields']> };

@@ -18,15 +18,18 @@ import { hr } from './hr';
 import { inbox } from './inbox';
 import { incidents } from './incidents';
 import { insights } from './insights';
+import { inspection } from './inspection';
 import { instructions } from './instructions';
 import { materials } from './materials';
 import { measurements } from './measurements';
 import { members } from './members';
 import { modules } from './modules';
+import { obligations } from './obligations';
 import { organization } from './organization';
 import { people } from './people';
 import { peopleImport } from './peopleImport';
 import { personItems } from './personItems';
+import { portfolio } from './portfolio';
 import { responsibilities } from './responsibilities';
 import { risks } from './risks';
 import { settings } from './settings';
@@ -60,15 +63,18 @@ export const tr = {
   inbox,
   incidents,
   insights,
+  inspection,
   instructions,
   materials,
   measurements,
   members,
   modules,
+  obligations,
   organization,
   people,
   peopleImport,
   personItems,
+  portfolio,
   responsibilities,
   risks,
   settings,

@@ -1,4 +1,5 @@
 import { applyFeedPage, clearReplica, findFeedState, listFeedStates } from '@/services/database/feed';
+import { deleteOtherPortfolioEntries } from '@/services/database/portfolio';
 import { storeResponse } from '@/services/database/responses';
 import { deleteWrite, listAcknowledgedWrites } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
@@ -31,8 +32,9 @@ export async function pullPage({ api, database, getNow }: SyncContext, orgId: st
   return page;
 }
 
-/** Deletes the replica and downloaded files of every organization except `keptOrgIds`. */
+/** Deletes the replica, portfolio entry and downloaded files of every organization except `keptOrgIds`. */
 export async function clearOtherReplicas({ database, files }: SyncContext, keptOrgIds: string[]): Promise<void> {
+  await deleteOtherPortfolioEntries(database, keptOrgIds);
   const removedStates = (await listFeedStates(database)).filter((state) => !keptOrgIds.includes(state.orgId));
   for (const { orgId } of removedStates) {
     await database.runTransaction(async (transaction) => {

@@ -16,7 +16,7 @@ import { findOrganization } from '@/models/organization';
 import { getHeadCounts } from '@/models/people';
 import { listChildUnits, type Unit } from '@/models/units';
 import type { ScreenProps } from '@/types/navigation';
-import { formatSgkNo } from '../registrationNumbers';
+import { formatSgkNo } from '@/utils/registrationNumbers';
 import { UNIT_ICONS } from './appearance';
 import { useUnitActions } from './useUnitActions';
 

@@ -97,7 +97,7 @@ export function DrillFormScreen({ route }: ScreenProps<'DrillForm'>): ReactEleme
   const nextDue = useReplicaQuery(findNextDrillDate, heldAt);
   if (nextDue.data === undefined) return <FallbackScreen title={title} leading="close" query={nextDue} />;
 
-  const { kind = 'fire', scenario = '', unitId = defaultUnitId } = previous ?? {};
+  const { kind = 'fire', scenario = '', unitId = route.params.unitId ?? defaultUnitId } = previous ?? {};
   const defaults = { kind, scenario, unitId, heldAt, nextDueAt: nextDue.data };
   return (
     <EditTargetLoader type="drill" id={id} title={title}>

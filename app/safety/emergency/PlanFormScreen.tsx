@@ -78,9 +78,9 @@ function PlanForm({ title, target, defaults }: Props): ReactElement {
 
 export function PlanFormScreen({ route }: ScreenProps<'EmergencyPlanForm'>): ReactElement {
   const t = useTranslate();
-  const { id } = route.params;
+  const defaultUnitId = useDefaultUnitId();
+  const { id, unitId = defaultUnitId } = route.params;
   const title = t(id ? 'emergency.plan.edit' : 'emergency.plan.add');
-  const unitId = useDefaultUnitId();
   const [preparedAt] = useState(getToday);
   const renewal = useReplicaQuery(findRenewalDate, unitId, preparedAt);
   if (renewal.data === undefined) return <FallbackScreen title={title} leading="close" query={renewal} />;

@@ -16,14 +16,19 @@ import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
-function TeamForm({ title, target }: { title: string; target: EditTarget<'emergencyTeam'> }): ReactElement {
+interface Props {
+  title: string;
+  target: EditTarget<'emergencyTeam'>;
+  defaults: Pick<Schemas['EmergencyTeam'], 'kind' | 'unitId'>;
+}
+
+function TeamForm({ title, target, defaults }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
-  const defaultUnitId = useDefaultUnitId();
   const form = useRecordForm<Required<Schemas['EmergencyTeamFields']>>({
     target,
     schemaName: 'EmergencyTeamFields',
-    defaultValues: { kind: 'firefighting', unitId: defaultUnitId, leaderId: null, memberIds: [], planUrl: null },
+    defaultValues: { ...defaults, leaderId: null, memberIds: [], planUrl: null },
     onSubmit: (fields) => queueWrite(buildEmergencyTeamSave(target, fields)),
   });
   const { control } = form;
@@ -54,11 +59,12 @@ function TeamForm({ title, target }: { title: string; target: EditTarget<'emerge
 
 export function TeamFormScreen({ route }: ScreenProps<'EmergencyTeamForm'>): ReactElement {
   const t = useTranslate();
-  const { id } = route.params;
+  const defaultUnitId = useDefaultUnitId();
+  const { id, kind = 'firefighting', unitId = defaultUnitId } = route.params;
   const title = t(id ? 'emergency.team.edit' : 'emergency.team.add');
   return (
     <EditTargetLoader type="emergencyTeam" id={id} title={title}>
-      {(target) => <TeamForm title={title} target={target} />}
+      {(target) => <TeamForm title={title} target={target} defaults={{ kind, unitId }} />}
     </EditTargetLoader>
   );
 }

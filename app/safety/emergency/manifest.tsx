@@ -1,5 +1,6 @@
 import { Stack } from '@/components/screen/stack';
 import type { Drill } from '@/models/drills';
+import type { EmergencyTeam } from '@/models/emergencyTeams';
 import type { FeatureManifest } from '@/types/features';
 import { DrillDetailScreen } from './DrillDetailScreen';
 import { DrillFormScreen } from './DrillFormScreen';
@@ -15,12 +16,12 @@ declare module '@/types/navigation' {
   interface RouteParameters {
     Emergency: undefined;
     EmergencyTeamDetail: { id: string };
-    EmergencyTeamForm: { id?: string };
+    EmergencyTeamForm: { id?: string; kind?: EmergencyTeam['kind']; unitId?: string };
     EmergencyPlanDetail: { id: string };
-    EmergencyPlanForm: { id?: string };
+    EmergencyPlanForm: { id?: string; unitId?: string };
     DrillDetail: { id: string };
     /** A new drill continues the series of `previous`. */
-    DrillForm: { id?: string; previous?: Drill };
+    DrillForm: { id?: string; previous?: Drill; unitId?: string };
   }
 }
 

@@ -20,9 +20,10 @@ interface Props {
   title: string;
   target: EditTarget<'responsibility'>;
   personId: string | undefined;
+  initialKind: Schemas['Responsibility']['kind'];
 }
 
-function ResponsibilityForm({ title, target, personId }: Props): ReactElement {
+function ResponsibilityForm({ title, target, personId, initialKind }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const form = useRecordForm<Required<Schemas['ResponsibilityFields']>>({
@@ -30,8 +31,8 @@ function ResponsibilityForm({ title, target, personId }: Props): ReactElement {
     schemaName: 'ResponsibilityFields',
     defaultValues: {
       personId,
-      kind: 'employeeRepresentative',
-      duty: t('responsibilities.kinds.employeeRepresentative'),
+      kind: initialKind,
+      duty: getDutyName({ kind: initialKind, duty: '' }),
       assignedAt: getToday(),
       notes: null,
       letterUrl: null,
@@ -66,11 +67,11 @@ function ResponsibilityForm({ title, target, personId }: Props): ReactElement {
 
 export function ResponsibilityFormScreen({ route }: ScreenProps<'ResponsibilityForm'>): ReactElement {
   const t = useTranslate();
-  const { id, personId } = route.params;
+  const { id, personId, kind = 'employeeRepresentative' } = route.params;
   const title = t(id ? 'responsibilities.edit' : 'responsibilities.add');
   return (
     <EditTargetLoader type="responsibility" id={id} title={title}>
-      {(target) => <ResponsibilityForm title={title} target={target} personId={personId} />}
+      {(target) => <ResponsibilityForm title={title} target={target} personId={personId} initialKind={kind} />}
     </EditTargetLoader>
   );
 }

@@ -1,4 +1,5 @@
 import { Stack } from '@/components/screen/stack';
+import type { Responsibility } from '@/models/responsibilities';
 import type { FeatureManifest } from '@/types/features';
 import { PersonDuties } from './PersonDuties';
 import { ResponsibilitiesTile } from './ResponsibilitiesTile';
@@ -10,7 +11,7 @@ declare module '@/types/navigation' {
   interface RouteParameters {
     ResponsibilityList: undefined;
     ResponsibilityDetail: { id: string };
-    ResponsibilityForm: { id?: string; personId?: string };
+    ResponsibilityForm: { id?: string; personId?: string; kind?: Responsibility['kind'] };
   }
 }
 

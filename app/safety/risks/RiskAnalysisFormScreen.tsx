@@ -22,7 +22,13 @@ import { AnalysisDateFields, validateAnalysisDates } from './AnalysisDateFields'
 
 const METHODS: Schemas['RiskMethod'][] = ['matrix', 'fineKinney'];
 
-function RiskAnalysisForm({ title, target }: { title: string; target: EditTarget<'riskAnalysis'> }): ReactElement {
+interface Props {
+  title: string;
+  target: EditTarget<'riskAnalysis'>;
+  initialUnitId: string | undefined;
+}
+
+function RiskAnalysisForm({ title, target, initialUnitId }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
@@ -35,7 +41,7 @@ function RiskAnalysisForm({ title, target }: { title: string; target: EditTarget
     schemaName: 'RiskAnalysisFields',
     defaultValues: {
       ...calculateAnalysisDates(getToday(), null),
-      unitId: defaultUnitId,
+      unitId: initialUnitId ?? defaultUnitId,
       method: 'matrix',
       title: '',
       team: '',
@@ -75,11 +81,11 @@ function RiskAnalysisForm({ title, target }: { title: string; target: EditTarget
 }
 
 export function RiskAnalysisFormScreen({ route }: ScreenProps<'RiskAnalysisForm'>): ReactElement {
-  const { id } = route.params;
+  const { id, unitId } = route.params;
   const title = useTranslate()(id ? 'risks.edit' : 'risks.add');
   return (
     <EditTargetLoader type="riskAnalysis" id={id} title={title}>
-      {(target) => <RiskAnalysisForm title={title} target={target} />}
+      {(target) => <RiskAnalysisForm title={title} target={target} initialUnitId={unitId} />}
     </EditTargetLoader>
   );
 }

@@ -13,7 +13,7 @@ declare module '@/types/navigation' {
   interface RouteParameters {
     RiskAnalysisList: undefined;
     RiskAnalysisDetail: { id: string };
-    RiskAnalysisForm: { id?: string };
+    RiskAnalysisForm: { id?: string; unitId?: string };
     RiskAnalysisCopyForm: { id: string };
     RiskAnalysisApproval: { id: string };
     RiskItemDetail: { id: string };

@@ -24,7 +24,7 @@ import { CertificateBatch } from './certificates/CertificateBatch';
 import { useCertificateBatch } from './certificates/useCertificateBatch';
 import { formatDuration } from './formatDuration';
 import { TrainingCard } from './TrainingCard';
-import { useDueTrainingForm } from './useDuePeople';
+import { useDueTrainingForm } from '@/hooks/useDuePeople';
 
 interface Props {
   training: Training;

@@ -34,7 +34,7 @@ import { listTrainingTopics } from '@/models/trainingTopics';
 import type { EditTarget } from '@/models/writes';
 import { countDaysUntil } from '@/utils/dates';
 import { useAttendanceWrites } from './attendance/useAttendanceWrites';
-import { useDuePeople } from './useDuePeople';
+import { useDuePeople } from '@/hooks/useDuePeople';
 
 const DELIVERIES = ['faceToFace', 'remote'] as const;
 

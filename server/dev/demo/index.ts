@@ -5,6 +5,7 @@ import { seedActions } from './actions.js';
 import { seedAudits } from './audits.js';
 import { seedBrand } from './brand.js';
 import { seedEmergency } from './emergency.js';
+import { seedFirms } from './firms.js';
 import { seedHazmat } from './hazmat.js';
 import { seedHealth } from './health.js';
 import { seedHr } from './hr.js';
@@ -24,6 +25,7 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   if (await findUserWithAccess(runtime.database, DEMO_LOGINS.admin.email)) return;
 
   const demo = await seedOrganizations(runtime);
+  await seedFirms(demo);
   await seedBrand(demo);
   await seedPersonnel(demo);
   await seedIncidents(demo);

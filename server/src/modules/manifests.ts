@@ -2,6 +2,7 @@ import { actionsManifest } from './actions/manifest.js';
 import { approvalsManifest } from './approvals/manifest.js';
 import { auditsManifest } from './audits/manifest.js';
 import { brandManifest } from './brand/manifest.js';
+import { complianceManifest } from './compliance/manifest.js';
 import { coreManifest } from './core-manifest.js';
 import { deadlinesManifest } from './deadlines/manifest.js';
 import { documentsManifest } from './documents/manifest.js';
@@ -29,6 +30,7 @@ export const MANIFESTS: ModuleManifest[] = [
   approvalsManifest,
   auditsManifest,
   brandManifest,
+  complianceManifest,
   coreManifest,
   deadlinesManifest,
   documentsManifest,

@@ -10,7 +10,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { countMatrixStates, listMatrixRows, MATRIX_VIEWS, type MatrixView } from '@/models/trainingMatrix';
 import { listTrainingTopics, type TrainingTopic } from '@/models/trainingTopics';
 import { ListControls, type ListFilter } from '../../shared/ListControls';
-import { useDueTrainingForm } from '../useDuePeople';
+import { useDueTrainingForm } from '@/hooks/useDuePeople';
 import { MatrixHeader, MatrixRowCard } from './MatrixGrid';
 
 interface Props {

@@ -1,8 +1,8 @@
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { type Operation, useOperation } from '@/hooks/useOperation';
-import { useReplicaFactory } from '@/hooks/useReplicaQuery';
-import { showToast } from '@/hooks/useToast';
-import { useTranslate } from '@/hooks/useTranslate';
+import { useAppNavigation } from './useAppNavigation';
+import { type Operation, useOperation } from './useOperation';
+import { useReplicaFactory } from './useReplicaQuery';
+import { showToast } from './useToast';
+import { useTranslate } from './useTranslate';
 import { MAX_PEOPLE_PER_REQUEST } from '@/models/attendances';
 import { listDuePersonIds, type TopicScope } from '@/models/trainingMatrix';
 

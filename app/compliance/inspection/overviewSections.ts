@@ -1,0 +1,90 @@
+import { translate } from '@/locales/i18n';
+import type { Workplace } from '@/models/obligations';
+import { findOrganization } from '@/models/organization';
+import { countPeople } from '@/models/people';
+import { findRegulations } from '@/models/regulations';
+import { listSubtreeIds } from '@/models/units';
+import { buildHtml, type Content, type Markup } from '@/services/reports/html';
+import { renderBadge, renderFacts, renderTable } from '@/services/reports/layout';
+import type { Schemas } from '@/types/api';
+import { formatDate, formatNumber } from '@/utils/format';
+import { formatNaceCode, formatSgkNo } from '@/utils/registrationNumbers';
+import { joinParts } from '@/utils/text';
+import { OBLIGATION_TONES } from '../obligations/appearance';
+import {
+  describeProgress,
+  describeRule,
+  describeWorkplace,
+  formatDisclaimer,
+  getWorkplaceName,
+} from '../obligations/obligationText';
+import type { SectionContext } from './sectionContext';
+
+function renderNote(text: string): Markup {
+  return buildHtml`<p class="muted">${text}</p>`;
+}
+
+export async function renderProfile(
+  { replica, scope }: SectionContext,
+  professionals: { role: string; name?: string }[],
+): Promise<Markup> {
+  const organization = await findOrganization(replica);
+  const branch = await replica.findRecord('unit', scope.branchId);
+  const hazardClass = branch?.branchHazardClass ?? organization?.hazardClass;
+  const employeeCount = await countPeople(replica, { status: 'employed', unitId: scope.branchId });
+  return renderFacts([
+    [translate('organization.fields.name'), organization?.name],
+    [translate('organization.unitTypes.branch'), branch?.name],
+    [translate('organization.fields.taxOffice'), organization?.taxOffice],
+    [translate('organization.fields.taxNo'), organization?.taxNo],
+    [translate('organization.fields.sgkNo'), formatSgkNo(branch?.branchSgkNo ?? organization?.sgkNo)],
+    [translate('organization.fields.naceCode'), formatNaceCode(organization?.naceCode)],
+    [
+      translate('organization.fields.hazardClass'),
+      hazardClass && translate(`organization.hazardClasses.${hazardClass}`),
+    ],
+    [translate('inspection.employeeCount'), formatNumber(employeeCount)],
+    ...professionals.map(({ role, name }): [string, Content] => [role, name]),
+  ]);
+}
+
+function renderWorkplace(workplace: Workplace, regulations: Schemas['Regulations']): Content {
+  const rows = workplace.obligations.map((obligation) => [
+    translate(`obligations.kinds.${obligation.kind}.title`),
+    [
+      describeRule(obligation, workplace, regulations),
+      buildHtml`<div class="muted">${translate(`obligations.kinds.${obligation.kind}.source`)}</div>`,
+    ],
+    describeProgress(obligation),
+    renderBadge(translate(`obligations.statuses.${obligation.status}`), OBLIGATION_TONES[obligation.status]),
+  ]);
+  const headers = (['obligation', 'rule', 'progress', 'status'] as const).map((column) =>
+    translate(`inspection.columns.${column}`),
+  );
+  return [
+    buildHtml`<h4 style="margin: 10pt 0 0; break-after: avoid">${joinParts(getWorkplaceName(workplace), describeWorkplace(workplace))}</h4>`,
+    workplace.isPartial && renderNote(translate('inspection.partialScope')),
+    !workplace.hazardClass && renderNote(translate('obligations.noHazardClass')),
+    renderTable(headers, rows, [22, 38, 26, 14]),
+  ];
+}
+
+/** A branch without its own registration gets the obligations of the workplace that it belongs to. */
+export async function renderObligations(
+  { replica, scope }: SectionContext,
+  report: Schemas['ObligationReport'] | undefined,
+): Promise<Content> {
+  const regulations = await findRegulations(replica);
+  if (!report || !regulations) return renderNote(translate('inspection.obligationsUnavailable'));
+
+  const branchUnitIds = scope.branchId ? new Set(await listSubtreeIds(replica, scope.branchId)) : null;
+  const workplaces = report.workplaces.filter(
+    ({ unitIds }) => !branchUnitIds || unitIds.some((id) => branchUnitIds.has(id)),
+  );
+  return [
+    workplaces.map((workplace) => renderWorkplace(workplace, regulations)),
+    renderNote(
+      `${translate('inspection.calculatedOn', { date: formatDate(report.calculatedAt) })} ${formatDisclaimer(regulations)}`,
+    ),
+  ];
+}

@@ -1,0 +1,18 @@
+import type { inspection } from '@/locales/en/inspection';
+import { translate } from '@/locales/i18n';
+import { buildHtml, type Content, type Markup } from '@/services/reports/html';
+import { renderTable } from '@/services/reports/layout';
+import { formatDate } from '@/utils/format';
+
+export function renderColumns(
+  columns: (keyof typeof inspection.columns)[],
+  rows: Content[][],
+  widthPercents?: number[],
+): Markup {
+  const headers = columns.map((column) => translate(`inspection.columns.${column}`));
+  return renderTable(headers, rows, widthPercents);
+}
+
+export function renderDate(dateOrInstant: string | null | undefined): Content {
+  return dateOrInstant && buildHtml`<span style="white-space: nowrap">${formatDate(dateOrInstant)}</span>`;
+}

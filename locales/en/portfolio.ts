@@ -1,0 +1,18 @@
+export const portfolio = {
+  title: 'Portfolio',
+  search: 'Search companies',
+  organizationCount_one: '{{count}} company',
+  organizationCount_other: '{{count}} companies',
+  missingCount_one: '{{count}} obligation missing',
+  missingCount_other: '{{count}} obligations missing',
+  noneMissing: 'No obligation missing',
+  overdueActions_one: '{{count}} overdue action',
+  overdueActions_other: '{{count, number}} overdue actions',
+  expiredTrainings_one: '{{count}} expired training',
+  expiredTrainings_other: '{{count, number}} expired trainings',
+  overdueAudits_one: '{{count}} overdue audit',
+  overdueAudits_other: '{{count, number}} overdue audits',
+  overdueMeasurements_one: '{{count}} overdue measurement',
+  overdueMeasurements_other: '{{count, number}} overdue measurements',
+  owedMinutes: 'Still owed this month',
+};
