@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import pg from 'pg';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import type { Schemas } from '../../src/api.js';
 import { createAction } from '../actions/factories.js';
@@ -6,7 +7,7 @@ import { configureModule, createFirm } from '../organization/factories.js';
 import { createHeldTraining, createMeasurement, DRILL_FIELDS, fetchDashboard } from '../safety/factories.js';
 import { sendRequest, type TestClient } from '../support/client.js';
 import { createMemberClient, createUnit } from '../support/organization.js';
-import { clock, getRuntime } from '../support/test-server.js';
+import { clock } from '../support/test-server.js';
 import { createContract, createVisit } from '../visits/factories.js';
 import { createClassifiedOrganization, insertEmployees } from './factories.js';
 
@@ -28,9 +29,9 @@ async function fetchEntries({ token }: TestClient): Promise<Schemas['PortfolioEn
 }
 
 async function countStatements(client: TestClient, expectedEntryCount: number): Promise<number> {
-  const querySpy = vi.spyOn(getRuntime().pool, 'query');
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   expect(await fetchEntries(client)).toHaveLength(expectedEntryCount);
-  // The socket adapter shares the pool, and passes its heartbeats as strings.
+  // Strings are transaction control and the socket adapter's periodic heartbeats.
   const statementCount = querySpy.mock.calls.filter(([statement]) => typeof statement !== 'string').length;
   querySpy.mockRestore();
   return statementCount;

@@ -1,9 +1,7 @@
 import { Router } from 'express';
-import { getReadContext } from '../../http/handlers.js';
+import { respondFromSnapshot } from '../../http/snapshot-response.js';
 import { getDashboard } from './service.js';
 
 export const dashboardRouter = Router();
 
-dashboardRouter.get('/dashboard', async (_request, response) => {
-  response.json(await getDashboard(getReadContext(response)));
-});
+dashboardRouter.get('/dashboard', (_request, response) => respondFromSnapshot(response, getDashboard));

@@ -1,6 +1,8 @@
 import { listMembersOfUser, type Member } from '../../../access/members.js';
 import { hasPermission } from '../../../access/permissions.js';
+import type { ViewerContext } from '../../../access/viewer-queries.js';
 import type { Schemas } from '../../../api.js';
+import { runTransaction } from '../../../database/queries.js';
 import type { Runtime } from '../../../runtime.js';
 import { groupItems } from '../../../utils/collections.js';
 import { type CounterResult, listCounterResults } from '../../dashboard/queries.js';
@@ -62,13 +64,10 @@ function buildEntry(
   };
 }
 
-export async function getPortfolio(runtime: Runtime, userId: string): Promise<Schemas['Portfolio']> {
-  const now = runtime.clock.getNow();
-  const calculatedAt = now.toISOString();
-  const members = await listMembersOfUser(runtime, userId);
-  if (members.length === 0) return { calculatedAt, entries: [] };
+async function listEntries(context: ViewerContext): Promise<Schemas['PortfolioEntry'][]> {
+  const { members } = context;
+  if (members.length === 0) return [];
 
-  const context = { database: runtime.database, registry: runtime.registry, members, now };
   const resultsByOrgId = groupItems(await listCounterResults(context), (result) => result.orgId);
   const workplacesByOrgId = await getWorkplacesByOrgId(context);
   const shortfallsByOrgId = groupItems(await listContractShortfalls(context), (shortfall) => shortfall.orgId);
@@ -80,6 +79,14 @@ export async function getPortfolio(runtime: Runtime, userId: string): Promise<Sc
     }),
   );
   // The sort is stable, and `members` is in name order.
-  entries.sort((first, second) => first.score - second.score || second.missingCount - first.missingCount);
-  return { calculatedAt, entries };
+  return entries.sort((first, second) => first.score - second.score || second.missingCount - first.missingCount);
+}
+
+export async function getPortfolio({ pool, registry, clock }: Runtime, userId: string): Promise<Schemas['Portfolio']> {
+  const now = clock.getNow();
+  const entries = await runTransaction(pool, 'snapshot', async (database) => {
+    const members = await listMembersOfUser({ database, registry }, userId);
+    return listEntries({ database, registry, members, now });
+  });
+  return { calculatedAt: now.toISOString(), entries };
 }
