@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { DueBadge } from '@/components/DueBadge';
 import { SyncBadge } from '@/components/SyncBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -8,8 +7,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useTranslate } from '@/hooks/useTranslate';
-import { DUE_WINDOW_DAYS, type PersonFitness } from '@/models/examinations';
+import type { PersonFitness } from '@/models/examinations';
 import { joinParts } from '@/utils/text';
+import { NextExaminationBadge } from './NextExaminationBadge';
 import { RestrictionsRow } from './RestrictionsRow';
 import { ResultBadge } from './ResultBadge';
 
@@ -29,7 +29,7 @@ export function FitnessCard({ person }: { person: PersonFitness }): ReactElement
           examination ? (
             <>
               <ResultBadge result={examination.result} />
-              <DueBadge dueAt={examination.nextDueAt} warningDays={DUE_WINDOW_DAYS} />
+              <NextExaminationBadge nextDueAt={examination.nextDueAt} />
               <SyncBadge state={examination.syncState} />
             </>
           ) : (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { DueBadge } from '@/components/DueBadge';
 import { QueryFallback } from '@/components/screen/QueryFallback';
 import { SyncBadge } from '@/components/SyncBadge';
 import type { ButtonAction } from '@/components/ui/Button';
@@ -12,8 +11,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { DUE_WINDOW_DAYS, type Examination, listExaminations } from '@/models/examinations';
+import { type Examination, listExaminations } from '@/models/examinations';
 import { formatDate } from '@/utils/format';
+import { NextExaminationBadge } from './NextExaminationBadge';
 import { MedicalNotesSection } from './notes/MedicalNotesSection';
 import { RestrictionsRow } from './RestrictionsRow';
 import { RESULT_APPEARANCE, ResultBadge } from './ResultBadge';
@@ -34,7 +34,7 @@ function CurrentFitness({ examination, hasLeft }: { examination: Examination; ha
       {!hasLeft && (
         <FactRow
           label={t('health.fields.nextDueAt')}
-          value={<DueBadge dueAt={nextDueAt} warningDays={DUE_WINDOW_DAYS} />}
+          value={<NextExaminationBadge nextDueAt={nextDueAt} />}
         />
       )}
     </RowGroup>

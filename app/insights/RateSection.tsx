@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Fill, Row } from '@/components/ui/Row';
@@ -81,14 +81,25 @@ function RateSources({ rates: { hours, monthCount, accidentIds, excludedAccident
   );
 }
 
+function HoursPrompt({ month }: { month: string | undefined }): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const canEnterHours = usePermission('workedHours:write');
+  return (
+    <Card>
+      <Typography variant="bodyStrong">{t('insights.rates.needHoursTitle')}</Typography>
+      <Typography tone="neutral">{t(canEnterHours ? 'insights.rates.needHours' : 'insights.rates.askForHours')}</Typography>
+      {canEnterHours && <Button label={t('insights.hours.add')} icon="time-outline" variant="secondary" onPress={() => navigation.navigate('WorkedHoursForm', { month })} />}
+    </Card>
+  );
+}
+
 export function RateSection({
   incidents: { rates, byMonth },
 }: {
   incidents: Schemas['IncidentInsights'];
 }): ReactElement {
   const t = useTranslate();
-  const navigation = useAppNavigation();
-  const canEnterHours = usePermission('workedHours:write');
   const lastEndedMonth = byMonth.filter(({ month }) => month < getMonthStart(0)).at(-1)?.month;
 
   return (
@@ -101,18 +112,7 @@ export function RateSection({
           <RateSources rates={rates} />
         </>
       ) : (
-        <Banner
-          tone="info"
-          icon="time-outline"
-          title={t('insights.rates.needHoursTitle')}
-          message={t(canEnterHours ? 'insights.rates.needHours' : 'insights.rates.askForHours')}
-          action={
-            canEnterHours && {
-              label: t('insights.hours.add'),
-              onPress: () => navigation.navigate('WorkedHoursForm', { month: lastEndedMonth }),
-            }
-          }
-        />
+        <HoursPrompt month={lastEndedMonth} />
       )}
     </>
   );

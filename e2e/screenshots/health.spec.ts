@@ -5,6 +5,7 @@ import { captureReport, captureScreen, signInToDemo } from '../support/screensho
 test('examinations and medical notes', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'physician');
   await phone.openTile('health', t('health.tiles.due'));
+  await expect(phone.getText('Kadir Erdem')).toBeVisible();
   await captureScreen(phone, 'health-02-due');
   await phone.goBack();
   await captureScreen(phone, 'health-01-menu');
@@ -27,6 +28,7 @@ test('a first examination and note', async ({ api, openPhone }) => {
   const phone = await openPhone(await api.createMember(admin, 'physician'));
   await phone.openTile('health', t('health.tiles.due'));
   await phone.tapText('Murat Kaya');
+  await expect(phone.getText(t('health.neverExaminedMessage'))).toBeVisible();
   await captureScreen(phone, 'health-07-never-examined');
   await phone.tap(t('health.add'));
   await phone.tap(t('health.shortResults.fitWithRestrictions'));

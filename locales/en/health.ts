@@ -22,6 +22,7 @@ export const health = {
   edit: 'Edit examination',
   examinations: 'Examinations',
   examinedOn: 'Examined on {{date}}',
+  dueOn: 'Due {{date}}',
   neverExamined: 'Never examined',
   neverExaminedMessage: 'Fitness for work appears here once the workplace physician records an examination.',
   superseded: 'The examination of {{date}} has replaced this one.',

@@ -29,6 +29,7 @@ export const health: typeof english = {
   edit: 'Muayeneyi düzenle',
   examinations: 'Muayeneler',
   examinedOn: 'Son muayene: {{date}}',
+  dueOn: 'En geç {{date}}',
   neverExamined: 'Muayenesi yok',
   neverExaminedMessage: 'İşyeri hekimi bir muayene kaydettiğinde işe uygunluk durumu burada görünür.',
   superseded: 'Bunun yerine {{date}} tarihli muayene geçerlidir.',
