@@ -32,10 +32,7 @@ function CurrentFitness({ examination, hasLeft }: { examination: Examination; ha
       />
       {restrictions ? <RestrictionsRow text={restrictions} /> : null}
       {!hasLeft && (
-        <FactRow
-          label={t('health.fields.nextDueAt')}
-          value={<NextExaminationBadge nextDueAt={nextDueAt} />}
-        />
+        <FactRow label={t('health.fields.nextDueAt')} value={<NextExaminationBadge nextDueAt={nextDueAt} />} />
       )}
     </RowGroup>
   );

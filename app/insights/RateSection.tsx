@@ -88,8 +88,17 @@ function HoursPrompt({ month }: { month: string | undefined }): ReactElement {
   return (
     <Card>
       <Typography variant="bodyStrong">{t('insights.rates.needHoursTitle')}</Typography>
-      <Typography tone="neutral">{t(canEnterHours ? 'insights.rates.needHours' : 'insights.rates.askForHours')}</Typography>
-      {canEnterHours && <Button label={t('insights.hours.add')} icon="time-outline" variant="secondary" onPress={() => navigation.navigate('WorkedHoursForm', { month })} />}
+      <Typography tone="neutral">
+        {t(canEnterHours ? 'insights.rates.needHours' : 'insights.rates.askForHours')}
+      </Typography>
+      {canEnterHours && (
+        <Button
+          label={t('insights.hours.add')}
+          icon="time-outline"
+          variant="secondary"
+          onPress={() => navigation.navigate('WorkedHoursForm', { month })}
+        />
+      )}
     </Card>
   );
 }
