@@ -1,7 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/createApp';
+import { InsecureServerScreen } from '@/app/navigation/InsecureServerScreen';
 import { NativeDatePicker } from '@/components/form/NativeDatePicker';
-import { getServerUrl } from '@/config/environment';
+import { findServerUrl } from '@/config/environment';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 
-registerRootComponent(createApp({ ...createDeviceServices(getServerUrl()), DatePicker: NativeDatePicker }));
+const serverUrl = findServerUrl();
+
+registerRootComponent(
+  serverUrl ? createApp({ ...createDeviceServices(serverUrl), DatePicker: NativeDatePicker }) : InsecureServerScreen,
+);

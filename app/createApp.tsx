@@ -1,9 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, useEffect } from 'react';
@@ -15,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { PALETTE } from '@/constants/palette';
 import { AppContext } from '@/hooks/useAppContext';
+import { useAppFonts } from '@/hooks/useAppFonts';
 import { PaletteContext } from '@/hooks/usePalette';
 import type { AppServices } from '@/services/device/types';
 import { connectPush } from '@/services/push/connectPush';
@@ -24,8 +19,6 @@ import { FailureScreen } from './navigation/FailureScreen';
 import { FEATURES } from './navigation/features';
 import { RootNavigator } from './navigation/RootNavigator';
 
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Ionicons };
-
 export function createApp(services: AppServices): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const preferences = createPreferenceStore(services.settingsStore);
@@ -34,13 +27,14 @@ export function createApp(services: AppServices): ComponentType {
   const context = { services, sessionManager, preferences, push, features: FEATURES };
 
   return function BaretApp() {
-    const [hasFonts, fontError] = useFonts(FONTS);
+    const canRenderText = useAppFonts();
     const sessionState = useStore(sessionManager.store);
     const { theme } = useStore(preferences);
     const systemTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const palette = PALETTE[theme === 'system' ? systemTheme : theme];
-    const isReady = (hasFonts || fontError !== null) && sessionState.status !== 'restoring';
+    const isReady = canRenderText && sessionState.status !== 'restoring';
 
+    useEffect(() => services.setNativeTheme(theme), [theme]);
     useEffect(() => {
       if (isReady) SplashScreen.hide();
     }, [isReady]);

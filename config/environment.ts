@@ -1,7 +1,5 @@
-export function getServerUrl(): string {
+/** Undefined unless EXPO_PUBLIC_SERVER_URL is an https:// address. */
+export function findServerUrl(): string | undefined {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (!serverUrl?.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_SERVER_URL must be an https:// address; received ${serverUrl}.`);
-  }
-  return serverUrl;
+  return serverUrl?.startsWith('https://') ? serverUrl : undefined;
 }

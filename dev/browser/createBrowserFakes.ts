@@ -17,6 +17,7 @@ export function createBrowserFakes(phoneServices: AppServices): Partial<AppServi
       globalThis.pushFake = new FakePushGateway(findWorkspace);
       return globalThis.pushFake;
     },
+    setNativeTheme: () => {},
     registerBackgroundTask: () => {},
     DatePicker: BrowserDatePicker,
   };

@@ -20,5 +20,10 @@ export const shell = {
     emptyTitle: 'No entries yet',
     emptyMessage: 'What you record on site appears here.',
   },
+  insecureServer: {
+    title: 'Baret cannot connect securely',
+    message:
+      'This version has no secure (https://) server address, so it sends nothing. Ask your administrator for a new version.',
+  },
   failure: { title: 'Baret ran into a problem', message: 'Everything that you saved is still on this phone.' },
 };

@@ -22,5 +22,10 @@ export const shell: typeof english = {
     emptyTitle: 'Henüz kayıt yok',
     emptyMessage: 'Sahada girdiğiniz kayıtlar burada görünür.',
   },
+  insecureServer: {
+    title: 'Baret güvenli bağlantı kuramıyor',
+    message:
+      'Bu sürümde güvenli (https://) bir sunucu adresi yok; bu yüzden hiçbir veri gönderilmez. Yöneticinizden yeni bir sürüm isteyin.',
+  },
   failure: { title: 'Baret bir sorunla karşılaştı', message: 'Kaydettiğiniz her şey bu telefonda duruyor.' },
 };

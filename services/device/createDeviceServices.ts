@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { modelName } from 'expo-device';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 import { connectRealtime } from '@/services/api/realtime';
 import { LocalPushGateway } from '@/services/push/localPushGateway';
 import { registerBackgroundTask } from './backgroundTask';
@@ -24,6 +25,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     documents,
     getDeviceTime: () => new Date(),
     getPosition,
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     openSqlite: openDatabaseAsync,
     createPushGateway: (findWorkspace) => new LocalPushGateway(notificationCenter, findWorkspace),
     connectRealtime,

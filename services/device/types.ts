@@ -52,6 +52,8 @@ export interface Documents {
   shareBytes(bytes: Uint8Array<ArrayBuffer>, name: string, contentType: string): Promise<void>;
 }
 
+export type Theme = 'system' | 'light' | 'dark';
+
 export interface Position {
   lat: number;
   lng: number;
@@ -89,6 +91,8 @@ export interface DeviceServices {
   documents: Documents;
   getDeviceTime(): Date;
   getPosition(): Promise<Position | 'denied'>;
+  /** Themes what the system draws: the keyboard, pickers, share sheets and Android's navigation bar. */
+  setNativeTheme(theme: Theme): void;
   openSqlite(databaseName: string): Promise<SqliteConnection>;
   createPushGateway(findWorkspace: WorkspaceFinder): PushGateway;
   connectRealtime(options: RealtimeOptions): () => void;

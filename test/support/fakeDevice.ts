@@ -60,6 +60,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}): FakeD
     createPushGateway: (findWorkspace) => new FakePushGateway(findWorkspace),
     connectRealtime: () => () => {},
     watchConnectivity: () => () => {},
+    setNativeTheme: () => {},
     registerBackgroundTask: () => {},
     ...overrides,
   };
