@@ -12,18 +12,23 @@ export function CodeInput({ onChange }: { onChange(code: string): void }): React
   const t = useTranslate();
   const palette = usePalette();
   const input = useRef<OtpInput>(null);
-  const cells = useRef<string[]>([]);
+  const code = useRef('');
   const cellStyle = { ...styles.cell, color: palette.text };
 
+  function changeCode(text: string): void {
+    code.current = text.slice(0, CODE_LENGTH);
+    if (text.length <= CODE_LENGTH) onChange(text);
+  }
+
   // A pasted or autofilled code arrives whole in one cell, and is spread over all of them.
-  function spreadCellText(text: string, index: number): void {
-    cells.current[index] = text;
-    if (text.length > 1) {
-      const code = (text.length >= CODE_LENGTH ? text : cells.current.join('')).slice(0, CODE_LENGTH);
-      cells.current = [...code];
-      input.current?.setValue(code);
-    }
-    onChange(cells.current.join(''));
+  function spreadCellText(text: string): void {
+    if (text.length > 1) input.current?.setValue(text.length === CODE_LENGTH ? text : code.current);
+  }
+
+  // The library throws on Backspace in a cell whose predecessor was never filled.
+  function focusFirstEmptyCell(): void {
+    const [firstEmptyCell, ...laterCells] = input.current?.inputs.slice(code.current.length) ?? [];
+    if (laterCells.some((cell) => cell.isFocused())) firstEmptyCell?.focus();
   }
 
   return (
@@ -39,6 +44,8 @@ export function CodeInput({ onChange }: { onChange(code: string): void }): React
       offTintColor={palette.inputBorder}
       containerStyle={styles.row}
       textInputStyle={cellStyle}
+      onFocus={focusFirstEmptyCell}
+      handleTextChange={changeCode}
       handleCellTextChange={spreadCellText}
     />
   );

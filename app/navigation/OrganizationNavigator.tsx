@@ -20,6 +20,10 @@ declare module '@/types/navigation' {
   }
 }
 
+// Forms look like modals but are cards. On iOS, a screen that opens from a native modal becomes a page sheet with
+// other insets, and stacked modals stay on screen when the navigator unmounts, such as when the session expires.
+const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
 async function getFirstRoute(replica: Replica, canEditProfile: boolean): Promise<'FirstSync' | 'Onboarding' | 'Tabs'> {
   if (!(await findLastSyncTime(replica))) return 'FirstSync';
   return canEditProfile && (await findOrganization(replica))?.name === null ? 'Onboarding' : 'Tabs';
@@ -40,10 +44,7 @@ export function OrganizationNavigator(): ReactElement | null {
         {listFeatureScreens(FEATURES, 'listScreens')}
         {listFeatureScreens(FEATURES, 'detailScreens')}
       </Stack.Group>
-      <Stack.Group
-        navigationKey={firstRoute}
-        screenOptions={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
-      >
+      <Stack.Group navigationKey={firstRoute} screenOptions={FORM_OPTIONS}>
         {listFeatureScreens(FEATURES, 'formScreens')}
       </Stack.Group>
     </RootStack>

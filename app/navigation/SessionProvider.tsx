@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { invalidateReplicaQueries } from '@/hooks/useReplicaQuery';
 import { SessionContext } from '@/hooks/useSession';
+import { watchToday } from '@/hooks/useToday';
 import type { Session } from '@/services/session/sessionManager';
 
 interface Props {
@@ -20,6 +21,11 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** Overdue and expired states change with the date alone. */
+function invalidateDatedQueries(queryClient: QueryClient): void {
+  for (const source of ['replica', 'server']) void queryClient.invalidateQueries({ queryKey: [source] });
+}
+
 /** The query cache lives and ends with the session, so that the next user sees nothing of it. */
 export function SessionProvider({ session, children }: Props): ReactElement {
   const [queryClient] = useState(createQueryClient);
@@ -28,6 +34,7 @@ export function SessionProvider({ session, children }: Props): ReactElement {
     () => database.subscribe((topics) => void invalidateReplicaQueries(queryClient, topics)),
     [database, queryClient],
   );
+  useEffect(() => watchToday(() => invalidateDatedQueries(queryClient)), [queryClient]);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { getLanguage } from '@/locales/i18n';
 import { formatDecimalInput, parseDecimal } from '@/utils/numbers';
@@ -9,8 +10,8 @@ import { TextBox, type TextBoxProps } from './TextBox';
 const KEYBOARDS = {
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
-  // The decimal keypad of iOS has no minus key.
-  signed: { keyboardType: 'numbers-and-punctuation' },
+  // The numeric keypads of iOS have no minus key.
+  signed: { keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation' },
 } satisfies Record<string, TextBoxProps>;
 
 interface Props<Values extends FieldValues> extends FieldProps<Values>, TextBoxProps {

@@ -1,13 +1,16 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { FlatList, Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
-import { Fill, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/constants/layout';
 import { useShareFile } from '@/hooks/useFile';
 import { useTranslate } from '@/hooks/useTranslate';
 import { StoredImage } from './StoredImage';
+import { ZoomableView } from './ZoomableView';
 
 const FOREGROUND_COLOR = '#ffffff';
 
@@ -23,14 +26,18 @@ export function PhotoViewer({ urls, initialIndex, onClose }: Props): ReactElemen
   const { width, height } = useWindowDimensions();
   const share = useShareFile();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
   const currentUrl = urls[currentIndex];
 
   return (
-    <Modal aria-label={t('common.photos.title')} animationType="fade" statusBarTranslucent onRequestClose={onClose}>
-      <Fill style={styles.backdrop}>
+    <Modal aria-label={t('common.photos.title')} animationType="fade" transparent onRequestClose={onClose}>
+      <StatusBar style="light" />
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.backdrop}>
         <FlatList
           horizontal
           pagingEnabled
+          scrollEnabled={!isZoomed}
           data={urls}
           keyExtractor={(url) => url}
           initialScrollIndex={initialIndex}
@@ -38,12 +45,14 @@ export function PhotoViewer({ urls, initialIndex, onClose }: Props): ReactElemen
           onScroll={(event) => setCurrentIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
           showsHorizontalScrollIndicator={false}
           renderItem={({ item, index }) => (
-            <StoredImage
-              url={item}
-              label={t('common.photos.item', { number: index + 1 })}
-              contentFit="contain"
-              style={[styles.backdrop, { width, height }]}
-            />
+            <ZoomableView width={width} height={height} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
+              <StoredImage
+                url={item}
+                label={t('common.photos.item', { number: index + 1 })}
+                contentFit="contain"
+                style={styles.backdrop}
+              />
+            </ZoomableView>
           )}
         />
         <Row style={[styles.toolbar, { paddingTop: insets.top + SPACING.xs }]}>
@@ -62,13 +71,13 @@ export function PhotoViewer({ urls, initialIndex, onClose }: Props): ReactElemen
             />
           )}
         </Row>
-      </Fill>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: '#000000' },
+  backdrop: { flex: 1, backgroundColor: '#000000' },
   toolbar: {
     position: 'absolute',
     top: 0,

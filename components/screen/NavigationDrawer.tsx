@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OrganizationScore } from '@/components/OrganizationScore';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { Overlay } from '@/components/ui/Overlay';
 import { Fill, Row } from '@/components/ui/Row';
 import { Typography } from '@/components/ui/Typography';
 import { useDeferredAction } from '@/components/ui/useDeferredAction';
@@ -37,19 +37,7 @@ export function NavigationDrawer({ isVisible, onClose }: Props): ReactElement {
 
   return (
     <>
-      <Modal
-        isVisible={isVisible}
-        aria-label={t('common.menu')}
-        animationIn="slideInLeft"
-        animationOut="slideOutLeft"
-        animationInTiming={220}
-        animationOutTiming={180}
-        backdropOpacity={0.45}
-        onBackdropPress={onClose}
-        onBackButtonPress={onClose}
-        onModalHide={onHidden}
-        style={styles.modal}
-      >
+      <Overlay isVisible={isVisible} label={t('common.menu')} edge="left" onClose={onClose} onHidden={onHidden}>
         <View
           onAccessibilityEscape={onClose}
           style={[
@@ -101,14 +89,13 @@ export function NavigationDrawer({ isVisible, onClose }: Props): ReactElement {
             onPress={() => closeThenRun(() => setIsSigningOut(true))}
           />
         </View>
-      </Modal>
+      </Overlay>
       <SignOutSheet isVisible={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
   drawer: {
     flex: 1,
     width: '82%',

@@ -13,6 +13,7 @@ import { SessionContext } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { ConnectionStatus } from './ConnectionStatus';
 import { NavigationDrawer } from './NavigationDrawer';
+import { useHardwareBack } from './useHardwareBack';
 
 const LEADING_ICONS = { back: 'chevron-back', close: 'close', menu: 'menu-outline' } as const;
 
@@ -21,7 +22,7 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** `menu` on a tab's first screen, `close` on a modal. */
   leading?: keyof typeof LEADING_ICONS | 'none';
-  /** Replaces going back. */
+  /** Replaces going back, by the header's button and by Android's. */
   onBack?(): void;
   /** The ellipsis menu. False entries are skipped. */
   actions?: (SheetAction | false)[];
@@ -35,6 +36,7 @@ export function ScreenHeader({ title, subtitle, leading = 'back', onBack, action
   const isSignedIn = useContext(SessionContext) !== null;
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const onLeadingPress = leading === 'menu' ? () => setIsDrawerOpen(true) : (onBack ?? navigation.goBack);
+  useHardwareBack(onBack);
 
   return (
     <View

@@ -12,7 +12,7 @@ import { useToast } from '@/hooks/useToast';
 const DURATIONS_MS = { success: 3000, danger: 6000, info: 6000 };
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle', info: 'notifications' } as const;
 
-/** Part of each screen, because on iOS a view at the app's root is hidden beneath a modal. */
+/** Part of each screen, so that it stays clear of that screen's footer and add button. */
 export function ToastHost({ hasAddButton }: { hasAddButton?: boolean }): ReactElement | null {
   const palette = usePalette();
   const { toast } = useToast();

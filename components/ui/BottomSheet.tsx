@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import Modal from 'react-native-modal';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { Tone } from '@/constants/palette';
@@ -8,6 +8,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { GlyphName } from '@/types/icons';
 import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -21,7 +22,6 @@ export interface SheetProps {
 
 interface Props extends SheetProps {
   children: ReactNode;
-  /** Called when the closing animation has ended. iOS cannot present another modal before then. */
   onHidden?(): void;
 }
 
@@ -31,18 +31,13 @@ export function BottomSheet({ isVisible, title, icon, tone, onClose, onHidden, c
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      isVisible={isVisible}
-      aria-label={title}
-      backdropOpacity={0.45}
-      animationInTiming={220}
-      animationOutTiming={180}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalHide={onHidden}
-      style={styles.modal}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { marginTop: insets.top + SPACING.xl * 2 }]}>
+    <Overlay isVisible={isVisible} label={title} edge="bottom" onClose={onClose} onHidden={onHidden}>
+      {/* React Native's own KeyboardAvoidingView observes the activity's window, and an Android modal has another. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { marginTop: insets.top + SPACING.xl * 2 }]}
+      >
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { backgroundColor: palette.surface, paddingBottom: insets.bottom + SPACING.lg }]}
@@ -62,12 +57,11 @@ export function BottomSheet({ isVisible, title, icon, tone, onClose, onHidden, c
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end' },
   container: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,

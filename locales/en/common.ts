@@ -124,6 +124,8 @@ export const common = {
     accuracy: 'Accurate to {{meters}} m',
     added: 'Location added',
     denied: 'Location access is off. You can save without it.',
+    deniedTitle: 'Location access is off',
+    deniedMessage: 'Allow Baret to use your location in the phone’s settings, or save without it.',
     locating: 'Finding your location…',
     none: 'No location',
     optional: 'You can save without it.',

@@ -126,6 +126,8 @@ export const common: typeof english = {
     accuracy: '{{meters}} m hassasiyetle',
     added: 'Konum eklendi',
     denied: 'Konum izni kapalı. Konumsuz da kaydedebilirsiniz.',
+    deniedTitle: 'Konum izni kapalı',
+    deniedMessage: 'Telefon ayarlarından Baret’e konum izni verin ya da konumsuz kaydedin.',
     locating: 'Konumunuz bulunuyor…',
     none: 'Konum yok',
     optional: 'Konumsuz da kaydedebilirsiniz.',

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { hasNativeErrorCode } from './errors';
 import type { Documents } from './types';
 
 const A4_SIZES_PT = { portrait: { width: 595, height: 842 }, landscape: { width: 842, height: 595 } };
@@ -30,14 +31,15 @@ export const documents: Documents = {
     };
   },
   async printToPdf(html, orientation) {
-    return (await printToFileAsync({ html, ...A4_SIZES_PT[orientation], margins: MARGINS_PT })).uri;
+    // Without textZoom, Android scales the report's text by the phone's font size setting.
+    return (await printToFileAsync({ html, ...A4_SIZES_PT[orientation], margins: MARGINS_PT, textZoom: 100 })).uri;
   },
   async previewPdf({ uri }) {
     try {
       await printAsync({ uri });
     } catch (error) {
       // iOS rejects when the user closes the preview without printing.
-      if (!(error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE')) throw error;
+      if (!hasNativeErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
   async shareFile({ uri, name, contentType }) {

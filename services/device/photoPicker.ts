@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { hasNativeErrorCode } from './errors';
 import type { DeviceFile, PhotoPicker } from './types';
 
 const MAX_SIDE_PX = 1600;
@@ -28,7 +29,13 @@ export const photoPicker: PhotoPicker = {
   async takePhoto() {
     const permission = await ImagePicker.requestCameraPermissionsAsync();
     if (!permission.granted) return 'denied';
-    return shrinkPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
+    try {
+      return await shrinkPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
+    } catch (error) {
+      // Before Android 10, launching the camera also asks for the storage permission.
+      if (hasNativeErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
+      throw error;
+    }
   },
   async choosePhotos(maxCount) {
     const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };

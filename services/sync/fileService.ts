@@ -86,8 +86,6 @@ export class FileService {
         method: 'PUT',
         url,
         data: await this.fileStore.createFormData(file),
-        // Without it axios sends a URL-encoded type, with which Android refuses a multipart body.
-        headers: { 'Content-Type': 'multipart/form-data' },
         timeout: TRANSFER_TIMEOUT_MS,
         onUploadProgress: ({ progress }) => this.uploadProgress.setState({ [url]: progress }),
       });

@@ -10,6 +10,7 @@ jest.mock('expo-image-picker', () => {
   const pickPhoto = async () => ({ canceled: false, assets: [{ uri: 'file:///original.heic' }] });
   return {
     requestCameraPermissionsAsync: jest.fn(),
+    launchCameraAsync: () => Promise.reject(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' })),
     launchImageLibraryAsync: pickPhoto,
     getPendingResultAsync: pickPhoto,
   };
@@ -50,6 +51,12 @@ it('recovers the photo of a killed activity', async () => {
 
 it('reports a denied camera permission', async () => {
   (ImagePicker.requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false, canAskAgain: false });
+
+  expect(await photoPicker.takePhoto()).toBe('denied');
+});
+
+it('reports the denied storage permission that the camera needs before Android 10', async () => {
+  (ImagePicker.requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
 
   expect(await photoPicker.takePhoto()).toBe('denied');
 });

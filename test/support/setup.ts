@@ -11,5 +11,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: () => null }));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({ default: jest.requireActual('./FakeModal').FakeModal }));
 // FlashList renders no rows without a measured layout.
 jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));

@@ -51,7 +51,6 @@ export function usePeopleImport(request: ImportRequest | null): PeopleImport {
       url: `/organizations/${orgId}/imports/people`,
       params: { ...options, dryRun, columns: columns?.join() },
       data: await fileStore.createFormData(file),
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: TRANSFER_TIMEOUT_MS,
       onUploadProgress: ({ progress: sentFraction = 0 }) =>
         setProgress({
