@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import type { Request, RequestHandler, Response } from 'express';
 import type { ApiRecord } from '../api.js';
 import type { ReadContext, WriteContext } from '../sync/context.js';
@@ -16,7 +17,8 @@ export function getReadContext(response: Response): ReadContext {
 export function getUploadedFile(request: Request): { name: string; bytes: Buffer } {
   const file = Array.isArray(request.files) ? request.files[0] : undefined;
   if (!file) throw new ValidationError({ field: 'file', code: 'required', message: 'must be a file part' });
-  return { name: file.originalname, bytes: file.buffer };
+  // React Native percent-encodes the name. PostgreSQL cannot store a decoded NUL.
+  return { name: querystring.unescape(file.originalname).replaceAll('\0', ''), bytes: file.buffer };
 }
 
 /**
