@@ -3,7 +3,7 @@ export const inspection = {
   description: 'One PDF for the inspector',
   contents: 'In the file',
   none: 'None',
-  lastYears_one: 'Last year',
+  lastYears_one: 'Last 12 months',
   lastYears_other: 'Last {{count}} years',
   overview: 'Profile and obligations',
   overviewHint: 'For each registered workplace',

@@ -2,9 +2,9 @@ import type { portfolio as english } from '../en/portfolio';
 
 export const portfolio: typeof english = {
   title: 'Portföy',
-  search: 'Şirket ara',
-  organizationCount_one: '{{count}} şirket',
-  organizationCount_other: '{{count}} şirket',
+  search: 'İşletme ara',
+  organizationCount_one: '{{count}} işletme',
+  organizationCount_other: '{{count}} işletme',
   missingCount_one: '{{count}} yükümlülük eksik',
   missingCount_other: '{{count}} yükümlülük eksik',
   noneMissing: 'Eksik yükümlülük yok',

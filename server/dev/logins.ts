@@ -13,7 +13,7 @@ export const DEMO_LOGINS: Record<Role, { email: string; name: string }> = {
 };
 
 export const SECOND_ADMIN_LOGIN = { email: 'ege-admin@example.com', name: 'Deniz Koç' };
-export const THIRD_ADMIN_LOGIN = { email: 'trakya-admin@example.com', name: 'Nihan Soylu' };
+export const THIRD_ADMIN_LOGIN = { email: 'trakya-admin@example.com', name: 'Berna Ilgaz' };
 export const NEW_ADMIN_LOGIN = { email: 'new-admin@example.com', name: 'Gül Aydın' };
 
 export function formatLogins(): string {

@@ -41,7 +41,7 @@ describe('an obligation line', () => {
   it('names its rule with the figure of the hazard class', async () => {
     await openObligations([]);
 
-    expect(await screen.findByText('One per 10 employees · First Aid Regulation')).toBeOnTheScreen();
+    expect(await screen.findByText('One per 10 employees First Aid Regulation')).toBeOnTheScreen();
   });
 
   it('opens the form with its team kind and branch', async () => {

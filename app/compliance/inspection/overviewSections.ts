@@ -5,7 +5,7 @@ import { countPeople } from '@/models/people';
 import { findRegulations } from '@/models/regulations';
 import { listSubtreeIds } from '@/models/units';
 import { buildHtml, type Content, type Markup } from '@/services/reports/html';
-import { renderBadge, renderFacts, renderTable } from '@/services/reports/layout';
+import { renderBadge, renderFacts } from '@/services/reports/layout';
 import type { Schemas } from '@/types/api';
 import { formatDate, formatNumber } from '@/utils/format';
 import { formatNaceCode, formatSgkNo } from '@/utils/registrationNumbers';
@@ -19,6 +19,7 @@ import {
   getWorkplaceName,
 } from '../obligations/obligationText';
 import type { SectionContext } from './sectionContext';
+import { renderColumns } from './tables';
 
 function renderNote(text: string): Markup {
   return buildHtml`<p class="muted">${text}</p>`;
@@ -58,14 +59,11 @@ function renderWorkplace(workplace: Workplace, regulations: Schemas['Regulations
     describeProgress(obligation),
     renderBadge(translate(`obligations.statuses.${obligation.status}`), OBLIGATION_TONES[obligation.status]),
   ]);
-  const headers = (['obligation', 'rule', 'progress', 'status'] as const).map((column) =>
-    translate(`inspection.columns.${column}`),
-  );
   return [
-    buildHtml`<h4 style="margin: 10pt 0 0; break-after: avoid">${joinParts(getWorkplaceName(workplace), describeWorkplace(workplace))}</h4>`,
+    buildHtml`<h4 style="margin: 10pt 0 0; break-after: avoid">${joinParts(getWorkplaceName(workplace), describeWorkplace(workplace), formatSgkNo(workplace.sgkNo))}</h4>`,
     workplace.isPartial && renderNote(translate('inspection.partialScope')),
     !workplace.hazardClass && renderNote(translate('obligations.noHazardClass')),
-    renderTable(headers, rows, [22, 38, 26, 14]),
+    renderColumns(['obligation', 'rule', 'progress', 'status'], rows, [22, 38, 26, 14]),
   ];
 }
 

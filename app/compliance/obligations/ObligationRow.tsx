@@ -10,7 +10,6 @@ import { SPACING } from '@/constants/layout';
 import { CHART_FILLS } from '@/constants/palette';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Obligation } from '@/models/obligations';
-import { joinParts } from '@/utils/text';
 import { OBLIGATION_ICONS, OBLIGATION_TONES } from './appearance';
 import { describeProgress } from './obligationText';
 
@@ -44,7 +43,7 @@ export function ObligationRow({ obligation, ruleText, onPress }: Props): ReactEl
         </View>
       )}
       <Typography variant="caption" tone="neutral">
-        {joinParts(ruleText, t(`obligations.kinds.${kind}.source`))}
+        {[ruleText, t(`obligations.kinds.${kind}.source`)].join('\n')}
       </Typography>
     </Touchable>
   );

@@ -151,7 +151,7 @@ async function seedPackager(demo: Demo): Promise<void> {
     'Levent Akın': 'Depo sorumlusu',
     'Pınar Sezer': 'Satış temsilcisi',
     'Cenk Durmaz': 'Paketleme işçisi',
-    'Nihan Soylu': 'Genel müdür',
+    'Oya Keskin': 'Muhasebeci',
   });
   await seedPackagerDocuments(client);
   for (const [index, kind] of (['firefighting', 'rescue', 'protection', 'firstAid'] as const).entries()) {
