@@ -23,7 +23,7 @@ test('a field user completes an action offline with a photo, and the specialist 
   await ownerPhone.setOffline(false);
   await specialistPhone.openTile('safety', 'Actions');
   await specialistPhone.tap('To verify');
-  await specialistPhone.tap(DESCRIPTION);
+  await specialistPhone.tapText(DESCRIPTION);
   await specialistPhone.tap('Verify');
   await specialistPhone.chooseInSheet('Verify');
 

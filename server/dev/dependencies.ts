@@ -14,7 +14,7 @@ interface DevSettings {
 
 const terminalMailer: Mailer = {
   async sendMail({ to, subject, text }) {
-    console.log(`\nMail to ${to}: ${subject}\n${text}\n`);
+    console.log(`Mail to ${to}: ${subject}\n  ${text.replace(/\s+/g, ' ')}`);
   },
 };
 
