@@ -31,7 +31,7 @@ interface MemberSource {
   registry: Registry;
 }
 
-function addPermissions(registry: Registry, row: MemberRow): Member {
+export function addPermissions(registry: Registry, row: MemberRow): Member {
   const member: Member = { ...row, permissions: [], disabledPermissions: [] };
   for (const { permission, roles, module } of registry.permissionGrants) {
     if (row.userId !== SYSTEM_USER_ID && !roles.includes(row.role)) continue;

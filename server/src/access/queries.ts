@@ -22,7 +22,7 @@ export interface MemberRow {
   unitIds: string[] | null;
 }
 
-const SELECT_MEMBERS = sql`
+export const SELECT_MEMBERS = sql`
   SELECT org_id AS "orgId", org_name AS "orgName", time_zone AS "timeZone", modules, user_id AS "userId", name, email,
     language, role, firm_id AS "firmId", firm_name AS "firmName", unit_scope AS "unitScope", unit_ids AS "unitIds"
   FROM active_members`;

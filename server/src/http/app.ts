@@ -1,5 +1,5 @@
 import compression from 'compression';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express, type RequestHandler, Router } from 'express';
 import { middleware as createValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
@@ -10,6 +10,13 @@ import { handleError } from './error-handler.js';
 import { API_SPECIFICATION_PATH } from './specification.js';
 
 const MAX_FILE_BYTE_COUNT = 25 * 1024 * 1024;
+
+/** Express spends one turn of the event loop on each router that has no matching route. */
+function mergeRouters(routers: Router[]): Router {
+  const merged = Router();
+  merged.stack = routers.flatMap((router) => router.stack);
+  return merged;
+}
 
 export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): Express {
   const app = express();
@@ -39,8 +46,8 @@ export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): E
   );
 
   // Access is checked before any body is read.
-  app.use(requireSession);
   app.use('/organizations/:orgId', requireMembership);
+  app.use(requireSession);
   app.use(
     express.json({ limit: '1mb' }),
     createValidator({
@@ -58,8 +65,8 @@ export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): E
     await pingDatabase(runtime.database);
     response.json({ status: 'ok' });
   });
-  app.use(runtime.registry.accountRouters);
-  app.use('/organizations/:orgId', runtime.registry.organizationRouters);
+  app.use('/organizations/:orgId', mergeRouters(runtime.registry.organizationRouters));
+  app.use(mergeRouters(runtime.registry.accountRouters));
   app.use(handleError);
   return app;
 }

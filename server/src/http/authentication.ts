@@ -1,11 +1,11 @@
 import type { NextFunction, Request, Response } from 'express';
-import { getMember, type Member } from '../access/members.js';
+import { addPermissions, type Member } from '../access/members.js';
 import { listMemberRowsOfUser } from '../access/queries.js';
-import type { Session } from '../modules/accounts/sessions/queries.js';
+import type { Session, SessionWithMember } from '../modules/accounts/sessions/queries.js';
 import { findSession } from '../modules/accounts/sessions/service.js';
 import type { Runtime } from '../runtime.js';
 import type { SocketIdentity } from '../sync/realtime.js';
-import { UnauthorizedError } from './errors.js';
+import { NotFoundError, UnauthorizedError } from './errors.js';
 
 declare module 'express-serve-static-core' {
   interface Locals {
@@ -19,23 +19,29 @@ declare module 'express-serve-static-core' {
 
 const PUBLIC_PATHS = new Set(['/health', '/auth/login', '/auth/code/request', '/auth/code/verify']);
 
-export async function requireSession(request: Request, response: Response, next: NextFunction): Promise<void> {
-  if (PUBLIC_PATHS.has(request.path)) return next();
-
+async function getSession(request: Request, runtime: Runtime, orgId?: string): Promise<SessionWithMember> {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const session = token && (await findSession(response.locals.runtime, token));
+  const session = token && (await findSession(runtime, token, orgId));
   if (!session) throw new UnauthorizedError('unauthenticated', 'The bearer token is missing, expired or revoked.');
-  response.locals.session = session;
-  next();
+  return session;
 }
 
+/** Checks the session too, in the same query. */
 export async function requireMembership(
   request: Request<{ orgId: string }>,
   response: Response,
   next: NextFunction,
 ): Promise<void> {
-  const { runtime, session } = response.locals;
-  response.locals.member = await getMember(runtime, request.params.orgId, session.userId);
+  const { runtime } = response.locals;
+  const { memberRow, ...session } = await getSession(request, runtime, request.params.orgId);
+  if (!memberRow) throw new NotFoundError('organization', request.params.orgId);
+  response.locals.session = session;
+  response.locals.member = addPermissions(runtime.registry, memberRow);
+  next();
+}
+
+export async function requireSession(request: Request, response: Response, next: NextFunction): Promise<void> {
+  if (!PUBLIC_PATHS.has(request.path)) response.locals.session ??= await getSession(request, response.locals.runtime);
   next();
 }
 

@@ -1,5 +1,5 @@
 import { getMember } from '../access/members.js';
-import { runTransaction } from '../database/queries.js';
+import { awaitPipelined, runTransaction } from '../database/queries.js';
 import { refreshLinkedRecords } from '../modules/deadlines/service.js';
 import type { Runtime } from '../runtime.js';
 import type { WriteContext } from './context.js';
@@ -25,20 +25,22 @@ export async function executeWrite<Result>(
   const accessChangedUserIds: string[] = [];
 
   const result = await runTransaction(runtime.pool, 'write', async (database) => {
-    const startSequence = await lockOrganization(database, actor.orgId);
+    const [startSequence, member] = await awaitPipelined(
+      lockOrganization(database, actor.orgId),
+      // Read under the lock, so that an access change committed while waiting applies.
+      getMember({ database, registry }, actor.orgId, actor.userId),
+    );
     const context: WriteContext = {
       database,
       registry,
-      // Read under the lock, so that an access change committed while waiting applies.
-      member: await getMember({ database, registry }, actor.orgId, actor.userId),
+      member,
       now: runtime.clock.getNow(),
       deviceId: actor.deviceId ?? null,
       auditEvents: [],
       accessChangedUserIds,
     };
     const writeResult = await write(context);
-    await refreshLinkedRecords(context, startSequence);
-    await insertAuditEvents(context);
+    await awaitPipelined(insertAuditEvents(context), refreshLinkedRecords(context, startSequence));
     return writeResult;
   });
 

@@ -75,8 +75,9 @@ export async function replaceDeadlines(
         WHERE deadline.org_id = ${member.orgId} AND deadline.record_id = changed.record_id LIMIT 1
       ) AS source ON true
     ), deleted AS (
-      DELETE FROM deadlines USING computed
-      WHERE deadlines.org_id = ${member.orgId} AND deadlines.id = computed.id AND computed.due_date IS NULL
+      -- A join would be quadratic where the table statistics lack the organization.
+      DELETE FROM deadlines
+      WHERE org_id = ${member.orgId} AND id = ANY (ARRAY(SELECT id FROM computed WHERE due_date IS NULL))
     ), stored AS (
       INSERT INTO deadlines (org_id, id, created_at, created_by, updated_at, updated_by, kind, link_type, link_id,
         unit_id, title, recipient_id, due_date, due_at, scheduled_at)

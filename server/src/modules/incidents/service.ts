@@ -56,7 +56,7 @@ export async function saveIncident(
     const isAccident = input.type === 'accident';
     const date = getCalendarDate(new Date(input.occurredAt), context.member.timeZone);
     await upsertIncident(context, edit, { ...input, sgkDueAt: isAccident ? calculateSgkDueDate(date) : null });
-    await attachFiles(context, incidentType, id, input.photoUrls ?? []);
+    if (existing || input.photoUrls?.length) await attachFiles(context, incidentType, id, input.photoUrls ?? []);
 
     const isNewAccident = isAccident && existing?.type !== 'accident';
     if (!existing || isNewAccident) await notifyNewIncident(context, id, input.type);

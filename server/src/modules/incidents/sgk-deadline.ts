@@ -7,15 +7,18 @@ const SUNDAY = 0;
 const HOLIDAY_DAY_COUNTS: Record<string, number> = { 'Ramazan Bayramı': 3, 'Kurban Bayramı': 4 };
 
 const holidayCalendar = new Holidays('TR', { languages: ['tr'], types: ['public'] });
+// date-holidays takes about 6 ms for a year, and the caller holds the organization's lock.
+const holidayDatesByYear: Record<number, string[]> = {};
 
 function listHolidayDates(year: number): string[] {
-  return holidayCalendar
+  holidayDatesByYear[year] ??= holidayCalendar
     .getHolidays(year)
     .flatMap(({ date, name }) =>
       Array.from({ length: HOLIDAY_DAY_COUNTS[name] ?? 1 }, (_item, dayIndex) =>
         addToCalendarDate(date.slice(0, 10), dayIndex, 'day'),
       ),
     );
+  return holidayDatesByYear[year];
 }
 
 /**

@@ -60,9 +60,7 @@ export async function readFeedPage(pool: Pool, context: ReadContext, request: Fe
   const content: PageContent =
     cursor.sequence === head.lastSequence
       ? { records: [], removedIds: [], sequence: cursor.sequence, hasNextPage: false }
-      : await runTransaction(pool, 'snapshot', (database) =>
-          readPageContent({ ...context, database }, cursor, request),
-        );
+      : await runTransaction(pool, 'feed', (database) => readPageContent({ ...context, database }, cursor, request));
   // The last page has examined every change up to the head, including those of types that were not requested.
   const sequence = content.hasNextPage ? content.sequence : Math.max(content.sequence, head.lastSequence);
 

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { type MemberRow, SELECT_MEMBERS } from '../../../access/queries.js';
 import type { Schemas } from '../../../api.js';
 import type { Database } from '../../../database/database.js';
 
@@ -8,6 +9,11 @@ export interface Session {
   method: 'password' | 'code';
   createdAt: string;
   lastUsedAt: string;
+}
+
+export interface SessionWithMember extends Session {
+  /** The user's active membership in the requested organization. */
+  memberRow: MemberRow | null;
 }
 
 interface NewSession extends Pick<Session, 'userId' | 'method'> {
@@ -24,9 +30,16 @@ export async function insertSession(database: Database, session: NewSession): Pr
       ${session.now}, ${session.expiresAt})`);
 }
 
-export function findUnexpiredSession(database: Database, tokenHash: string, now: Date): Promise<Session | undefined> {
+export function findUnexpiredSession(
+  database: Database,
+  tokenHash: string,
+  now: Date,
+  orgId: string | null,
+): Promise<SessionWithMember | undefined> {
   return database.findRow(sql`
-    SELECT id, user_id AS "userId", method, created_at AS "createdAt", last_used_at AS "lastUsedAt"
+    SELECT id, user_id AS "userId", method, created_at AS "createdAt", last_used_at AS "lastUsedAt",
+      (SELECT row_to_json(member) FROM (${SELECT_MEMBERS} WHERE org_id = ${orgId} AND user_id = sessions.user_id) AS member)
+        AS "memberRow"
     FROM sessions WHERE token_hash = ${tokenHash} AND expires_at > ${now}`);
 }
 

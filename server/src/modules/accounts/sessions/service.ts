@@ -1,7 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Runtime } from '../../../runtime.js';
 import { addToInstant } from '../../../utils/dates.js';
-import { deleteSession, extendSession, findUnexpiredSession, insertSession, type Session } from './queries.js';
+import {
+  deleteSession,
+  extendSession,
+  findUnexpiredSession,
+  insertSession,
+  type Session,
+  type SessionWithMember,
+} from './queries.js';
 
 const IDLE_TIMEOUT_DAYS = 60;
 
@@ -24,9 +31,13 @@ export async function createSession(
 }
 
 /** Also extends the session's expiry, at most once an hour. */
-export async function findSession({ database, clock }: Runtime, token: string): Promise<Session | undefined> {
+export async function findSession(
+  { database, clock }: Runtime,
+  token: string,
+  orgId: string | null = null,
+): Promise<SessionWithMember | undefined> {
   const now = clock.getNow();
-  const session = await findUnexpiredSession(database, hashToken(token), now);
+  const session = await findUnexpiredSession(database, hashToken(token), now, orgId);
   if (session && new Date(session.lastUsedAt) < addToInstant(now, -1, 'hour')) {
     await extendSession(database, session.id, now, addToInstant(now, IDLE_TIMEOUT_DAYS, 'day'));
   }
