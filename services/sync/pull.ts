@@ -7,15 +7,17 @@ import type { SyncContext } from './context';
 
 const PAGE_SIZE = 2000;
 
+type PullContext = Pick<SyncContext, 'api' | 'database' | 'getNow'>;
+
 /** Fetches `path`, and stores the response for offline use. */
-export async function fetchAndStore<Body>({ api, database, getNow }: SyncContext, path: string): Promise<Body> {
+export async function fetchAndStore<Body>({ api, database, getNow }: PullContext, path: string): Promise<Body> {
   const body = await api.request<Body>({ url: path });
   await storeResponse(database, path, body, getNow());
   return body;
 }
 
 /** Fetches and stores the organization's next feed page. */
-export async function pullPage({ api, database, getNow }: SyncContext, orgId: string): Promise<Schemas['FeedPage']> {
+export async function pullPage({ api, database, getNow }: PullContext, orgId: string): Promise<Schemas['FeedPage']> {
   // Read before the request: only a write acknowledged by now is certain to be in the feed's last page.
   const acknowledgedWrites = await listAcknowledgedWrites(database, orgId);
   const cursor = (await findFeedState(database, orgId))?.cursor;

@@ -1,8 +1,6 @@
-import type { SqlJsStatic } from 'sql.js';
-import type { SqliteConnection, SqliteValue } from '@/services/device/types';
-
 // This build embeds its WebAssembly, which Jest's React Native environment cannot load from a file.
-const initSqlJs: () => Promise<SqlJsStatic> = jest.requireActual('sql.js/dist/sql-wasm-inline.js');
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import type { SqliteConnection, SqliteValue } from '@/services/device/types';
 
 export async function openMemorySqlite(): Promise<SqliteConnection & { close(): void }> {
   const database = new (await initSqlJs()).Database();
