@@ -17,12 +17,15 @@ export const MAX_PEOPLE_PER_REQUEST = specification.components.schemas.AttendeeS
 
 const ATTENDANCES: Collection<'attendance'> = { type: 'attendance', path: '/attendances' };
 
+// An anonymized attendee needs no PDF.
+const IS_PRINTED = sql`(body ->> 'certificateUrl' IS NOT NULL OR body ->> 'isAnonymized' IS TRUE)`;
+
 const VIEW_CONDITIONS = {
   all: sql`true`,
   present: sql`body ->> 'present'`,
   absent: sql`body ->> 'markedAt' IS NOT NULL AND NOT body ->> 'present'`,
   unmarked: sql`body ->> 'markedAt' IS NULL`,
-  unprinted: sql`body ->> 'certificateNo' IS NOT NULL AND body ->> 'certificateUrl' IS NULL`,
+  unprinted: sql`body ->> 'certificateNo' IS NOT NULL AND NOT ${IS_PRINTED}`,
 };
 
 interface AttendeeFilter {
@@ -73,7 +76,7 @@ export function countAttendances(replica: Replica, trainingId: string): Promise<
     SELECT count(*) AS "all", count(*) FILTER (WHERE ${VIEW_CONDITIONS.present}) AS present,
       count(*) FILTER (WHERE ${VIEW_CONDITIONS.absent}) AS absent,
       count(*) FILTER (WHERE ${VIEW_CONDITIONS.unmarked}) AS unmarked,
-      count(body ->> 'certificateNo') AS numbered, count(body ->> 'certificateUrl') AS printed
+      count(body ->> 'certificateNo') AS numbered, count(*) FILTER (WHERE ${VIEW_CONDITIONS.present} AND ${IS_PRINTED}) AS printed
     FROM ${replica.selectRecords('attendance')} WHERE ${isInTraining(trainingId)}`);
 }
 

@@ -18,6 +18,7 @@ import { organizationFeature } from '@/app/organization/manifest';
 import { membersFeature } from '@/app/organization/members/manifest';
 import { unitsFeature } from '@/app/organization/units/manifest';
 import { personnelFeature } from '@/app/personnel/manifest';
+import { privacyFeature } from '@/app/privacy/manifest';
 import { analysesFeature } from '@/app/safety/analyses/manifest';
 import { emergencyFeature } from '@/app/safety/emergency/manifest';
 import { measurementsFeature } from '@/app/safety/measurements/manifest';
@@ -51,6 +52,7 @@ export const FEATURES: FeatureManifest[] = [
   membersFeature,
   unitsFeature,
   personnelFeature,
+  privacyFeature,
   analysesFeature,
   emergencyFeature,
   measurementsFeature,

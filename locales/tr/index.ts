@@ -30,6 +30,7 @@ import { people } from './people';
 import { peopleImport } from './peopleImport';
 import { personItems } from './personItems';
 import { portfolio } from './portfolio';
+import { privacy } from './privacy';
 import { responsibilities } from './responsibilities';
 import { risks } from './risks';
 import { settings } from './settings';
@@ -75,6 +76,7 @@ export const tr = {
   peopleImport,
   personItems,
   portfolio,
+  privacy,
   responsibilities,
   risks,
   settings,

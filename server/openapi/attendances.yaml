@@ -125,6 +125,7 @@ components:
             certificateNo: { $ref: '#/components/schemas/NullableShortText' }
             certifiedAt: { $ref: '#/components/schemas/NullableCalendarDate' }
             certificateUrl: { $ref: '#/components/schemas/NullableFileUrl' }
+            isAnonymized: { type: boolean, description: 'The person was anonymized, so no certificate PDF is stored.' }
         - type: object
           description: Copied from the training, which may be outside the unit scope of a member who sees the person.
           required: [topicId, topic, plannedAt, validUntil]

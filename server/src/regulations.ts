@@ -12,6 +12,8 @@ export const REGULATIONS: Schemas['Regulations'] = {
     reducedMultiplierUnNumbers: ['0081', '0082', '0084', '0241', '0331', '0332', '0482', '1005', '1017'],
   },
 
+  privacy: { responseDays: 30, healthRetentionYears: 15, socialSecurityRetentionYears: 10 },
+
   // Notice: Law 4857, article 17. Exit notice: Law 5510.
   employment: {
     noticePeriods: [

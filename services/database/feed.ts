@@ -50,6 +50,8 @@ export async function applyFeedPage(
   now: Date,
 ): Promise<void> {
   if (page.isReset) await markRecordsStale(transaction, orgId);
+  // A stored response can name the person whose data was erased.
+  if (page.records.erasure) await deleteResponses(transaction, `/organizations/${orgId}`);
   for (const [type, records] of Object.entries(page.records)) {
     await upsertRecords(transaction, orgId, type, records, 'synced');
     await reapplyOverlays(

@@ -92,7 +92,8 @@ export class SyncEngine {
       const page = await pullPage(this.context, orgId);
       // The account repeats the member's permissions and the organization's name.
       if (page.isReset || page.records.organization) this.isAccountStale = true;
-      if (page.isReset || Object.keys(page.removedIds).length > 0) this.hasRemovedRecords = true;
+      if (page.isReset || page.records.erasure || Object.keys(page.removedIds).length > 0)
+        this.hasRemovedRecords = true;
       if (page.hasNextPage) this.staleOrgIds.add(orgId);
       else await fetchAndStore(this.context, `/organizations/${orgId}/dashboard`);
     } catch (error) {

@@ -14,6 +14,7 @@ import { seedInsights } from './insights.js';
 import { seedMeasurements } from './measurements.js';
 import { seedOrganizations } from './organizations.js';
 import { seedPersonnel } from './personnel.js';
+import { seedPrivacy } from './privacy.js';
 import { seedResponsibilities } from './responsibilities.js';
 import { seedRisks } from './risks.js';
 import { seedTasks } from './tasks.js';
@@ -42,4 +43,5 @@ export async function seedDemoData(runtime: Runtime): Promise<void> {
   await seedHazmat(demo);
   await seedHealth(demo);
   await seedInsights(demo);
+  await seedPrivacy(demo);
 }

@@ -43,6 +43,8 @@ function convertDatabaseError({ code = '', constraint, column, message }: pg.Dat
       message: `holds a value that cannot be stored (SQLSTATE ${code})`,
     });
   }
+  // Raised by the trigger refuse_anonymized_person.
+  if (code === 'BA001') return new ConflictError('record_anonymized', 'The record refers to an anonymized person.');
   if (code === '53100') return new RetryableError(507, 'storage_full', 'The database disk is full.', 60);
   if (/^(55P03|40|53|57|08)/.test(code)) {
     return new RetryableError(503, 'server_busy', `The database is busy or restarting (SQLSTATE ${code}).`, 2);

@@ -15,6 +15,7 @@ import { maintenanceManifest } from './maintenance/manifest.js';
 import { notificationsManifest } from './notifications/manifest.js';
 import { organizationManifest } from './organization/manifest.js';
 import { personnelManifest } from './personnel/manifest.js';
+import { privacyManifest } from './privacy/manifest.js';
 import { risksManifest } from './risks/manifest.js';
 import { analysesManifest } from './safety/analyses/manifest.js';
 import { emergencyManifest } from './safety/emergency/manifest.js';
@@ -43,6 +44,7 @@ export const MANIFESTS: ModuleManifest[] = [
   notificationsManifest,
   organizationManifest,
   personnelManifest,
+  privacyManifest,
   risksManifest,
   analysesManifest,
   emergencyManifest,

@@ -35,17 +35,22 @@ function createCell(value: CellValue): Cell {
   return typeof value === 'string' ? { value, type: String, format: '@' } : value;
 }
 
-/** Sends one sheet with a frozen header row. */
-export async function sendWorkbook<Row>(
-  response: Response,
-  { sheetName, columns, rows }: Workbook<Row>,
-): Promise<void> {
-  const header = columns.map(({ title }): Cell => ({ value: title, fontWeight: 'bold', backgroundColor: '#e5f1fb' }));
-  const body = rows.map((row) => columns.map((column) => createCell(column.getValue(row))));
-  const bytes = await writeExcelFile([header, ...body], {
-    sheet: sheetName,
-    stickyRowsCount: 1,
-    columns: columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => ({ width })),
-  }).toBuffer();
-  response.attachment(`${sheetName}.xlsx`).send(bytes);
+/** Sends a file with one sheet per entry of `sheets`, each with a frozen header row. */
+export async function sendSheets<Row>(response: Response, fileName: string, sheets: Workbook<Row>[]): Promise<void> {
+  const bytes = await writeExcelFile(
+    sheets.map(({ sheetName, columns, rows }) => ({
+      sheet: sheetName,
+      stickyRowsCount: 1,
+      columns: columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => ({ width })),
+      data: [
+        columns.map(({ title }): Cell => ({ value: title, fontWeight: 'bold', backgroundColor: '#e5f1fb' })),
+        ...rows.map((row) => columns.map((column) => createCell(column.getValue(row)))),
+      ],
+    })),
+  ).toBuffer();
+  response.attachment(`${fileName}.xlsx`).send(bytes);
+}
+
+export function sendWorkbook<Row>(response: Response, workbook: Workbook<Row>): Promise<void> {
+  return sendSheets(response, workbook.sheetName, [workbook]);
 }

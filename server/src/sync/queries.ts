@@ -18,6 +18,8 @@ export interface RecordEdit {
 export interface EditState {
   isDeleted: boolean;
   isAnonymized: boolean | null;
+  /** The version that the last redaction produced. */
+  redactedVersion: number | null;
   updatedBy: string | null;
   deviceId: string | null;
 }
@@ -79,7 +81,7 @@ export function findEditState(
 ): Promise<EditState | undefined> {
   return database.findRow(sql`
     SELECT record.id IS NULL AS "isDeleted", record.is_anonymized AS "isAnonymized", record.updated_by AS "updatedBy",
-      record.device_id AS "deviceId"
+      record.device_id AS "deviceId", changes.redacted_version AS "redactedVersion"
     FROM changes
     LEFT JOIN ${raw(type.table)} AS record ON record.org_id = changes.org_id AND record.id = changes.record_id
     WHERE changes.org_id = ${member.orgId} AND changes.record_type = ${type.name} AND changes.record_id = ${id}`);

@@ -73,6 +73,13 @@ export async function saveRecord<Entity extends ApiRecord>(
   if (state?.isDeleted) throw new ConflictError('record_deleted', `${type.name} ${id} was deleted.`);
   const existing = state && (await getEditableRecord(context, type, id));
   if (state?.isAnonymized) throw new ConflictError('record_anonymized', `${type.name} ${id} was anonymized.`);
+  // Refused, not discarded: a discarded edit would store the redacted text in its audit event.
+  if (state?.redactedVersion && (input.baseVersion ?? 0) < state.redactedVersion) {
+    throw new ConflictError(
+      'record_redacted',
+      `${type.name} ${id} was redacted after baseVersion ${input.baseVersion}.`,
+    );
+  }
 
   // Capped, so that a clock set ahead cannot outrank later edits.
   const updatedAt = new Date(Math.min(Date.parse(input.updatedAt), context.now.getTime()));

@@ -26,7 +26,7 @@ export const attendanceType: RecordType<Schemas['Attendance']> = {
     SELECT ${listMetadataColumns('attendances')}, training_id AS "trainingId", person_id AS "personId", present,
       format_instant(marked_at) AS "markedAt", certificate_no AS "certificateNo", certified_at AS "certifiedAt",
       certificate_url AS "certificateUrl", topic_id AS "topicId", topics.name AS topic,
-      format_instant(planned_at) AS "plannedAt", valid_until AS "validUntil"
+      format_instant(planned_at) AS "plannedAt", valid_until AS "validUntil", people.is_anonymized AS "isAnonymized"
     FROM attendances ${JOIN_TRAININGS} ${JOIN_TOPICS}
     JOIN people ON people.org_id = attendances.org_id AND people.id = person_id
     WHERE attendances.org_id = ${member.orgId} AND ${isInScope(member, sql`people.unit_id`)}

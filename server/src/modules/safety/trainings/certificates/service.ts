@@ -22,7 +22,7 @@ export async function issueCertificates(context: WriteContext, trainingId: strin
   });
 }
 
-/** The first PDF stays, so two phones can run one batch. */
+/** The first PDF stays, so two phones can run one batch. An anonymized attendee gets none, since it would name them. */
 export async function attachCertificate(
   context: WriteContext,
   attendanceId: string,
@@ -33,7 +33,7 @@ export async function attachCertificate(
   if (attendance.certificateNo === null) {
     throw new ConflictError('certificate_not_issued', `Attendance ${attendanceId} has no certificateNo.`);
   }
-  if (attendance.certificateUrl !== null) return attendance;
+  if (attendance.certificateUrl !== null || attendance.isAnonymized) return attendance;
   return applyCommand(context, attendanceType, attendance, 'attachCertificate', async () => {
     await attachFiles(context, attendanceType, attendanceId, [certificateUrl]);
     await updateCertificateUrl(context, attendanceId, certificateUrl);

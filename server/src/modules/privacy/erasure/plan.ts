@@ -1,0 +1,151 @@
+import type { RecordTypeName } from '../../../api.js';
+import type { ReadContext } from '../../../sync/context.js';
+import type { RecordType } from '../../../sync/record-type.js';
+import { listVisiblePeople } from '../../personnel/people/queries.js';
+import { calculateContentHash } from '../../signatures/service.js';
+import type { DeletionRequest } from '../requests/queries.js';
+import { buildNamePartSource, buildSearchSource, createWholeWordPattern } from './patterns.js';
+import { hasMatch } from './redaction.js';
+import {
+  getTableType,
+  listColumns,
+  listNotificationsByActors,
+  searchTable,
+  type TableColumn,
+  type TextRow,
+} from './search-queries.js';
+import { resolveSubject, type Subject } from './subject.js';
+import { listOwnedRows } from './subject-queries.js';
+import { OWNERSHIP_POLICIES, type OwnershipPolicy, SEARCHED_TABLES, type Treatment } from './table-policies.js';
+
+export interface OwnedRecord {
+  id: string;
+  type: RecordType;
+  policy: OwnershipPolicy;
+  treatment: Treatment;
+  /** Deleted earlier: only audit events, notifications and unattached files remain. */
+  isDeleted: boolean;
+}
+
+export interface TextMatch extends TextRow {
+  pattern: RegExp;
+}
+
+/** A record that is not the subject's and names them. The admin decides whether it is redacted. */
+export interface Mention {
+  key: string;
+  recordType: RecordTypeName;
+  recordId: string;
+  matches: TextMatch[];
+}
+
+/** Everything that an erasure changes. The preview and the completion are built from the same plan. */
+export interface ErasurePlan {
+  subject: Subject;
+  columns: TableColumn[];
+  records: OwnedRecord[];
+  /** Matches that need no decision. */
+  certainMatches: TextMatch[];
+  mentions: Mention[];
+  hash: string;
+}
+
+async function listOwnedRecords(context: ReadContext, rootIds: string[]): Promise<OwnedRecord[]> {
+  const records: OwnedRecord[] = [];
+  for (const policy of OWNERSHIP_POLICIES) {
+    const type = getTableType(context, policy.table);
+    const ownerIds = [...rootIds, ...records.filter(({ treatment }) => treatment === 'delete').map(({ id }) => id)];
+    const recordsById = new Map<string, OwnedRecord>();
+    for (const [column, treatment] of Object.entries(policy.ownerColumns)) {
+      for (const row of await listOwnedRows(context, type, column, ownerIds)) {
+        if (!recordsById.has(row.id)) recordsById.set(row.id, { ...row, type, policy, treatment });
+      }
+    }
+    records.push(...recordsById.values());
+  }
+  return records;
+}
+
+/** A hire request opens a personnel file. It is deleted with its candidate, unless a record that stays refers to it. */
+async function planCandidateFileDeletion(context: ReadContext, records: OwnedRecord[]): Promise<OwnedRecord[]> {
+  const retained = records.filter(
+    ({ type, treatment, isDeleted }) => treatment === 'anonymize' && !isDeleted && type.name !== 'deletionRequest',
+  );
+  const people = await listVisiblePeople(
+    context,
+    retained.map(({ id }) => id),
+  );
+  if (people.filter(({ status }) => status === 'candidate').length < retained.length) return records;
+  return records.map((record) => (retained.includes(record) ? { ...record, treatment: 'delete' } : record));
+}
+
+function omitClearedColumns(row: TextRow): TextRow {
+  const clearedColumns = OWNERSHIP_POLICIES.find(({ table }) => table === row.table)?.clearedColumns ?? [];
+  return {
+    ...row,
+    values: Object.fromEntries(Object.entries(row.values).filter(([column]) => !clearedColumns.includes(column))),
+  };
+}
+
+/** In the records of `ownedIds`, a given name or the surname alone also matches. */
+async function listMatches(
+  context: ReadContext,
+  columns: TableColumn[],
+  { identifiers }: Subject,
+  ownedIds: Set<string>,
+): Promise<TextMatch[]> {
+  const source = buildSearchSource(identifiers);
+  const generalPattern = createWholeWordPattern(source);
+  const ownRecordPattern = createWholeWordPattern(source, buildNamePartSource(identifiers.names));
+  const matches: TextMatch[] = [];
+  for (const table of SEARCHED_TABLES) {
+    const tableColumns = columns.filter((column) => column.table === table);
+    for (const row of await searchTable(context, table, tableColumns, { source, recordIds: [...ownedIds] })) {
+      const match = ownedIds.has(row.recordId)
+        ? { ...omitClearedColumns(row), pattern: ownRecordPattern }
+        : { ...row, pattern: generalPattern };
+      if (hasMatch(match.values, match.pattern)) matches.push(match);
+    }
+  }
+  return matches;
+}
+
+function groupByRecord(matches: TextMatch[]): Mention[] {
+  const mentionsByKey = new Map<string, Mention>();
+  for (const match of matches) {
+    const { recordType, recordId } = match;
+    const key = `${recordType}:${recordId}`;
+    const mention = mentionsByKey.get(key) ?? { key, recordType, recordId, matches: [] };
+    mention.matches.push(match);
+    mentionsByKey.set(key, mention);
+  }
+  return [...mentionsByKey.values()].sort((first, second) => (first.key < second.key ? -1 : 1));
+}
+
+export async function planErasure(
+  context: ReadContext,
+  request: DeletionRequest,
+  includedIds: string[],
+): Promise<ErasurePlan> {
+  const subject = await resolveSubject(context, request, includedIds);
+  const profileIds = subject.profiles.map(({ id }) => id);
+  const namesakeIds = subject.namesakes.map(({ id }) => id);
+  const records = await planCandidateFileDeletion(
+    context,
+    await listOwnedRecords(context, [request.id, ...profileIds]),
+  );
+  const ownedIds = new Set(records.map(({ id }) => id));
+  const columns = await listColumns(context);
+  const matches = await listMatches(context, columns, subject, ownedIds);
+
+  // A notification names the member whose write caused it, and a deadline is recomputed from its record.
+  const causedNotificationIds = new Set<unknown>(
+    (await listNotificationsByActors(context, profileIds)).map(({ id }) => id),
+  );
+  const isCertain = ({ table, recordId, rowKey }: TextMatch): boolean =>
+    ownedIds.has(recordId) || table === 'deadlines' || causedNotificationIds.has(rowKey.id);
+  const mentions = groupByRecord(matches.filter((match) => !isCertain(match) && !namesakeIds.includes(match.recordId)));
+
+  const hash = calculateContentHash({ profileIds, namesakeIds, mentionKeys: mentions.map(({ key }) => key) });
+  return { subject, columns, records, certainMatches: matches.filter(isCertain), mentions, hash };
+}
