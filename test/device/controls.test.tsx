@@ -2,11 +2,13 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { type ComponentType, useState } from 'react';
 import { AppState, BackHandler, Keyboard, Linking, Modal, Platform, Text } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import AnimatedModal from 'react-native-modal';
 import { CodeInput } from '@/app/auth/CodeInput';
 import { LocationField } from '@/components/form/LocationField';
 import { NativeDatePicker } from '@/components/form/NativeDatePicker';
+import { ZoomableView } from '@/components/photos/ZoomableView';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { Stack } from '@/components/screen/stack';
 import { ActionMenu } from '@/components/ui/ActionMenu';
@@ -117,6 +119,22 @@ describe('CodeInput', () => {
 
     expect(inputs[2].focus).toHaveBeenCalled();
   });
+});
+
+it.each([
+  [2, true],
+  [0.5, false],
+])('reports a pinch to scale %d as isZoomed %s', async (scale, expected) => {
+  const onZoomChange = jest.fn();
+  render(
+    <ZoomableView width={390} height={844} isZoomed={false} onZoomChange={onZoomChange}>
+      {null}
+    </ZoomableView>,
+  );
+
+  fireGestureHandler(getByGestureTestId('pinch'), [{ scale: 1 }, { scale: 1 }, { scale }]);
+
+  await waitFor(() => expect(onZoomChange).toHaveBeenCalledWith(expected));
 });
 
 it("sends Android's back button to the header's onBack", async () => {

@@ -17,6 +17,16 @@ describe('uploading', () => {
   });
 
   it.each([
+    ['%C4%B0%C5%9F%20kazas%C4%B1.jpg', 'İş kazası.jpg'],
+    ['100%.jpg', '100%.jpg'],
+    ['a%00b.jpg', 'ab.jpg'],
+  ])('decodes the file name %s to %s', async (name, expectedName) => {
+    const response = await putFile(await createAdminClient(), JPEG_BYTES, name);
+
+    expect(response.body.name).toBe(expectedName);
+  });
+
+  it.each([
     ['HTML', '<html></html>'],
     ['an empty file', ''],
   ])('refuses %s named photo.jpg', async (_name, content) => {
