@@ -9,13 +9,15 @@ const A4_SIZES_PT = { portrait: { width: 595, height: 842 }, landscape: { width:
 // iOS ignores CSS page margins, and Android ignores this option.
 const MARGINS_PT = { top: 40, right: 40, bottom: 40, left: 40 };
 const MAX_NAME_LENGTH = 100;
+// Latin letters take at most two bytes, so the name stays within the file system's 255.
+const UNSAFE_NAME_CHARACTERS = /[^\wÀ-ž .()-]/g;
 
 /** The share sheet shows a file's own name, so each share gets a named copy, which replaces the previous one. */
 function prepareSharedFile(name: string): File {
   const directory = new Directory(Paths.cache, 'outgoing');
   if (directory.exists) directory.delete();
   directory.create();
-  return new File(directory, name.replace(/[^\p{L}\p{N} ._()-]/gu, '-').slice(-MAX_NAME_LENGTH));
+  return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '-').slice(-MAX_NAME_LENGTH));
 }
 
 export const documents: Documents = {
