@@ -246,11 +246,24 @@ describe('a write that arrives after the deletion', () => {
   });
 });
 
+it('leaves a personnel file unchanged whose id a member reused for their request', async () => {
+  const member = await createMemberClient(admin, 'field');
+  await member.put(`/deletion-requests/${person.id}`, buildOwnFields(member)).expect(200);
+  const listPersonRows = async (): Promise<string[]> =>
+    filterLines(filterLines(await dumpDatabase(), [person.id]), [fullName]);
+  const expected = await listPersonRows();
+
+  await completeRequest(admin, person, (await fetchPreview(admin, person)).hash).expect(200);
+
+  expect(await listPersonRows()).toEqual(expected);
+});
+
 it('deletes the bytes of a file later if the file store fails', async () => {
   await createDocument(admin, { ownerType: 'person', ownerId: person.id });
-  vi.spyOn(getRuntime().fileStorage, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
+  const stub = vi.spyOn(getRuntime().fileStorage, 'deleteFile').mockRejectedValue(new Error('EIO'));
   await eraseSubject(admin, buildPersonSubject(person));
   expect(await dumpFileStore(admin.orgId)).toHaveLength(1);
+  stub.mockRestore();
 
   await runScheduledJob('retryDeletionOutboxes');
 

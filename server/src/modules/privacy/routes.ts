@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { getReadContext, handleRecordWrite } from '../../http/handlers.js';
+import { respondFromSnapshot } from '../../http/snapshot-response.js';
 import { sendSheets } from '../../spreadsheets/write.js';
 import { exportOrganization } from './export/service.js';
 import { deletionRequestType } from './requests/queries.js';
@@ -20,7 +21,7 @@ privacyRouter.post('/deletion-requests/:id/complete', handleRecordWrite(deletion
 
 privacyRouter.get('/deletion-requests/:id/preview', async ({ params, query }, response) => {
   const includedIds = typeof query.includedIds === 'string' ? query.includedIds.split(',') : [];
-  response.json(await getErasurePreview(getReadContext(response), params.id, includedIds));
+  await respondFromSnapshot(response, (context) => getErasurePreview(context, params.id, includedIds));
 });
 
 privacyRouter.get('/exports/organization', async (_request, response) => {

@@ -59,11 +59,11 @@ async function redactMatches(context: WriteContext, columns: TableColumn[], matc
   }
 }
 
-/** The ids of the records whose files are deleted. */
-export function listFileOwners(records: OwnedRecord[]): string[] {
-  return records
-    .filter(({ treatment, policy }) => treatment === 'delete' || (treatment === 'anonymize' && !policy.keepsFiles))
-    .map(({ id }) => id);
+/** The records whose files are deleted. */
+export function listFileOwners(records: OwnedRecord[]): OwnedRecord[] {
+  return records.filter(
+    ({ treatment, policy }) => treatment === 'delete' || (treatment === 'anonymize' && !policy.keepsFiles),
+  );
 }
 
 /** A file that another record also has attached stays with that record. */
@@ -85,11 +85,7 @@ async function eraseRecords(context: WriteContext, records: OwnedRecord[]): Prom
     await deleteRows(context, policy.table, listIds('delete'));
     await anonymizeRows(context, policy, listIds('anonymize'), placeholderName);
   }
-  await clearRecordHistory(
-    context,
-    records.map(({ id }) => id),
-    placeholderName,
-  );
+  await clearRecordHistory(context, records, placeholderName);
 }
 
 /**

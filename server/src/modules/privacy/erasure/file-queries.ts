@@ -1,24 +1,31 @@
 import sql from 'sql-template-tag';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import { type RecordReference, refersToAny } from './search-queries.js';
 
-export async function countAttachedFiles({ database, member }: ReadContext, recordIds: string[]): Promise<number> {
+export async function countAttachedFiles(
+  { database, member }: ReadContext,
+  records: RecordReference[],
+): Promise<number> {
   const { fileCount } = await database.getRow<{ fileCount: number }>(sql`
     SELECT count(DISTINCT file_id) AS "fileCount" FROM file_attachments
-    WHERE org_id = ${member.orgId} AND record_id = ANY (${recordIds})`);
+    WHERE org_id = ${member.orgId} AND ${refersToAny(records)}`);
   return fileCount;
 }
 
 /** Resolves to the ids of the records' files, with those that only their audit events still name. */
-export async function detachRecordFiles({ database, member }: WriteContext, recordIds: string[]): Promise<string[]> {
+export async function detachRecordFiles(
+  { database, member }: WriteContext,
+  records: RecordReference[],
+): Promise<string[]> {
   const rows = await database.listRows<{ id: string }>(sql`
     WITH detached AS (
-      DELETE FROM file_attachments WHERE org_id = ${member.orgId} AND record_id = ANY (${recordIds}) RETURNING file_id
+      DELETE FROM file_attachments WHERE org_id = ${member.orgId} AND ${refersToAny(records)} RETURNING file_id
     )
     SELECT file_id AS id FROM detached
     UNION
     SELECT captures[1]::uuid
     FROM audit_events, regexp_matches(field_changes::text, '/files/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})', 'g') AS captures
-    WHERE org_id = ${member.orgId} AND record_id = ANY (${recordIds})`);
+    WHERE org_id = ${member.orgId} AND ${refersToAny(records)}`);
   return rows.map(({ id }) => id);
 }
 

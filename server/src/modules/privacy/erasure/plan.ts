@@ -10,17 +10,22 @@ import {
   getTableType,
   listColumns,
   listNotificationsByActors,
+  type RecordReference,
   searchTable,
   type TableColumn,
   type TextRow,
 } from './search-queries.js';
 import { resolveSubject, type Subject } from './subject.js';
 import { listOwnedRows } from './subject-queries.js';
-import { OWNERSHIP_POLICIES, type OwnershipPolicy, SEARCHED_TABLES, type Treatment } from './table-policies.js';
+import {
+  OWNERSHIP_POLICIES,
+  type OwnershipPolicy,
+  REFERENCED_TYPES,
+  SEARCHED_TABLES,
+  type Treatment,
+} from './table-policies.js';
 
-export interface OwnedRecord {
-  id: string;
-  type: RecordType;
+export interface OwnedRecord extends RecordReference {
   policy: OwnershipPolicy;
   treatment: Treatment;
   /** Deleted earlier: only audit events, notifications and unattached files remain. */
@@ -50,15 +55,22 @@ export interface ErasurePlan {
   hash: string;
 }
 
-async function listOwnedRecords(context: ReadContext, rootIds: string[]): Promise<OwnedRecord[]> {
+/** Clients choose ids, so an id is unique only within its record type. */
+function canReferTo(type: RecordType, column: string, ownerType: RecordTypeName): boolean {
+  const referencedType = column === 'id' ? type.name : REFERENCED_TYPES[column];
+  return referencedType ? ownerType === referencedType : ownerType !== 'deletionRequest';
+}
+
+async function listOwnedRecords(context: ReadContext, roots: RecordReference[]): Promise<OwnedRecord[]> {
   const records: OwnedRecord[] = [];
   for (const policy of OWNERSHIP_POLICIES) {
     const type = getTableType(context, policy.table);
-    const ownerIds = [...rootIds, ...records.filter(({ treatment }) => treatment === 'delete').map(({ id }) => id)];
+    const owners = [...roots, ...records.filter(({ treatment }) => treatment === 'delete')];
     const recordsById = new Map<string, OwnedRecord>();
     for (const [column, treatment] of Object.entries(policy.ownerColumns)) {
+      const ownerIds = owners.filter((owner) => canReferTo(type, column, owner.type)).map(({ id }) => id);
       for (const row of await listOwnedRows(context, type, column, ownerIds)) {
-        if (!recordsById.has(row.id)) recordsById.set(row.id, { ...row, type, policy, treatment });
+        if (!recordsById.has(row.id)) recordsById.set(row.id, { ...row, type: type.name, policy, treatment });
       }
     }
     records.push(...recordsById.values());
@@ -69,7 +81,7 @@ async function listOwnedRecords(context: ReadContext, rootIds: string[]): Promis
 /** A hire request opens a personnel file. It is deleted with its candidate, unless a record that stays refers to it. */
 async function planCandidateFileDeletion(context: ReadContext, records: OwnedRecord[]): Promise<OwnedRecord[]> {
   const retained = records.filter(
-    ({ type, treatment, isDeleted }) => treatment === 'anonymize' && !isDeleted && type.name !== 'deletionRequest',
+    ({ type, treatment, isDeleted }) => treatment === 'anonymize' && !isDeleted && type !== 'deletionRequest',
   );
   const people = await listVisiblePeople(
     context,
@@ -87,12 +99,12 @@ function omitClearedColumns(row: TextRow): TextRow {
   };
 }
 
-/** In the records of `ownedIds`, a given name or the surname alone also matches. */
+/** In the subject's own `records`, a given name or the surname alone also matches. */
 async function listMatches(
   context: ReadContext,
   columns: TableColumn[],
   { identifiers }: Subject,
-  ownedIds: Set<string>,
+  records: OwnedRecord[],
 ): Promise<TextMatch[]> {
   const source = buildSearchSource(identifiers);
   const generalPattern = createWholeWordPattern(source);
@@ -100,8 +112,8 @@ async function listMatches(
   const matches: TextMatch[] = [];
   for (const table of SEARCHED_TABLES) {
     const tableColumns = columns.filter((column) => column.table === table);
-    for (const row of await searchTable(context, table, tableColumns, { source, recordIds: [...ownedIds] })) {
-      const match = ownedIds.has(row.recordId)
+    for (const row of await searchTable(context, table, tableColumns, { source, records })) {
+      const match = row.isOwned
         ? { ...omitClearedColumns(row), pattern: ownRecordPattern }
         : { ...row, pattern: generalPattern };
       if (hasMatch(match.values, match.pattern)) matches.push(match);
@@ -130,20 +142,17 @@ export async function planErasure(
   const subject = await resolveSubject(context, request, includedIds);
   const profileIds = subject.profiles.map(({ id }) => id);
   const namesakeIds = subject.namesakes.map(({ id }) => id);
-  const records = await planCandidateFileDeletion(
-    context,
-    await listOwnedRecords(context, [request.id, ...profileIds]),
-  );
-  const ownedIds = new Set(records.map(({ id }) => id));
+  const roots: RecordReference[] = [{ type: 'deletionRequest', id: request.id }, ...subject.profiles];
+  const records = await planCandidateFileDeletion(context, await listOwnedRecords(context, roots));
   const columns = await listColumns(context);
-  const matches = await listMatches(context, columns, subject, ownedIds);
+  const matches = await listMatches(context, columns, subject, records);
 
   // A notification names the member whose write caused it, and a deadline is recomputed from its record.
   const causedNotificationIds = new Set<unknown>(
     (await listNotificationsByActors(context, profileIds)).map(({ id }) => id),
   );
-  const isCertain = ({ table, recordId, rowKey }: TextMatch): boolean =>
-    ownedIds.has(recordId) || table === 'deadlines' || causedNotificationIds.has(rowKey.id);
+  const isCertain = ({ table, isOwned, rowKey }: TextMatch): boolean =>
+    isOwned || table === 'deadlines' || (table === 'notifications' && causedNotificationIds.has(rowKey.id));
   const mentions = groupByRecord(matches.filter((match) => !isCertain(match) && !namesakeIds.includes(match.recordId)));
 
   const hash = calculateContentHash({ profileIds, namesakeIds, mentionKeys: mentions.map(({ key }) => key) });

@@ -53,7 +53,7 @@ async function listRunningRetentionPeriods(
 }
 
 function countByType(records: OwnedRecord[], treatment: Treatment): Schemas['ErasureCounts'] {
-  const typeNames = records.filter((record) => record.treatment === treatment).map(({ type }) => type.name);
+  const typeNames = records.filter((record) => record.treatment === treatment).map(({ type }) => type);
   return [...new Set(typeNames)].map((recordType) => ({
     recordType,
     count: typeNames.filter((name) => name === recordType).length,
@@ -115,7 +115,7 @@ function describeProfile({ type, id, name, email, isDeleted }: Profile, isLinked
 export async function buildPreview(context: ReadContext, plan: ErasurePlan): Promise<Schemas['ErasurePreview']> {
   const { subject, hash } = plan;
   const counted = plan.records.filter(
-    ({ type, policy, isDeleted }) => !isDeleted && !policy.isConfidential && type.name !== 'deletionRequest',
+    ({ type, policy, isDeleted }) => !isDeleted && !policy.isConfidential && type !== 'deletionRequest',
   );
   const signatureIds = await listSignatureFileIds(
     context,

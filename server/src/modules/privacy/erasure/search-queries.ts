@@ -5,6 +5,11 @@ import type { RecordType } from '../../../sync/record-type.js';
 
 const TEXT_TYPES = ['text', 'varchar', '_text', '_varchar', 'json', 'jsonb'];
 
+export interface RecordReference {
+  type: RecordTypeName;
+  id: string;
+}
+
 export interface TableColumn {
   table: string;
   name: string;
@@ -23,6 +28,8 @@ export interface TextRow {
   values: Record<string, unknown>;
   recordType: RecordTypeName;
   recordId: string;
+  /** The record is the subject's own. */
+  isOwned: boolean;
 }
 
 /** For the searched tables whose rows are not records: their rows, with the record that each belongs to. */
@@ -60,16 +67,23 @@ export function quoteIdentifier(name: string): Sql {
   return raw(`"${name}"`);
 }
 
+/** SQL condition: the columns `<prefix>_type` and `<prefix>_id` name one of `records`. A person includes their identity. */
+export function refersToAny(records: RecordReference[], prefix: 'record' | 'link' = 'record'): Sql {
+  const idColumn = raw(`${prefix}_id`);
+  const key = sql`replace(${raw(`${prefix}_type`)}, 'personIdentity', 'person') || ':' || ${idColumn}`;
+  return sql`(${idColumn} = ANY (${records.map(({ id }) => id)}) AND ${key} = ANY (${records.map(({ type, id }) => `${type}:${id}`)}))`;
+}
+
 function buildJsonObject(columns: TableColumn[]): Sql {
   return sql`json_build_object(${join(columns.map(({ name }) => sql`${name}::text, ${quoteIdentifier(name)}`))})`;
 }
 
-/** The rows of `table` that match the regular expression `source`, or belong to one of `recordIds`. */
+/** The rows of `table` that match the regular expression `source`, or belong to one of the subject's `records`. */
 export async function searchTable(
   context: ReadContext,
   table: string,
   columns: TableColumn[],
-  { source, recordIds }: { source: string; recordIds: string[] },
+  { source, records }: { source: string; records: RecordReference[] },
 ): Promise<TextRow[]> {
   const textColumns = columns.filter(({ type }) => TEXT_TYPES.includes(type));
   const rows =
@@ -77,10 +91,11 @@ export async function searchTable(
     sql`SELECT *, ${getTableType(context, table).name}::text AS record_type, id AS record_id FROM ${quoteIdentifier(table)}`;
   return context.database.listRows(sql`
     SELECT ${table}::text AS table, ${buildJsonObject(columns.filter(({ isKey }) => isKey))} AS "rowKey",
-      ${buildJsonObject(textColumns)} AS values, record_type AS "recordType", record_id AS "recordId"
+      ${buildJsonObject(textColumns)} AS values, record_type AS "recordType", record_id AS "recordId",
+      ${refersToAny(records)} AS "isOwned"
     FROM (${rows}) AS searched
     WHERE org_id = ${context.member.orgId}
-      AND (record_id = ANY (${recordIds}) OR concat_ws('|', ${join(textColumns.map(({ name }) => quoteIdentifier(name)))}) ~ ${source})`);
+      AND (${refersToAny(records)} OR concat_ws('|', ${join(textColumns.map(({ name }) => quoteIdentifier(name)))}) ~ ${source})`);
 }
 
 /** Those of `ids` whose record is deleted, and was readable by every admin. */

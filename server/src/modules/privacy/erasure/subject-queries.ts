@@ -54,12 +54,13 @@ export function listOwnedRows(
   column: string,
   ownerIds: string[],
 ): Promise<{ id: string; isDeleted: boolean }[]> {
-  const field = column.replace(/_id$/, 'Id');
+  const auditedId =
+    column === 'id' ? sql`record_id::text` : sql`field_changes -> ${column.replace(/_id$/, 'Id')}::text ->> 'to'`;
   return database.listRows(sql`
     SELECT id, false AS "isDeleted" FROM ${raw(type.table)} WHERE org_id = ${orgId} AND ${raw(column)} = ANY (${ownerIds})
     UNION
     SELECT record_id, true FROM audit_events
     WHERE org_id = ${orgId} AND record_type = ${type.name}
-      AND (record_id = ANY (${ownerIds}) OR field_changes -> ${field}::text ->> 'to' = ANY (${ownerIds}))
+      AND ${auditedId} = ANY (${ownerIds})
       AND NOT EXISTS (SELECT FROM ${raw(type.table)} AS record WHERE record.org_id = ${orgId} AND record.id = record_id)`);
 }

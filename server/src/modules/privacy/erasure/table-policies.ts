@@ -1,3 +1,5 @@
+import type { RecordTypeName } from '../../../api.js';
+
 /**
  * What an erasure does to a record of its subject. `anonymize` and `redact` both remove the subject from its text and
  * history; `anonymize` also resets `clearedColumns`, deletes its files and refuses further edits.
@@ -19,6 +21,14 @@ export interface OwnershipPolicy {
   /** An admin must not learn whether such records exist, so the preview does not count them. */
   isConfidential?: boolean;
 }
+
+/** The record type that an owner column refers to. `link_id` and `subject_id` refer to several. */
+export const REFERENCED_TYPES: Record<string, RecordTypeName> = {
+  person_id: 'person',
+  owner_id: 'person',
+  candidate_id: 'candidate',
+  application_id: 'application',
+};
 
 /** Tables with records about one person. A table follows those that its foreign keys refer to. */
 export const OWNERSHIP_POLICIES: OwnershipPolicy[] = [

@@ -1,7 +1,13 @@
 import sql, { empty, join } from 'sql-template-tag';
 import type { WriteContext } from '../../../sync/context.js';
 import type { RecordType } from '../../../sync/record-type.js';
-import { quoteIdentifier, type TableColumn, type TextRow } from './search-queries.js';
+import {
+  quoteIdentifier,
+  type RecordReference,
+  refersToAny,
+  type TableColumn,
+  type TextRow,
+} from './search-queries.js';
 import type { OwnershipPolicy } from './table-policies.js';
 
 /** `values` are JSON values by column. PostgreSQL converts each to its column's type. */
@@ -58,13 +64,13 @@ export async function deleteRows({ database, member }: WriteContext, table: stri
 /** Deletes the records' notifications. Their audit events keep only actor, action and time. */
 export async function clearRecordHistory(
   { database, member }: WriteContext,
-  recordIds: string[],
+  records: RecordReference[],
   title: string,
 ): Promise<void> {
   await database.execute(sql`
-    WITH deleted AS (DELETE FROM notifications WHERE org_id = ${member.orgId} AND link_id = ANY (${recordIds}))
+    WITH deleted AS (DELETE FROM notifications WHERE org_id = ${member.orgId} AND ${refersToAny(records, 'link')})
     UPDATE audit_events SET record_title = ${title}, field_changes = '{}'
-    WHERE org_id = ${member.orgId} AND record_id = ANY (${recordIds})`);
+    WHERE org_id = ${member.orgId} AND ${refersToAny(records)}`);
 }
 
 /** A truncated title can end within a name, where no pattern matches. This removes its last three words. */
