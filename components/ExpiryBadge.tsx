@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/palette';
 import { useTranslate } from '@/hooks/useTranslate';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { type ExpiryState, getExpiryState } from '@/models/expiry';
 import { countDaysUntil } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
@@ -11,8 +11,8 @@ export const EXPIRY_TONES: Record<ExpiryState, Tone> = { expired: 'danger', expi
 
 export function formatExpiry(expiresAt: string | null): string {
   return expiresAt
-    ? translate('documents.expiry.until', { date: formatDate(expiresAt) })
-    : translate('documents.expiry.none');
+    ? translateKey('documents.expiry.until', { date: formatDate(expiresAt) })
+    : translateKey('documents.expiry.none');
 }
 
 /** Expired, or the days left. Nothing while the date is distant. */

@@ -28,7 +28,7 @@ export function getLanguage(): Language {
 }
 
 /** In a component use `useTranslate`, which also re-renders when the language changes. */
-export function translate(key: TranslationKey, values: TranslationValues = {}): string {
+export function translateKey(key: TranslationKey, values: TranslationValues = {}): string {
   const untypedKey: string = key;
   const count = typeof values.count === 'number' ? values.count : undefined;
   return i18n.t(untypedKey, { defaultValue: untypedKey, count, replace: values });

@@ -1,4 +1,4 @@
-import { findFeatureText, translate } from '@/locales/i18n';
+import { findFeatureText, translateKey } from '@/locales/i18n';
 import type { ApiClient } from '@/services/api/client';
 import type { Replica } from '@/services/database/replica';
 import type { Schemas } from '@/types/api';
@@ -48,7 +48,7 @@ export function getEventLabel({ recordType, action }: Pick<AuditEvent, 'recordTy
   return (
     findFeatureText(`records.${recordType}.events.${action}`) ??
     findFeatureText(`commonEvents.${action}`) ??
-    translate('auditLog.otherEvent')
+    translateKey('auditLog.otherEvent')
   );
 }
 
@@ -63,8 +63,8 @@ function formatChange({ from, to }: Schemas['AuditFieldChange'], formatValue: (v
     const addedText = formatValue(subtractItems(to, from));
     const removedText = formatValue(subtractItems(from, to));
     const parts = [
-      addedText && translate('auditLog.itemsAdded', { items: addedText }),
-      removedText && translate('auditLog.itemsRemoved', { items: removedText }),
+      addedText && translateKey('auditLog.itemsAdded', { items: addedText }),
+      removedText && translateKey('auditLog.itemsRemoved', { items: removedText }),
     ];
     return parts.filter(Boolean).join('; ');
   }
@@ -82,6 +82,6 @@ export function listChangeLines(event: Pick<AuditEvent, 'recordType' | 'action' 
     truncateText(formatFieldValue(recordType, value, namesById), MAX_VALUE_LENGTH);
   return changes.flatMap((change) => {
     const label = findFieldLabel(recordType, change.field);
-    return label ? `${label}: ${formatChange(change, formatValue) || translate('auditLog.changed')}` : [];
+    return label ? `${label}: ${formatChange(change, formatValue) || translateKey('auditLog.changed')}` : [];
   });
 }

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
@@ -89,7 +89,7 @@ export async function listRefusedActions(replica: Replica, auditId: string | nul
 }
 
 export function getAuditTitle({ title }: { title?: string | null }): string {
-  return title || translate('audits.audit');
+  return title || translateKey('audits.audit');
 }
 
 export function getAuditSource({ id, module, unitId }: Pick<Audit, 'id' | 'module' | 'unitId'>): ActionSource {

@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -15,7 +15,7 @@ export const DRILL_SERIES: Series<'drill'> = { type: 'drill', keyFields: ['kind'
 const DRILLS: Collection<'drill'> = { type: 'drill', path: '/drills' };
 
 export function listDrills(replica: Replica, search: string, page: Page): Promise<Drill[]> {
-  const where = matchesSearch(replica, search, DRILL_KINDS, (kind) => translate(`emergency.drill.kinds.${kind}`));
+  const where = matchesSearch(replica, search, DRILL_KINDS, (kind) => translateKey(`emergency.drill.kinds.${kind}`));
   return replica.listRecords('drill', { where, orderBy: getSeriesOrder(DRILL_SERIES), page });
 }
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -23,7 +23,7 @@ export const TEAM_KINDS = ['firefighting', 'rescue', 'protection', 'firstAid', '
 const TEAMS: Collection<'emergencyTeam'> = { type: 'emergencyTeam', path: '/emergency-teams' };
 
 function getTeamName(kind: TeamKind): string {
-  return translate(`emergency.team.kinds.${kind}`);
+  return translateKey(`emergency.team.kinds.${kind}`);
 }
 
 export function listEmergencyTeams(replica: Replica, search: string, page: Page): Promise<EmergencyTeam[]> {

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { isOneOf, type Page, type RecordFilter, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';

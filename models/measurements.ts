@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -38,7 +38,7 @@ export function findStandardKind(kind: string): StandardKind | undefined {
 
 export function getMeasurementKindLabel(kind: string): string {
   const standardKind = findStandardKind(kind);
-  return standardKind ? translate(`measurements.kinds.${standardKind}`) : kind;
+  return standardKind ? translateKey(`measurements.kinds.${standardKind}`) : kind;
 }
 
 /** A value equal to the limit is within it. */

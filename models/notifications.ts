@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -39,7 +39,7 @@ export async function buildMarkAllRead(replica: Replica, now: Date): Promise<Wri
     body: { createdThrough: newest.createdAt } satisfies Schemas['MarkAllReadInput'],
     recordType: 'notification',
     recordId: newest.id,
-    title: translate('inbox.markAllRead'),
+    title: translateKey('inbox.markAllRead'),
     overlays: unread.map(({ id }) => ({
       type: 'notification',
       id,

@@ -1,4 +1,4 @@
-import { findFeatureText, translate } from '@/locales/i18n';
+import { findFeatureText, translateKey } from '@/locales/i18n';
 import { REPLICA_HINTS } from '@/services/api/schemas';
 import { listFileUrls } from '@/services/database/files';
 import type { Replica } from '@/services/database/replica';
@@ -9,7 +9,7 @@ const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 export function getRecordTypeLabel(type: string): string {
-  return findFeatureText(`records.${type}.name`) ?? translate('common.record');
+  return findFeatureText(`records.${type}.name`) ?? translateKey('common.record');
 }
 
 /** Undefined for a field that is not shown to users. */
@@ -21,7 +21,7 @@ function formatText(type: string, text: string, namesById: Record<string, string
   if (ID_PATTERN.test(text)) return namesById[text] ?? '';
   if (DATE_PATTERN.test(text)) return formatDate(text);
   if (INSTANT_PATTERN.test(text)) return formatDate(text, 'D MMM YYYY, HH:mm');
-  if (listFileUrls(text).length > 0) return translate('common.fileCount', { count: 1 });
+  if (listFileUrls(text).length > 0) return translateKey('common.fileCount', { count: 1 });
   return (/^\w+$/.test(text) && findFeatureText(`records.${type}.values.${text}`)) || text;
 }
 
@@ -29,12 +29,12 @@ function formatText(type: string, text: string, namesById: Record<string, string
 export function formatFieldValue(type: string, value: unknown, namesById: Record<string, string>): string {
   if (typeof value === 'string') return formatText(type, value, namesById);
   if (typeof value === 'number') return formatNumber(value);
-  if (typeof value === 'boolean') return translate(value ? 'common.yes' : 'common.no');
+  if (typeof value === 'boolean') return translateKey(value ? 'common.yes' : 'common.no');
   if (typeof value !== 'object' || value === null) return '';
 
   const fileCount = listFileUrls(value).length;
   if (Array.isArray(value) && fileCount > 0 && typeof value[0] === 'string')
-    return translate('common.fileCount', { count: fileCount });
+    return translateKey('common.fileCount', { count: fileCount });
   const parts = Object.values(value).map((item) => formatFieldValue(type, item, namesById));
   return parts.filter(Boolean).join(Array.isArray(value) ? '; ' : ', ');
 }

@@ -1,5 +1,5 @@
 import sql, { join } from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -27,7 +27,7 @@ const RESPONSIBILITIES: Collection<'responsibility'> = { type: 'responsibility',
 
 /** A common duty is named in the reader's language. */
 export function getDutyName({ kind, duty }: Pick<Responsibility, 'kind' | 'duty'>): string {
-  return kind === 'other' ? duty : translate(`responsibilities.kinds.${kind}`);
+  return kind === 'other' ? duty : translateKey(`responsibilities.kinds.${kind}`);
 }
 
 export function listResponsibilities(replica: Replica, personIds: string[]): Promise<Responsibility[]> {

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { OnlineRequest } from '@/services/sync/writes';
@@ -101,8 +101,8 @@ export async function findRiskAnalysis(replica: Replica, id: string | undefined)
   const scale = analysis && (await findRiskScale(replica, analysis.method));
   if (!analysis || !scale) return null;
   const unit = await replica.findRecord('unit', analysis.unitId);
-  const subject = analysis.title ?? unit?.name ?? translate('common.wholeOrganization');
-  return { ...analysis, scale, name: translate('risks.name', { name: subject }) };
+  const subject = analysis.title ?? unit?.name ?? translateKey('common.wholeOrganization');
+  return { ...analysis, scale, name: translateKey('risks.name', { name: subject }) };
 }
 
 export async function findNextRevision(replica: Replica, id: string): Promise<RiskAnalysis | null> {

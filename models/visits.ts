@@ -1,5 +1,5 @@
 import sql, { join, type Sql } from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
@@ -54,7 +54,7 @@ function getVisitActionSource({ id, module, unitId }: Visit): ActionSource {
 }
 
 function formatVisitTitle(date: string): string {
-  return translate('visits.datedTitle', { date: formatDate(date) });
+  return translateKey('visits.datedTitle', { date: formatDate(date) });
 }
 
 export function buildVisitSave(target: EditTarget<'visit'>, fields: Required<Schemas['VisitFields']>): WriteRequest {

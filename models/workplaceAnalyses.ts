@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -36,7 +36,7 @@ export function listWorkplaceAnalyses(
   { view, search }: { view: AnalysisView; search: string },
   page: Page,
 ): Promise<WorkplaceAnalysis[]> {
-  const isMatch = matchesSearch(replica, search, ANALYSIS_KINDS, (kind) => translate(`analyses.kinds.${kind}`));
+  const isMatch = matchesSearch(replica, search, ANALYSIS_KINDS, (kind) => translateKey(`analyses.kinds.${kind}`));
   const where = sql`${getViewConditions(replica)[view]} AND ${isMatch}`;
   return replica.listRecords('workplaceAnalysis', { where, orderBy: getSeriesOrder(ANALYSIS_SERIES), page });
 }

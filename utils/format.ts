@@ -1,6 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/tr';
-import { getLanguage, translate } from '@/locales/i18n';
+import { getLanguage, translateKey } from '@/locales/i18n';
 import { countDaysUntil } from './dates';
 
 function toLocalizedDay(dateOrInstant: string): Dayjs {
@@ -15,9 +15,9 @@ export function formatDate(dateOrInstant: string, pattern = 'D MMM YYYY'): strin
 /** Today, Yesterday, Tomorrow, 9 Jan, or 9 Jan 2026 in another year. */
 export function formatDay(dateOrInstant: string): string {
   const dayCount = countDaysUntil(dateOrInstant);
-  if (dayCount === 0) return translate('common.today');
-  if (dayCount === -1) return translate('common.yesterday');
-  if (dayCount === 1) return translate('common.tomorrow');
+  if (dayCount === 0) return translateKey('common.today');
+  if (dayCount === -1) return translateKey('common.yesterday');
+  if (dayCount === 1) return translateKey('common.tomorrow');
   return formatDate(dateOrInstant, dayjs().isSame(dateOrInstant, 'year') ? 'D MMM' : undefined);
 }
 

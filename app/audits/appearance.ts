@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { countAnswers } from '@/models/auditAnswers';
 import { countQuestions } from '@/models/checklists';
 import type { Schemas } from '@/types/api';
@@ -25,15 +25,15 @@ export function getScoreTone(score: number): 'success' | 'warning' | 'danger' {
 /** 12 questions · Monthly */
 export function describeChecklist({ sections, intervalMonths }: Schemas['ChecklistFields']): string {
   return joinParts(
-    translate('audits.checklists.questionCount', { count: countQuestions(sections) }),
-    intervalMonths ? translate('audits.checklists.interval', { count: intervalMonths }) : null,
+    translateKey('audits.checklists.questionCount', { count: countQuestions(sections) }),
+    intervalMonths ? translateKey('audits.checklists.interval', { count: intervalMonths }) : null,
   );
 }
 
 /** 7 of 12 answered */
 export function describeProgress(sections: Schemas['AuditSection'][]): string {
   const { total, unanswered } = countAnswers(sections);
-  return translate('audits.answeredCount', { answeredCount: total - unanswered, total });
+  return translateKey('audits.answeredCount', { answeredCount: total - unanswered, total });
 }
 
 /** Questions are numbered from 1 across all sections. */
@@ -50,7 +50,7 @@ export function describeAnswers(sections: Schemas['AuditSection'][]): string {
   const counts = countAnswers(sections);
   return joinParts(
     ...ANSWERS.map(
-      (answer) => counts[answer] > 0 && translate(`audits.answerCounts.${answer}`, { count: counts[answer] }),
+      (answer) => counts[answer] > 0 && translateKey(`audits.answerCounts.${answer}`, { count: counts[answer] }),
     ),
   );
 }

@@ -1,5 +1,5 @@
 import type { ReportContext } from '@/hooks/useReports';
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { type Action, listSourceActions } from '@/models/actions';
 import { type Audit, getAuditTitle } from '@/models/audits';
 import { getMemberNames } from '@/models/members';

@@ -13,7 +13,7 @@ import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useReports } from '@/hooks/useReports';
 import { useMembership } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { getLetterhead } from '@/models/letterhead';
 import { renderSection, type Report } from '@/services/reports/layout';
 import type { ScreenProps } from '@/types/navigation';
@@ -21,8 +21,8 @@ import { LetterheadPreview } from './LetterheadPreview';
 
 async function buildSampleReport(): Promise<Report> {
   return {
-    title: translate('brand.sample.title'),
-    body: renderSection(translate('brand.title'), translate('brand.introduction')),
+    title: translateKey('brand.sample.title'),
+    body: renderSection(translateKey('brand.title'), translateKey('brand.introduction')),
   };
 }
 

@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import type { Incident } from '@/models/incidents';
 import { findOrganization } from '@/models/organization';
 import type { Replica } from '@/services/database/replica';

@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, signInToDemo } from '../support/screenshots';
 import { drawSignature } from '../support/signature';

@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { listStarterChecklists } from '@/models/starterChecklists';
 import { expect, test } from '../support/fixtures';
 import { type Phone, PHOTO_PATH } from '../support/phone';

@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { DEMO_LOGINS } from '@/server/dev/logins';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';

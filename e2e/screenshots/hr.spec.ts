@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { expect, test } from '../support/fixtures';
 import { captureReport, captureScreen, signInToDemo } from '../support/screenshots';
 

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { MenuName } from '@/config/modules';
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { DEMO_PASSWORD } from '@/server/dev/logins';
 
 export const PHOTO_PATH = 'e2e/fixtures/photo-3200x2400.jpg';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { DEMO_LOGINS } from '@/server/dev/logins';
 import type { Schemas } from '@/types/api';
 import { expect, test } from './fixtures';

@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import type { Phone } from './phone';
 
 const POINT_COUNT = 24;

@@ -1,6 +1,6 @@
 import type { ErrorObject } from 'ajv';
 import { type FieldErrors, type FieldValues, get, type Resolver, set } from 'react-hook-form';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { listSchemaViolations, type SchemaName } from '@/services/api/schemas';
 import { formatNumber } from '@/utils/format';
 
@@ -10,21 +10,21 @@ export type FieldMessages = Record<string, string | false | undefined>;
 const DIGIT_COUNT_PATTERN = /^\^\\d\{(\d+)(?:,(\d+))?\}\$$/;
 
 function describePatternViolation(pattern: string, text: string): string {
-  if (pattern.includes('@')) return translate('common.validation.email');
+  if (pattern.includes('@')) return translateKey('common.validation.email');
   const [, min, max] = DIGIT_COUNT_PATTERN.exec(pattern) ?? [];
-  if (!min) return translate('common.errors.invalid');
-  if (/\D/.test(text)) return translate('common.validation.digitsOnly');
-  if (max) return translate('common.validation.digitRange', { min, max, length: text.length });
-  return translate('common.validation.digitCount', { min, length: text.length });
+  if (!min) return translateKey('common.errors.invalid');
+  if (/\D/.test(text)) return translateKey('common.validation.digitsOnly');
+  if (max) return translateKey('common.validation.digitRange', { min, max, length: text.length });
+  return translateKey('common.validation.digitCount', { min, length: text.length });
 }
 
 function describeViolation({ keyword, params, data }: ErrorObject): string {
-  if (keyword === 'required' || data === null) return translate('common.errors.required');
+  if (keyword === 'required' || data === null) return translateKey('common.errors.required');
   switch (keyword) {
     case 'pattern':
       return describePatternViolation(params.pattern, String(data));
     case 'type':
-      return translate(
+      return translateKey(
         String(params.type).includes('integer') ? 'common.validation.integer' : 'common.validation.number',
       );
     case 'minLength':
@@ -34,9 +34,9 @@ function describeViolation({ keyword, params, data }: ErrorObject): string {
     case 'maximum':
     case 'minItems':
     case 'maxItems':
-      return translate(`common.validation.${keyword}`, { limit: formatNumber(params.limit) });
+      return translateKey(`common.validation.${keyword}`, { limit: formatNumber(params.limit) });
     default:
-      return translate('common.errors.invalid');
+      return translateKey('common.errors.invalid');
   }
 }
 

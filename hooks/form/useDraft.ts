@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useMembership, useSession } from '@/hooks/useSession';
 import { showToast } from '@/hooks/useToast';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { EditTarget } from '@/models/writes';
 import { deleteDraft, saveDraft } from '@/services/database/drafts';
 import type { RecordTypeName } from '@/types/api';
@@ -42,7 +42,7 @@ export function useDraft<Values extends FieldValues>(
     const saveNow = (): void => {
       clearTimeout(timer);
       timer = undefined;
-      flushDraft().catch(() => showToast(translate('common.form.draftFailed'), 'danger'));
+      flushDraft().catch(() => showToast(translateKey('common.form.draftFailed'), 'danger'));
     };
     const unsubscribe = subscribe({
       formState: { values: true, isDirty: true },

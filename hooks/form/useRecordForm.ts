@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSession } from '@/hooks/useSession';
 import { showToast } from '@/hooks/useToast';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { EditTarget } from '@/models/writes';
 import { pickSchemaFields } from '@/services/api/schemas';
 import type { RecordTypeName } from '@/types/api';
@@ -39,7 +39,7 @@ export function useRecordForm<Values extends FieldValues>({
   async function saveValues(values: Values): Promise<void> {
     await options.onSubmit(values);
     await draft?.discard();
-    showToast(translate(sync.status.getState().isOnline ? 'common.saved' : 'common.savedOffline'));
+    showToast(translateKey(sync.status.getState().isOnline ? 'common.saved' : 'common.savedOffline'));
     if (onSaved) onSaved();
     else navigation.goBack();
   }

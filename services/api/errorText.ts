@@ -1,9 +1,9 @@
-import { findFeatureText, translate } from '@/locales/i18n';
+import { findFeatureText, translateKey } from '@/locales/i18n';
 import type { Schemas } from '@/types/api';
 import { ConnectionError, ProblemError } from './errors';
 
 export function describeErrorCode(code: Schemas['ErrorCode']): string {
-  return findFeatureText(`errors.${code}`) ?? translate('common.unexpectedError');
+  return findFeatureText(`errors.${code}`) ?? translateKey('common.unexpectedError');
 }
 
 export function describeProblem(problem: Schemas['Problem']): string {
@@ -13,6 +13,6 @@ export function describeProblem(problem: Schemas['Problem']): string {
 /** Any failure in the user's words. */
 export function describeError(error: unknown): string {
   if (error instanceof ProblemError) return describeProblem(error.problem);
-  if (error instanceof ConnectionError) return translate(`common.connection.${error.reason}`);
-  return translate('common.unexpectedError');
+  if (error instanceof ConnectionError) return translateKey(`common.connection.${error.reason}`);
+  return translateKey('common.unexpectedError');
 }

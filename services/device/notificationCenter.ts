@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { NotificationCenter, PushMessage } from '@/services/push/types';
 
 const CHANNEL_ID = 'baret';
@@ -35,7 +35,7 @@ export const notificationCenter: NotificationCenter = {
     if (Platform.OS !== 'android') return;
     // Android 13 shows its permission prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: translate('inbox.channelName'),
+      name: translateKey('inbox.channelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
   },

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { getLanguage, translate } from '@/locales/i18n';
+import { getLanguage, translateKey } from '@/locales/i18n';
 import { listFeedStates } from '@/services/database/feed';
 import { Replica } from '@/services/database/replica';
 import { storeShownMessages } from '@/services/database/shownMessages';
@@ -18,8 +18,8 @@ async function listReplicas({ database, userId }: Workspace): Promise<Replica[]>
 
 function buildMessages(orgId: string, notifications: Schemas['Notification'][]): PushMessage[] {
   if (notifications.length > MAX_SEPARATE_MESSAGE_COUNT) {
-    const title = translate('inbox.summaryTitle', { count: notifications.length });
-    return [{ id: `summary:${orgId}`, title, body: translate('inbox.summaryBody'), orgId, link: null }];
+    const title = translateKey('inbox.summaryTitle', { count: notifications.length });
+    return [{ id: `summary:${orgId}`, title, body: translateKey('inbox.summaryBody'), orgId, link: null }];
   }
   return notifications.map(({ id, title, body, category, linkType, linkId }) => ({
     id,
@@ -55,7 +55,7 @@ function buildReminder(
   return {
     id,
     title: [label[getLanguage()], title].filter(Boolean).join(': '),
-    body: translate('inbox.reminderBody', { due, count: dayOffset }),
+    body: translateKey('inbox.reminderBody', { due, count: dayOffset }),
     orgId,
     link: { id, category: 'reminder', linkType, linkId },
     showAt: remindAt,

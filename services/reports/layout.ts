@@ -1,5 +1,5 @@
 import { PALETTE, type Tone } from '@/constants/palette';
-import { getLanguage, translate } from '@/locales/i18n';
+import { getLanguage, translateKey } from '@/locales/i18n';
 import { getToday } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
 import { buildHtml, type Content, type Markup } from './html';
@@ -67,7 +67,7 @@ export function renderDocument(report: Report, letterhead: Letterhead, logoDataU
         ${report.body}
         <footer class="muted">
           <span>${letterhead.footer}</span>
-          <span>${translate('common.report.createdOn', { date: formatDate(getToday()) })}</span>
+          <span>${translateKey('common.report.createdOn', { date: formatDate(getToday()) })}</span>
         </footer>
       </body>
     </html>`.markup;
@@ -87,7 +87,7 @@ export function renderFacts(facts: [string, Content][]): Markup {
 
 /** The header row repeats on every page. Without `widthPercents` the columns follow their content. */
 export function renderTable(headers: string[], rows: Content[][], widthPercents: number[] = []): Markup {
-  if (rows.length === 0) return buildHtml`<p class="muted">${translate('common.report.noRecords')}</p>`;
+  if (rows.length === 0) return buildHtml`<p class="muted">${translateKey('common.report.noRecords')}</p>`;
   return buildHtml`<table>
     <colgroup>${widthPercents.map((percent) => buildHtml`<col style="width: ${percent}%" />`)}</colgroup>
     <thead><tr>${headers.map((header) => buildHtml`<th>${header}</th>`)}</tr></thead>
@@ -105,7 +105,7 @@ export function renderPhotos(dataUris: (string | null)[]): Markup {
   const images = dataUris.map((dataUri) => dataUri && buildHtml`<img src="${dataUri}" alt="" />`);
   const note =
     missingCount > 0 &&
-    buildHtml`<div class="muted">${translate('common.report.missingPhotos', { count: missingCount })}</div>`;
+    buildHtml`<div class="muted">${translateKey('common.report.missingPhotos', { count: missingCount })}</div>`;
   return buildHtml`<div class="photos">${images}${note}</div>`;
 }
 

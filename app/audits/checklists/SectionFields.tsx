@@ -10,7 +10,7 @@ import { Fill, Row } from '@/components/ui/Row';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
 import { useTranslate } from '@/hooks/useTranslate';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Schemas } from '@/types/api';
 
 export const EMPTY_SECTION: Schemas['ChecklistSection'] = { title: '', questions: [{ text: '' }] };
@@ -36,17 +36,17 @@ function listItemActions(
 ): (SheetAction | false)[] {
   return [
     index > 0 && {
-      label: translate('audits.checklists.moveUp'),
+      label: translateKey('audits.checklists.moveUp'),
       icon: 'arrow-up',
       onPress: () => move(index, index - 1),
     },
     index < fields.length - 1 && {
-      label: translate('audits.checklists.moveDown'),
+      label: translateKey('audits.checklists.moveDown'),
       icon: 'arrow-down',
       onPress: () => move(index, index + 1),
     },
     fields.length > 1 && {
-      label: translate('common.remove'),
+      label: translateKey('common.remove'),
       icon: 'trash-outline',
       tone: 'danger',
       confirmation,

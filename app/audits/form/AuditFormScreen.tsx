@@ -8,7 +8,7 @@ import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { countAnswers } from '@/models/auditAnswers';
 import { buildAuditSave, listRefusedActions, NEW_AUDIT_DRAFT_PREFIX } from '@/models/audits';
 import type { Checklist } from '@/models/checklists';
@@ -32,8 +32,8 @@ interface Props {
 
 function validateAudit({ result, findings, sections, date, nextDueAt }: AuditValues): FieldMessages {
   return {
-    findings: sections.length === 0 && result === 'findings' && !findings && translate('common.errors.required'),
-    nextDueAt: nextDueAt !== null && nextDueAt <= date && translate('audits.nextDueBeforeDate'),
+    findings: sections.length === 0 && result === 'findings' && !findings && translateKey('common.errors.required'),
+    nextDueAt: nextDueAt !== null && nextDueAt <= date && translateKey('audits.nextDueBeforeDate'),
   };
 }
 

@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { getPeriodStart, INSPECTED_TYPES, type InspectedType, type InspectionScope } from '@/models/inspectionFile';
 import { getMemberNames } from '@/models/members';
 import { listSafetyTeam, SAFETY_TEAM_DUTIES } from '@/models/organization';
@@ -52,26 +52,26 @@ export async function buildInspectionReport(
     replica,
     scope,
     memberNames: await getMemberNames(replica),
-    getUnitName: (unitId) => (unitId ? unitNames[unitId] : translate('common.wholeOrganization')),
+    getUnitName: (unitId) => (unitId ? unitNames[unitId] : translateKey('common.wholeOrganization')),
   };
   const safetyTeam = await listSafetyTeam(replica);
   const professionals = SAFETY_TEAM_DUTIES.map(({ duty, role }) => ({
-    role: translate(`common.roles.${role}`),
+    role: translateKey(`common.roles.${role}`),
     name: safetyTeam.find((assignment) => assignment.duty === duty)?.member.name,
   }));
 
   const sections = [
-    renderSection(translate('organization.profile.title'), await renderProfile(context, professionals)),
-    renderSection(translate('obligations.title'), await renderObligations(context, obligationReport)),
+    renderSection(translateKey('organization.profile.title'), await renderProfile(context, professionals)),
+    renderSection(translateKey('obligations.title'), await renderObligations(context, obligationReport)),
   ];
   for (const type of INSPECTED_TYPES) {
     sections.push(
-      renderSection(translate(`inspection.sections.${type}.title`), await SECTION_RENDERERS[type](context)),
+      renderSection(translateKey(`inspection.sections.${type}.title`), await SECTION_RENDERERS[type](context)),
     );
   }
   return {
-    title: translate('inspection.title'),
+    title: translateKey('inspection.title'),
     subtitle: joinParts(scopeName, `${formatDate(getPeriodStart(scope))} – ${formatDate(getToday())}`),
-    body: [sections, renderSignatureLines([{ role: translate('inspection.employer') }, ...professionals])],
+    body: [sections, renderSignatureLines([{ role: translateKey('inspection.employer') }, ...professionals])],
   };
 }

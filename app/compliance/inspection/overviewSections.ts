@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Workplace } from '@/models/obligations';
 import { findOrganization } from '@/models/organization';
 import { countPeople } from '@/models/people';
@@ -34,35 +34,35 @@ export async function renderProfile(
   const hazardClass = branch?.branchHazardClass ?? organization?.hazardClass;
   const employeeCount = await countPeople(replica, { status: 'employed', unitId: scope.branchId });
   return renderFacts([
-    [translate('organization.fields.name'), organization?.name],
-    [translate('organization.unitTypes.branch'), branch?.name],
-    [translate('organization.fields.taxOffice'), organization?.taxOffice],
-    [translate('organization.fields.taxNo'), organization?.taxNo],
-    [translate('organization.fields.sgkNo'), formatSgkNo(branch?.branchSgkNo ?? organization?.sgkNo)],
-    [translate('organization.fields.naceCode'), formatNaceCode(organization?.naceCode)],
+    [translateKey('organization.fields.name'), organization?.name],
+    [translateKey('organization.unitTypes.branch'), branch?.name],
+    [translateKey('organization.fields.taxOffice'), organization?.taxOffice],
+    [translateKey('organization.fields.taxNo'), organization?.taxNo],
+    [translateKey('organization.fields.sgkNo'), formatSgkNo(branch?.branchSgkNo ?? organization?.sgkNo)],
+    [translateKey('organization.fields.naceCode'), formatNaceCode(organization?.naceCode)],
     [
-      translate('organization.fields.hazardClass'),
-      hazardClass && translate(`organization.hazardClasses.${hazardClass}`),
+      translateKey('organization.fields.hazardClass'),
+      hazardClass && translateKey(`organization.hazardClasses.${hazardClass}`),
     ],
-    [translate('inspection.employeeCount'), formatNumber(employeeCount)],
+    [translateKey('inspection.employeeCount'), formatNumber(employeeCount)],
     ...professionals.map(({ role, name }): [string, Content] => [role, name]),
   ]);
 }
 
 function renderWorkplace(workplace: Workplace, regulations: Schemas['Regulations']): Content {
   const rows = workplace.obligations.map((obligation) => [
-    translate(`obligations.kinds.${obligation.kind}.title`),
+    translateKey(`obligations.kinds.${obligation.kind}.title`),
     [
       describeRule(obligation, workplace, regulations),
-      buildHtml`<div class="muted">${translate(`obligations.kinds.${obligation.kind}.source`)}</div>`,
+      buildHtml`<div class="muted">${translateKey(`obligations.kinds.${obligation.kind}.source`)}</div>`,
     ],
     describeProgress(obligation),
-    renderBadge(translate(`obligations.statuses.${obligation.status}`), OBLIGATION_TONES[obligation.status]),
+    renderBadge(translateKey(`obligations.statuses.${obligation.status}`), OBLIGATION_TONES[obligation.status]),
   ]);
   return [
     buildHtml`<h4 style="margin: 10pt 0 0; break-after: avoid">${joinParts(getWorkplaceName(workplace), describeWorkplace(workplace), formatSgkNo(workplace.sgkNo))}</h4>`,
-    workplace.isPartial && renderNote(translate('inspection.partialScope')),
-    !workplace.hazardClass && renderNote(translate('obligations.noHazardClass')),
+    workplace.isPartial && renderNote(translateKey('inspection.partialScope')),
+    !workplace.hazardClass && renderNote(translateKey('obligations.noHazardClass')),
     renderColumns(['obligation', 'rule', 'progress', 'status'], rows, [22, 38, 26, 14]),
   ];
 }
@@ -73,7 +73,7 @@ export async function renderObligations(
   report: Schemas['ObligationReport'] | undefined,
 ): Promise<Content> {
   const regulations = await findRegulations(replica);
-  if (!report || !regulations) return renderNote(translate('inspection.obligationsUnavailable'));
+  if (!report || !regulations) return renderNote(translateKey('inspection.obligationsUnavailable'));
 
   const branchUnitIds = scope.branchId ? new Set(await listSubtreeIds(replica, scope.branchId)) : null;
   const workplaces = report.workplaces.filter(
@@ -82,7 +82,7 @@ export async function renderObligations(
   return [
     workplaces.map((workplace) => renderWorkplace(workplace, regulations)),
     renderNote(
-      `${translate('inspection.calculatedOn', { date: formatDate(report.calculatedAt) })} ${formatDisclaimer(regulations)}`,
+      `${translateKey('inspection.calculatedOn', { date: formatDate(report.calculatedAt) })} ${formatDisclaimer(regulations)}`,
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { getTeamStaffing } from '@/models/emergencyTeams';
 import { getCertificateNumbers, listInspectedRecords } from '@/models/inspectionFile';
 import { listMatrixCells } from '@/models/trainingMatrix';
@@ -36,7 +36,7 @@ export async function renderTrainingStatus({ replica, scope }: SectionContext): 
         renderDate(cell?.plannedAt),
         renderDate(cell?.validUntil),
         cell && certificateNumbers.get(cell.attendanceId),
-        renderBadge(translate(`trainings.matrix.views.${state}`), TRAINING_TONES[state]),
+        renderBadge(translateKey(`trainings.matrix.views.${state}`), TRAINING_TONES[state]),
       ]);
     }
   }
@@ -63,7 +63,7 @@ export async function renderTeams({ replica, scope, getUnitName }: SectionContex
   for (const team of await listInspectedRecords(replica, scope, 'emergencyTeam')) {
     const { members } = await getTeamStaffing(replica, team);
     rows.push([
-      translate(`emergency.team.kinds.${team.kind}`),
+      translateKey(`emergency.team.kinds.${team.kind}`),
       getUnitName(team.unitId),
       members.find(({ id }) => id === team.leaderId)?.fullName,
       members.map(({ fullName }) => fullName).join(', '),

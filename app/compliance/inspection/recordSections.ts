@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { getAuditTitle } from '@/models/audits';
 import { listInspectedRecords } from '@/models/inspectionFile';
 import { formatReading, getMeasurementKindLabel, isBreach, type Measurement } from '@/models/measurements';
@@ -17,12 +17,12 @@ export async function renderRiskSummary({ replica, scope, getUnitName }: Section
   );
   const rows = analyses.map(({ id, unitId, title, method, date, nextReviewAt }) => [
     [getUnitName(unitId), title && `\n${title}`],
-    translate(`risks.methods.${method}`),
+    translateKey(`risks.methods.${method}`),
     renderDate(date),
     renderDate(nextReviewAt),
     levelCounts
       .filter(({ analysisId }) => analysisId === id)
-      .map(({ level, count }) => `${translate(`risks.levels.${level}`)}: ${count}`)
+      .map(({ level, count }) => `${translateKey(`risks.levels.${level}`)}: ${count}`)
       .join(', '),
   ]);
   return renderColumns(['unit', 'method', 'date', 'nextDueAt', 'riskLevels'], rows);
@@ -42,8 +42,8 @@ export async function renderDrills({ replica, scope, getUnitName }: SectionConte
 function renderLimitStatus(measurement: Measurement): Content {
   if (measurement.limit === null) return null;
   return isBreach(measurement)
-    ? renderBadge(translate(`measurements.breaches.${measurement.limitType}`), 'danger')
-    : renderBadge(translate('measurements.withinLimit'), 'success');
+    ? renderBadge(translateKey(`measurements.breaches.${measurement.limitType}`), 'danger')
+    : renderBadge(translateKey('measurements.withinLimit'), 'success');
 }
 
 export async function renderMeasurements({ replica, scope, getUnitName }: SectionContext): Promise<Markup> {
@@ -64,8 +64,8 @@ export async function renderAudits({ replica, scope, getUnitName }: SectionConte
     renderDate(audit.date),
     getAuditTitle(audit),
     getUnitName(audit.unitId),
-    audit.score !== null && translate('audits.percent', { score: audit.score }),
-    renderBadge(translate(`audits.results.${audit.result}`), audit.result === 'pass' ? 'success' : 'warning'),
+    audit.score !== null && translateKey('audits.percent', { score: audit.score }),
+    renderBadge(translateKey(`audits.results.${audit.result}`), audit.result === 'pass' ? 'success' : 'warning'),
     audit.isLatest && renderDate(audit.nextDueAt),
   ]);
   return renderColumns(['date', 'subject', 'unit', 'score', 'result', 'nextDueAt'], rows);
@@ -91,12 +91,12 @@ export async function renderIncidents({ replica, scope, getUnitName }: SectionCo
     const isAccident = incident.type === 'accident';
     return [
       renderDate(incident.occurredAt),
-      renderBadge(translate(`incidents.types.${incident.type}`), isAccident ? 'danger' : 'warning'),
+      renderBadge(translateKey(`incidents.types.${incident.type}`), isAccident ? 'danger' : 'warning'),
       getUnitName(incident.unitId),
       incident.description,
       isAccident && incident.lostDays,
-      isAccident && (incident.sgkReference ?? translate('incidents.sgk.pending')),
-      translate(`incidents.statuses.${incident.status}`),
+      isAccident && (incident.sgkReference ?? translateKey('incidents.sgk.pending')),
+      translateKey(`incidents.statuses.${incident.status}`),
     ];
   });
   return renderColumns(['date', 'kind', 'unit', 'description', 'lostDays', 'sgkReference', 'status'], rows);

@@ -1,5 +1,5 @@
 import type { inspection } from '@/locales/en/inspection';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { buildHtml, type Content, type Markup } from '@/services/reports/html';
 import { renderTable } from '@/services/reports/layout';
 import { formatDate } from '@/utils/format';
@@ -9,7 +9,7 @@ export function renderColumns(
   rows: Content[][],
   widthPercents?: number[],
 ): Markup {
-  const headers = columns.map((column) => translate(`inspection.columns.${column}`));
+  const headers = columns.map((column) => translateKey(`inspection.columns.${column}`));
   return renderTable(headers, rows, widthPercents);
 }
 

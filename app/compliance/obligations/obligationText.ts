@@ -1,17 +1,17 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Obligation, Workplace } from '@/models/obligations';
 import type { Schemas } from '@/types/api';
 import { formatDate } from '@/utils/format';
 import { joinParts } from '@/utils/text';
 
 export function getWorkplaceName({ name }: Workplace): string {
-  return name ?? translate('shell.newOrganization');
+  return name ?? translateKey('shell.newOrganization');
 }
 
 export function describeWorkplace({ hazardClass, employeeCount }: Workplace): string {
   return joinParts(
-    hazardClass && translate(`organization.hazardClasses.${hazardClass}`),
-    translate('obligations.employeeCount', { count: employeeCount }),
+    hazardClass && translateKey(`organization.hazardClasses.${hazardClass}`),
+    translateKey('obligations.employeeCount', { count: employeeCount }),
   );
 }
 
@@ -23,7 +23,7 @@ export function describeRule(
 ): string {
   const { drillIntervalMonths, committeeMinEmployeeCount, hazardClasses } = regulations;
   const figures = { drillIntervalMonths, committeeMinEmployeeCount, ...hazardClasses[hazardClass ?? 'low'] };
-  return translate(`obligations.kinds.${kind}.rule`, figures);
+  return translateKey(`obligations.kinds.${kind}.rule`, figures);
 }
 
 /** Actual against required, such as "3 of 4 people". */
@@ -31,12 +31,12 @@ export function describeProgress({ kind, required, actual, status, validUntil }:
   const dateKey = status === 'met' ? 'obligations.validUntil' : 'obligations.expiredOn';
   const isMonthly = kind === 'specialistMinutes' || kind === 'physicianMinutes';
   return joinParts(
-    translate(`obligations.kinds.${kind}.progress`, { required, actual }),
-    validUntil && translate(dateKey, { date: formatDate(validUntil) }),
-    isMonthly && status === 'missing' && translate('obligations.previousMonthShort'),
+    translateKey(`obligations.kinds.${kind}.progress`, { required, actual }),
+    validUntil && translateKey(dateKey, { date: formatDate(validUntil) }),
+    isMonthly && status === 'missing' && translateKey('obligations.previousMonthShort'),
   );
 }
 
 export function formatDisclaimer({ checkedOn }: Schemas['Regulations']): string {
-  return translate('obligations.disclaimer', { month: formatDate(`${checkedOn}-01`, 'MMMM YYYY') });
+  return translateKey('obligations.disclaimer', { month: formatDate(`${checkedOn}-01`, 'MMMM YYYY') });
 }

@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import type { Schemas } from '@/types/api';
 import { formatLabels } from '@/utils/adr';
 import { formatNumber } from '@/utils/format';

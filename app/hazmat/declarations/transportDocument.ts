@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { findRegulations } from '@/models/regulations';
 import type { Declaration } from '@/models/transportDeclarations';
 import type { Replica } from '@/services/database/replica';

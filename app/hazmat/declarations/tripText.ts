@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import type { Schemas } from '@/types/api';
 import { formatDate } from '@/utils/format';
 import { findProvinceName } from './provinces';

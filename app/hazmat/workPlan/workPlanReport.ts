@@ -1,4 +1,4 @@
-import { translate as t } from '@/locales/i18n';
+import { translateKey as t } from '@/locales/i18n';
 import { getUnitNames } from '@/models/units';
 import { countDoneItems, isItemOverdue, listWorkPlanItems, type WorkPlanItem } from '@/models/workPlanItems';
 import type { Replica } from '@/services/database/replica';

@@ -1,5 +1,5 @@
 import type { ReportContext } from '@/hooks/useReports';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { listOfferRequests } from '@/models/approvals';
 import type { OfferDetails } from '@/models/offers';
 import { findOrganization } from '@/models/organization';
@@ -17,22 +17,22 @@ export async function buildOfferLetter({ replica }: ReportContext, offer: OfferD
   const lastApprover = await replica.findRecord('member', latestRequest?.approverIds.at(-1));
 
   return {
-    title: translate('hr.letter.title'),
+    title: translateKey('hr.letter.title'),
     subtitle: posting.title,
     body: [
-      buildHtml`<p>${translate('hr.letter.greeting', { name: candidate.fullName })}</p>`,
-      buildHtml`<p>${translate('hr.letter.introduction', { company: organization?.name ?? '' })}</p>`,
+      buildHtml`<p>${translateKey('hr.letter.greeting', { name: candidate.fullName })}</p>`,
+      buildHtml`<p>${translateKey('hr.letter.introduction', { company: organization?.name ?? '' })}</p>`,
       renderFacts([
-        [translate('hr.postings.fields.title'), posting.title],
-        [translate('common.unit'), unit?.name],
-        [translate(`hr.offers.salaryLabels.${offer.salaryBasis}`), formatLira(offer.salary)],
-        [translate('hr.offers.fields.startAt'), formatDate(offer.startAt, 'D MMMM YYYY')],
-        [translate('hr.offers.fields.terms'), offer.terms],
+        [translateKey('hr.postings.fields.title'), posting.title],
+        [translateKey('common.unit'), unit?.name],
+        [translateKey(`hr.offers.salaryLabels.${offer.salaryBasis}`), formatLira(offer.salary)],
+        [translateKey('hr.offers.fields.startAt'), formatDate(offer.startAt, 'D MMMM YYYY')],
+        [translateKey('hr.offers.fields.terms'), offer.terms],
       ]),
-      buildHtml`<p>${translate('hr.letter.closing')}</p>`,
+      buildHtml`<p>${translateKey('hr.letter.closing')}</p>`,
       renderSignatureLines([
-        { role: translate('hr.letter.employer'), name: lastApprover?.name ?? organization?.name },
-        { role: translate('hr.letter.candidate'), name: candidate.fullName },
+        { role: translateKey('hr.letter.employer'), name: lastApprover?.name ?? organization?.name },
+        { role: translateKey('hr.letter.candidate'), name: candidate.fullName },
       ]),
     ],
   };

@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
 import { Typography } from '@/components/ui/Typography';
 import { useTranslate } from '@/hooks/useTranslate';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { describeErrorCode } from '@/services/api/errorText';
 import type { Schemas } from '@/types/api';
 import { hasChecksumError } from '@/utils/checksums';
@@ -36,16 +36,16 @@ function describeNewRow({ changes }: ImportRow): string {
 function describeChangedRow({ changes }: ImportRow): string {
   const lines = changes.map(
     ({ field, from, to }) =>
-      `${translate(`peopleImport.fields.${field}`)}: ${formatValue(field, from)} → ${formatValue(field, to)}`,
+      `${translateKey(`peopleImport.fields.${field}`)}: ${formatValue(field, from)} → ${formatValue(field, to)}`,
   );
   return lines.join('\n');
 }
 
 function describeFaultyRow({ errors }: ImportRow): string {
   const lines = errors.map(({ field, column, value, code, otherRowNumber }) => {
-    const title = column || translate(`peopleImport.fields.${field}`);
+    const title = column || translateKey(`peopleImport.fields.${field}`);
     const cause = otherRowNumber
-      ? translate('peopleImport.sameIdAsRow', { number: otherRowNumber })
+      ? translateKey('peopleImport.sameIdAsRow', { number: otherRowNumber })
       : describeErrorCode(code);
     return `${value ? `${title} “${value}”` : title}: ${cause}`;
   });

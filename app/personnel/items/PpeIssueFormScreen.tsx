@@ -7,7 +7,7 @@ import type { FieldMessages } from '@/hooks/form/schemaResolver';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { buildPpeIssueSave, MAX_RECIPIENT_COUNT, type PpeFormValues } from '@/models/ppeIssues';
 import type { EditTarget } from '@/models/writes';
 import type { ScreenProps } from '@/types/navigation';
@@ -22,11 +22,12 @@ interface Props extends ItemFormParameters {
 
 function validateIssue({ personIds, issuedAt, replaceBy }: PpeFormValues): FieldMessages {
   const messages: FieldMessages = {};
-  if (personIds.length === 0) messages.personIds = translate('common.errors.required');
+  if (personIds.length === 0) messages.personIds = translateKey('common.errors.required');
   if (personIds.length > MAX_RECIPIENT_COUNT) {
-    messages.personIds = translate('common.validation.maxItems', { limit: MAX_RECIPIENT_COUNT });
+    messages.personIds = translateKey('common.validation.maxItems', { limit: MAX_RECIPIENT_COUNT });
   }
-  if (replaceBy && replaceBy < issuedAt) messages.replaceBy = translate('personItems.errors.replacement_before_issue');
+  if (replaceBy && replaceBy < issuedAt)
+    messages.replaceBy = translateKey('personItems.errors.replacement_before_issue');
   return messages;
 }
 

@@ -1,5 +1,5 @@
 import { formatExpiry } from '@/components/ExpiryBadge';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { PersonItem } from '@/models/personItems';
 import { formatDate } from '@/utils/format';
 import { joinParts } from '@/utils/text';
@@ -14,9 +14,9 @@ export const ITEM_TYPES = {
 
 export function describeItem(item: PersonItem): string {
   if ('kind' in item) {
-    const numberText = item.number && translate('personItems.qualification.number', { number: item.number });
+    const numberText = item.number && translateKey('personItems.qualification.number', { number: item.number });
     return joinParts(numberText, formatExpiry(item.expiresAt));
   }
-  const issueText = translate('personItems.ppeIssue.issuedOn', { date: formatDate(item.issuedAt) });
+  const issueText = translateKey('personItems.ppeIssue.issuedOn', { date: formatDate(item.issuedAt) });
   return item.replaceBy ? `${issueText}\n${formatExpiry(item.replaceBy)}` : issueText;
 }

@@ -6,7 +6,7 @@ import { FieldRow } from '@/components/form/FieldRow';
 import type { FieldMessages } from '@/hooks/form/schemaResolver';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { calculateAnalysisDates, findReviewYears } from '@/models/riskAnalyses';
 import type { Schemas } from '@/types/api';
 
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function validateAnalysisDates({ date, nextReviewAt }: Schemas['RiskAnalysisDates']): FieldMessages {
-  return { nextReviewAt: nextReviewAt < date && translate('risks.reviewBeforeDate') };
+  return { nextReviewAt: nextReviewAt < date && translateKey('risks.reviewBeforeDate') };
 }
 
 /** The RiskAnalysisDates fields of the enclosing FormProvider. */

@@ -10,7 +10,7 @@ import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { RiskAnalysisDetail } from '@/models/riskAnalyses';
 import { buildRiskItemSave, findItemAndAnalysis, OPTIONAL_ITEM_FIELDS, type RiskItem } from '@/models/riskItems';
 import { calculateRating, listScaleFactors, type RiskScale, STAGE_FIELDS } from '@/models/riskScales';
@@ -32,7 +32,7 @@ interface Props {
 function validateResidual(scale: RiskScale, values: Schemas['RiskItemFields']): FieldMessages {
   const names = listScaleFactors(scale).map((factor) => STAGE_FIELDS.residual[factor]);
   if (!names.some((name) => values[name])) return {};
-  return Object.fromEntries(names.map((name) => [name, !values[name] && translate('common.errors.required')]));
+  return Object.fromEntries(names.map((name) => [name, !values[name] && translateKey('common.errors.required')]));
 }
 
 /** The action inside a refused PUT of the item. The correction sends it again, so the form must be able to change it. */

@@ -1,5 +1,5 @@
 import type { risks } from '@/locales/en/risks';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { RiskFactor } from '@/models/riskScales';
 import type { Schemas } from '@/types/api';
 
@@ -36,5 +36,5 @@ const VALUE_NAMES: Record<Schemas['RiskMethod'], Record<RiskFactor, Record<numbe
 /** A factor's value in words. Empty for a value that this release does not know. */
 export function getFactorLabel(method: Schemas['RiskMethod'], factor: RiskFactor, value: number): string {
   const name = VALUE_NAMES[method][factor][value];
-  return name ? translate(`risks.factorValues.${name}`) : '';
+  return name ? translateKey(`risks.factorValues.${name}`) : '';
 }

@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { type GridPosition, type HeatMapCell, isSamePosition } from '@/models/riskItems';
 import { calculateRating, type RiskScale } from '@/models/riskScales';
 import { LEVEL_APPEARANCE } from './appearance';
@@ -11,6 +11,6 @@ export function describeHeatMapCell(scale: RiskScale, cells: HeatMapCell[], posi
   return {
     tone: level ? LEVEL_APPEARANCE[level].tone : 'neutral',
     value: cell?.count,
-    description: translate('risks.items.count', { count: cell?.count ?? 0 }),
+    description: translateKey('risks.items.count', { count: cell?.count ?? 0 }),
   };
 }

@@ -1,6 +1,6 @@
 import { PALETTE } from '@/constants/palette';
 import type { ReportContext } from '@/hooks/useReports';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Action } from '@/models/actions';
 import { getMemberNames } from '@/models/members';
 import { listLevelCounts, type RiskAnalysisDetail } from '@/models/riskAnalyses';
@@ -52,14 +52,14 @@ function renderHeatMap(scale: RiskScale, cells: HeatMapCell[]): Markup {
     return buildHtml`<tr><th>${formatNumber(likelihood)}</th>${rowCells}</tr>`;
   });
   return buildHtml`<table class="heat-map">
-    <caption class="muted">${translate('risks.report.heatMapCaption')}</caption>
+    <caption class="muted">${translateKey('risks.report.heatMapCaption')}</caption>
     ${rows}
     <tr><th></th>${scale.severity.map((severity) => buildHtml`<th>${severity}</th>`)}</tr>
   </table>`;
 }
 
 function describeBands({ bands }: RiskScale): string {
-  return joinParts(...bands.map(({ level, minScore }) => `${translate(`risks.levels.${level}`)} ≥ ${minScore}`));
+  return joinParts(...bands.map(({ level, minScore }) => `${translateKey(`risks.levels.${level}`)} ≥ ${minScore}`));
 }
 
 async function renderOverview(replica: Replica, analysis: RiskAnalysisDetail): Promise<Markup> {
@@ -67,22 +67,22 @@ async function renderOverview(replica: Replica, analysis: RiskAnalysisDetail): P
   const unit = await replica.findRecord('unit', analysis.unitId);
   const status = getDisplayStatus(analysis);
   const levelBadges = (await listLevelCounts(replica, [id])).map(({ level, count }) => [
-    renderBadge(`${translate(`risks.levels.${level}`)} ${count}`, LEVEL_APPEARANCE[level].tone),
+    renderBadge(`${translateKey(`risks.levels.${level}`)} ${count}`, LEVEL_APPEARANCE[level].tone),
     ' ',
   ]);
   const facts = renderFacts([
-    [translate('common.unit'), unit?.name ?? translate('common.wholeOrganization')],
-    [translate('risks.report.status'), renderBadge(translate(`risks.statuses.${status}`), STATUS_TONES[status])],
-    [translate('risks.analysisFields.date'), formatDate(analysis.date)],
-    [translate('risks.report.approvedAt'), approvedAt && formatDate(approvedAt)],
-    [translate('risks.analysisFields.nextReviewAt'), formatDate(analysis.nextReviewAt)],
+    [translateKey('common.unit'), unit?.name ?? translateKey('common.wholeOrganization')],
+    [translateKey('risks.report.status'), renderBadge(translateKey(`risks.statuses.${status}`), STATUS_TONES[status])],
+    [translateKey('risks.analysisFields.date'), formatDate(analysis.date)],
+    [translateKey('risks.report.approvedAt'), approvedAt && formatDate(approvedAt)],
+    [translateKey('risks.analysisFields.nextReviewAt'), formatDate(analysis.nextReviewAt)],
     [
-      translate('risks.analysisFields.method'),
-      joinParts(translate(`risks.methods.${method}`), translate(`risks.methodHints.${method}`)),
+      translateKey('risks.analysisFields.method'),
+      joinParts(translateKey(`risks.methods.${method}`), translateKey(`risks.methodHints.${method}`)),
     ],
-    [translate('risks.report.levels'), describeBands(scale)],
-    [translate('risks.analysisFields.team'), analysis.team],
-    [translate('risks.tabs.hazards'), levelBadges],
+    [translateKey('risks.report.levels'), describeBands(scale)],
+    [translateKey('risks.analysisFields.team'), analysis.team],
+    [translateKey('risks.tabs.hazards'), levelBadges],
   ]);
   const heatMap = renderHeatMap(scale, await listHeatMapCells(replica, id, 'initial'));
   return buildHtml`<div class="overview">${facts}${heatMap}</div>`;
@@ -93,13 +93,13 @@ function renderRating(scale: RiskScale, item: RiskItem, stage: RiskStage): Conte
   const score = item[names.score];
   const level = item[names.level];
   if (!score || !level) return null;
-  const label = `${formatNumber(score)} ${translate(`risks.levels.${level}`)}`;
+  const label = `${formatNumber(score)} ${translateKey(`risks.levels.${level}`)}`;
   const factors = listScaleFactors(scale).map((factor) => formatNumber(item[names[factor]] ?? 0));
   return buildHtml`${renderBadge(label, LEVEL_APPEARANCE[level].tone)}<div class="muted">${factors.join(' × ')}</div>`;
 }
 
 function renderAction({ description, ownerUserId, dueAt, status }: Action, memberNames: MemberNames): Markup {
-  const details = joinParts(memberNames[ownerUserId], formatDate(dueAt), translate(`actions.statuses.${status}`));
+  const details = joinParts(memberNames[ownerUserId], formatDate(dueAt), translateKey(`actions.statuses.${status}`));
   return buildHtml`<div>${description}</div><div class="muted">${details}</div>`;
 }
 
@@ -122,8 +122,8 @@ async function renderItemTable(
   }
   const columns = ['hazard', 'controls', 'score', 'action', 'residualScore'] as const;
   const headers = [
-    translate('risks.report.number'),
-    ...columns.map((column) => translate(`risks.itemFields.${column}`)),
+    translateKey('risks.report.number'),
+    ...columns.map((column) => translateKey(`risks.itemFields.${column}`)),
   ];
   return buildHtml`<div class="items">${renderTable(headers, rows)}</div>`;
 }
@@ -136,9 +136,9 @@ async function renderApproval(
   const [image] = await loadImages(signature ? [signature.url] : []);
   // The image is centered, so the approver's line is the middle one.
   const lines = renderSignatureLines([
-    { role: translate('risks.preparedBy'), name: memberNames[createdBy] },
-    { role: translate('risks.approvedBy'), name: approvedBy && memberNames[approvedBy] },
-    { role: translate('risks.employer') },
+    { role: translateKey('risks.preparedBy'), name: memberNames[createdBy] },
+    { role: translateKey('risks.approvedBy'), name: approvedBy && memberNames[approvedBy] },
+    { role: translateKey('risks.employer') },
   ]);
   return buildHtml`<div class="approval">${image && buildHtml`<img src="${image}" alt="" />`}${lines}</div>`;
 }
@@ -147,12 +147,12 @@ export async function buildRiskAnalysisReport(context: ReportContext, analysis: 
   const memberNames = await getMemberNames(context.replica);
   return {
     title: analysis.name,
-    subtitle: translate('risks.revision', { number: analysis.revision }),
+    subtitle: translateKey('risks.revision', { number: analysis.revision }),
     orientation: 'landscape',
     body: [
       STYLE_SHEET,
       await renderOverview(context.replica, analysis),
-      renderSection(translate('risks.tabs.hazards'), await renderItemTable(context, analysis, memberNames)),
+      renderSection(translateKey('risks.tabs.hazards'), await renderItemTable(context, analysis, memberNames)),
       await renderApproval(context, analysis, memberNames),
     ],
   };

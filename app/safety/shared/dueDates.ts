@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { formatDate } from '@/utils/format';
 
 const DEFAULT_INTERVAL_MONTHS = 12;
@@ -7,7 +7,7 @@ const DEFAULT_INTERVAL_MONTHS = 12;
 /** The field message for a due date before `startDate`. */
 export function findDateOrderError(startDate: string, dueDate: string | null): string | undefined {
   if (!dueDate || dueDate >= startDate) return undefined;
-  return translate('measurements.dueBeforeStart', { date: formatDate(startDate) });
+  return translateKey('measurements.dueBeforeStart', { date: formatDate(startDate) });
 }
 
 /** The whole months between a previous record's date and its due date, which the next record repeats. */

@@ -1,11 +1,11 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import type { Training } from '@/models/trainings';
 import { joinParts } from '@/utils/text';
 
 /** 16 hours · Face to face */
 export function formatDuration({ durationHours, delivery }: Training): string {
   return joinParts(
-    translate('trainings.hourCount', { count: durationHours }),
-    translate(`trainings.deliveries.${delivery}`),
+    translateKey('trainings.hourCount', { count: durationHours }),
+    translateKey(`trainings.deliveries.${delivery}`),
   );
 }

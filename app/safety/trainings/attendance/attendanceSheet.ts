@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { getMark, listAttendees } from '@/models/attendances';
 import type { Training } from '@/models/trainings';
 import { getUnitNames } from '@/models/units';
@@ -18,30 +18,30 @@ export async function buildAttendanceSheet(replica: Replica, training: Training)
   const unitNames = await getUnitNames(replica);
   const attendeeRows = attendees.map((attendee) => {
     const { fullName, jobTitle, unitId } = attendee.person;
-    const mark = attendee.markedAt && translate(`trainings.attendance.views.${getMark(attendee)}`);
+    const mark = attendee.markedAt && translateKey(`trainings.attendance.views.${getMark(attendee)}`);
     return [fullName, joinParts(jobTitle, unitId && unitNames[unitId]), mark];
   });
   // For people who join on the day.
   const blankRows = Array.from({ length: training.status === 'planned' ? BLANK_ROW_COUNT : 0 }, () => ['', '', '']);
 
   return {
-    title: translate('trainings.sheet.title'),
+    title: translateKey('trainings.sheet.title'),
     subtitle: training.topic,
     body: [
       renderFacts([
-        [translate('trainings.fields.plannedAt'), formatDate(training.plannedAt, 'D MMMM YYYY, HH:mm')],
-        [translate('trainings.fields.durationHours'), formatDuration(training)],
-        [translate('common.unit'), training.unitId && unitNames[training.unitId]],
-        [translate('trainings.fields.location'), training.location],
-        [translate('trainings.fields.trainer'), joinParts(training.trainer, training.provider)],
+        [translateKey('trainings.fields.plannedAt'), formatDate(training.plannedAt, 'D MMMM YYYY, HH:mm')],
+        [translateKey('trainings.fields.durationHours'), formatDuration(training)],
+        [translateKey('common.unit'), training.unitId && unitNames[training.unitId]],
+        [translateKey('trainings.fields.location'), training.location],
+        [translateKey('trainings.fields.trainer'), joinParts(training.trainer, training.provider)],
       ]),
       renderTable(
-        COLUMNS.map((column) => translate(`trainings.sheet.columns.${column}`)),
+        COLUMNS.map((column) => translateKey(`trainings.sheet.columns.${column}`)),
         [...attendeeRows, ...blankRows].map((cells, index) => [index + 1, ...cells, SIGNATURE_SPACE]),
       ),
       renderSignatureLines([
-        { role: translate('trainings.fields.trainer'), name: training.trainer },
-        { role: translate('trainings.certificate.employerSignature') },
+        { role: translateKey('trainings.fields.trainer'), name: training.trainer },
+        { role: translateKey('trainings.certificate.employerSignature') },
       ]),
     ],
   };

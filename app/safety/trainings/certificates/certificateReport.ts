@@ -1,4 +1,4 @@
-import { translate } from '@/locales/i18n';
+import { translateKey } from '@/locales/i18n';
 import { type Attendee, listPersonAttendances } from '@/models/attendances';
 import { findOrganization } from '@/models/organization';
 import type { Training } from '@/models/trainings';
@@ -27,7 +27,7 @@ const STYLE = buildHtml`<style>
 </style>`;
 
 export function getCertificateFileName({ person, certificateNo }: Attendee): string {
-  return translate('trainings.certificate.fileName', { number: certificateNo ?? '', name: person.fullName });
+  return translateKey('trainings.certificate.fileName', { number: certificateNo ?? '', name: person.fullName });
 }
 
 async function listDetails(
@@ -44,20 +44,20 @@ async function listDetails(
     (other) => other.id !== attendee.id && other.present && other.topicId === topicId && other.plannedAt < plannedAt,
   );
   return [
-    [translate('trainings.certificate.trainingDate'), formatDate(plannedAt, DATE_PATTERN)],
-    [translate('trainings.fields.durationHours'), formatDuration(training)],
+    [translateKey('trainings.certificate.trainingDate'), formatDate(plannedAt, DATE_PATTERN)],
+    [translateKey('trainings.fields.durationHours'), formatDuration(training)],
     [
-      translate('trainings.certificate.kind'),
-      translate(isRepeat ? 'trainings.certificate.repeat' : 'trainings.certificate.first'),
+      translateKey('trainings.certificate.kind'),
+      translateKey(isRepeat ? 'trainings.certificate.repeat' : 'trainings.certificate.first'),
     ],
     [
-      translate('trainings.validUntil'),
-      validUntil ? formatDate(validUntil, DATE_PATTERN) : translate('trainings.noExpiry'),
+      translateKey('trainings.validUntil'),
+      validUntil ? formatDate(validUntil, DATE_PATTERN) : translateKey('trainings.noExpiry'),
     ],
-    [translate('trainings.certificate.employer'), employerName],
-    [translate('trainings.certificate.workplace'), joinParts(rootUnit?.name, unit?.name) || employerName],
-    [translate('trainings.fields.provider'), training.provider ?? employerName],
-    [translate('trainings.certificate.fields.certifiedAt'), certifiedAt && formatDate(certifiedAt, DATE_PATTERN)],
+    [translateKey('trainings.certificate.employer'), employerName],
+    [translateKey('trainings.certificate.workplace'), joinParts(rootUnit?.name, unit?.name) || employerName],
+    [translateKey('trainings.fields.provider'), training.provider ?? employerName],
+    [translateKey('trainings.certificate.fields.certifiedAt'), certifiedAt && formatDate(certifiedAt, DATE_PATTERN)],
   ];
 }
 
@@ -72,23 +72,23 @@ export async function buildCertificateReport(
     ([label, value]) => buildHtml`<div><div class="muted">${label}</div><strong>${value}</strong></div>`,
   );
   return {
-    title: translate('trainings.certificate.title'),
-    subtitle: translate('trainings.certificate.number', { number: attendee.certificateNo ?? '' }),
+    title: translateKey('trainings.certificate.title'),
+    subtitle: translateKey('trainings.certificate.number', { number: attendee.certificateNo ?? '' }),
     orientation: 'landscape',
     body: [
       STYLE,
       buildHtml`<div class="holder">
         <div class="name" style="font-size: ${fullName.length > MAX_SHORT_NAME_LENGTH ? 20 : 28}pt">${fullName}</div>
         <div class="muted">${jobTitle}</div>
-        <p>${translate('trainings.certificate.statement')}</p>
+        <p>${translateKey('trainings.certificate.statement')}</p>
         <div class="topic">${training.topic}</div>
       </div>`,
       buildHtml`<div class="details">${details}</div>`,
       contents &&
-        buildHtml`<p class="contents"><strong>${translate('trainings.topics.fields.contents')}</strong><br />${contents}</p>`,
+        buildHtml`<p class="contents"><strong>${translateKey('trainings.topics.fields.contents')}</strong><br />${contents}</p>`,
       renderSignatureLines([
-        { role: translate('trainings.fields.trainer'), name: training.trainer },
-        { role: translate('trainings.certificate.employerSignature') },
+        { role: translateKey('trainings.fields.trainer'), name: training.trainer },
+        { role: translateKey('trainings.certificate.employerSignature') },
       ]),
     ],
   };
