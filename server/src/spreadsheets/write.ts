@@ -1,8 +1,19 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import type { Style, Worksheet } from 'exceljs';
 import type { Request, Response } from 'express';
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import type { Language } from '../api.js';
 
 const DEFAULT_COLUMN_WIDTH = 20;
+const ROWS_PER_EVENT_LOOP_TURN = 20;
+const HEADER_STYLE: Partial<Style> = {
+  font: { bold: true },
+  fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FFE5F1FB' } },
+};
+const DATE_STYLE = { numFmt: 'dd.mm.yyyy' };
+// Keeps a leading `=` from becoming a formula, and an ID a number, when the cell is edited.
+const TEXT_STYLE = { numFmt: '@' };
 
 type CellValue = string | number | Date | null;
 
@@ -17,7 +28,7 @@ export interface WorkbookColumn<Row> {
 export interface Workbook<Row> {
   sheetName: string;
   columns: WorkbookColumn<Row>[];
-  rows: Row[];
+  rows: Iterable<Row> | AsyncIterable<Row>;
 }
 
 export function getRequestedLanguage({ query }: Request, response: Response): Language {
@@ -29,26 +40,34 @@ export function toDateValue(date: string | null | undefined): Date | null {
   return date ? new Date(date) : null;
 }
 
-function createCell(value: CellValue): Cell {
-  if (value instanceof Date) return { value, type: Date, format: 'dd.mm.yyyy' };
-  // The text format keeps a leading `=` from becoming a formula, and an ID a number, when the cell is edited.
-  return typeof value === 'string' ? { value, type: String, format: '@' } : value;
+async function writeRows<Row>(worksheet: Worksheet, { columns, rows }: Workbook<Row>): Promise<void> {
+  worksheet.columns = columns.map(({ title, width = DEFAULT_COLUMN_WIDTH }) => ({ header: title, width }));
+  worksheet.getRow(1).eachCell((cell) => (cell.style = HEADER_STYLE));
+  for await (const row of rows) {
+    const sheetRow = worksheet.addRow(columns.map((column) => column.getValue(row)));
+    sheetRow.eachCell((cell) => {
+      if (typeof cell.value === 'string') cell.style = TEXT_STYLE;
+      else if (cell.value instanceof Date) cell.style = DATE_STYLE;
+    });
+    sheetRow.commit();
+    // Lets compression and other requests run.
+    if (sheetRow.number % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+  }
+  worksheet.commit();
 }
 
-/** Sends a file with one sheet per entry of `sheets`, each with a frozen header row. */
+/** Sends a file with one sheet per entry of `sheets`. Only the compressed bytes accumulate in memory. */
 export async function sendSheets<Row>(response: Response, fileName: string, sheets: Workbook<Row>[]): Promise<void> {
-  const bytes = await writeExcelFile(
-    sheets.map(({ sheetName, columns, rows }) => ({
-      sheet: sheetName,
-      stickyRowsCount: 1,
-      columns: columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => ({ width })),
-      data: [
-        columns.map(({ title }): Cell => ({ value: title, fontWeight: 'bold', backgroundColor: '#e5f1fb' })),
-        ...rows.map((row) => columns.map((column) => createCell(column.getValue(row)))),
-      ],
-    })),
-  ).toBuffer();
-  response.attachment(`${fileName}.xlsx`).send(bytes);
+  // Loaded on first use, because it takes over 20 MB.
+  const { default: excel } = await import('exceljs');
+  const stream = new PassThrough();
+  const bytes = buffer(stream);
+  const writer = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
+  for (const sheet of sheets) {
+    await writeRows(writer.addWorksheet(sheet.sheetName, { views: [{ state: 'frozen', ySplit: 1 }] }), sheet);
+  }
+  await writer.commit();
+  response.attachment(`${fileName}.xlsx`).send(await bytes);
 }
 
 export function sendWorkbook<Row>(response: Response, workbook: Workbook<Row>): Promise<void> {

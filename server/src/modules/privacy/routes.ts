@@ -25,9 +25,7 @@ privacyRouter.get('/deletion-requests/:id/preview', async ({ params, query }, re
 });
 
 privacyRouter.get('/exports/organization', async (_request, response) => {
-  await sendSheets(
-    response,
-    'organization',
-    await exportOrganization(response.locals.runtime, getReadContext(response)),
+  await exportOrganization(response.locals.runtime, getReadContext(response), (sheets) =>
+    sendSheets(response, 'organization', sheets),
   );
 });
