@@ -27,9 +27,10 @@ components:
     Regulations:
       type: object
       description: Figures of Turkish law that prefill forms and advise. Only `riskScales` can block a write.
-      required: [checkedOn, hazardClasses, drillIntervalMonths, accidentNoticeBusinessDays]
+      required: [checkedOn, hazardClasses, inductionHours, drillIntervalMonths, accidentNoticeBusinessDays]
       properties:
         checkedOn: { type: string, description: 'The month in which the figures were last checked, as YYYY-MM.' }
+        inductionHours: { type: integer }
         drillIntervalMonths: { type: integer }
         accidentNoticeBusinessDays: { type: integer, description: The period for notifying SGK of an accident. }
         hazardClasses:

@@ -62,6 +62,7 @@ export const REGULATIONS: Schemas['Regulations'] = {
   trademarkTermYears: 10,
 
   // Law 6331 and its regulations.
+  inductionHours: 2,
   drillIntervalMonths: 12,
   representativeBands: [
     { minEmployeeCount: 2, representativeCount: 1 },

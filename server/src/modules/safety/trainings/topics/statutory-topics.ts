@@ -1,4 +1,5 @@
 import type { Language, Schemas } from '../../../../api.js';
+import { REGULATIONS } from '../../../../regulations.js';
 
 interface StatutoryTopic extends Omit<Schemas['TrainingTopicFields'], 'name'> {
   statutoryKind: Schemas['TrainingTopic']['statutoryKind'];
@@ -32,7 +33,7 @@ export const STATUTORY_TOPICS: StatutoryTopic[] = [
   {
     statutoryKind: 'induction',
     isRequiredForAll: true,
-    durationHours: 2,
+    durationHours: REGULATIONS.inductionHours,
     text: {
       en: { name: 'Induction', contents: 'Hazards of the job, workplace rules, emergency exits, protective equipment' },
       tr: {
