@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { findLastSyncTime } from '@/models/syncQueue';
 import type { Replica } from '@/services/database/replica';
-import { findResponse, type StoredResponse } from '@/services/database/responses';
+import type { StoredResponse } from '@/services/database/responses';
 import { fetchAndStore } from '@/services/sync/pull';
 import { useConnectivity } from './useConnectivity';
 import { type QueryState, useReplicaQuery } from './useReplicaQuery';
 import { useSession } from './useSession';
 
 function findStoredResponse<Body>(replica: Replica, path: string): Promise<StoredResponse<Body> | null> {
-  return findResponse(replica.readTable('responses'), path);
+  return replica.findResponse(path);
 }
 
 /**

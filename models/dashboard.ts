@@ -1,5 +1,4 @@
 import type { Replica } from '@/services/database/replica';
-import { findResponse } from '@/services/database/responses';
 import type { Schemas } from '@/types/api';
 
 export const COMPLIANCE_COUNT_NAMES = [
@@ -14,9 +13,6 @@ export async function findDashboard(
   replica: Replica,
   orgId: string = replica.orgId,
 ): Promise<Schemas['Dashboard'] | null> {
-  const response = await findResponse<Schemas['Dashboard']>(
-    replica.readTable('responses'),
-    `/organizations/${orgId}/dashboard`,
-  );
+  const response = await replica.findResponse<Schemas['Dashboard']>(`/organizations/${orgId}/dashboard`);
   return response?.body ?? null;
 }

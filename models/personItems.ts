@@ -19,7 +19,8 @@ export interface RegisterFilter {
 }
 
 const MAX_SUGGESTION_COUNT = 30;
-const DUE_DATE = sql`coalesce(item.body ->> 'expiresAt', item.body ->> 'replaceBy')`;
+const INDEXED_DUE_DATES = { qualification: sql`item.body ->> 'expiresAt'`, ppeIssue: sql`item.body ->> 'replaceBy'` };
+const DUE_DATE = sql`coalesce(${INDEXED_DUE_DATES.qualification}, ${INDEXED_DUE_DATES.ppeIssue})`;
 const IS_CURRENT = sql`item.body ->> 'isSuperseded' IS NOT 1`;
 
 export function getItemName(item: PersonItem): string {
@@ -66,10 +67,11 @@ export async function listRegisterEntries(
       .split(/\s+/)
       .map((term) => sql`instr(${searchText}, ${term}) > 0`),
   ];
+  // With a third ORDER BY term, SQLite sorts every item instead of reading the due date index.
   const rows = await replica.listRows<{ body: string; syncState: SyncState; personName: string }>(sql`
-    SELECT item.body, item.sync_state AS syncState, person.body ->> 'fullName' AS personName
+    SELECT json(item.body) AS body, item.sync_state AS syncState, person.body ->> 'fullName' AS personName
     FROM ${selectCurrentItems(replica, type)} AND ${join(conditions, ' AND ')}
-    ORDER BY ${DUE_DATE} NULLS LAST, person.sort_key, item.id
+    ORDER BY ${INDEXED_DUE_DATES[type]} NULLS LAST, person.sort_key || char(1) || item.id
     LIMIT ${limit} OFFSET ${offset}`);
   return rows.map(({ body, ...columns }) => ({ ...JSON.parse(body), ...columns }));
 }

@@ -1,11 +1,10 @@
 import type { Replica } from '@/services/database/replica';
-import { findResponse } from '@/services/database/responses';
 import type { Schemas } from '@/types/api';
 import { findOrganization } from './organization';
 
 /** The server's table of legal figures, which is synced with the account. */
 export async function findRegulations(replica: Replica): Promise<Schemas['Regulations'] | null> {
-  return (await findResponse<Schemas['Account']>(replica.readTable('responses'), '/me'))?.body.regulations ?? null;
+  return (await replica.findResponse<Schemas['Account']>('/me'))?.body.regulations ?? null;
 }
 
 /** The figures for a unit's hazard class: its nearest branch's, else the organization's. Null while neither is set. */

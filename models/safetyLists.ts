@@ -23,9 +23,10 @@ export function getSeriesOrder({ dateField }: { dateField: string }): Sql {
 /** SQL condition on a record of the series' type. */
 export function isNewestInSeries<Type extends RecordTypeName>(replica: Replica, series: Series<Type>): Sql {
   const partition = join(series.keyFields.map(getFieldExpression));
+  // The parts have fixed lengths, so this sorts as `getSeriesOrder` does. A window function is several times slower.
+  const sortKey = sql`concat(${getFieldExpression(series.dateField)}, body ->> 'createdAt', id)`;
   return sql`id IN (
-    SELECT first_value(id) OVER (PARTITION BY ${partition} ORDER BY ${getSeriesOrder(series)})
-    FROM ${replica.selectRecords(series.type)})`;
+    SELECT id FROM (SELECT id, max(${sortKey}) FROM ${replica.selectRecords(series.type)} GROUP BY ${partition}))`;
 }
 
 export async function listNewestIds<Type extends RecordTypeName>(

@@ -107,7 +107,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Action' }
           x-search-fields: [description]
-          x-indexed-fields: [status, sourceId, ownerUserId]
+          x-indexed-fields: [sourceId, [ownerUserId, status, dueAt], [module, status, closedAt, dueAt, ownerUserId]]
         actionComment:
           type: array
           items: { $ref: '#/components/schemas/ActionComment' }

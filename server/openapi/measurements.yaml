@@ -34,7 +34,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Measurement' }
           x-search-fields: [kind, notes]
-          x-indexed-fields: [kind, measuredAt]
+          x-indexed-fields: [measuredAt, [kind, unitId, measuredAt, createdAt]]
     MeasurementFields:
       type: object
       required: [kind, value, unit, measuredAt, nextDueAt]

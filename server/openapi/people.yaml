@@ -33,7 +33,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Person' }
           x-search-fields: [fullName, jobTitle]
-          x-indexed-fields: [unitId, status]
+          x-indexed-fields: [status, [unitId, status]]
         personIdentity:
           type: array
           items: { $ref: '#/components/schemas/PersonIdentity' }

@@ -47,7 +47,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/PpeIssue' }
           x-search-fields: [item]
-          x-indexed-fields: [personId]
+          x-indexed-fields: [personId, replaceBy]
     PpeItemFields:
       type: object
       required: [item, issuedAt]

@@ -32,7 +32,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Qualification' }
           x-search-fields: [kind, number]
-          x-indexed-fields: [personId]
+          x-indexed-fields: [personId, expiresAt]
     QualificationFields:
       type: object
       required: [personId, kind]

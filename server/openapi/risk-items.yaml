@@ -33,7 +33,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/RiskItem' }
           x-search-fields: [hazard, controls]
-          x-indexed-fields: [analysisId, originId]
+          x-indexed-fields: [[analysisId, level, score], [originId, isActionRequired]]
     Regulations:
       required: [riskScales]
       properties:

@@ -58,7 +58,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Task' }
           x-search-fields: [title, notes]
-          x-indexed-fields: [dueAt, status, linkId]
+          x-indexed-fields: [dueAt, linkId, [status, dueAt, assigneeId], [status, completedAt]]
     TaskFields:
       type: object
       required: [title, assigneeId, dueAt]

@@ -15,7 +15,8 @@ interface SchemaNode {
 interface ReplicaHints {
   type: string;
   'x-search-fields'?: string[];
-  'x-indexed-fields'?: string[];
+  /** A nested list is one index over several fields. */
+  'x-indexed-fields'?: (string | string[])[];
 }
 
 const SCHEMA_PREFIX = '#/components/schemas/';

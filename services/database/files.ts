@@ -29,7 +29,7 @@ export async function listUnreferencedFileRows(reader: Reader): Promise<FileRow[
   const files = await reader.listRows<FileRow>(SELECT_FILES);
   if (files.length === 0) return [];
   const referrers = await reader.listRows(sql`
-    SELECT body FROM records WHERE instr(body, '/files/') > 0
+    SELECT json(body) FROM records WHERE instr(body, CAST('/files/' AS BLOB)) > 0
     UNION ALL SELECT request FROM write_queue
     UNION ALL SELECT draft FROM drafts`);
   const referencedUrls = new Set(listFileUrls(referrers));

@@ -13,7 +13,8 @@ const MIGRATIONS = [
     is_stale INTEGER NOT NULL DEFAULT 0,
     sort_key TEXT NOT NULL,
     search_text TEXT NOT NULL,
-    body TEXT NOT NULL,
+    -- JSONB, which ->> reads without parsing. Select the whole record as json(body).
+    body BLOB NOT NULL,
     PRIMARY KEY (org_id, type, id)
   );
   CREATE INDEX records_by_sort_key ON records (org_id, type, sort_key);
@@ -68,19 +69,23 @@ const MIGRATIONS = [
   `,
 ];
 
-/** Partial indexes, so a query uses one only if it names the type as a literal. */
+/** A partial index, so a query uses it only if it names the type as a literal. */
+function buildFieldIndexStatement(type: string, fields: string[]): string {
+  const columns = fields.map((field) => `body ->> '${field}'`).join(', ');
+  return `CREATE INDEX IF NOT EXISTS ${type}_by_${fields.join('_')} ON records (org_id, type, ${columns}) WHERE type = '${type}';`;
+}
+
 function listFieldIndexStatements(): string[] {
   return Object.entries(REPLICA_HINTS).flatMap(([type, hints]) =>
-    (hints['x-indexed-fields'] ?? []).map(
-      (field) =>
-        `CREATE INDEX IF NOT EXISTS ${type}_by_${field} ON records (org_id, type, body ->> '${field}') WHERE type = '${type}';`,
-    ),
+    (hints['x-indexed-fields'] ?? []).map((fields) => buildFieldIndexStatement(type, [fields].flat())),
   );
 }
 
 export async function migrateDatabase(connection: SqliteConnection): Promise<void> {
   // FULL makes a commit survive power loss. secure_delete overwrites removed personal data.
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
+  // 16 MB. A feed page changes more index pages than the default of 2 MB holds.
+  await connection.execAsync('PRAGMA cache_size = -16000');
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {

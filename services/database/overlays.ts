@@ -108,7 +108,7 @@ export async function addOverlays(
     FROM json_each(${overlays}) ORDER BY key`);
   await transaction.execute(sql`
     INSERT OR IGNORE INTO server_copies (org_id, type, id, is_stale, body)
-    SELECT org_id, type, id, coalesce(is_stale, 0), body
+    SELECT org_id, type, id, coalesce(is_stale, 0), json(body)
     FROM overlays LEFT JOIN records USING (org_id, type, id) WHERE write_position = ${writePosition}`);
   await rebuildOverlaidRecords(transaction, await listOverlaidKeys(transaction, writePosition));
 }
@@ -133,7 +133,7 @@ export async function reapplyOverlays(
   if (recordSet.ids.length === 0) return;
   await transaction.execute(sql`
     UPDATE server_copies SET is_stale = 0,
-      body = (SELECT body FROM records WHERE org_id = ${orgId} AND type = ${type} AND id = server_copies.id)
+      body = (SELECT json(body) FROM records WHERE org_id = ${orgId} AND type = ${type} AND id = server_copies.id)
     WHERE ${isInSet(recordSet)}`);
   await rebuildRecords(transaction, recordSet);
 }

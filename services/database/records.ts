@@ -21,7 +21,8 @@ export async function upsertRecords(
   // One statement per page: every call crosses to native code. WHERE true tells the parser that ON starts the upsert.
   await transaction.execute(sql`
     INSERT INTO records (org_id, type, sync_state, id, sort_key, search_text, body)
-    SELECT ${orgId}, ${type}, ${syncState}, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(${rows}) WHERE true
+    SELECT ${orgId}, ${type}, ${syncState}, value ->> 0, value ->> 1, value ->> 2, jsonb_extract(value, '$[3]')
+    FROM json_each(${rows}) WHERE true
     ON CONFLICT DO UPDATE SET sync_state = excluded.sync_state, is_stale = 0, sort_key = excluded.sort_key,
       search_text = excluded.search_text, body = excluded.body`);
   transaction.markChanged(type);

@@ -3,6 +3,7 @@ import { REPLICA_HINTS } from '@/services/api/schemas';
 import type { LocalRecord, RecordTypeName, SyncState } from '@/types/api';
 import { foldText } from '@/utils/text';
 import type { Reader } from './database';
+import { findResponse, type StoredResponse } from './responses';
 
 export interface Page {
   limit: number;
@@ -38,12 +39,18 @@ export class Replica {
   ) {}
 
   /** The reader for a table other than `records`. */
-  readTable(table: 'write_queue' | 'drafts' | 'responses' | 'feed_states'): Reader {
+  readTable(table: 'write_queue' | 'drafts' | 'feed_states'): Reader {
     this.topics.add(table);
     return this.reader;
   }
 
-  /** A subquery over the type's rows, for joins and aggregates. Columns: id, body, sync_state, sort_key, search_text. */
+  findResponse<Body>(path: string): Promise<StoredResponse<Body> | null> {
+    // Storing a response marks its path as changed, and deleting responses marks the table.
+    this.topics.add(path).add('responses');
+    return findResponse(this.reader, path);
+  }
+
+  /** A subquery over the type's rows, for joins and aggregates. Columns: id, body (JSONB), sync_state, sort_key, search_text. */
   selectRecords(type: RecordTypeName): Sql {
     this.topics.add(type);
     // A literal, so that SQLite can use the type's partial indexes.
@@ -65,10 +72,10 @@ export class Replica {
 
   async listRecords<Type extends RecordTypeName>(type: Type, query: RecordQuery = {}): Promise<LocalRecord<Type>[]> {
     const { orderBy = sql`sort_key`, page } = query;
-    const rows = await this.listRows<{ body: string; syncState: SyncState }>(sql`
-      SELECT body, sync_state AS syncState FROM ${this.filterRecords(type, query)}
+    const rows = await this.listRows<{ json: string; syncState: SyncState }>(sql`
+      SELECT json(body) AS json, sync_state AS syncState FROM ${this.filterRecords(type, query)}
       ORDER BY ${orderBy} ${page ? sql`LIMIT ${page.limit} OFFSET ${page.offset}` : empty}`);
-    return rows.map(({ body, syncState }) => ({ ...JSON.parse(body), syncState }));
+    return rows.map(({ json, syncState }) => ({ ...JSON.parse(json), syncState }));
   }
 
   async findRecord<Type extends RecordTypeName>(
@@ -100,7 +107,7 @@ export class Replica {
   /** Resolves ids whose record type is unknown. */
   async listRecordsOfAnyType(ids: string[]): Promise<{ type: string; id: string; body: Record<string, unknown> }[]> {
     const rows = await this.listRows<{ type: string; id: string; body: string }>(sql`
-      SELECT type, id, body FROM records
+      SELECT type, id, json(body) AS body FROM records
       WHERE org_id = ${this.orgId} AND ${isOneOf(sql`type`, Object.keys(REPLICA_HINTS))} AND ${isOneOf(sql`id`, ids)}
       ORDER BY type`);
     rows.forEach(({ type }) => this.topics.add(type));
@@ -109,7 +116,8 @@ export class Replica {
 
   private filterRecords(type: RecordTypeName, { where = sql`true`, search = '' }: RecordFilter): Sql {
     const terms = foldText(search).split(/\s+/).filter(Boolean);
-    const conditions = [sql`(${where})`, ...terms.map((term) => sql`instr(search_text, ${term}) > 0`)];
+    // SQLite tests conditions in this order, and a term costs less than a JSON field.
+    const conditions = [...terms.map((term) => sql`instr(search_text, ${term}) > 0`), sql`(${where})`];
     return sql`${this.selectRecords(type)} AS record WHERE ${join(conditions, ' AND ')}`;
   }
 }

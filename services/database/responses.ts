@@ -18,7 +18,7 @@ export function storeResponse(database: Database, path: string, body: unknown, n
   return database.runTransaction(async (transaction) => {
     await transaction.execute(sql`
       INSERT OR REPLACE INTO responses (path, body, fetched_at) VALUES (${path}, ${JSON.stringify(body)}, ${now.toISOString()})`);
-    transaction.markChanged('responses');
+    transaction.markChanged(path);
   });
 }
 

@@ -72,7 +72,7 @@ async function listOrganizationReminders(replica: Replica, now: Date): Promise<S
     WHERE task.id = deadline.body ->> 'linkId' AND task.body ->> 'completedAt' IS NULL
       AND task.body ->> 'dueAt' = deadline.body ->> 'dueAt')`;
   const rows = await replica.listRows<{ deadline: string; reminder: string }>(sql`
-    SELECT deadline.body AS deadline, reminder.value AS reminder
+    SELECT json(deadline.body) AS deadline, reminder.value AS reminder
     FROM ${replica.selectRecords('deadline')} AS deadline, json_each(deadline.body, '$.reminders') AS reminder
     WHERE deadline.body ->> 'dueDate' >= date(${now.toISOString()})
       AND reminder.value ->> 'remindAt' > ${now.toISOString()} AND (${isCurrent})

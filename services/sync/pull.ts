@@ -1,6 +1,6 @@
 import { applyFeedPage, clearReplica, findFeedState, listFeedStates } from '@/services/database/feed';
 import { deleteOtherPortfolioEntries } from '@/services/database/portfolio';
-import { storeResponse } from '@/services/database/responses';
+import { findResponse, storeResponse } from '@/services/database/responses';
 import { deleteWrite, listAcknowledgedWrites } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { SyncContext } from './context';
@@ -14,6 +14,15 @@ export async function fetchAndStore<Body>({ api, database, getNow }: PullContext
   const body = await api.request<Body>({ url: path });
   await storeResponse(database, path, body, getNow());
   return body;
+}
+
+/** Stores the dashboard only if its figures changed, because several lists read its ids and would query again. */
+export async function pullDashboard({ api, database, getNow }: PullContext, orgId: string): Promise<void> {
+  const path = `/organizations/${orgId}/dashboard`;
+  const dashboard = await api.request<Schemas['Dashboard']>({ url: path });
+  const stored = await findResponse<Schemas['Dashboard']>(database, path);
+  if (JSON.stringify({ ...stored?.body, calculatedAt: dashboard.calculatedAt }) === JSON.stringify(dashboard)) return;
+  await storeResponse(database, path, dashboard, getNow());
 }
 
 /** Fetches and stores the organization's next feed page. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/types/api';
 import type { SyncContext } from './context';
-import { clearOtherReplicas, fetchAndStore, pullPage } from './pull';
+import { clearOtherReplicas, fetchAndStore, pullDashboard, pullPage } from './pull';
 import { pushWrites } from './push';
 import { RetryingTask } from './retryingTask';
 
@@ -28,6 +28,7 @@ export class SyncEngine {
     (pullError) => this.status.setState({ pullError }),
   );
   private staleOrgIds = new Set<string>();
+  private staleDashboardOrgIds = new Set<string>();
   private isAccountStale = false;
   private hasRemovedRecords = true;
 
@@ -78,12 +79,20 @@ export class SyncEngine {
       const account = await fetchAndStore<Schemas['Account']>(this.context, '/me');
       const orgIds = account.memberships.map((membership) => membership.orgId);
       this.staleOrgIds = new Set(orgIds);
+      // A due date can pass without any change in the feed.
+      this.staleDashboardOrgIds = new Set(orgIds);
       this.onAccount(account);
       await clearOtherReplicas(this.context, orgIds);
     } catch (error) {
       this.isAccountStale = true;
       throw error;
     }
+  }
+
+  private async refreshDashboard(orgId: string): Promise<void> {
+    if (!this.staleDashboardOrgIds.has(orgId)) return;
+    await pullDashboard(this.context, orgId);
+    this.staleDashboardOrgIds.delete(orgId);
   }
 
   private async pullNextPage(orgId: string): Promise<void> {
@@ -94,8 +103,10 @@ export class SyncEngine {
       if (page.isReset || page.records.organization) this.isAccountStale = true;
       if (page.isReset || page.records.erasure || Object.keys(page.removedIds).length > 0)
         this.hasRemovedRecords = true;
+      if (page.isReset || Object.keys({ ...page.records, ...page.removedIds }).length > 0)
+        this.staleDashboardOrgIds.add(orgId);
       if (page.hasNextPage) this.staleOrgIds.add(orgId);
-      else await fetchAndStore(this.context, `/organizations/${orgId}/dashboard`);
+      else await this.refreshDashboard(orgId);
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) this.isAccountStale = true;
       this.staleOrgIds.add(orgId);
