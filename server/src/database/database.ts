@@ -36,7 +36,7 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
     // Statements that a transaction starts together share one round trip.
     pipeline: true,
     // The default of 4 assumes a spinning disk, and makes a lookup scan a table of a few hundred rows.
-    options: '-c random_page_cost=1.1',
+    onConnect: (client) => client.query('SET random_page_cost = 1.1'),
   });
   // Without these listeners a dropped connection is an uncaught exception.
   pool.on('error', (error) => logger.warn({ error }, 'Idle database connection failed'));

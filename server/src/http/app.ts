@@ -1,22 +1,16 @@
 import compression from 'compression';
-import express, { type Express, type RequestHandler, Router } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import { middleware as createValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { pingDatabase } from '../database/queries.js';
 import type { Runtime } from '../runtime.js';
+import { feedRouter } from '../sync/feed/routes.js';
 import { requireMembership, requireSession } from './authentication.js';
 import { handleError } from './error-handler.js';
 import { API_SPECIFICATION_PATH } from './specification.js';
 
 const MAX_FILE_BYTE_COUNT = 25 * 1024 * 1024;
-
-/** Express spends one turn of the event loop on each router that has no matching route. */
-function mergeRouters(routers: Router[]): Router {
-  const merged = Router();
-  merged.stack = routers.flatMap((router) => router.stack);
-  return merged;
-}
 
 export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): Express {
   const app = express();
@@ -65,8 +59,9 @@ export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): E
     await pingDatabase(runtime.database);
     response.json({ status: 'ok' });
   });
-  app.use('/organizations/:orgId', mergeRouters(runtime.registry.organizationRouters));
-  app.use(mergeRouters(runtime.registry.accountRouters));
+  // Each router without a matching route costs a turn of the event loop, so the most frequent request comes first.
+  app.use('/organizations/:orgId', feedRouter, runtime.registry.organizationRouters);
+  app.use(runtime.registry.accountRouters);
   app.use(handleError);
   return app;
 }

@@ -4,6 +4,7 @@ import { listMemberRowsOfUser } from '../access/queries.js';
 import type { Session, SessionWithMember } from '../modules/accounts/sessions/queries.js';
 import { findSession } from '../modules/accounts/sessions/service.js';
 import type { Runtime } from '../runtime.js';
+import type { FeedHead } from '../sync/feed/queries.js';
 import type { SocketIdentity } from '../sync/realtime.js';
 import { NotFoundError, UnauthorizedError } from './errors.js';
 
@@ -14,6 +15,8 @@ declare module 'express-serve-static-core' {
     session: Session;
     /** Set on every route under /organizations/{orgId}. */
     member: Member;
+    /** Set with `member`. */
+    feedHead: FeedHead;
   }
 }
 
@@ -33,10 +36,11 @@ export async function requireMembership(
   next: NextFunction,
 ): Promise<void> {
   const { runtime } = response.locals;
-  const { memberRow, ...session } = await getSession(request, runtime, request.params.orgId);
+  const { memberRow, feedHead, ...session } = await getSession(request, runtime, request.params.orgId);
   if (!memberRow) throw new NotFoundError('organization', request.params.orgId);
   response.locals.session = session;
   response.locals.member = addPermissions(runtime.registry, memberRow);
+  response.locals.feedHead = feedHead;
   next();
 }
 

@@ -1,4 +1,3 @@
-import { feedRouter } from '../sync/feed/routes.js';
 import { accountRouter } from './accounts/account/routes.js';
 import { sessionRouter } from './accounts/sessions/routes.js';
 import { signInRouter } from './accounts/sign-in/routes.js';
@@ -8,5 +7,5 @@ import type { ModuleManifest } from './manifest.js';
 
 export const coreManifest: ModuleManifest = {
   accountRouters: [signInRouter, accountRouter, sessionRouter],
-  organizationRouters: [feedRouter, dashboardRouter, fileRouter],
+  organizationRouters: [dashboardRouter, fileRouter],
 };

@@ -1,5 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
-import type { Database } from '../../database/database.js';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { ReadContext } from '../context.js';
 import type { RecordType } from '../record-type.js';
 
@@ -27,11 +26,11 @@ interface SerializedChanges {
   removedIdsJson: string | null;
 }
 
-export function getFeedHead(database: Database, orgId: string): Promise<FeedHead> {
-  return database.getRow(sql`
+export function selectFeedHead(orgId: string | null): Sql {
+  return sql`
     SELECT restore_epoch AS "restoreEpoch",
       coalesce((SELECT max(change_seq) FROM changes WHERE org_id = ${orgId}), 0) AS "lastSequence"
-    FROM installation`);
+    FROM installation`;
 }
 
 /** Summarizes, by record type, the first `limit` changes after sequence number `after`. */

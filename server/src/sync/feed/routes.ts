@@ -8,7 +8,8 @@ export const feedRouter = Router();
 
 feedRouter.get('/changes', async (request, response) => {
   const { cursor, limit, types } = request.query;
-  const page = await readFeedPage(response.locals.runtime.pool, getReadContext(response), {
+  const { runtime, feedHead } = response.locals;
+  const page = await readFeedPage(runtime.pool, getReadContext(response), feedHead, {
     cursor: cursor?.toString(),
     limit: Number(limit ?? DEFAULT_PAGE_SIZE),
     typeNames: types?.toString().split(','),

@@ -3,7 +3,7 @@ import { runTransaction } from '../../database/queries.js';
 import { ValidationError } from '../../http/errors.js';
 import type { ReadContext } from '../context.js';
 import { calculateAccessHash, type Cursor, formatCursor, parseCursor } from './cursor.js';
-import { getFeedHead, listChangeGroups, listLinkTypeNames, serializeChanges } from './queries.js';
+import { type FeedHead, listChangeGroups, listLinkTypeNames, serializeChanges } from './queries.js';
 
 interface FeedRequest {
   cursor?: string;
@@ -45,13 +45,17 @@ async function readPageContent(
 }
 
 /** Resolves to a FeedPage as JSON text. PostgreSQL serializes the records, and Node never parses them. */
-export async function readFeedPage(pool: Pool, context: ReadContext, request: FeedRequest): Promise<string> {
+export async function readFeedPage(
+  pool: Pool,
+  context: ReadContext,
+  head: FeedHead,
+  request: FeedRequest,
+): Promise<string> {
   const unknownType = request.typeNames?.find((name) => !context.registry.recordTypes.has(name));
   if (unknownType)
     throw new ValidationError({ field: 'types', code: 'invalid', message: `${unknownType} is not a record type` });
 
   const received = request.cursor ? parseCursor(request.cursor) : undefined;
-  const head = await getFeedHead(context.database, context.member.orgId);
   const accessHash = calculateAccessHash(context.member, head.restoreEpoch, request.typeNames);
   // A cursor beyond the last change comes from a database that was since restored.
   const isCurrent = received?.accessHash === accessHash && received.sequence <= head.lastSequence;

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { type MemberRow, SELECT_MEMBERS } from '../../../access/queries.js';
 import type { Schemas } from '../../../api.js';
 import type { Database } from '../../../database/database.js';
+import { type FeedHead, selectFeedHead } from '../../../sync/feed/queries.js';
 
 export interface Session {
   id: string;
@@ -11,9 +12,11 @@ export interface Session {
   lastUsedAt: string;
 }
 
+/** With what a request under an organization reads first, so that a pull with no changes is one query. */
 export interface SessionWithMember extends Session {
   /** The user's active membership in the requested organization. */
   memberRow: MemberRow | null;
+  feedHead: FeedHead;
 }
 
 interface NewSession extends Pick<Session, 'userId' | 'method'> {
@@ -39,7 +42,8 @@ export function findUnexpiredSession(
   return database.findRow(sql`
     SELECT id, user_id AS "userId", method, created_at AS "createdAt", last_used_at AS "lastUsedAt",
       (SELECT row_to_json(member) FROM (${SELECT_MEMBERS} WHERE org_id = ${orgId} AND user_id = sessions.user_id) AS member)
-        AS "memberRow"
+        AS "memberRow",
+      (SELECT row_to_json(head) FROM (${selectFeedHead(orgId)}) AS head) AS "feedHead"
     FROM sessions WHERE token_hash = ${tokenHash} AND expires_at > ${now}`);
 }
 
