@@ -53,19 +53,25 @@ async function countByExpiryState(replica: Replica, items: Sql, today: string): 
   return counts;
 }
 
+/** Leaves out the job title, so that "forklift" finds the licences and not every item of a forklift operator. */
+function matchesTerm(replica: Replica, term: string): Sql {
+  return sql`(instr(item.search_text, ${term}) > 0 OR item.body ->> 'personId' IN (
+    SELECT id FROM ${replica.selectRecords('person')}
+    WHERE instr(search_text, ${term}) BETWEEN 1 AND length(body ->> 'fullName')))`;
+}
+
 /** The current items of all employees, those that are due first at the top. */
 export async function listRegisterEntries(
   replica: Replica,
   { type, state, search, today }: RegisterFilter,
   { limit, offset }: Page,
 ): Promise<RegisterEntry[]> {
-  // Leaves out the job title, so that "forklift" finds the licences and not every item of a forklift operator.
-  const searchText = sql`item.search_text || ' ' || substr(person.search_text, 1, length(person.body ->> 'fullName'))`;
   const conditions = [
     state === 'all' ? sql`true` : sql`${selectExpiryState(today)} = ${state}`,
     ...foldText(search)
       .split(/\s+/)
-      .map((term) => sql`instr(${searchText}, ${term}) > 0`),
+      .filter(Boolean)
+      .map((term) => matchesTerm(replica, term)),
   ];
   // With a third ORDER BY term, SQLite sorts every item instead of reading the due date index.
   const rows = await replica.listRows<{ body: string; syncState: SyncState; personName: string }>(sql`
