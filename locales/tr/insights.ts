@@ -18,7 +18,7 @@ export const insights: typeof english = {
   nearMissCount_one: '{{count}} ramak kala',
   nearMissCount_other: '{{count, number}} ramak kala',
   score: {
-    title: 'Uyum puanının seyri',
+    title: 'Uygunluk puanının seyri',
     up: '{{points}} puan arttı',
     down: '{{points}} puan düştü',
     firstDay: 'Puan günde bir kez kaydedilir. Grafik için iki gün gerekir.',
