@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { findLastSyncTime } from '@/models/syncQueue';
 import type { Replica } from '@/services/database/replica';
@@ -12,18 +13,19 @@ function findStoredResponse<Body>(replica: Replica, path: string): Promise<Store
 }
 
 /**
- * Reads a result that the server calculates. The stored response shows at once and offline; it is fetched again on
- * mount, on reconnect, and after each sync of the open organization.
+ * Reads a result that the server calculates. The stored response shows at once and offline; it is fetched again when
+ * the screen gains focus and, while it has focus, on reconnect and after each sync of the open organization.
  */
 export function useServerQuery<Body>(path: string): QueryState<StoredResponse<Body>> {
   const { workspace } = useSession();
   const { isOnline } = useConnectivity();
+  const isFocused = useIsFocused();
   const stored = useReplicaQuery(findStoredResponse<Body>, path);
   const syncedAt = useReplicaQuery(findLastSyncTime).data;
   const { error, refetch } = useQuery({
     queryKey: ['server', path, syncedAt, isOnline],
     queryFn: () => fetchAndStore<Body>(workspace, path),
-    enabled: syncedAt !== undefined,
+    enabled: isFocused && syncedAt !== undefined,
     staleTime: 0,
     gcTime: 0,
   });
