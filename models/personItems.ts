@@ -1,7 +1,7 @@
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Page, Replica } from '@/services/database/replica';
 import type { LocalRecord, SyncState } from '@/types/api';
-import { foldText } from '@/utils/text';
+import { splitSearchTerms } from '@/utils/text';
 import { type ExpiryState, getWarningLimit } from './expiry';
 import { isEmployed } from './people';
 
@@ -68,10 +68,7 @@ export async function listRegisterEntries(
 ): Promise<RegisterEntry[]> {
   const conditions = [
     state === 'all' ? sql`true` : sql`${selectExpiryState(today)} = ${state}`,
-    ...foldText(search)
-      .split(/\s+/)
-      .filter(Boolean)
-      .map((term) => matchesTerm(replica, term)),
+    ...splitSearchTerms(search).map((term) => matchesTerm(replica, term)),
   ];
   // With a third ORDER BY term, SQLite sorts every item instead of reading the due date index.
   const rows = await replica.listRows<{ body: string; syncState: SyncState; personName: string }>(sql`

@@ -3,7 +3,7 @@ import { translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
-import { foldText } from '@/utils/text';
+import { splitSearchTerms } from '@/utils/text';
 import { isEmployed, type Person } from './people';
 import { matchesSearch } from './safetyLists';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
@@ -45,7 +45,7 @@ export async function listDutyHolders(
 ): Promise<DutyHolder[]> {
   const holderIds = sql`SELECT body ->> 'personId' FROM ${replica.selectRecords('responsibility')}`;
   const conditions = [sql`id IN (${holderIds} WHERE ${view} IN ('all', body ->> 'kind'))`];
-  for (const term of foldText(search).split(/\s+/).filter(Boolean)) {
+  for (const term of splitSearchTerms(search)) {
     const isMatchingDuty = matchesSearch(replica, term, DUTY_KINDS, (kind) => getDutyName({ kind, duty: '' }));
     conditions.push(sql`(instr(search_text, ${term}) > 0 OR id IN (${holderIds} WHERE ${isMatchingDuty}))`);
   }

@@ -1,7 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { isOneOf, type Replica } from '@/services/database/replica';
 import type { ApiRecord, LocalRecord, RecordTypeName } from '@/types/api';
-import { foldText } from '@/utils/text';
+import { foldText, splitSearchTerms } from '@/utils/text';
 
 const MAX_SERIES_LENGTH = 24;
 
@@ -61,7 +61,7 @@ export function matchesSearch<Kind extends string>(
   kinds: readonly Kind[],
   getKindLabel: (kind: Kind) => string,
 ): Sql {
-  const terms = foldText(search).split(/\s+/).filter(Boolean);
+  const terms = splitSearchTerms(search);
   const conditions = terms.map((term) => {
     const matchingKinds = kinds.filter((kind) => foldText(getKindLabel(kind)).includes(term));
     return sql`(instr(search_text, ${term}) > 0 OR ${isOneOf(sql`body ->> 'kind'`, matchingKinds)}

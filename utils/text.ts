@@ -22,6 +22,10 @@ export function foldText(text: string): string {
   return toTurkishLowerCase(text).replace(/[çğıöşüâîû]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
+export function splitSearchTerms(search: string): string[] {
+  return foldText(search).split(/\s+/).filter(Boolean);
+}
+
 /** A key whose binary order is the Turkish alphabetical order of `text`. */
 export function toSortKey(text: string): string {
   return toTurkishLowerCase(text.slice(0, MAX_SORT_KEY_LENGTH)).replace(/[a-zçğıöşüâîû]/g, (letter) => {

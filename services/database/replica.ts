@@ -1,7 +1,7 @@
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { REPLICA_HINTS } from '@/services/api/schemas';
 import type { LocalRecord, RecordTypeName, SyncState } from '@/types/api';
-import { foldText } from '@/utils/text';
+import { splitSearchTerms } from '@/utils/text';
 import type { Reader } from './database';
 import { findResponse, type StoredResponse } from './responses';
 
@@ -115,7 +115,7 @@ export class Replica {
   }
 
   private filterRecords(type: RecordTypeName, { where = sql`true`, search = '' }: RecordFilter): Sql {
-    const terms = foldText(search).split(/\s+/).filter(Boolean);
+    const terms = splitSearchTerms(search);
     // SQLite tests conditions in this order, and a term costs less than a JSON field.
     const conditions = [...terms.map((term) => sql`instr(search_text, ${term}) > 0`), sql`(${where})`];
     return sql`${this.selectRecords(type)} AS record WHERE ${join(conditions, ' AND ')}`;

@@ -1,6 +1,6 @@
 /** Node 20 lacks Map.groupBy. */
-export function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
+export function groupItems<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api.js';
+import { groupItems } from '../../utils/collections.js';
 import type { ClosedAction, IncidentFacts } from './queries.js';
 
 const CLOSING_TIME_RANGES = [
@@ -26,13 +27,7 @@ export function groupIncidentsByMonth(
 }
 
 export function groupIncidentsByUnit(incidents: IncidentFacts[]): Schemas['IncidentInsights']['byUnit'] {
-  const incidentsByUnit = new Map<string | null, IncidentFacts[]>();
-  for (const incident of incidents) {
-    const unitIncidents = incidentsByUnit.get(incident.unitId) ?? [];
-    unitIncidents.push(incident);
-    incidentsByUnit.set(incident.unitId, unitIncidents);
-  }
-  return [...incidentsByUnit]
+  return [...groupItems(incidents, (incident) => incident.unitId)]
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([unitId, unitIncidents]) => ({ unitId, ...splitIdsByType(unitIncidents) }));
 }
