@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import type { RequestHandler } from 'express';
 import type { Runner } from 'graphile-worker';
 import { createHttpApp } from './http/app.js';
 import { authenticateSocket } from './http/authentication.js';
+import { createHttpServer } from './http/create-server.js';
 import { startJobRunner } from './jobs/runner.js';
 import { closeRuntime, createRuntime, type Dependencies, type Runtime } from './runtime.js';
 
@@ -21,7 +21,7 @@ export interface Server {
 /** `middleware` runs ahead of the API's routes. */
 export function createServer(dependencies: Dependencies, middleware: RequestHandler[] = []): Server {
   const runtime = createRuntime(dependencies);
-  const httpServer = http.createServer(createHttpApp(runtime, middleware));
+  const httpServer = createHttpServer(createHttpApp(runtime, middleware));
   runtime.realtime.attach(httpServer, (token) => authenticateSocket(runtime, token));
   let jobRunner: Runner | undefined;
 
