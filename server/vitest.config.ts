@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
+    globalSetup: ['test/support/template-database.ts'],
     setupFiles: ['test/support/setup.ts'],
     // Each file has its own database and server, so a worker can reuse its loaded modules.
     isolate: false,

@@ -8,6 +8,10 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.toString();
 }
 
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 /** Runs `callback` on the maintenance database of the server that `databaseUrl` names. */
 async function useMaintenanceClient(
   databaseUrl: string,
@@ -19,17 +23,18 @@ async function useMaintenanceClient(
   });
   await client.connect();
   try {
-    await callback(client, decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+    await callback(client, getDatabaseName(databaseUrl));
   } finally {
     await client.end();
   }
 }
 
-export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export function createDatabaseIfMissing(databaseUrl: string, templateName = 'template0'): Promise<void> {
   return useMaintenanceClient(databaseUrl, async (client, databaseName) => {
     const { rowCount } = await client.query('SELECT 1 FROM pg_database WHERE datname = $1', [databaseName]);
-    if (rowCount === 0)
-      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`);
+    if (rowCount !== 0) return;
+    const [name, template] = [databaseName, templateName].map(pg.escapeIdentifier);
+    await client.query(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE ${template}`);
   });
 }
 

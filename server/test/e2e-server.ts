@@ -45,10 +45,10 @@ testRouter.post('/test/jobs/:name', express.json(), async (request, response) =>
   response.json({});
 });
 
-const server = await createScratchServer({ mailer }, Number(process.env.PORT), [
-  testRouter,
-  express.static('../dev/dist'),
-]);
+const server = await createScratchServer(
+  { mailer },
+  { port: Number(process.env.PORT), middleware: [testRouter, express.static('../dev/dist')] },
+);
 await seedDemoData(server.runtime);
 // A parent process that passed port 0 learns the bound one.
 await serveUntilSignal(server, (port) => process.send?.(port));

@@ -1,27 +1,30 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { RequestHandler } from 'express';
-import { createDatabaseIfMissing, DEV_DATABASE_URL, dropDatabase, replaceDatabaseName } from '../../dev/database.js';
+import { dropDatabase } from '../../dev/database.js';
 import { createDevDependencies } from '../../dev/dependencies.js';
-import { migrateDatabase } from '../../src/database/migrations.js';
 import type { Dependencies } from '../../src/runtime.js';
 import { createServer, type Server } from '../../src/server.js';
+import { createScratchDatabase } from './scratch-database.js';
+
+interface ScratchServerOptions {
+  /** By default a free port. */
+  port?: number;
+  middleware?: RequestHandler[];
+  templateDatabaseUrl?: string;
+}
 
 export interface ScratchServer extends Server {
   fileStorageDirectory: string;
 }
 
-/** A server on a new database and file directory, both of which `close` deletes. Port 0 takes a free port. */
+/** A server on a new database and file directory, both of which `close` deletes. */
 export async function createScratchServer(
   overrides: Partial<Dependencies>,
-  port = 0,
-  middleware: RequestHandler[] = [],
+  { port = 0, middleware, templateDatabaseUrl }: ScratchServerOptions = {},
 ): Promise<ScratchServer> {
-  const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, `baret_test_${randomBytes(6).toString('hex')}`);
-  await createDatabaseIfMissing(databaseUrl);
-  await migrateDatabase(databaseUrl);
+  const databaseUrl = await createScratchDatabase(templateDatabaseUrl);
   const fileStorageDirectory = await mkdtemp(path.join(tmpdir(), 'baret-files-'));
 
   const dependencies = createDevDependencies({ databaseUrl, host: '127.0.0.1', port, fileStorageDirectory });

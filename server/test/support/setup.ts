@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { clock, getTestServer, logLines, mailer, startTestServer } from './test-server.js';
 
 const PINO_ERROR_LEVEL = 50;
@@ -12,7 +12,7 @@ function resetFakes(): void {
 beforeAll(async () => {
   // The files of one worker share the fakes, and a file's own beforeAll hooks run before any beforeEach.
   resetFakes();
-  await startTestServer();
+  await startTestServer(inject('templateDatabaseUrl'));
 });
 afterAll(() => getTestServer().close());
 

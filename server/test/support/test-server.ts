@@ -12,9 +12,9 @@ export const logLines: string[] = [];
 
 let current: (ScratchServer & { url: string }) | undefined;
 
-export async function startTestServer(): Promise<void> {
+export async function startTestServer(templateDatabaseUrl: string): Promise<void> {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const server = await createScratchServer({ clock, mailer, logger });
+  const server = await createScratchServer({ clock, mailer, logger }, { templateDatabaseUrl });
   current = { ...server, url: `http://127.0.0.1:${await server.listen()}` };
 }
 
