@@ -1,10 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
 import type { Mail } from '../../src/gateways/mailer.js';
+import { insertMailClaim } from '../../src/modules/incidents/accident-mail/queries.js';
 import { configureModule } from '../organization/factories.js';
 import { createPerson } from '../personnel/factories.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
-import { clock, mailer, runQueuedJobs, runScheduledJob } from '../support/test-server.js';
+import { clock, getRuntime, mailer, runQueuedJobs, runScheduledJob } from '../support/test-server.js';
 import { createIncident, INCIDENT_FIELDS, SGK_NOTICE } from './factories.js';
 
 const SAME_EVENING = '2027-01-04T18:00:00+03:00';
@@ -104,6 +105,16 @@ it('retries a failed delivery on the next run', async () => {
   mailer.isAvailable = false;
   await runDailyJob(NEXT_MORNING);
   mailer.isAvailable = true;
+
+  await runDailyJob('2027-01-05T09:00:00+03:00');
+
+  expect(listAccidentMails(admin)).toHaveLength(1);
+});
+
+it('sends on the next run a mail that a crashed server had claimed', async () => {
+  const { admin, id } = await createMailedAccident();
+  const claim = { orgId: admin.orgId, incidentId: id, userId: admin.userId, sentOn: '2027-01-05' };
+  await insertMailClaim(getRuntime().database, claim, new Date(NEXT_MORNING));
 
   await runDailyJob('2027-01-05T09:00:00+03:00');
 

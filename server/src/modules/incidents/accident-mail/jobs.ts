@@ -10,6 +10,7 @@ import {
   findUnreportedAccident,
   insertMailClaim,
   listUnreportedAccidents,
+  markMailDelivered,
   type UnreportedAccident,
 } from './queries.js';
 
@@ -29,9 +30,10 @@ async function sendAccidentMails(runtime: Runtime, accident: UnreportedAccident)
   let failureCount = 0;
   for (const recipient of await listRecipients(runtime, accident)) {
     const claim = { orgId: accident.orgId, incidentId: accident.id, userId: recipient.userId, sentOn: today };
-    if (!(await insertMailClaim(database, claim))) continue;
+    if (!(await insertMailClaim(database, claim, clock.getNow()))) continue;
     try {
       await mailer.sendMail(buildAccidentMail(recipient, accident, today));
+      await markMailDelivered(database, claim);
     } catch (error) {
       logger.warn({ error }, 'Accident mail failed');
       await deleteMailClaim(database, claim);

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Database } from '../../../database/database.js';
 
 /** What the mail may say about an accident: nothing about the person, the injury or the event itself. */
@@ -44,18 +44,25 @@ export function listUnreportedAccidents(
     ${SELECT_UNREPORTED_ACCIDENTS} AND extract(hour FROM ${now}::timestamptz AT TIME ZONE time_zone) >= ${startHour}`);
 }
 
-/** Resolves to false if the mail is already claimed. */
-export async function insertMailClaim(database: Database, claim: MailClaim): Promise<boolean> {
+/** Resolves to false if the mail was delivered, or if another claim on it has not expired. */
+export async function insertMailClaim(database: Database, claim: MailClaim, now: Date): Promise<boolean> {
   const rowCount = await database.execute(sql`
-    INSERT INTO accident_mails (org_id, incident_id, user_id, sent_on)
-    VALUES (${claim.orgId}, ${claim.incidentId}, ${claim.userId}, ${claim.sentOn})
-    ON CONFLICT DO NOTHING`);
+    INSERT INTO accident_mails (org_id, incident_id, user_id, sent_on, claim_expires_at)
+    VALUES (${claim.orgId}, ${claim.incidentId}, ${claim.userId}, ${claim.sentOn},
+      ${now}::timestamptz + interval '10 minutes')
+    ON CONFLICT (org_id, incident_id, user_id, sent_on) DO UPDATE SET claim_expires_at = excluded.claim_expires_at
+    WHERE accident_mails.claim_expires_at < ${now}`);
   return rowCount === 1;
 }
 
+function isClaimRow({ orgId, incidentId, userId, sentOn }: MailClaim): Sql {
+  return sql`org_id = ${orgId} AND incident_id = ${incidentId} AND user_id = ${userId} AND sent_on = ${sentOn}`;
+}
+
+export async function markMailDelivered(database: Database, claim: MailClaim): Promise<void> {
+  await database.execute(sql`UPDATE accident_mails SET claim_expires_at = NULL WHERE ${isClaimRow(claim)}`);
+}
+
 export async function deleteMailClaim(database: Database, claim: MailClaim): Promise<void> {
-  await database.execute(sql`
-    DELETE FROM accident_mails
-    WHERE org_id = ${claim.orgId} AND incident_id = ${claim.incidentId} AND user_id = ${claim.userId}
-      AND sent_on = ${claim.sentOn}`);
+  await database.execute(sql`DELETE FROM accident_mails WHERE ${isClaimRow(claim)}`);
 }
