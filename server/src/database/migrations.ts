@@ -1,5 +1,4 @@
 import { Logger, runMigrations } from 'graphile-worker';
-import { runner } from 'node-pg-migrate';
 import { readdir } from 'node:fs/promises';
 import type { Database } from './database.js';
 import { listAppliedMigrations } from './queries.js';
@@ -17,6 +16,8 @@ export async function listPendingMigrations(database: Database): Promise<string[
 /** Applies pending migrations from `migrations/` in the working directory, and resolves to their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+  // Loaded here, because a running server would only spend memory on it.
+  const { runner } = await import('node-pg-migrate');
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATION_DIRECTORY,

@@ -52,6 +52,16 @@ it("sends a record that left the member's scope as a removed id", async () => {
   expect(await ops.pullChanges(cursor)).toMatchObject({ records: {}, removedIds: { incident: [id] } });
 });
 
+it("leaves out other members' notifications", async () => {
+  const admin = await createAdminClient();
+  const field = await createMemberClient(admin, 'field');
+  const { cursor } = await field.pullChanges();
+
+  await createIncident(field);
+
+  expect((await field.pullChanges(cursor)).removedIds).toEqual({});
+});
+
 it('leaves earlier removals out of a first download', async () => {
   const admin = await createAdminClient();
   await admin.delete(`/incidents/${(await createIncident(admin)).id}`);

@@ -1,4 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
+import type { Member } from '../../access/members.js';
 import type { ReadContext } from '../context.js';
 import type { RecordType } from '../record-type.js';
 
@@ -26,6 +27,12 @@ interface SerializedChanges {
   removedIdsJson: string | null;
 }
 
+/** SQL condition: the row of `changes` is in the member's feed, after sequence number `after`. */
+function isInFeed(member: Member, after: number): Sql {
+  return sql`changes.org_id = ${member.orgId} AND changes.change_seq > ${after}
+    AND (changes.recipient_id IS NULL OR changes.recipient_id = ${member.userId})`;
+}
+
 export function selectFeedHead(orgId: string | null): Sql {
   return sql`
     SELECT restore_epoch AS "restoreEpoch",
@@ -45,7 +52,7 @@ export function listChangeGroups(
     SELECT record_type AS "recordType", count(*) AS "changeCount", max(change_seq) AS "lastSequence"
     FROM (
       SELECT record_type, change_seq FROM changes
-      WHERE org_id = ${member.orgId} AND change_seq > ${after} AND ${hasRequestedType}
+      WHERE ${isInFeed(member, after)} AND ${hasRequestedType}
       ORDER BY change_seq LIMIT ${limit}
     ) AS page
     GROUP BY record_type`);
@@ -62,8 +69,8 @@ export async function listLinkTypeNames(
     FROM changes, LATERAL (
       SELECT link_type FROM ${raw(type.table)} WHERE org_id = changes.org_id AND id = changes.record_id LIMIT 1
     ) AS record
-    WHERE changes.org_id = ${member.orgId} AND changes.record_type = ${type.name}
-      AND changes.change_seq > ${range.after} AND changes.change_seq <= ${range.through}`);
+    WHERE ${isInFeed(member, range.after)} AND changes.change_seq <= ${range.through}
+      AND changes.record_type = ${type.name}`);
   return rows.map((row) => row.name);
 }
 
@@ -82,6 +89,6 @@ export function serializeChanges(
       SELECT row_to_json(visible)::text AS body FROM (${type.selectVisible(member)}) AS visible
       WHERE visible.id = changes.record_id LIMIT 1
     ) AS record ON true
-    WHERE changes.org_id = ${member.orgId} AND changes.record_type = ${type.name}
-      AND changes.change_seq > ${range.after} AND changes.change_seq <= ${range.through}`);
+    WHERE ${isInFeed(member, range.after)} AND changes.change_seq <= ${range.through}
+      AND changes.record_type = ${type.name}`);
 }

@@ -1,9 +1,13 @@
+import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 import { runTransaction } from '../../database/queries.js';
 import { ValidationError } from '../../http/errors.js';
 import type { ReadContext } from '../context.js';
 import { calculateAccessHash, type Cursor, formatCursor, parseCursor } from './cursor.js';
 import { type FeedHead, listChangeGroups, listLinkTypeNames, serializeChanges } from './queries.js';
+
+// A first download's page takes megabytes. The limit bounds memory, and leaves connections to other requests.
+const limitFirstDownloads = pLimit(4);
 
 interface FeedRequest {
   cursor?: string;
@@ -44,6 +48,17 @@ async function readPageContent(
   return content;
 }
 
+function schedulePageRead(
+  pool: Pool,
+  context: ReadContext,
+  cursor: Cursor,
+  request: FeedRequest,
+): Promise<PageContent> {
+  const readPage = (): Promise<PageContent> =>
+    runTransaction(pool, 'feed', (database) => readPageContent({ ...context, database }, cursor, request));
+  return cursor.sequence < cursor.startSequence ? limitFirstDownloads(readPage) : readPage();
+}
+
 /** Resolves to a FeedPage as JSON text. PostgreSQL serializes the records, and Node never parses them. */
 export async function readFeedPage(
   pool: Pool,
@@ -64,7 +79,7 @@ export async function readFeedPage(
   const content: PageContent =
     cursor.sequence === head.lastSequence
       ? { records: [], removedIds: [], sequence: cursor.sequence, hasNextPage: false }
-      : await runTransaction(pool, 'feed', (database) => readPageContent({ ...context, database }, cursor, request));
+      : await schedulePageRead(pool, context, cursor, request);
   // The last page has examined every change up to the head, including those of types that were not requested.
   const sequence = content.hasNextPage ? content.sequence : Math.max(content.sequence, head.lastSequence);
 
