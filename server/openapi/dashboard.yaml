@@ -23,6 +23,8 @@ components:
           items: { $ref: '#/components/schemas/Id' }
     Dashboard:
       type: object
+      description: Changes only with the date, the member's access, or a record of one of `x-source-types`.
+      x-source-types: [organization, action, audit, measurement, training, attendance, person, personIdentity]
       required:
         [score, complianceLevel, calculatedAt, overdueActions, expiredTrainings, overdueAudits, overdueMeasurements]
       properties:
