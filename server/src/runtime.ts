@@ -9,6 +9,7 @@ import type { TransportGateway } from './gateways/transport.js';
 import type { Registry } from './modules/manifest.js';
 import { REGISTRY } from './modules/registry.js';
 import type { Settings } from './settings.js';
+import type { SaveQueue } from './sync/group-commit.js';
 import { createRealtime, type Realtime } from './sync/realtime.js';
 
 const POOL_CLOSE_TIMEOUT_MS = 3000;
@@ -29,12 +30,13 @@ export interface Runtime extends Dependencies {
   database: Database;
   registry: Registry;
   realtime: Realtime;
+  saveQueues: Map<string, SaveQueue>;
 }
 
 export function createRuntime(dependencies: Dependencies): Runtime {
   const pool = createPool(dependencies.settings.databaseUrl, dependencies.logger);
   const realtime = createRealtime(pool, dependencies.logger);
-  return { ...dependencies, pool, database: createDatabase(pool), registry: REGISTRY, realtime };
+  return { ...dependencies, pool, database: createDatabase(pool), registry: REGISTRY, realtime, saveQueues: new Map() };
 }
 
 export async function closeRuntime(runtime: Runtime): Promise<void> {

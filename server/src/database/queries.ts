@@ -22,8 +22,7 @@ export async function runTransaction<Result>(
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
-    await client.query(BEGIN_STATEMENTS[mode]);
-    const result = await callback(createDatabase(client));
+    const [, result] = await awaitPipelined([client.query(BEGIN_STATEMENTS[mode]), callback(createDatabase(client))]);
     const { command } = await client.query('COMMIT');
     // PostgreSQL answers COMMIT with ROLLBACK, and no error, when the callback swallowed a failed statement.
     if (command !== 'COMMIT') throw new Error(`COMMIT ended as ${command}.`);
@@ -37,15 +36,14 @@ export async function runTransaction<Result>(
 }
 
 /**
- * Awaits two steps that were started together in one transaction. PostgreSQL runs their statements in the order sent.
- * Unlike Promise.all, it lets both end, and throws the error of `first`, which is the cause if both fail.
+ * Awaits steps that were started together in one transaction. PostgreSQL runs their statements in the order sent.
+ * Unlike Promise.all, it lets every step end, and throws the error of the first that failed, which caused any others.
  */
-export async function awaitPipelined<First, Second>(
-  first: Promise<First>,
-  second: Promise<Second>,
-): Promise<[First, Second]> {
-  await Promise.allSettled([first, second]);
-  return [await first, await second];
+export async function awaitPipelined<Steps extends Promise<unknown>[] | []>(
+  steps: Steps,
+): Promise<{ [Index in keyof Steps]: Awaited<Steps[Index]> }> {
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
 }
 
 export async function pingDatabase(database: Database): Promise<void> {

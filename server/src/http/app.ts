@@ -60,7 +60,7 @@ export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): E
     response.json({ status: 'ok' });
   });
   // Each router without a matching route costs a turn of the event loop, so the most frequent request comes first.
-  app.use('/organizations/:orgId', feedRouter, runtime.registry.organizationRouters);
+  app.use('/organizations/:orgId', express.Router().use(feedRouter, runtime.registry.organizationRouters));
   app.use(runtime.registry.accountRouters);
   app.use(handleError);
   return app;

@@ -16,6 +16,8 @@ export interface AuditEvent {
   recordId: string;
   recordTitle: string;
   fieldChanges: FieldChanges;
+  /** By default the member whose transaction stores the event. */
+  actorId?: string;
   /** Set on a delete event. The audit log names a deleted record only if every admin could read it. */
   wasVisibleToAdmins?: boolean;
 }

@@ -50,12 +50,15 @@ export function listMetadataColumns(table: string): Sql {
 }
 
 /** Resolves to undefined if the record does not exist or the member may not read it. */
-export function findRecord<Entity extends ApiRecord>(
+export async function findRecord<Entity extends ApiRecord>(
   { database, member }: ReadContext,
   type: RecordType<Entity>,
   id: string,
 ): Promise<Entity | undefined> {
-  return database.findRow(sql`SELECT * FROM (${type.selectVisible(member)}) AS record WHERE id = ${id}`);
+  // Serialized as the feed does it. The driver also parses one column faster than thirty.
+  const row = await database.findRow<{ body: Entity }>(sql`
+    SELECT row_to_json(record) AS body FROM (${type.selectVisible(member)}) AS record WHERE id = ${id}`);
+  return row?.body;
 }
 
 /** Those of `members` who may read the record. */

@@ -9,6 +9,8 @@ export interface RecordType<Entity extends ApiRecord = ApiRecord> {
   parents?: { type: RecordTypeName; column: string }[];
   /** A file that is attached to a record of this type cannot be attached to a record of another type. */
   hasExclusiveFiles?: boolean;
+  /** A save neither reads what another record's save changes nor alters access, so saves can share a transaction. */
+  hasIndependentSaves?: boolean;
   /**
    * Selects, in the API's shape, every record of the organization that `member` may read. It is the type's only
    * definition of visibility: the feed, writes, notifications and file downloads narrow it by id.

@@ -1,11 +1,12 @@
 import { getMember } from '../access/members.js';
 import { awaitPipelined, runTransaction } from '../database/queries.js';
 import { refreshLinkedRecords } from '../modules/deadlines/service.js';
+import { storeNotifications } from '../modules/notifications/service.js';
 import type { Runtime } from '../runtime.js';
 import type { WriteContext } from './context.js';
 import { insertAuditEvents, lockOrganization } from './write-queries.js';
 
-interface Actor {
+export interface Actor {
   orgId: string;
   /** SYSTEM_USER_ID for a job or command. */
   userId: string;
@@ -25,11 +26,11 @@ export async function executeWrite<Result>(
   const accessChangedUserIds: string[] = [];
 
   const result = await runTransaction(runtime.pool, 'write', async (database) => {
-    const [startSequence, member] = await awaitPipelined(
+    const [startSequence, member] = await awaitPipelined([
       lockOrganization(database, actor.orgId),
       // Read under the lock, so that an access change committed while waiting applies.
       getMember({ database, registry }, actor.orgId, actor.userId),
-    );
+    ]);
     const context: WriteContext = {
       database,
       registry,
@@ -37,10 +38,15 @@ export async function executeWrite<Result>(
       now: runtime.clock.getNow(),
       deviceId: actor.deviceId ?? null,
       auditEvents: [],
+      notificationRequests: [],
       accessChangedUserIds,
     };
     const writeResult = await write(context);
-    await awaitPipelined(insertAuditEvents(context), refreshLinkedRecords(context, startSequence));
+    await awaitPipelined([
+      insertAuditEvents(context),
+      refreshLinkedRecords(context, startSequence),
+      storeNotifications(context),
+    ]);
     return writeResult;
   });
 

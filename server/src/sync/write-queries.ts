@@ -12,11 +12,24 @@ export async function lockOrganization(database: Database, orgId: string): Promi
   return row.sequence;
 }
 
-/** Resolves to false if the user already committed a write with `key`. A rollback releases the key. */
-export async function claimIdempotencyKey({ database, member }: WriteContext, key: string): Promise<boolean> {
-  const rowCount = await database.execute(sql`
-    INSERT INTO idempotency_keys (user_id, key) VALUES (${member.userId}, ${key}) ON CONFLICT DO NOTHING`);
-  return rowCount === 1;
+/**
+ * Resolves to those of `writes` that are new: each has no key, or is the first of its user with that key.
+ * A rollback releases the keys.
+ */
+export async function claimIdempotencyKeys<Write extends { userId: string; idempotencyKey?: string }>(
+  { database }: WriteContext,
+  writes: Write[],
+): Promise<Write[]> {
+  const rows = await database.listRows<{ claim: string }>(sql`
+    INSERT INTO idempotency_keys (user_id, key)
+    SELECT * FROM unnest(${writes.map((write) => write.userId)}::uuid[], ${writes.map((write) => write.idempotencyKey)}::text[])
+      AS request (user_id, key)
+    WHERE key IS NOT NULL
+    ON CONFLICT DO NOTHING RETURNING user_id || ':' || key AS claim`);
+  const claims = new Set(rows.map((row) => row.claim));
+  return writes.filter(
+    ({ userId, idempotencyKey }) => idempotencyKey === undefined || claims.delete(`${userId}:${idempotencyKey}`),
+  );
 }
 
 export async function insertAuditEvents({ database, member, now, auditEvents }: WriteContext): Promise<void> {
@@ -24,8 +37,9 @@ export async function insertAuditEvents({ database, member, now, auditEvents }: 
   await database.execute(sql`
     INSERT INTO audit_events (org_id, actor_id, created_at, action, record_type, record_id, record_title, field_changes,
       was_visible_to_admins)
-    SELECT ${member.orgId}, ${member.userId}, ${now}, event.*
+    SELECT ${member.orgId}, coalesce("actorId", ${member.userId}), ${now}, action, "recordType", "recordId", "recordTitle",
+      "fieldChanges", "wasVisibleToAdmins"
     FROM jsonb_to_recordset(${JSON.stringify(auditEvents)})
-      AS event (action text, "recordType" text, "recordId" uuid, "recordTitle" text, "fieldChanges" jsonb,
-        "wasVisibleToAdmins" boolean)`);
+      AS event ("actorId" uuid, action text, "recordType" text, "recordId" uuid, "recordTitle" text,
+        "fieldChanges" jsonb, "wasVisibleToAdmins" boolean)`);
 }

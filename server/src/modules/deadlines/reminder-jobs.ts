@@ -25,6 +25,7 @@ function buildNotification(source: DeadlineSource, reminder: DueReminder, member
   const text = formatReminder(reminder, source.label[member.language], member);
   return {
     id,
+    createdBy: SYSTEM_USER_ID,
     userId,
     category: 'reminder',
     ...text,

@@ -23,6 +23,7 @@ export type RegisterRow = Schemas['Incident'] & {
 export const incidentType: RecordType<Schemas['Incident']> = {
   name: 'incident',
   table: 'incidents',
+  hasIndependentSaves: true,
   // An accident's description can hold a health detail.
   getTitle: (incident) => (incident.type === 'nearMiss' ? incident.description : ''),
   selectVisible: (member) => sql`

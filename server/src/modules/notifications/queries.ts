@@ -1,4 +1,5 @@
-import sql from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
+import type { Member } from '../../access/members.js';
 import type { Schemas } from '../../api.js';
 import type { WriteContext } from '../../sync/context.js';
 import { canReadLink } from '../../sync/link-queries.js';
@@ -7,7 +8,7 @@ import type { RecordType } from '../../sync/record-type.js';
 
 export type NewNotification = Pick<
   Schemas['Notification'],
-  'id' | 'userId' | 'category' | 'title' | 'body' | 'linkType' | 'linkId' | 'fieldChanges'
+  'id' | 'createdBy' | 'userId' | 'category' | 'title' | 'body' | 'linkType' | 'linkId' | 'fieldChanges'
 >;
 
 export function createNotificationType(linkedTypes: RecordType[]): RecordType<Schemas['Notification']> {
@@ -34,21 +35,32 @@ export const notificationSettingType: RecordType<Schemas['NotificationSetting']>
     WHERE org_id = ${member.orgId} AND id = ${member.userId}`,
 };
 
-/** Skips a notification whose id exists, or whose recipient has muted its category. */
+/** SQL condition for `insertNotifications`: the recipient, who is one of `members`, may read the linked record. */
+export function canRecipientReadLink(members: Member[], linkedTypes: RecordType[]): Sql {
+  const branches = members.map(
+    (member) => sql` WHEN ${member.userId} THEN ${canReadLink(member, 'notification', linkedTypes)}`,
+  );
+  return sql`CASE notification.user_id ${join(branches, '')} END`;
+}
+
+/** Skips a notification that fails `condition`, whose id exists, or whose recipient has muted its category. */
 export async function insertNotifications(
   { database, member, now }: WriteContext,
   notifications: NewNotification[],
+  condition: Sql = sql`true`,
 ): Promise<void> {
   if (notifications.length === 0) return;
   await database.execute(sql`
-    INSERT INTO notifications (org_id, created_at, created_by, updated_at, updated_by,
-      id, user_id, category, title, body, link_type, link_id, field_changes)
-    SELECT ${member.orgId}, ${now}, ${member.userId}, ${now}, ${member.userId}, notification.*
-    FROM jsonb_to_recordset(${JSON.stringify(notifications)}) AS notification (
-      id uuid, "userId" uuid, category text, title text, body text, "linkType" text, "linkId" uuid, "fieldChanges" jsonb)
-    WHERE NOT EXISTS (
+    WITH notification (id, created_by, user_id, category, title, body, link_type, link_id, field_changes) AS (
+      SELECT * FROM jsonb_to_recordset(${JSON.stringify(notifications)}) AS fields (id uuid, "createdBy" uuid,
+        "userId" uuid, category text, title text, body text, "linkType" text, "linkId" uuid, "fieldChanges" jsonb)
+    )
+    INSERT INTO notifications (org_id, created_at, updated_at, updated_by,
+      id, created_by, user_id, category, title, body, link_type, link_id, field_changes)
+    SELECT ${member.orgId}, ${now}, ${now}, created_by, * FROM notification
+    WHERE ${condition} AND NOT EXISTS (
       SELECT FROM notification_settings AS setting
-      WHERE setting.org_id = ${member.orgId} AND setting.id = notification."userId"
+      WHERE setting.org_id = ${member.orgId} AND setting.id = notification.user_id
         AND notification.category = ANY (setting.muted_categories))
     ON CONFLICT (org_id, id) DO NOTHING`);
 }
