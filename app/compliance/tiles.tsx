@@ -4,12 +4,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countObligations } from '@/models/obligations';
-import { useObligations } from './obligations/useObligations';
+import { useWorkplaceSummaries } from './obligations/useObligations';
 
 export function ObligationsTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const { missing } = countObligations(useObligations().data?.workplaces ?? []);
+  const { missing } = countObligations(useWorkplaceSummaries());
   return (
     <MenuTile
       icon="library-outline"

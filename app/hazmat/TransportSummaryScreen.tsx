@@ -84,7 +84,7 @@ export function TransportSummaryScreen(): ReactElement {
   const path = `/transport-summaries/${year}`;
   const query = useServerQuery<Schemas['TransportSummary']>(`/organizations/${orgId}${path}`);
   const workbookExport = useWorkbookExport();
-  const summary = query.data?.body;
+  const summary = query.data;
   const hasTonnage = summary !== undefined && summary.declaredCount > 0;
 
   const exportButton = hasTonnage && (

@@ -23,7 +23,7 @@ export function InsightsScreen(): ReactElement {
   const [period, setPeriod] = useState(TRAILING_PERIOD);
   const path = `/organizations/${useMembership().orgId}/insights`;
   const query = useServerQuery<Schemas['Insights']>(period === TRAILING_PERIOD ? path : `${path}?year=${period}`);
-  const insights = query.data?.body;
+  const insights = query.data;
 
   return (
     <Screen

@@ -64,7 +64,7 @@ export function DeviceListScreen(): ReactElement {
       <ScreenContent>
         <OfflineNotice behavior="onlineOnly" />
         <RowGroup>
-          {query.data.body.map((session) => (
+          {query.data.map((session) => (
             <DeviceRow key={session.id} session={session} onRevoke={() => revocation.run(session.id)} />
           ))}
         </RowGroup>

@@ -5,7 +5,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countObligations } from '@/models/obligations';
-import { useObligations } from './useObligations';
+import { useWorkplaceSummaries } from './useObligations';
 import { WorkplaceSummary } from './WorkplaceSummary';
 
 const MAX_WORKPLACE_COUNT = 2;
@@ -14,7 +14,7 @@ const MAX_WORKPLACE_COUNT = 2;
 export function ObligationsCard(): ReactElement | null {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const workplaces = (useObligations().data?.workplaces ?? [])
+  const workplaces = useWorkplaceSummaries()
     .filter(({ obligations }) => obligations.length > 0)
     .sort((first, second) => countObligations([second]).missing - countObligations([first]).missing);
   if (workplaces.length === 0) return null;

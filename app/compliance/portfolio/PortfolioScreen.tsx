@@ -21,7 +21,7 @@ export function PortfolioScreen({ navigation }: ScreenProps<'Portfolio'>): React
   const membership = useMembership();
   const [search, setSearch] = useState('');
   const query = useServerQuery<Schemas['Portfolio']>(PORTFOLIO_PATH);
-  const portfolio = query.data?.body;
+  const portfolio = query.data;
   const term = foldText(search.trim());
   const entries = portfolio?.entries
     .filter(({ orgName }) => foldText(orgName ?? '').includes(term))

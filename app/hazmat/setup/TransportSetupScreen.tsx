@@ -19,8 +19,7 @@ import type { Schemas } from '@/types/api';
 import { formatDate } from '@/utils/format';
 
 export function useTransportSetup(): QueryState<Schemas['TransportSetup']> {
-  const query = useServerQuery<Schemas['TransportSetup']>(`/organizations/${useMembership().orgId}/transport-setup`);
-  return { ...query, data: query.data?.body };
+  return useServerQuery(`/organizations/${useMembership().orgId}/transport-setup`);
 }
 
 interface Props {
