@@ -1,19 +1,21 @@
 import { Stack } from '@/components/screen/stack';
 import type { FitnessCategory } from '@/models/examinations';
 import type { FeatureManifest } from '@/types/features';
+import { MedicalAccessScreen } from './access/MedicalAccessScreen';
 import { ExaminationDetailScreen } from './ExaminationDetailScreen';
 import { ExaminationFormScreen } from './ExaminationFormScreen';
 import { ExaminationListScreen } from './ExaminationListScreen';
 import { MedicalNoteDetailScreen } from './notes/MedicalNoteDetailScreen';
 import { MedicalNoteFormScreen } from './notes/MedicalNoteFormScreen';
 import { PersonHealth } from './PersonHealth';
-import { FitnessTile, NewExaminationTile } from './tiles';
+import { FitnessTile, MedicalAccessTile, NewExaminationTile } from './tiles';
 
 declare module '@/types/navigation' {
   interface RouteParameters {
     ExaminationList: { unitId?: string | null; category?: FitnessCategory };
     ExaminationDetail: { id: string };
     ExaminationForm: { id?: string; personId?: string };
+    MedicalAccess: undefined;
     MedicalNoteDetail: { id: string };
     /** `id` to edit a note, or `personId` to add one. */
     MedicalNoteForm: { id?: string; personId?: string };
@@ -25,6 +27,7 @@ export const healthFeature: FeatureManifest = {
   detailScreens: (
     <>
       <Stack.Screen name="ExaminationDetail" component={ExaminationDetailScreen} />
+      <Stack.Screen name="MedicalAccess" component={MedicalAccessScreen} />
       <Stack.Screen name="MedicalNoteDetail" component={MedicalNoteDetailScreen} />
     </>
   ),
@@ -54,6 +57,7 @@ export const healthFeature: FeatureManifest = {
       Component: () => <FitnessTile category="all" icon="people-outline" />,
     },
     { menu: 'health', order: 40, permissions: ['examination:write'], Component: NewExaminationTile },
+    { menu: 'health', order: 50, permissions: ['medicalNote:read'], Component: MedicalAccessTile },
   ],
   personTabs: [{ order: 80, titleKey: 'health.tab', permissions: ['examination:read'], Component: PersonHealth }],
   recordLinks: [

@@ -4,7 +4,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countFitness, type FitnessCategory } from '@/models/examinations';
+import { hasUngrantedNotes } from '@/models/medicalAccess';
 import type { GlyphName } from '@/types/icons';
+import { useMedicalAccess } from './access/useMedicalAccess';
 
 interface Props {
   category: Exclude<FitnessCategory, 'candidates'>;
@@ -35,6 +37,22 @@ export function NewExaminationTile(): ReactElement {
       title={t('health.add')}
       subtitle={t('health.addHint')}
       onPress={() => navigation.navigate('ExaminationForm', {})}
+    />
+  );
+}
+
+export function MedicalAccessTile(): ReactElement {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const access = useMedicalAccess().data;
+  const isIncomplete = access && hasUngrantedNotes(access);
+  return (
+    <MenuTile
+      icon="key-outline"
+      tone={isIncomplete ? 'warning' : 'info'}
+      title={t('health.access.title')}
+      subtitle={t(isIncomplete ? 'health.access.neededTitle' : 'health.access.summary')}
+      onPress={() => navigation.navigate('MedicalAccess')}
     />
   );
 }

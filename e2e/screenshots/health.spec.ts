@@ -1,4 +1,5 @@
 import { translateKey as t } from '@/locales/i18n';
+import { SECOND_PHYSICIAN_LOGIN } from '@/server/dev/logins';
 import { expect, test } from '../support/fixtures';
 import { captureReport, captureScreen, signInToDemo } from '../support/screenshots';
 
@@ -6,6 +7,7 @@ test('examinations and medical notes', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'physician');
   await phone.openTile('health', t('health.tiles.due'));
   await expect(phone.getText('Kadir Erdem')).toBeVisible();
+  await expect(phone.getText(t('health.categories.candidates'))).toBeVisible();
   await captureScreen(phone, 'health-02-due');
   await phone.goBack();
   await captureScreen(phone, 'health-01-menu');
@@ -43,4 +45,45 @@ test('a first examination and note', async ({ api, openPhone }) => {
   await phone.goBack();
   await expect(phone.getText(t('health.empty.due.title'))).toBeVisible();
   await captureScreen(phone, 'health-10-nobody-due');
+});
+
+test('medical notes are granted and revoked', async ({ openPhone }) => {
+  const reader = await openPhone(SECOND_PHYSICIAN_LOGIN);
+  await reader.openTile('health', t('health.access.title'));
+  await captureScreen(reader, 'health-11-access-needed');
+  await reader.goBack();
+  await reader.tap(t('health.tiles.restricted'));
+  await reader.tapText('Murat Kaya');
+  await reader.getText(t('health.access.neededMessage')).scrollIntoViewIfNeeded();
+  await captureScreen(reader, 'health-12-person-access-needed');
+
+  const grantor = await signInToDemo(await openPhone(), 'physician');
+  await grantor.openTile('health', t('health.access.title'));
+  await captureScreen(grantor, 'health-13-access');
+  await grantor.tap(t('health.access.grant'));
+  await captureScreen(grantor, 'health-14-grant');
+  await grantor.chooseInSheet(t('health.access.confirmGrant', { count: 2 }));
+  await expect(reader.getText(t('common.fileCount', { count: 1 }))).toBeVisible();
+  await expect(reader.getText(t('health.access.neededMessage'))).toBeHidden();
+
+  await grantor.tap(t('health.access.revoke'));
+  await captureScreen(grantor, 'health-15-revoke');
+  await grantor.chooseInSheet(t('health.access.revoke'));
+  await expect(reader.getText(t('common.fileCount', { count: 1 }))).toBeHidden();
+  await expect(grantor.getControl(t('health.access.grant'))).toBeVisible();
+  await grantor.setOffline(true);
+  await expect(grantor.getText(t('common.offlineNotice.onlineOnly'))).toBeVisible();
+  await captureScreen(grantor, 'health-16-access-offline');
+});
+
+test('the only physician, whose predecessor granted nothing', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const predecessor = await api.createMember(admin, 'physician');
+  const personId = await api.createRecord(admin, 'people', { fullName: 'Murat Kaya', nationalId: '10000000146' });
+  await api.createRecord(predecessor, 'medical-notes', { personId, notedAt: '2026-01-05', text: 'Astım öyküsü var.' });
+  await api.send(admin, 'POST', `/members/${predecessor.userId}/deactivate`);
+  const phone = await openPhone(await api.createMember(admin, 'physician'));
+  await phone.openTile('health', t('health.access.title'));
+  await expect(phone.getText(t('health.access.orphanedTitle'))).toBeVisible();
+  await captureScreen(phone, 'health-17-orphaned-notes');
 });

@@ -55,9 +55,49 @@ export const health = {
     edit: 'Edit medical note',
     dated: 'Note of {{date}}',
     none: 'No notes yet',
-    confidential: 'Only workplace physicians see notes and their files. Administrators do not.',
+    confidential:
+      'A note is seen only by its author and by the physicians it is handed over to. Administrators never see it.',
     file: 'Attachment {{number}}',
     fields: noteFields,
+  },
+  access: {
+    title: 'Note handover',
+    summary: 'Who reads your medical notes',
+    explanation:
+      'Only a physician can hand over medical notes; an administrator cannot. Hand yours over before you leave: your colleague keeps them afterwards.',
+    emptyTitle: 'You are the only physician',
+    emptyMessage:
+      'When an administrator appoints a colleague or your successor, you hand over your medical notes here.',
+    neededTitle: 'Colleagues’ notes need a handover',
+    neededMessage: 'Another physician may have notes on this employee.',
+    orphanedTitle: 'Some notes were never handed over',
+    orphanedMessage: 'Their physician has left. Whoever runs your Baret server can hand them over to you.',
+    otherNotes: 'This colleague has notes that you cannot read. Ask them for a handover.',
+    notJoined: 'Has not signed in yet',
+    grantedNotes: 'Notes handed over',
+    grantableNotes: 'Notes not handed over',
+    subscribed: 'Gets your future notes',
+    grant: 'Hand over notes',
+    changeSharing: 'Change sharing',
+    grantTitle: 'Share medical notes?',
+    grantMessage_one:
+      'This physician will read {{count}} note with its files and history, and can edit it and hand it on.',
+    grantMessage_other:
+      'This physician will read {{count, number}} notes with their files and history, and can edit them and hand them on.',
+    nothingGrantable:
+      'You have no further notes for this physician. They can read, edit and hand on any that you share.',
+    physician: 'Physician',
+    email: 'E-mail',
+    subscribe: 'Share my future notes',
+    subscribeHint: 'Every note that you write from now on',
+    verifyAddress: 'Confirm this address with your colleague first. An administrator can give any name to any account.',
+    confirmGrant_one: 'Hand over {{count}} note',
+    confirmGrant_other: 'Hand over {{count, number}} notes',
+    revoke: 'Revoke access',
+    revokeTitle: 'Revoke access to your notes?',
+    revokeMessage:
+      '{{name}} ({{email}}) loses the notes that you wrote or handed over, and gets no future ones. So does anyone they handed them on to. They keep their own notes.',
+    revoked: 'Access revoked',
   },
   report: {
     share: 'Share fitness report',
@@ -73,12 +113,21 @@ export const health = {
   },
   errors: {
     examination_in_future: 'An examination can’t be dated in the future.',
+    grant_outdated: 'The number of notes changed meanwhile, so none was handed over. Check it and try again.',
     next_examination_too_early: 'The next examination can’t be before this one.',
     physician_self_appointed: 'You can’t make yourself a physician, because that role reads medical notes.',
   },
-  notificationCategories: { medicalAccess: 'New access to medical notes' },
+  notificationCategories: { medicalAccess: 'New physicians and note handovers' },
   records: {
     examination: { name: 'Health examination', fields, values: { ...kinds, ...results } },
     medicalNote: { name: 'Medical note', fields: noteFields },
+    member: {
+      events: {
+        grantMedicalAccess: 'Medical notes handed over',
+        grantOrphanedNotes: 'Medical notes recovered',
+        endMedicalSubscription: 'Note sharing stopped',
+        revokeMedicalAccess: 'Access to notes revoked',
+      },
+    },
   },
 };

@@ -62,9 +62,47 @@ export const health: typeof english = {
     edit: 'Tıbbi notu düzenle',
     dated: '{{date}} tarihli not',
     none: 'Henüz not yok',
-    confidential: 'Notları ve eklerini yalnızca işyeri hekimleri görür. Yöneticiler göremez.',
+    confidential: 'Notu yalnızca yazan hekim ile notun devredildiği hekimler görür. Yöneticiler göremez.',
     file: 'Ek {{number}}',
     fields: noteFields,
+  },
+  access: {
+    title: 'Not devri',
+    summary: 'Tıbbi notlarınızı kimler okur',
+    explanation:
+      'Tıbbi notları yalnızca hekim devredebilir; yönetici devredemez. Ayrılmadan önce notlarınızı devredin; siz ayrıldıktan sonra da meslektaşınızda kalır.',
+    emptyTitle: 'Tek işyeri hekimi sizsiniz',
+    emptyMessage: 'Yönetici yeni bir hekim atadığında tıbbi notlarınızı buradan devredersiniz.',
+    neededTitle: 'Diğer hekimlerin notları için devir gerekir',
+    neededMessage: 'Başka bir hekimin bu çalışanla ilgili notu olabilir.',
+    orphanedTitle: 'Devredilmemiş notlar var',
+    orphanedMessage: 'Bu notların hekimi ayrılmış. Baret sunucunuzu işleten kişi notları size devredebilir.',
+    otherNotes: 'Bu hekimde okuyamadığınız notlar var. Kendisinden devir isteyin.',
+    notJoined: 'Henüz giriş yapmadı',
+    grantedNotes: 'Devredilen notlar',
+    grantableNotes: 'Devredilmeyen notlar',
+    subscribed: 'Yeni notlarınızı görür',
+    grant: 'Notları devret',
+    changeSharing: 'Paylaşımı değiştir',
+    grantTitle: 'Tıbbi notlar paylaşılsın mı?',
+    grantMessage_one:
+      'Bu hekim {{count}} notu ekleri ve geçmişiyle okuyabilecek, düzenleyebilecek ve başka bir hekime devredebilecek.',
+    grantMessage_other:
+      'Bu hekim {{count, number}} notu ekleri ve geçmişiyle okuyabilecek, düzenleyebilecek ve başka bir hekime devredebilecek.',
+    nothingGrantable:
+      'Bu hekime devredilecek başka notunuz yok. Paylaştığınız notları okuyabilir, düzenleyebilir ve devredebilir.',
+    physician: 'Hekim',
+    email: 'E-posta',
+    subscribe: 'Yeni notlarımı paylaş',
+    subscribeHint: 'Bundan sonra yazacağınız her not',
+    verifyAddress: 'Önce bu adresi meslektaşınıza doğrulatın. Yönetici, bir hesaba istediği adı verebilir.',
+    confirmGrant_one: '{{count}} notu devret',
+    confirmGrant_other: '{{count, number}} notu devret',
+    revoke: 'Erişimi kaldır',
+    revokeTitle: 'Notlarınıza erişim kaldırılsın mı?',
+    revokeMessage:
+      '{{name}} ({{email}}) ve notları ondan devralanlar, yazdığınız ya da devrettiğiniz notları artık okuyamaz. Yeni notlarınız da paylaşılmaz. Kendi notları onlarda kalır.',
+    revoked: 'Erişim kaldırıldı',
   },
   report: {
     share: 'Uygunluk raporunu paylaş',
@@ -80,12 +118,21 @@ export const health: typeof english = {
   },
   errors: {
     examination_in_future: 'Muayene tarihi ileri bir tarih olamaz.',
+    grant_outdated: 'Not sayısı bu arada değiştiği için devir yapılmadı. Kontrol edip yeniden deneyin.',
     next_examination_too_early: 'Sonraki muayene bu muayeneden önce olamaz.',
     physician_self_appointed: 'Bu rol tıbbi notları okuduğu için kendinizi işyeri hekimi yapamazsınız.',
   },
-  notificationCategories: { medicalAccess: 'Tıbbi notlara yeni erişimler' },
+  notificationCategories: { medicalAccess: 'Yeni hekimler ve not devirleri' },
   records: {
     examination: { name: 'Sağlık muayenesi', fields, values: { ...kinds, ...results } },
     medicalNote: { name: 'Tıbbi not', fields: noteFields },
+    member: {
+      events: {
+        grantMedicalAccess: 'Tıbbi notlar devredildi',
+        grantOrphanedNotes: 'Sahipsiz notlar devredildi',
+        endMedicalSubscription: 'Not paylaşımı durduruldu',
+        revokeMedicalAccess: 'Not erişimi kaldırıldı',
+      },
+    },
   },
 };

@@ -26,8 +26,6 @@ paths:
 components:
   schemas:
     Permission: { enum: ['medicalNote:read', 'medicalNote:write'] }
-    ErrorCode: { enum: [physician_self_appointed] }
-    NotificationCategory: { enum: [medicalAccess] }
     FeedRecords:
       properties:
         # No x-search-fields: the app uses the first of them as a record's name, for example in a task's link.
@@ -37,7 +35,7 @@ components:
           x-indexed-fields: [personId]
     MedicalNoteFields:
       type: object
-      description: Only physicians read a note and its files.
+      description: Only its author, and the physicians who were granted it, read a note and its files.
       required: [personId, notedAt, text]
       properties:
         personId: { $ref: '#/components/schemas/Id' }

@@ -9,19 +9,22 @@ import { useMemberNames } from '@/hooks/useNames';
 import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
+import { hasUngrantedNotes } from '@/models/medicalAccess';
 import { listMedicalNotes } from '@/models/medicalNotes';
 import { formatDate } from '@/utils/format';
 import { joinParts } from '@/utils/text';
+import { useMedicalAccess } from '../access/useMedicalAccess';
 
 /** The rows show no findings, so that the physician can show the surrounding screen to a manager. */
-export function MedicalNotesSection({ personId }: { personId: string }): ReactElement | null {
+function MedicalNotes({ personId }: { personId: string }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const getMemberName = useMemberNames();
-  const canRead = usePermission('medicalNote:read');
   const canAdd = useCanEdit('medicalNote:write', useRecord('person', personId).data);
   const query = useReplicaQuery(listMedicalNotes, personId);
-  if (!canRead) return null;
+  const access = useMedicalAccess();
+  // A phone that could not fetch the access must not claim that no notes exist.
+  const isIncomplete = access.data ? hasUngrantedNotes(access.data) : Boolean(access.error);
   if (!query.data) return <QueryFallback query={query} cardCount={1} />;
 
   return (
@@ -37,7 +40,7 @@ export function MedicalNotesSection({ personId }: { personId: string }): ReactEl
         }
       />
       <RowGroup>
-        {query.data.length === 0 && (
+        {query.data.length === 0 && access.data && !isIncomplete && (
           <ListRow
             icon="lock-closed-outline"
             iconTone="neutral"
@@ -58,7 +61,20 @@ export function MedicalNotesSection({ personId }: { personId: string }): ReactEl
             onPress={() => navigation.navigate('MedicalNoteDetail', { id })}
           />
         ))}
+        {isIncomplete && (
+          <ListRow
+            icon="key-outline"
+            iconTone="warning"
+            title={t('health.access.neededTitle')}
+            subtitle={t('health.access.neededMessage')}
+            onPress={() => navigation.navigate('MedicalAccess')}
+          />
+        )}
       </RowGroup>
     </>
   );
+}
+
+export function MedicalNotesSection({ personId }: { personId: string }): ReactElement | null {
+  return usePermission('medicalNote:read') ? <MedicalNotes personId={personId} /> : null;
 }

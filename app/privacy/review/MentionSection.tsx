@@ -35,7 +35,8 @@ export function MentionSection({
         }
       />
       <Typography variant="caption" tone="neutral">
-        {t(mentions.length > 0 ? 'privacy.review.mentionsHint' : 'privacy.review.noMentions')}
+        {t(mentions.length > 0 ? 'privacy.review.mentionsHint' : 'privacy.review.noMentions')}{' '}
+        {t('privacy.review.medicalMentions')}
       </Typography>
       {mentions.slice(0, shownCount).map(({ key, recordType, title, createdAt, excerpts }) => (
         <Card key={key}>

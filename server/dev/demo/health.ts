@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Schemas } from '../../src/api.js';
 import { saveExamination } from '../../src/modules/health/examinations/service.js';
+import { grantMedicalAccess } from '../../src/modules/health/medical-access/service.js';
 import { saveMedicalNote } from '../../src/modules/health/medical-notes/service.js';
+import { addMember } from '../../src/modules/organization/members/service.js';
 import { addToCalendarDate } from '../../src/utils/dates.js';
+import { SECOND_PHYSICIAN_LOGIN } from '../logins.js';
 import { createAs, type Demo, getRelativeDate, uploadAs, writeAs } from './demo.js';
+import { activateLogin } from './organizations.js';
 import { getDemoPersonId } from './workforce/people.js';
 
 type DemoExamination = Partial<Schemas['ExaminationFields']> & { dayOffset: number };
@@ -49,8 +53,30 @@ async function seedExaminations(demo: Demo): Promise<void> {
   });
 }
 
+/** She grants her note to the first physician, and has received none of his. */
+async function seedSecondPhysician(demo: Demo): Promise<void> {
+  const { id } = await writeAs(demo, 'admin', (context) =>
+    addMember(
+      context,
+      { ...SECOND_PHYSICIAN_LOGIN, language: 'tr' },
+      { role: 'physician', unitScope: [], firmId: demo.firmIds.safety },
+    ),
+  );
+  await activateLogin(demo.runtime, id);
+  const secondDemo = { ...demo, userIds: { ...demo.userIds, physician: id } };
+  await createAs(secondDemo, 'physician', saveMedicalNote, {
+    personId: await getDemoPersonId(demo, 'Recep Turan'),
+    notedAt: getRelativeDate(-6),
+    text: 'Baş dönmesi atakları seyrekleşmiş. KBB kontrolüne kadar yüksekte çalışma kısıtı sürsün.',
+  });
+  await writeAs(secondDemo, 'physician', (context) =>
+    grantMedicalAccess(context, demo.userIds.physician, { noteCount: 1, isSubscribed: true }),
+  );
+}
+
 export async function seedHealth(demo: Demo): Promise<void> {
   await seedExaminations(demo);
+  await seedSecondPhysician(demo);
   await createAs(demo, 'physician', saveMedicalNote, {
     personId: await getDemoPersonId(demo, 'Murat Kaya'),
     notedAt: getRelativeDate(-40),

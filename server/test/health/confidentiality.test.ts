@@ -6,12 +6,21 @@ import { findRecord } from '../../src/sync/queries.js';
 import { medicalNoteType } from '../../src/modules/health/medical-notes/queries.js';
 import { executeWrite } from '../../src/sync/write-path.js';
 import { INCIDENT_FIELDS } from '../incidents/factories.js';
+import { inviteMember } from '../organization/factories.js';
 import { createPerson } from '../personnel/factories.js';
-import type { TestClient } from '../support/client.js';
+import { buildOwnFields, createDeletionRequest, eraseSubject, fetchPreview } from '../privacy/factories.js';
+import { JPEG_BYTES, sendRequest, type TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
 import { getRuntime, logLines } from '../support/test-server.js';
 import { createTask, TASK_FIELDS } from '../tasks/factories.js';
-import { createExamination, createMedicalNote, MEDICAL_NOTE_FIELDS } from './factories.js';
+import {
+  createExamination,
+  createMedicalNote,
+  grantNotes,
+  MEDICAL_NOTE_FIELDS,
+  putMember,
+  revokeNotes,
+} from './factories.js';
 
 const EARLIER_INSTANT = '2020-01-01T00:00:00.000Z';
 
@@ -43,8 +52,16 @@ function putIncidentWithFile(client: TestClient) {
   return client.put(`/incidents/${randomUUID()}`, { ...INCIDENT_FIELDS, photoUrls: [fileUrl] });
 }
 
+function putNewNoteWithFile(client: TestClient, url = fileUrl) {
+  return client.put(`/medical-notes/${randomUUID()}`, {
+    ...MEDICAL_NOTE_FIELDS,
+    personId: note.personId,
+    fileUrls: [url],
+  });
+}
+
 function putRole(client: TestClient, role: Role) {
-  return admin.put(`/members/${client.userId}`, { name: 'Deniz Acar', role, unitScope: [] });
+  return putMember(admin, client, { role });
 }
 
 describe('an admin', () => {
@@ -123,6 +140,36 @@ describe('an admin', () => {
     expect((await putIncidentWithFile(admin)).status).toBe(409);
   });
 
+  it("finds no note through the preview of a deletion request whose name is a note's words", async () => {
+    const request = await createDeletionRequest(admin, { subjectType: 'other', subjectName: 'hearing loss' });
+    const otherRequest = await createDeletionRequest(admin, { subjectType: 'other', subjectName: 'back pain' });
+
+    expect(await fetchPreview(admin, request)).toEqual(await fetchPreview(admin, otherRequest));
+  });
+
+  it("cannot tell from the feed whether a completed deletion request matched a note's words", async () => {
+    async function observeErasure(subjectName: string) {
+      const { cursor } = await admin.pullChanges();
+      await eraseSubject(admin, { subjectType: 'other', subjectName });
+      const page = await admin.pullChanges(cursor);
+      return { removedIds: page.removedIds.medicalNote, sequenceCount: parseInt(page.cursor) - parseInt(cursor) };
+    }
+
+    expect(await observeErasure('hearing loss')).toEqual(await observeErasure('back pain'));
+  });
+
+  it("cannot change the e-mail address of a physician's account", async () => {
+    const fields = { role: 'physician', unitScope: [], email: 'other@example.com' };
+
+    expect((await admin.put(`/members/${physician.userId}`, fields)).status).toBe(422);
+  });
+
+  it("cannot invite a physician's address a second time", async () => {
+    const response = await inviteMember(admin, { email: physician.email.toUpperCase(), role: 'physician' });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'already_member' });
+  });
+
   it('cannot take the physician role', async () => {
     await createMemberClient(admin, 'admin');
 
@@ -132,9 +179,60 @@ describe('an admin', () => {
   });
 });
 
+describe('an account that an admin makes a physician', () => {
+  let appointee: TestClient;
+
+  beforeEach(async () => {
+    appointee = await createMemberClient(admin, 'hr');
+    await putRole(appointee, 'physician').expect(200);
+  });
+
+  it('gets the examination and no note from the feed', async () => {
+    const page = await appointee.pullChanges();
+
+    expect(page.records.examination).toHaveLength(1);
+    expectNoMedicalContent(page);
+  });
+
+  it.each([
+    ['the file', () => appointee.downloadFile(fileUrl)],
+    ['the history', () => appointee.get(`/audit-events/medicalNote/${note.id}`)],
+    ['a PUT that would lose a conflict', () => putNote(appointee, { updatedAt: EARLIER_INSTANT })],
+    ['a DELETE', () => appointee.delete(`/medical-notes/${note.id}`)],
+    [
+      'a grant to itself',
+      () => appointee.post(`/medical-access/${appointee.userId}/grant`, { noteCount: 1, isSubscribed: true }),
+    ],
+  ])('gets 404 for %s', async (_name, send) => {
+    expect((await send()).status).toBe(404);
+  });
+
+  it("cannot attach the note's file to a note of its own", async () => {
+    expect((await putNewNoteWithFile(appointee)).body).toMatchObject({ status: 409, code: 'file_missing' });
+  });
+
+  it('gets no note once its author is deactivated', async () => {
+    await admin.post(`/members/${physician.userId}/deactivate`).expect(200);
+
+    expectNoMedicalContent(await appointee.pullChanges());
+  });
+
+  it('gets no note under the address of an erased author, whose user id it has', async () => {
+    const { email, userId } = physician;
+    await createMemberClient(await createAdminClient(), 'field', { email });
+    await eraseSubject(admin, buildOwnFields(physician));
+
+    const reinvited = await createMemberClient(admin, 'physician', { email });
+
+    expect(reinvited.userId).toBe(userId);
+    expectNoMedicalContent(await reinvited.pullChanges());
+  });
+});
+
 describe('a physician who becomes an admin', () => {
   it('loses the conflict notification that quotes the note', async () => {
     const colleague = await createMemberClient(admin, 'physician');
+    await grantNotes(physician, colleague);
     await putNote(colleague, { updatedAt: EARLIER_INSTANT }).expect(200);
     expect(JSON.stringify(await colleague.listRecords('notification'))).toContain(MEDICAL_NOTE_FIELDS.text);
 
@@ -149,9 +247,43 @@ describe('a physician who becomes an admin', () => {
     expect((await physician.downloadFile(fileUrl)).status).toBe(404);
     expect((await putIncidentWithFile(physician)).status).toBe(409);
   });
+
+  it.each([
+    ['an edit', () => putNote(physician, { fileUrls: [] }).expect(200)],
+    ['a deletion', () => physician.delete(`/medical-notes/${note.id}`).expect(204)],
+  ])('can neither download nor attach their file that %s detached', async (_name, detachFile) => {
+    await detachFile();
+    await putRole(physician, 'admin').expect(200);
+
+    expect((await physician.downloadFile(fileUrl)).status).toBe(404);
+    expect((await putIncidentWithFile(physician)).status).toBe(409);
+  });
 });
 
 describe('a physician', () => {
+  it('cannot attach their upload to a revoked note to another note', async () => {
+    const colleague = await createMemberClient(admin, 'physician');
+    await grantNotes(physician, colleague);
+    const url = await colleague.uploadFile();
+    await putNote(colleague, { fileUrls: [url], baseVersion: 1 }).expect(200);
+    await revokeNotes(physician, colleague);
+
+    expect((await putNewNoteWithFile(colleague, url)).body).toMatchObject({ status: 409, code: 'file_missing' });
+  });
+
+  it('attaches the file of a deleted note after uploading its bytes again', async () => {
+    await physician.delete(`/medical-notes/${note.id}`).expect(204);
+    await sendRequest('put', fileUrl, physician.token).attach('file', JPEG_BYTES, 'photo.jpg').expect(200);
+
+    expect((await putNewNoteWithFile(physician)).body.fileUrls).toEqual([fileUrl]);
+  });
+
+  it('restores a file that an earlier edit detached from the same note', async () => {
+    await putNote(physician, { fileUrls: [] }).expect(200);
+
+    expect((await putNote(physician, { fileUrls: [fileUrl] })).body.fileUrls).toEqual([fileUrl]);
+  });
+
   it('is notified when a member is made a physician', async () => {
     await putRole(await createMemberClient(admin, 'hr'), 'physician').expect(200);
 
@@ -159,9 +291,7 @@ describe('a physician', () => {
   });
 
   it('is notified when a physician is invited', async () => {
-    const invitation = { email: `${randomUUID()}@example.com`, name: 'Deniz Acar', role: 'physician', unitScope: [] };
-
-    await admin.post('/invitations', invitation);
+    await inviteMember(admin, { role: 'physician' });
 
     expect(await physician.listRecords('notification')).toMatchObject([{ category: 'medicalAccess' }]);
   });

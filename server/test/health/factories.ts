@@ -1,3 +1,4 @@
+import type { Test } from 'supertest';
 import type { Schemas } from '../../src/api.js';
 import type { TestClient } from '../support/client.js';
 
@@ -22,4 +23,31 @@ export function createExamination(
 export async function createMedicalNote(physician: TestClient, personId: string): Promise<Schemas['MedicalNote']> {
   const fileUrls = [await physician.uploadFile()];
   return physician.createRecord('medical-notes', { ...MEDICAL_NOTE_FIELDS, personId, fileUrls });
+}
+
+export async function listNoteIds(client: TestClient): Promise<string[]> {
+  return (await client.listRecords('medicalNote')).map(({ id }) => id);
+}
+
+export async function fetchMedicalAccess(physician: TestClient): Promise<Schemas['MedicalAccess']> {
+  return (await physician.get('/medical-access').expect(200)).body;
+}
+
+export async function grantNotes(
+  grantor: TestClient,
+  { userId }: { userId: string },
+  { isSubscribed = false } = {},
+): Promise<void> {
+  const { colleagues } = await fetchMedicalAccess(grantor);
+  const noteCount = colleagues.find(({ id }) => id === userId)!.grantableNoteCount;
+  await grantor.post(`/medical-access/${userId}/grant`, { noteCount, isSubscribed }).expect(204);
+}
+
+export function revokeNotes(grantor: TestClient, reader: TestClient): Test {
+  return grantor.post(`/medical-access/${reader.userId}/revoke`).expect(204);
+}
+
+/** Saves `client` as an unrestricted physician, except for `fields`. */
+export function putMember(admin: TestClient, client: TestClient, fields: Partial<Schemas['MemberInput']> = {}): Test {
+  return admin.put(`/members/${client.userId}`, { role: 'physician', unitScope: [], ...fields });
 }

@@ -8,12 +8,13 @@ import { getRuntime, getTestServer } from '../support/test-server.js';
 
 export const APPLICATION_NAME = 'production-process';
 
-/** Runs the production entry on the test file's database. */
-export async function spawnProductionServer(
+/** Runs a production script on the test file's database. `scriptArguments` start with its path. */
+export async function spawnProductionScript(
+  scriptArguments: string[],
   overrides: NodeJS.ProcessEnv = {},
 ): Promise<ChildProcessWithoutNullStreams> {
   const { databaseUrl, secretKey } = getRuntime().settings;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', ...scriptArguments], {
     env: {
       DATABASE_URL: databaseUrl,
       PGAPPNAME: APPLICATION_NAME,
@@ -29,6 +30,10 @@ export async function spawnProductionServer(
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   return child;
+}
+
+export function spawnProductionServer(overrides?: NodeJS.ProcessEnv): Promise<ChildProcessWithoutNullStreams> {
+  return spawnProductionScript(['src/main.ts'], overrides);
 }
 
 export function waitForServerUrl(child: ChildProcessWithoutNullStreams): Promise<string> {

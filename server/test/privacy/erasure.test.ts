@@ -63,7 +63,7 @@ describe('the preview', () => {
     expect((await fetchPersonPreview()).retentionPeriods).toEqual([{ kind: 'health', endsAt: '2031-05-31' }]);
   });
 
-  it('neither counts nor quotes medical notes', async () => {
+  it('neither counts nor lists medical notes', async () => {
     const physician = await createMemberClient(admin, 'physician');
     await createMedicalNote(physician, person.id);
     const personId = (await createPerson(admin)).id;
@@ -76,7 +76,7 @@ describe('the preview', () => {
     expect(await fetchPersonPreview()).toMatchObject({
       deleted: [],
       fileCount: 0,
-      mentions: [{ recordType: 'medicalNote', excerpts: [] }],
+      mentions: [],
     });
   });
 

@@ -6,7 +6,8 @@ export type FileMetadata = Omit<Schemas['StoredFile'], 'url'>;
 
 export interface FileRow extends FileMetadata {
   storageKey: string;
-  uploadedBy: string;
+  /** Null once the file has been attached to a record whose type has exclusive files. */
+  uploadedBy: string | null;
   /** `type:id` of the last record that an edit removed the file from. */
   detachedFrom: string | null;
   attachments: { recordType: string; recordId: string }[];
@@ -37,6 +38,13 @@ export async function upsertFile(
     WHERE files.sha256 = excluded.sha256
     RETURNING storage_key AS "storageKey"`);
   return row?.storageKey;
+}
+
+/** Uploading the same bytes again sets the uploader anew. */
+export async function clearUploaders({ database, member }: WriteContext, fileIds: string[]): Promise<void> {
+  await database.execute(
+    sql`UPDATE files SET uploaded_by = NULL WHERE org_id = ${member.orgId} AND id = ANY (${fileIds})`,
+  );
 }
 
 export async function replaceAttachments(

@@ -9,7 +9,7 @@ import { findRecord } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
 import { executeWrite } from '../../sync/write-path.js';
 import { truncateText } from '../../utils/text.js';
-import { type FileRow, findFile, replaceAttachments, upsertFile } from './queries.js';
+import { clearUploaders, type FileRow, findFile, replaceAttachments, upsertFile } from './queries.js';
 
 const CONTENT_TYPES = ['image/jpeg', 'image/png', 'application/pdf'];
 const MAX_NAME_LENGTH = 200;
@@ -99,4 +99,6 @@ export async function attachFiles(
     fileIds.push(fileId);
   }
   await replaceAttachments(context, type.name, recordId, fileIds);
+  // Otherwise an uploader who loses access to the record could still attach its file, or download it once detached.
+  if (type.hasExclusiveFiles) await clearUploaders(context, fileIds);
 }

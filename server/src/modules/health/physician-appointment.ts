@@ -5,7 +5,7 @@ import type { WriteContext } from '../../sync/context.js';
 import { notifyMembers } from '../notifications/service.js';
 import { memberType } from '../organization/members/queries.js';
 
-/** An admin who could take the physician role could read medical notes. */
+/** An admin who was once a physician could otherwise take back the notes that they wrote. */
 export function requireOtherAppointee({ member }: WriteContext, appointee: Schemas['Member']): void {
   if (appointee.id !== member.userId) return;
   throw new ValidationError({
@@ -15,7 +15,7 @@ export function requireOtherAppointee({ member }: WriteContext, appointee: Schem
   });
 }
 
-/** The server cannot tell who controls an account, so the current physicians learn of each new reader. */
+/** The role grants no note, so the current physicians are asked to decide on a grant. */
 export async function notifyPhysiciansOfAppointment(
   context: WriteContext,
   { id, name }: Schemas['Member'],
@@ -27,8 +27,14 @@ export async function notifyPhysiciansOfAppointment(
     category: 'medicalAccess',
     link: { type: memberType, id },
     text: {
-      en: { title: 'New access to medical notes', body: `${adminName} made ${name} a workplace physician.` },
-      tr: { title: 'Tıbbi notlara yeni erişim', body: `${adminName}, ${name} adlı kullanıcıyı işyeri hekimi yaptı.` },
+      en: {
+        title: 'New workplace physician',
+        body: `${adminName} appointed ${name}, who reads your medical notes only after a handover.`,
+      },
+      tr: {
+        title: 'Yeni işyeri hekimi',
+        body: `${name}, ${adminName} tarafından atandı. Devir yapılmadıkça tıbbi notlarınızı okuyamaz.`,
+      },
     },
   });
 }

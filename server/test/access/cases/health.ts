@@ -3,9 +3,12 @@ import {
   createExamination,
   createMedicalNote,
   EXAMINATION_FIELDS,
+  fetchMedicalAccess,
+  grantNotes,
   MEDICAL_NOTE_FIELDS,
 } from '../../health/factories.js';
 import { createPerson } from '../../personnel/factories.js';
+import { createMemberClient, createUnit } from '../../support/organization.js';
 import type { AccessCases, OperationCase, Scenario } from '../matrix.js';
 
 const PHYSICIAN_ONLY: Pick<OperationCase, 'allowedRoles' | 'module' | 'isUnitScoped'> = {
@@ -24,6 +27,19 @@ async function createUnitExamination(scenario: Scenario): Promise<{ id: string }
 
 async function createUnitNote(scenario: Scenario): Promise<{ id: string }> {
   return createMedicalNote(scenario.clients.physician, await createPersonId(scenario));
+}
+
+async function createGrantedNote(scenario: Scenario): Promise<{ id: string }> {
+  const { physician } = scenario.clients;
+  const note = await createUnitNote(scenario);
+  for (const { id } of (await fetchMedicalAccess(physician)).colleagues) await grantNotes(physician, { userId: id });
+  return note;
+}
+
+/** The colleague's unit is new, so no note of another case is grantable to them. */
+async function createColleagueId({ clients: { admin } }: Scenario): Promise<string> {
+  const unit = await createUnit(admin, { name: randomUUID() });
+  return (await createMemberClient(admin, 'physician', { unitScope: [unit.id] })).userId;
 }
 
 export default {
@@ -71,6 +87,31 @@ export default {
         path: `/medical-notes/${(await createUnitNote(scenario)).id}`,
       }),
     },
+    {
+      ...PHYSICIAN_ONLY,
+      operationId: 'getMedicalAccess',
+      isUnitScoped: false,
+      prepareRequest: async () => ({ method: 'get', path: '/medical-access' }),
+    },
+    {
+      ...PHYSICIAN_ONLY,
+      operationId: 'grantMedicalAccess',
+      isUnitScoped: false,
+      prepareRequest: async (scenario) => ({
+        method: 'post',
+        path: `/medical-access/${await createColleagueId(scenario)}/grant`,
+        body: { noteCount: 0, isSubscribed: true },
+      }),
+    },
+    {
+      ...PHYSICIAN_ONLY,
+      operationId: 'revokeMedicalAccess',
+      isUnitScoped: false,
+      prepareRequest: async (scenario) => ({
+        method: 'post',
+        path: `/medical-access/${await createColleagueId(scenario)}/revoke`,
+      }),
+    },
   ],
   feed: [
     {
@@ -82,7 +123,16 @@ export default {
     },
     {
       recordType: 'medicalNote',
+      variant: 'granted',
       readerRoles: ['physician'],
+      module: 'health',
+      isUnitScoped: true,
+      createRecord: createGrantedNote,
+    },
+    {
+      recordType: 'medicalNote',
+      variant: 'not granted',
+      readerRoles: [],
       module: 'health',
       isUnitScoped: true,
       createRecord: createUnitNote,

@@ -1,5 +1,4 @@
-import sql from 'sql-template-tag';
-import { SYSTEM_USER_ID } from '../../../access/members.js';
+import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
 import type { Schemas } from '../../../api.js';
 import type { WriteContext } from '../../../sync/context.js';
@@ -12,19 +11,28 @@ import {
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
 
+export const NOTES_WITH_PEOPLE = sql`
+  medical_notes JOIN people ON people.org_id = medical_notes.org_id AND people.id = person_id`;
+
+/** SQL condition: `userId` wrote the row of `medical_notes`, or was granted it. Role and unit scope apply in addition. */
+export function isHeldBy(userId: string | Sql): Sql {
+  return sql`(medical_notes.created_by = ${userId} OR EXISTS (
+    SELECT FROM medical_note_readers
+    WHERE org_id = medical_notes.org_id AND note_id = medical_notes.id AND reader_id = ${userId}))`;
+}
+
 export const medicalNoteType: RecordType<Schemas['MedicalNote']> = {
   name: 'medicalNote',
   table: 'medical_notes',
   parents: [{ type: 'person', column: 'person_id' }],
   hasExclusiveFiles: true,
   getTitle: () => '',
-  // The system user has every permission, and what a job produces can reach an admin.
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('medical_notes')}, person_id AS "personId", noted_at AS "notedAt", text,
       file_urls AS "fileUrls"
-    FROM medical_notes JOIN people ON people.org_id = medical_notes.org_id AND people.id = person_id
+    FROM ${NOTES_WITH_PEOPLE}
     WHERE medical_notes.org_id = ${member.orgId} AND ${isInScope(member, sql`people.unit_id`)}
-      AND ${isPermitted(member, 'medicalNote:read')} AND ${member.userId !== SYSTEM_USER_ID}`,
+      AND ${isPermitted(member, 'medicalNote:read')} AND ${isHeldBy(member.userId)}`,
 };
 
 export async function upsertMedicalNote(

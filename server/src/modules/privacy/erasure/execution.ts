@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { WriteContext } from '../../../sync/context.js';
 import { markRecordsChanged } from '../../../sync/queries.js';
 import { deleteUnattachedFiles, detachRecordFiles, detachSignatures, listSignatureFileIds } from './file-queries.js';
+import { rewriteMedicalNotes } from './medical-note-queries.js';
 import { buildSearchSource } from './patterns.js';
 import type { ErasurePlan, OwnedRecord, TextMatch } from './plan.js';
 import { hasMatch, redactValue } from './redaction.js';
@@ -33,15 +34,29 @@ function redactColumn({ name, isNullable }: TableColumn, { values, pattern }: Te
   return isNullable ? null : `0${randomInt(1e9, 1e10)}`;
 }
 
-async function redactMatches(context: WriteContext, columns: TableColumn[], matches: TextMatch[]): Promise<void> {
-  const marker = REDACTION_MARKERS[context.member.language];
-  const storedMatches = matches.filter(({ table }) => table !== 'deadlines');
-  for (const match of storedMatches) {
-    const entries = columns
-      .filter(({ table, name }) => table === match.table && hasMatch(match.values[name], match.pattern))
-      .map((column) => [column.name, redactColumn(column, match, marker)]);
-    await updateRowValues(context, match, Object.fromEntries(entries));
+/** The new values of the columns that match, by column. */
+function redactRow({ member }: WriteContext, columns: TableColumn[], match: TextMatch): Record<string, unknown> {
+  const entries = columns
+    .filter(({ table, name }) => table === match.table && hasMatch(match.values[name], match.pattern))
+    .map((column) => [column.name, redactColumn(column, match, REDACTION_MARKERS[member.language])]);
+  return Object.fromEntries(entries);
+}
+
+async function redactMedicalNotes(context: WriteContext, { columns, medicalMatches }: ErasurePlan): Promise<void> {
+  const valuesByKey: Record<string, Record<string, unknown>> = {};
+  for (const match of medicalMatches) {
+    const { table, rowKey } = match;
+    const values = redactRow(context, columns, match);
+    const isInFeed = table === 'medical_notes' || table === 'notifications';
+    if (isInFeed) valuesByKey[`${table}:${String(rowKey.id)}`] = values;
+    else await updateRowValues(context, match, values);
   }
+  await rewriteMedicalNotes(context, { noteIds: medicalMatches.map(({ recordId }) => recordId), valuesByKey });
+}
+
+async function redactMatches(context: WriteContext, columns: TableColumn[], matches: TextMatch[]): Promise<void> {
+  const storedMatches = matches.filter(({ table }) => table !== 'deadlines');
+  for (const match of storedMatches) await updateRowValues(context, match, redactRow(context, columns, match));
   await shortenTruncatedTitles(
     context,
     storedMatches.map(({ recordId }) => recordId),
@@ -114,6 +129,7 @@ export async function executeErasure(context: WriteContext, plan: ErasurePlan, k
   const userIds = plan.subject.profiles.filter(({ type }) => type === 'member').map(({ id }) => id);
 
   await redactMatches(context, plan.columns, [...plan.certainMatches, ...chosenMatches]);
+  await redactMedicalNotes(context, plan);
   // Before the records, since it finds replaced files through their audit events.
   await eraseFiles(context, plan, userIds);
   await eraseRecords(context, plan.records);

@@ -5,7 +5,7 @@ import { listVisiblePeople } from '../../personnel/people/queries.js';
 import { calculateContentHash } from '../../signatures/service.js';
 import type { DeletionRequest } from '../requests/queries.js';
 import { buildNamePartSource, buildSearchSource, createWholeWordPattern } from './patterns.js';
-import { hasMatch } from './redaction.js';
+import { hasMatch, listMatchedTexts } from './redaction.js';
 import {
   getTableType,
   listColumns,
@@ -42,6 +42,8 @@ export interface Mention {
   recordType: RecordTypeName;
   recordId: string;
   matches: TextMatch[];
+  /** False if every match could also mean a namesake. */
+  isUnambiguous: boolean;
 }
 
 /** Everything that an erasure changes. The preview and the completion are built from the same plan. */
@@ -52,6 +54,8 @@ export interface ErasurePlan {
   /** Matches that need no decision. */
   certainMatches: TextMatch[];
   mentions: Mention[];
+  /** Redacted with no decision, and absent from the preview, where any word entered as a name would search the notes. */
+  medicalMatches: TextMatch[];
   hash: string;
 }
 
@@ -122,16 +126,23 @@ async function listMatches(
   return matches;
 }
 
-function groupByRecord(matches: TextMatch[]): Mention[] {
+function groupByRecord(matches: TextMatch[], { namesakes }: Subject): Mention[] {
+  const namesakePatterns = namesakes.map(({ identifiers }) => createWholeWordPattern(buildSearchSource(identifiers)));
+  const isUnambiguous = (text: string): boolean => !namesakePatterns.some((pattern) => hasMatch(text, pattern));
   const mentionsByKey = new Map<string, Mention>();
   for (const match of matches) {
     const { recordType, recordId } = match;
     const key = `${recordType}:${recordId}`;
-    const mention = mentionsByKey.get(key) ?? { key, recordType, recordId, matches: [] };
+    const mention = mentionsByKey.get(key) ?? { key, recordType, recordId, matches: [], isUnambiguous: false };
     mention.matches.push(match);
+    mention.isUnambiguous ||= listMatchedTexts(match.values, match.pattern).some(isUnambiguous);
     mentionsByKey.set(key, mention);
   }
   return [...mentionsByKey.values()].sort((first, second) => (first.key < second.key ? -1 : 1));
+}
+
+function isMedicalMatch({ recordType }: TextMatch): boolean {
+  return recordType === 'medicalNote';
 }
 
 export async function planErasure(
@@ -145,7 +156,11 @@ export async function planErasure(
   const roots: RecordReference[] = [{ type: 'deletionRequest', id: request.id }, ...subject.profiles];
   const records = await planCandidateFileDeletion(context, await listOwnedRecords(context, roots));
   const columns = await listColumns(context);
-  const matches = await listMatches(context, columns, subject, records);
+  const allMatches = await listMatches(context, columns, subject, records);
+  const matches = allMatches.filter((match) => !isMedicalMatch(match));
+  const medicalMatches = groupByRecord(allMatches.filter(isMedicalMatch), subject)
+    .filter((mention) => mention.isUnambiguous)
+    .flatMap((mention) => mention.matches);
 
   // A notification names the member whose write caused it, and a deadline is recomputed from its record.
   const causedNotificationIds = new Set<unknown>(
@@ -153,8 +168,11 @@ export async function planErasure(
   );
   const isCertain = ({ table, isOwned, rowKey }: TextMatch): boolean =>
     isOwned || table === 'deadlines' || (table === 'notifications' && causedNotificationIds.has(rowKey.id));
-  const mentions = groupByRecord(matches.filter((match) => !isCertain(match) && !namesakeIds.includes(match.recordId)));
+  const mentions = groupByRecord(
+    matches.filter((match) => !isCertain(match) && !namesakeIds.includes(match.recordId)),
+    subject,
+  );
 
   const hash = calculateContentHash({ profileIds, namesakeIds, mentionKeys: mentions.map(({ key }) => key) });
-  return { subject, columns, records, certainMatches: matches.filter(isCertain), mentions, hash };
+  return { subject, columns, records, certainMatches: matches.filter(isCertain), mentions, medicalMatches, hash };
 }

@@ -8,9 +8,8 @@ import { hasOtherActiveAdmin } from '../../organization/members/queries.js';
 import { listVisiblePeople } from '../../personnel/people/queries.js';
 import { listFileOwners } from './execution.js';
 import { countAttachedFiles, listSignatureFileIds } from './file-queries.js';
-import { buildSearchSource, createWholeWordPattern } from './patterns.js';
 import type { ErasurePlan, Mention, OwnedRecord } from './plan.js';
-import { hasMatch, listExcerpts, listMatchedTexts } from './redaction.js';
+import { listExcerpts } from './redaction.js';
 import { listReadableDeletedRecords } from './search-queries.js';
 import type { Subject } from './subject.js';
 import type { Profile } from './subject-queries.js';
@@ -90,21 +89,14 @@ function listMentionExcerpts({ matches }: Mention): string[] {
   return [...new Set(excerpts)].slice(0, MAX_EXCERPT_COUNT);
 }
 
-async function describeMentions(
-  context: ReadContext,
-  { subject, mentions }: ErasurePlan,
-): Promise<Schemas['ErasureMention'][]> {
+async function describeMentions(context: ReadContext, mentions: Mention[]): Promise<Schemas['ErasureMention'][]> {
   const labelsByKey = await getReadableLabels(context, mentions);
-  const namesakePatterns = subject.namesakes.map(({ identifiers }) =>
-    createWholeWordPattern(buildSearchSource(identifiers)),
-  );
-  const isUnambiguous = (text: string): boolean => !namesakePatterns.some((pattern) => hasMatch(text, pattern));
   return mentions.map((mention) => ({
     key: mention.key,
     recordType: mention.recordType,
     ...(labelsByKey.get(mention.key) ?? EMPTY_LABEL),
     excerpts: labelsByKey.has(mention.key) ? listMentionExcerpts(mention) : [],
-    isSuggested: mention.matches.some(({ values, pattern }) => listMatchedTexts(values, pattern).some(isUnambiguous)),
+    isSuggested: mention.isUnambiguous,
   }));
 }
 
@@ -132,7 +124,7 @@ export async function buildPreview(context: ReadContext, plan: ErasurePlan): Pro
     deleted: countByType(counted, 'delete'),
     anonymized: [...countByType(counted, 'anonymize'), ...countByType(counted, 'redact')],
     fileCount: signatureIds.length + (await countAttachedFiles(context, listFileOwners(counted))),
-    mentions: await describeMentions(context, plan),
+    mentions: await describeMentions(context, plan.mentions),
     retentionPeriods: await listRunningRetentionPeriods(context, subject),
   };
 }

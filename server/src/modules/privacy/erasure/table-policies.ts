@@ -94,6 +94,7 @@ export const SEARCHED_TABLES = [
 const ID_ONLY_TABLES = [
   ...['accident_mails', 'approval_policies', 'certificate_counters', 'emergency_team_members', 'file_attachments'],
   ...['notification_settings', 'transport_credentials', 'worked_hours', 'score_snapshots'],
+  ...['medical_note_readers', 'medical_note_subscriptions'],
 ];
 
 /** In these an erased member's user id is replaced. */

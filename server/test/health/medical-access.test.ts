@@ -1,0 +1,355 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import type { Schemas } from '../../src/api.js';
+import { configureModule, createFirm } from '../organization/factories.js';
+import { createPerson } from '../personnel/factories.js';
+import { buildOwnFields, eraseSubject } from '../privacy/factories.js';
+import type { TestClient } from '../support/client.js';
+import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
+import {
+  createMedicalNote,
+  fetchMedicalAccess,
+  grantNotes,
+  listNoteIds,
+  MEDICAL_NOTE_FIELDS,
+  putMember,
+  revokeNotes,
+} from './factories.js';
+
+let admin: TestClient;
+let author: TestClient;
+let colleague: TestClient;
+let note: Schemas['MedicalNote'];
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  author = await createPhysician();
+  colleague = await createPhysician();
+  const person = await createPerson(admin, { unitId: (await createUnit(admin)).id });
+  note = await createMedicalNote(author, person.id);
+});
+
+function createPhysician(): Promise<TestClient> {
+  return createMemberClient(admin, 'physician');
+}
+
+/** Resolves to a third physician, who received the note from `colleague`. */
+async function createSuccessor(): Promise<TestClient> {
+  const successor = await createPhysician();
+  await grantNotes(author, colleague);
+  await grantNotes(colleague, successor);
+  return successor;
+}
+
+async function scopeToOtherUnit(client: TestClient): Promise<void> {
+  await putMember(admin, client, { unitScope: [(await createUnit(admin, { name: 'Laboratory' })).id] }).expect(200);
+}
+
+async function deactivateMember({ userId }: TestClient): Promise<void> {
+  await admin.post(`/members/${userId}/deactivate`).expect(200);
+}
+
+async function suspendAndRestoreMembership(client: TestClient): Promise<void> {
+  await deactivateMember(client);
+  await admin.post(`/members/${client.userId}/reactivate`).expect(200);
+}
+
+async function suspendAndRestoreRole(client: TestClient): Promise<void> {
+  await putMember(admin, client, { role: 'hr' }).expect(200);
+  await putMember(admin, client).expect(200);
+}
+
+async function suspendAndRestoreFirmLink(client: TestClient): Promise<void> {
+  const firm = await createFirm(admin);
+  await putMember(admin, client, { firmId: firm.id }).expect(200);
+  await admin.post(`/firms/${firm.id}/unlink`).expect(200);
+  await admin.post(`/firms/${firm.id}/link`).expect(200);
+}
+
+describe('a grant', () => {
+  it("adds the note to the reader's next pull", async () => {
+    const { cursor } = await colleague.pullChanges();
+
+    await grantNotes(author, colleague);
+
+    expect((await colleague.pullChanges(cursor)).records.medicalNote).toEqual([note]);
+  });
+
+  it('does not cover a later note', async () => {
+    await grantNotes(author, colleague);
+
+    await createMedicalNote(author, note.personId);
+
+    expect(await listNoteIds(colleague)).toEqual([note.id]);
+  });
+
+  it("gives the grantor none of the reader's notes", async () => {
+    await grantNotes(colleague, author, { isSubscribed: true });
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it("does not extend to the units that an admin adds to the reader's scope", async () => {
+    await scopeToOtherUnit(colleague);
+    await grantNotes(author, colleague);
+
+    await putMember(admin, colleague).expect(200);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it("does not cover a note outside the grantor's scope", async () => {
+    await scopeToOtherUnit(author);
+
+    await grantNotes(author, colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it("does not override the reader's narrowed scope", async () => {
+    await grantNotes(author, colleague);
+
+    await scopeToOtherUnit(colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it('is refused whole if it covers more notes than the grantor confirmed', async () => {
+    const response = await author.post(`/medical-access/${colleague.userId}/grant`, {
+      noteCount: 0,
+      isSubscribed: false,
+    });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'grant_outdated' });
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it('is refused for a member who is not a physician', async () => {
+    const response = await author.post(`/medical-access/${admin.userId}/grant`, { noteCount: 1, isSubscribed: false });
+
+    expect(response.status).toBe(404);
+  });
+
+  it('notifies the reader', async () => {
+    await grantNotes(author, colleague);
+
+    expect(await colleague.listRecords('notification')).toMatchObject([{ category: 'medicalAccess' }]);
+  });
+
+  it.each([
+    ['deactivated', deactivateMember],
+    ['erased', (client: TestClient) => eraseSubject(admin, buildOwnFields(client))],
+  ])('stays with a successor after the author and the grantor are %s', async (_name, removeMember) => {
+    const successor = await createSuccessor();
+
+    await removeMember(author);
+    await removeMember(colleague);
+
+    expect(await listNoteIds(successor)).toEqual([note.id]);
+  });
+
+  it('can be passed on after the author has left', async () => {
+    const successor = await createPhysician();
+    await grantNotes(author, colleague);
+    await deactivateMember(author);
+
+    await grantNotes(colleague, successor);
+
+    expect(await listNoteIds(successor)).toEqual([note.id]);
+  });
+
+  it('applies again once a disabled module is enabled', async () => {
+    await grantNotes(author, colleague);
+
+    await configureModule(admin, 'health', { isEnabled: false }).expect(200);
+    await configureModule(admin, 'health', { isEnabled: true }).expect(200);
+
+    expect(await listNoteIds(colleague)).toEqual([note.id]);
+  });
+});
+
+describe.each([
+  ['membership', suspendAndRestoreMembership],
+  ['role', suspendAndRestoreRole],
+  ['firm link', suspendAndRestoreFirmLink],
+])('after an admin ends and restores the %s', (_name, suspendAndRestore) => {
+  it('a reader has neither the granted notes nor the later ones', async () => {
+    await grantNotes(author, colleague, { isSubscribed: true });
+
+    await suspendAndRestore(colleague);
+    await createMedicalNote(author, note.personId);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it('the author reads their own note', async () => {
+    await suspendAndRestore(author);
+
+    expect(await listNoteIds(author)).toEqual([note.id]);
+  });
+});
+
+it('removes the note from a replica that was offline throughout a deactivation', async () => {
+  await grantNotes(author, colleague);
+  const { cursor } = await colleague.pullChanges();
+
+  await suspendAndRestoreMembership(colleague);
+
+  expect((await colleague.pullChanges(cursor)).removedIds.medicalNote).toEqual([note.id]);
+});
+
+describe('a subscription', () => {
+  beforeEach(() => grantNotes(author, colleague, { isSubscribed: true }));
+
+  it("covers the author's later note", async () => {
+    const laterNote = await createMedicalNote(author, note.personId);
+
+    expect(await listNoteIds(colleague)).toContain(laterNote.id);
+  });
+
+  it("does not cover a note that was outside the reader's scope when it was written", async () => {
+    await scopeToOtherUnit(colleague);
+    await createMedicalNote(author, note.personId);
+
+    await putMember(admin, colleague).expect(200);
+
+    expect(await listNoteIds(colleague)).toEqual([note.id]);
+  });
+
+  it('ends without a revocation of the earlier notes', async () => {
+    await grantNotes(author, colleague, { isSubscribed: false });
+
+    await createMedicalNote(author, note.personId);
+
+    expect(await listNoteIds(colleague)).toEqual([note.id]);
+  });
+
+  it('ends with a revocation', async () => {
+    await revokeNotes(author, colleague);
+
+    await createMedicalNote(author, note.personId);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+});
+
+describe('a revocation', () => {
+  it("removes the note, and the notification that quotes it, in the reader's next pull", async () => {
+    await grantNotes(author, colleague);
+    const edit = {
+      ...MEDICAL_NOTE_FIELDS,
+      personId: note.personId,
+      text: 'Other text',
+      updatedAt: '2020-01-01T00:00:00Z',
+    };
+    await colleague.put(`/medical-notes/${note.id}`, edit).expect(200);
+    const { cursor, records } = await colleague.pullChanges();
+    const notification = records.notification!.find(({ linkId }) => linkId === note.id)!;
+
+    await revokeNotes(author, colleague);
+
+    expect((await colleague.pullChanges(cursor)).removedIds).toEqual({
+      medicalNote: [note.id],
+      notification: [notification.id],
+    });
+  });
+
+  it("leaves the reader's own notes", async () => {
+    await grantNotes(author, colleague);
+    const ownNote = await createMedicalNote(colleague, note.personId);
+    await grantNotes(colleague, author);
+
+    await revokeNotes(author, colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([ownNote.id]);
+  });
+
+  it('also applies to those who received the note through the reader', async () => {
+    const successor = await createSuccessor();
+
+    await revokeNotes(author, colleague);
+
+    expect(await listNoteIds(successor)).toEqual([]);
+  });
+
+  it('by the author applies to a note that another physician granted', async () => {
+    const successor = await createSuccessor();
+
+    await revokeNotes(author, successor);
+
+    expect(await listNoteIds(successor)).toEqual([]);
+  });
+
+  it("by a grantor applies to another author's note", async () => {
+    const successor = await createSuccessor();
+
+    await revokeNotes(colleague, successor);
+
+    expect(await listNoteIds(successor)).toEqual([]);
+  });
+
+  it('by a successor does not apply to their grantor', async () => {
+    await revokeNotes(await createSuccessor(), colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([note.id]);
+  });
+
+  it('by a grantor whose own grant has ended has no effect', async () => {
+    const successor = await createSuccessor();
+    await suspendAndRestoreRole(colleague);
+
+    await revokeNotes(colleague, successor);
+
+    expect(await listNoteIds(successor)).toEqual([note.id]);
+  });
+});
+
+it('records a grant and a revocation in the audit log', async () => {
+  await grantNotes(author, colleague);
+  await revokeNotes(author, colleague);
+
+  const { body } = await admin.get('/audit-events').query({ actorId: author.userId, recordType: 'member' });
+
+  expect(body.events).toMatchObject([
+    { action: 'revokeMedicalAccess', recordId: colleague.userId },
+    { action: 'grantMedicalAccess', recordId: colleague.userId },
+  ]);
+});
+
+describe('the overview', () => {
+  it('gives the address of an account that an admin renamed', async () => {
+    await putMember(admin, colleague, { name: 'Dr. Can Aksu' }).expect(200);
+
+    expect((await fetchMedicalAccess(author)).colleagues).toMatchObject([
+      { name: 'Dr. Can Aksu', email: colleague.email },
+    ]);
+  });
+
+  it('counts granted and later notes separately', async () => {
+    await createMedicalNote(author, note.personId);
+    await grantNotes(author, colleague);
+    await createMedicalNote(author, note.personId);
+
+    expect((await fetchMedicalAccess(author)).colleagues).toMatchObject([
+      { revocableNoteCount: 2, grantableNoteCount: 1 },
+    ]);
+  });
+
+  it('names the colleague who holds notes that the member does not', async () => {
+    expect(await fetchMedicalAccess(colleague)).toMatchObject({
+      colleagues: [{ id: author.userId, hasOtherNotes: true }],
+      hasOrphanedNotes: false,
+    });
+  });
+
+  it('reports no other notes after a grant', async () => {
+    await grantNotes(author, colleague);
+
+    expect((await fetchMedicalAccess(colleague)).colleagues).toMatchObject([{ hasOtherNotes: false }]);
+  });
+
+  it('reports the notes of a physician who left without a grant', async () => {
+    await deactivateMember(author);
+
+    expect(await fetchMedicalAccess(colleague)).toEqual({ colleagues: [], hasOrphanedNotes: true });
+  });
+});
