@@ -1,16 +1,18 @@
 const TURKISH_ALPHABET = 'abcçdefgğhıijklmnoöpqrsştuüvwxyz';
-const PLAIN_LETTERS: Record<string, string> = {
-  ç: 'c',
-  ğ: 'g',
-  ı: 'i',
-  ö: 'o',
-  ş: 's',
-  ü: 'u',
-  â: 'a',
-  î: 'i',
-  û: 'u',
-};
+const PLAIN_LETTERS = new Map(
+  Object.entries({ ç: 'c', ğ: 'g', ı: 'i', ö: 'o', ş: 's', ü: 'u', â: 'a', î: 'i', û: 'u' }),
+);
 const MAX_SORT_KEY_LENGTH = 40;
+
+/** A letter with a circumflex sorts as its plain letter. */
+function getSortCode(letter: string): number {
+  const alphabetLetter = TURKISH_ALPHABET.includes(letter) ? letter : foldText(letter);
+  return 'A'.charCodeAt(0) + TURKISH_ALPHABET.indexOf(alphabetLetter);
+}
+
+/** By the character code of a lower-case letter. */
+const SORT_CODES: number[] = [];
+for (const letter of `${TURKISH_ALPHABET}âîû`) SORT_CODES[letter.charCodeAt(0)] = getSortCode(letter);
 
 /** Lower-cases by Turkish rules, whatever the device's locale. */
 function toTurkishLowerCase(text: string): string {
@@ -19,7 +21,10 @@ function toTurkishLowerCase(text: string): string {
 
 /** Removes case and Turkish letters, so that `isik` matches IŞIK and Işık. */
 export function foldText(text: string): string {
-  return toTurkishLowerCase(text).replace(/[çğıöşüâîû]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+  // This and toSortKey run for every stored record. On Hermes, a replacer callback takes about three times as long.
+  let foldedText = toTurkishLowerCase(text);
+  PLAIN_LETTERS.forEach((plainLetter, letter) => (foldedText = foldedText.replaceAll(letter, plainLetter)));
+  return foldedText;
 }
 
 export function splitSearchTerms(search: string): string[] {
@@ -28,10 +33,13 @@ export function splitSearchTerms(search: string): string[] {
 
 /** A key whose binary order is the Turkish alphabetical order of `text`. */
 export function toSortKey(text: string): string {
-  return toTurkishLowerCase(text.slice(0, MAX_SORT_KEY_LENGTH)).replace(/[a-zçğıöşüâîû]/g, (letter) => {
-    const index = TURKISH_ALPHABET.indexOf(TURKISH_ALPHABET.includes(letter) ? letter : foldText(letter));
-    return String.fromCharCode('A'.charCodeAt(0) + index);
-  });
+  const lowerCaseText = toTurkishLowerCase(text.slice(0, MAX_SORT_KEY_LENGTH));
+  const codes: number[] = [];
+  for (let index = 0; index < lowerCaseText.length; index++) {
+    const code = lowerCaseText.charCodeAt(index);
+    codes[index] = SORT_CODES[code] ?? code;
+  }
+  return String.fromCharCode(...codes);
 }
 
 export function getInitials(name: string): string {

@@ -19,10 +19,12 @@ export async function upsertRecords(
     return [record.id, toSortKey(texts[0] ?? ''), foldText(texts.join(' ')), record];
   });
   // One statement per page: every call crosses to native code. WHERE true tells the parser that ON starts the upsert.
+  // Materialized, because json_each serializes an element again for each use of `value`.
   await transaction.execute(sql`
+    WITH entries AS MATERIALIZED (SELECT jsonb(value) AS entry FROM json_each(${rows}))
     INSERT INTO records (org_id, type, sync_state, id, sort_key, search_text, body)
-    SELECT ${orgId}, ${type}, ${syncState}, value ->> 0, value ->> 1, value ->> 2, jsonb_extract(value, '$[3]')
-    FROM json_each(${rows}) WHERE true
+    SELECT ${orgId}, ${type}, ${syncState}, entry ->> 0, entry ->> 1, entry ->> 2, jsonb_extract(entry, '$[3]')
+    FROM entries WHERE true
     ON CONFLICT DO UPDATE SET sync_state = excluded.sync_state, is_stale = 0, sort_key = excluded.sort_key,
       search_text = excluded.search_text, body = excluded.body`);
   transaction.markChanged(type);
