@@ -1,4 +1,4 @@
-import type { Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { SqliteConnection, SqliteValue } from '@/services/device/types';
 import { migrateDatabase } from './migrations';
 
@@ -71,4 +71,9 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       return () => listeners.delete(listener);
     },
   };
+}
+
+/** Until this checkpoint, `secure_delete` leaves a deleted row in the database file and in earlier log frames. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
+  await database.listRows(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

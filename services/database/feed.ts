@@ -20,6 +20,21 @@ export async function findFeedState(reader: Reader, orgId: string): Promise<Feed
   return (await listFeedStates(reader)).find((state) => state.orgId === orgId) ?? null;
 }
 
+/** Whether the phone holds one of the records, even beneath an overlay that deletes it. */
+export async function hasAnyRecord(
+  reader: Reader,
+  orgId: string,
+  idsByType: Schemas['FeedPage']['removedIds'],
+): Promise<boolean> {
+  const hasKey = sql`stored.org_id = ${orgId} AND stored.type = types.key AND stored.id = ids.value`;
+  const rows = await reader.listRows(sql`
+    SELECT 1 FROM json_each(${idsByType}) AS types, json_each(types.value) AS ids
+    WHERE EXISTS (SELECT 1 FROM records AS stored WHERE ${hasKey})
+      OR EXISTS (SELECT 1 FROM server_copies AS stored WHERE ${hasKey})
+    LIMIT 1`);
+  return rows.length > 0;
+}
+
 /** Records stay readable during a reset. Those that the new download does not repeat are deleted at its end. */
 async function markRecordsStale(transaction: Transaction, orgId: string): Promise<void> {
   await transaction.execute(sql`UPDATE records SET is_stale = 1 WHERE org_id = ${orgId}`);

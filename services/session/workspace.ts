@@ -1,5 +1,5 @@
 import { createApiClient } from '@/services/api/client';
-import type { Database } from '@/services/database/database';
+import { type Database, truncateWriteAheadLog } from '@/services/database/database';
 import { deleteResponses } from '@/services/database/responses';
 import type { DeviceServices } from '@/services/device/types';
 import type { SyncContext } from '@/services/sync/context';
@@ -77,4 +77,5 @@ export async function createWorkspace(services: DeviceServices, options: Workspa
 export async function clearServerData(workspace: Workspace): Promise<void> {
   await clearOtherReplicas(workspace, []);
   await workspace.database.runTransaction((transaction) => deleteResponses(transaction, '/'));
+  await truncateWriteAheadLog(workspace.database);
 }

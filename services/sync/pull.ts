@@ -1,13 +1,28 @@
-import { applyFeedPage, clearReplica, findFeedState, listFeedStates } from '@/services/database/feed';
+import { truncateWriteAheadLog } from '@/services/database/database';
+import { applyFeedPage, clearReplica, findFeedState, hasAnyRecord, listFeedStates } from '@/services/database/feed';
 import { deleteOtherPortfolioEntries } from '@/services/database/portfolio';
 import { findResponse, storeResponse } from '@/services/database/responses';
-import { deleteWrite, listAcknowledgedWrites } from '@/services/database/writeQueue';
+import { deleteWrite, listAcknowledgedWrites, type QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { SyncContext } from './context';
 
 const PAGE_SIZE = 2000;
 
 type PullContext = Pick<SyncContext, 'api' | 'database' | 'getNow'>;
+
+interface FetchedPage {
+  page: Schemas['FeedPage'];
+  acknowledgedWrites: QueuedWrite[];
+}
+
+/** `removedIds` also names changed records that the member never saw; `hasRemovedRecords` ignores those. */
+export type StoredPage = Schemas['FeedPage'] & { hasRemovedRecords: boolean };
+
+interface PullOptions {
+  onStored(page: StoredPage): void;
+  /** Called before each download after the first. */
+  shouldPause(): boolean;
+}
 
 /** Fetches `path`, and stores the response for offline use. */
 export async function fetchAndStore<Body>({ api, database, getNow }: PullContext, path: string): Promise<Body> {
@@ -25,26 +40,52 @@ export async function pullDashboard({ api, database, getNow }: PullContext, orgI
   await storeResponse(database, path, dashboard, getNow());
 }
 
-/** Fetches and stores the organization's next feed page. */
-export async function pullPage({ api, database, getNow }: PullContext, orgId: string): Promise<Schemas['FeedPage']> {
+async function fetchPage({ api, database }: PullContext, orgId: string, cursor?: string): Promise<FetchedPage> {
   // Read before the request: only a write acknowledged by now is certain to be in the feed's last page.
   const acknowledgedWrites = await listAcknowledgedWrites(database, orgId);
-  const cursor = (await findFeedState(database, orgId))?.cursor;
   const page = await api.request<Schemas['FeedPage']>({
     url: `/organizations/${orgId}/changes`,
     params: { cursor, limit: PAGE_SIZE },
   });
+  return { page, acknowledgedWrites };
+}
 
-  await database.runTransaction(async (transaction) => {
+function storePage(
+  { database, getNow }: PullContext,
+  orgId: string,
+  { page, acknowledgedWrites }: FetchedPage,
+): Promise<StoredPage> {
+  return database.runTransaction(async (transaction) => {
+    const hasRemovedRecords = await hasAnyRecord(transaction, orgId, page.removedIds);
     await applyFeedPage(transaction, orgId, page, getNow());
-    if (page.hasNextPage) return;
-    for (const write of acknowledgedWrites) await deleteWrite(transaction, write.position);
+    if (!page.hasNextPage) for (const write of acknowledgedWrites) await deleteWrite(transaction, write.position);
+    return { ...page, hasRemovedRecords };
   });
-  return page;
+}
+
+/** Stores each feed page while the next one downloads. Resolves to whether it reached the end of the feed. */
+export async function pullPages(context: PullContext, orgId: string, options: PullOptions): Promise<boolean> {
+  let fetchedPage = await fetchPage(context, orgId, (await findFeedState(context.database, orgId))?.cursor);
+  for (;;) {
+    const { cursor, hasNextPage } = fetchedPage.page;
+    const nextDownload = hasNextPage && !options.shouldPause() ? fetchPage(context, orgId, cursor) : undefined;
+    // Prevents an unhandled rejection until the download is awaited.
+    nextDownload?.catch(() => {});
+    options.onStored(await storePage(context, orgId, fetchedPage));
+    if (!nextDownload) return !hasNextPage;
+    fetchedPage = await nextDownload;
+  }
+}
+
+/** Deletes what removed records leave on disk: their files, and their earlier versions in the database's files. */
+export async function purgeRemovedData({ database, files }: SyncContext): Promise<void> {
+  await files.deleteUnreferencedFiles();
+  await truncateWriteAheadLog(database);
 }
 
 /** Deletes the replica, portfolio entry and downloaded files of every organization except `keptOrgIds`. */
-export async function clearOtherReplicas({ database, files }: SyncContext, keptOrgIds: string[]): Promise<void> {
+export async function clearOtherReplicas(context: SyncContext, keptOrgIds: string[]): Promise<void> {
+  const { database } = context;
   await deleteOtherPortfolioEntries(database, keptOrgIds);
   const removedStates = (await listFeedStates(database)).filter((state) => !keptOrgIds.includes(state.orgId));
   for (const { orgId } of removedStates) {
@@ -54,5 +95,5 @@ export async function clearOtherReplicas({ database, files }: SyncContext, keptO
       await clearReplica(transaction, orgId);
     });
   }
-  if (removedStates.length > 0) await files.deleteUnreferencedFiles();
+  if (removedStates.length > 0) await purgeRemovedData(context);
 }

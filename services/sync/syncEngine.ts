@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/types/api';
 import type { SyncContext } from './context';
-import { clearOtherReplicas, fetchAndStore, pullDashboard, pullPage } from './pull';
+import { clearOtherReplicas, fetchAndStore, pullDashboard, pullPages, purgeRemovedData, type StoredPage } from './pull';
 import { pushWrites } from './push';
 import { RetryingTask } from './retryingTask';
 
@@ -30,7 +30,8 @@ export class SyncEngine {
   private staleOrgIds = new Set<string>();
   private staleDashboardOrgIds = new Set<string>();
   private isAccountStale = false;
-  private hasRemovedRecords = true;
+  // True at start, because the previous process may have ended between a removal and its purge.
+  private isPurgeDue = true;
 
   constructor(
     private readonly context: SyncContext,
@@ -67,10 +68,10 @@ export class SyncEngine {
       const orgIds = [...this.staleOrgIds];
       const orgId = orgIds.find((id) => id === this.priorityOrgId) ?? orgIds[0];
       if (!orgId) break;
-      await this.pullNextPage(orgId);
+      await this.pullOrganization(orgId);
     }
-    if (this.hasRemovedRecords) await this.context.files.deleteUnreferencedFiles();
-    this.hasRemovedRecords = false;
+    if (this.isPurgeDue) await purgeRemovedData(this.context);
+    this.isPurgeDue = false;
   }
 
   private async refreshAccount(): Promise<void> {
@@ -95,18 +96,29 @@ export class SyncEngine {
     this.staleDashboardOrgIds.delete(orgId);
   }
 
-  private async pullNextPage(orgId: string): Promise<void> {
+  private scheduleFollowUps({ isReset, records, removedIds, hasRemovedRecords }: StoredPage, orgId: string): void {
+    // The account repeats the member's permissions and the organization's name.
+    if (isReset || records.organization) this.isAccountStale = true;
+    if (isReset || records.erasure || hasRemovedRecords) this.isPurgeDue = true;
+    if (isReset || Object.keys({ ...records, ...removedIds }).length > 0) this.staleDashboardOrgIds.add(orgId);
+  }
+
+  private hasMoreUrgentWork(currentOrgId: string): boolean {
+    const { isAccountStale, priorityOrgId, staleOrgIds } = this;
+    return (
+      isAccountStale || (priorityOrgId !== null && priorityOrgId !== currentOrgId && staleOrgIds.has(priorityOrgId))
+    );
+  }
+
+  private async pullOrganization(orgId: string): Promise<void> {
     this.staleOrgIds.delete(orgId);
     try {
-      const page = await pullPage(this.context, orgId);
-      // The account repeats the member's permissions and the organization's name.
-      if (page.isReset || page.records.organization) this.isAccountStale = true;
-      if (page.isReset || page.records.erasure || Object.keys(page.removedIds).length > 0)
-        this.hasRemovedRecords = true;
-      if (page.isReset || Object.keys({ ...page.records, ...page.removedIds }).length > 0)
-        this.staleDashboardOrgIds.add(orgId);
-      if (page.hasNextPage) this.staleOrgIds.add(orgId);
-      else await this.refreshDashboard(orgId);
+      const isComplete = await pullPages(this.context, orgId, {
+        onStored: (page) => this.scheduleFollowUps(page, orgId),
+        shouldPause: () => this.hasMoreUrgentWork(orgId),
+      });
+      if (isComplete) await this.refreshDashboard(orgId);
+      else this.staleOrgIds.add(orgId);
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) this.isAccountStale = true;
       this.staleOrgIds.add(orgId);

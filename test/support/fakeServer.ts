@@ -36,6 +36,10 @@ export class FakeServer {
   /** Bodies for GET requests, by path relative to the organization. */
   readonly responses = new Map<string, unknown>();
   isReachable = true;
+  /** The maximum change count of a feed page. */
+  pageSize = Infinity;
+  /** Called before each request is answered. */
+  onRequest: ((config: InternalAxiosRequestConfig) => unknown) | undefined;
 
   private readonly changes: { type: string; id: string; record: StoredRecord | null }[] = [];
   private readonly idempotencyKeys = new Set<unknown>();
@@ -76,6 +80,7 @@ export class FakeServer {
   }
 
   readonly adapter: AxiosAdapter = async (config) => {
+    await this.onRequest?.(config);
     const failure = this.isReachable ? this.takeFailure(config) : 'unreachable';
     if (failure === 'portal')
       return { config, status: 200, statusText: '', headers: {}, data: '<html>Wi-Fi sign-in</html>' };
@@ -170,15 +175,15 @@ export class FakeServer {
   private getFeedPage(cursor: string | undefined): Schemas['FeedPage'] {
     const [epoch = this.epoch, sequence = 0] = cursor?.split('.').map(Number) ?? [];
     const isReset = epoch !== this.epoch;
-    const latestChanges = new Map(
-      this.changes.slice(isReset ? 0 : sequence).map((change) => [change.type + change.id, change]),
-    );
+    const start = isReset ? 0 : sequence;
+    const end = Math.min(start + this.pageSize, this.changes.length);
+    const latestChanges = new Map(this.changes.slice(start, end).map((change) => [change.type + change.id, change]));
     const records: Record<string, object[]> = {};
     const removedIds: Record<string, string[]> = {};
     for (const { type, id, record } of latestChanges.values()) {
       if (record) (records[type] ??= []).push(record);
       else (removedIds[type] ??= []).push(id);
     }
-    return { records, removedIds, cursor: `${this.epoch}.${this.changes.length}`, hasNextPage: false, isReset };
+    return { records, removedIds, cursor: `${this.epoch}.${end}`, hasNextPage: end < this.changes.length, isReset };
   }
 }

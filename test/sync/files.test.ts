@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { buildDeletion } from '@/models/writes';
 import { TEST_PHOTO } from '../support/fakeDevice';
 import type { TestPhone } from '../support/testPhone';
 import { createOfflinePhone, saveIncident } from './incidentWrites';
@@ -48,4 +50,25 @@ it('deletes a photo with its record', async () => {
   await phone.syncAll();
 
   expect(phone.device.storedFilePaths.size).toBe(0);
+});
+
+it('deletes a photo with a record that this phone deleted', async () => {
+  const { phone, id } = await queueIncidentWithPhoto();
+  await phone.setOnline(true);
+
+  await phone.queueWrite(buildDeletion({ type: 'incident', path: '/incidents' }, id, 'Incident'));
+  await phone.syncAll();
+
+  expect(phone.device.storedFilePaths.size).toBe(0);
+});
+
+it('does not scan for unreferenced files when the feed removes a record that the phone never had', async () => {
+  const { phone } = await queueIncidentWithPhoto();
+  await phone.setOnline(true);
+  const deleteUnreferencedFiles = jest.spyOn(phone.workspace.files, 'deleteUnreferencedFiles');
+  phone.server.removeRecord('notification', randomUUID());
+
+  await phone.syncAll();
+
+  expect(deleteUnreferencedFiles).not.toHaveBeenCalled();
 });
