@@ -19,6 +19,13 @@ export interface Database extends Reader {
   subscribe(listener: (topics: ReadonlySet<string>) => void): () => void;
 }
 
+async function configureConnection(connection: SqliteConnection): Promise<void> {
+  // FULL makes a commit survive power loss. secure_delete overwrites removed personal data.
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
+  // 16 MB and 32 MB. One feed page changes more than the defaults, a 2 MB cache and a 4 MB log, can hold.
+  await connection.execAsync('PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 8000;');
+}
+
 function toSqliteValue(value: unknown): SqliteValue {
   if (typeof value === 'string' || typeof value === 'number') return value;
   if (typeof value === 'boolean') return Number(value);
@@ -27,6 +34,7 @@ function toSqliteValue(value: unknown): SqliteValue {
 
 /** Arrays and objects in a statement are bound as JSON text, and booleans as 0 or 1. */
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  await configureConnection(connection);
   await migrateDatabase(connection);
   const listeners = new Set<(topics: ReadonlySet<string>) => void>();
   let lastOperation: Promise<unknown> = Promise.resolve();

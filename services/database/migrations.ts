@@ -82,10 +82,6 @@ function listFieldIndexStatements(): string[] {
 }
 
 export async function migrateDatabase(connection: SqliteConnection): Promise<void> {
-  // FULL makes a commit survive power loss. secure_delete overwrites removed personal data.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;');
-  // 16 MB and 32 MB. One feed page changes more than the defaults, a 2 MB cache and a 4 MB log, can hold.
-  await connection.execAsync('PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 8000;');
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {

@@ -3,6 +3,7 @@ import { REPLICA_HINTS } from '@/services/api/schemas';
 import type { SyncState } from '@/types/api';
 import { foldText, toSortKey } from '@/utils/text';
 import type { Transaction } from './database';
+import { isOneOf } from './replica';
 
 export type RecordBody = Record<string, unknown>;
 
@@ -37,6 +38,6 @@ export async function deleteRecords(
   ids: string[],
 ): Promise<void> {
   const rowCount = await transaction.execute(sql`
-    DELETE FROM records WHERE org_id = ${orgId} AND type = ${type} AND id IN (SELECT value FROM json_each(${ids}))`);
+    DELETE FROM records WHERE org_id = ${orgId} AND type = ${type} AND ${isOneOf(sql`id`, ids)}`);
   if (rowCount > 0) transaction.markChanged(type);
 }

@@ -4,8 +4,9 @@ import { createApiClient } from '@/services/api/client';
 import { type Database, openDatabase } from '@/services/database/database';
 import { findResponse, storeResponse } from '@/services/database/responses';
 import type { DeviceServices } from '@/services/device/types';
+import { clearServerData } from '@/services/sync/cleanup';
 import type { Schemas } from '@/types/api';
-import { clearServerData, createWorkspace, type Workspace } from './workspace';
+import { createWorkspace, type Workspace } from './workspace';
 
 const CREDENTIALS_KEY = 'credentials';
 

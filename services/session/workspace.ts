@@ -1,10 +1,8 @@
 import { createApiClient } from '@/services/api/client';
-import { type Database, truncateWriteAheadLog } from '@/services/database/database';
-import { deleteResponses } from '@/services/database/responses';
+import type { Database } from '@/services/database/database';
 import type { DeviceServices } from '@/services/device/types';
 import type { SyncContext } from '@/services/sync/context';
 import { FileService } from '@/services/sync/fileService';
-import { clearOtherReplicas } from '@/services/sync/pull';
 import { SyncEngine } from '@/services/sync/syncEngine';
 import type { Schemas } from '@/types/api';
 import { getDeviceId, loadServerClock } from './deviceSettings';
@@ -71,11 +69,4 @@ export async function createWorkspace(services: DeviceServices, options: Workspa
       return sync.stop();
     },
   };
-}
-
-/** Deletes everything that the server sent. The queue, drafts and their files stay for the user's next sign-in. */
-export async function clearServerData(workspace: Workspace): Promise<void> {
-  await clearOtherReplicas(workspace, []);
-  await workspace.database.runTransaction((transaction) => deleteResponses(transaction, '/'));
-  await truncateWriteAheadLog(workspace.database);
 }

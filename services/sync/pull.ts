@@ -1,12 +1,12 @@
-import { truncateWriteAheadLog } from '@/services/database/database';
-import { applyFeedPage, clearReplica, findFeedState, hasAnyRecord, listFeedStates } from '@/services/database/feed';
-import { deleteOtherPortfolioEntries } from '@/services/database/portfolio';
+import { applyFeedPage, findFeedState, hasAnyRecord } from '@/services/database/feed';
 import { findResponse, storeResponse } from '@/services/database/responses';
 import { deleteWrite, listAcknowledgedWrites, type QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { SyncContext } from './context';
 
 const PAGE_SIZE = 2000;
+// On Android a timeout covers the whole transfer, and a full page on a weak signal exceeds the default.
+const PAGE_TIMEOUT_MS = 60_000;
 
 type PullContext = Pick<SyncContext, 'api' | 'database' | 'getNow'>;
 
@@ -46,6 +46,7 @@ async function fetchPage({ api, database }: PullContext, orgId: string, cursor?:
   const page = await api.request<Schemas['FeedPage']>({
     url: `/organizations/${orgId}/changes`,
     params: { cursor, limit: PAGE_SIZE },
+    timeout: PAGE_TIMEOUT_MS,
   });
   return { page, acknowledgedWrites };
 }
@@ -75,25 +76,4 @@ export async function pullPages(context: PullContext, orgId: string, options: Pu
     if (!nextDownload) return !hasNextPage;
     fetchedPage = await nextDownload;
   }
-}
-
-/** Deletes what removed records leave on disk: their files, and their earlier versions in the database's files. */
-export async function purgeRemovedData({ database, files }: SyncContext): Promise<void> {
-  await files.deleteUnreferencedFiles();
-  await truncateWriteAheadLog(database);
-}
-
-/** Deletes the replica, portfolio entry and downloaded files of every organization except `keptOrgIds`. */
-export async function clearOtherReplicas(context: SyncContext, keptOrgIds: string[]): Promise<void> {
-  const { database } = context;
-  await deleteOtherPortfolioEntries(database, keptOrgIds);
-  const removedStates = (await listFeedStates(database)).filter((state) => !keptOrgIds.includes(state.orgId));
-  for (const { orgId } of removedStates) {
-    await database.runTransaction(async (transaction) => {
-      for (const write of await listAcknowledgedWrites(transaction, orgId))
-        await deleteWrite(transaction, write.position);
-      await clearReplica(transaction, orgId);
-    });
-  }
-  if (removedStates.length > 0) await purgeRemovedData(context);
 }

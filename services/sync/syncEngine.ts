@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/types/api';
+import { clearOtherReplicas, purgeRemovedData } from './cleanup';
 import type { SyncContext } from './context';
-import { clearOtherReplicas, fetchAndStore, pullDashboard, pullPages, purgeRemovedData, type StoredPage } from './pull';
+import { fetchAndStore, pullDashboard, pullPages, type StoredPage } from './pull';
 import { pushWrites } from './push';
 import { RetryingTask } from './retryingTask';
 

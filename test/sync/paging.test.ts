@@ -72,3 +72,12 @@ it('refreshes the account between the pages of a download', async () => {
 
   expect(resourceNames).toEqual(['changes', 'changes', 'me', 'changes', 'changes', 'dashboard']);
 });
+
+it('gives a page a timeout of one minute', async () => {
+  const phone = await new TestPhone().signIn();
+  const onRequest = (phone.server.onRequest = jest.fn());
+
+  await pullChanges(phone);
+
+  expect(onRequest.mock.calls).toMatchObject([[{ timeout: 60_000 }]]);
+});
