@@ -35,4 +35,5 @@ export const fakeDocuments: Omit<Documents, 'pickDocument'> = {
   async shareBytes(bytes, name, contentType) {
     downloadUri(createBlobUri(bytes, contentType), name);
   },
+  async deleteTemporaryFiles() {},
 };

@@ -12,9 +12,22 @@ const MAX_NAME_LENGTH = 100;
 // Latin letters take at most two bytes, so the name stays within the file system's 255.
 const UNSAFE_NAME_CHARACTERS = /[^\wÀ-ž .()-]/g;
 
+function getTemporaryDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'temporary');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+/** Takes over a file that a library left in the cache, and resolves to its new URI. */
+async function moveToTemporaryDirectory(uri: string): Promise<string> {
+  const file = new File(uri);
+  await file.move(getTemporaryDirectory());
+  return file.uri;
+}
+
 /** The share sheet shows a file's own name, so each share gets a named copy, which replaces the previous one. */
 function prepareSharedFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'outgoing');
+  const directory = new Directory(getTemporaryDirectory(), 'outgoing');
   if (directory.exists) directory.delete();
   directory.create();
   return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '-').slice(-MAX_NAME_LENGTH));
@@ -26,7 +39,7 @@ export const documents: Documents = {
     const asset = assets?.[0];
     if (!asset) return null;
     return {
-      uri: asset.uri,
+      uri: await moveToTemporaryDirectory(asset.uri),
       name: asset.name,
       contentType: asset.mimeType ?? 'application/octet-stream',
       byteCount: asset.size ?? 0,
@@ -34,7 +47,8 @@ export const documents: Documents = {
   },
   async printToPdf(html, orientation) {
     // Without textZoom, Android scales the report's text by the phone's font size setting.
-    return (await printToFileAsync({ html, ...A4_SIZES_PT[orientation], margins: MARGINS_PT, textZoom: 100 })).uri;
+    const { uri } = await printToFileAsync({ html, ...A4_SIZES_PT[orientation], margins: MARGINS_PT, textZoom: 100 });
+    return moveToTemporaryDirectory(uri);
   },
   async previewPdf({ uri }) {
     try {
@@ -54,4 +68,5 @@ export const documents: Documents = {
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType, dialogTitle: name });
   },
+  deleteTemporaryFiles: async () => getTemporaryDirectory().delete(),
 };

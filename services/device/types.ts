@@ -50,6 +50,8 @@ export interface Documents {
   previewPdf(file: DeviceFile): Promise<void>;
   shareFile(file: DeviceFile): Promise<void>;
   shareBytes(bytes: Uint8Array<ArrayBuffer>, name: string, contentType: string): Promise<void>;
+  /** Deletes the cached copies of picked, printed and shared documents. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 export type Theme = 'system' | 'light' | 'dark';

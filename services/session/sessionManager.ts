@@ -50,6 +50,7 @@ export class SessionManager {
   /** Opens the stored session without the network. A failure deletes nothing, and the call can be repeated. */
   async restoreSession(): Promise<void> {
     this.store.setState({ status: 'restoring' }, true);
+    await this.deleteTemporaryFiles();
     try {
       const credentials: Credentials | null = JSON.parse(
         (await this.services.secureStore.getItem(CREDENTIALS_KEY)) ?? 'null',
@@ -114,6 +115,13 @@ export class SessionManager {
     return session;
   }
 
+  /** A report, export or import file can hold the personal data of records that are gone. */
+  private deleteTemporaryFiles(): Promise<void> {
+    return this.services.documents
+      .deleteTemporaryFiles()
+      .catch((error: unknown) => console.warn('Deleting the temporary files failed.', error));
+  }
+
   private async getDatabase(userId: string): Promise<Database> {
     const database = this.databases.get(userId) ?? (await openDatabase(await this.services.openSqlite(`${userId}.db`)));
     this.databases.set(userId, database);
@@ -160,7 +168,11 @@ export class SessionManager {
     const session = this.findSession();
     if (!session) return this.cleanup;
     this.store.setState({ status: 'signedOut', expiredEmail }, true);
-    this.cleanup = Promise.all([this.services.secureStore.removeItem(CREDENTIALS_KEY), session.workspace.close()])
+    this.cleanup = Promise.all([
+      this.services.secureStore.removeItem(CREDENTIALS_KEY),
+      session.workspace.close(),
+      this.deleteTemporaryFiles(),
+    ])
       .then(() => clearServerData(session.workspace))
       .catch((error: unknown) => console.warn('Clearing the session failed.', error));
     return this.cleanup;

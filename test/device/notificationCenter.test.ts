@@ -47,6 +47,18 @@ it('reports the message whose tap started the app', async () => {
   expect(handler).toHaveBeenCalledWith(MESSAGE);
 });
 
+it('reports a tap while the app is running', async () => {
+  await notificationCenter.presentMessage(MESSAGE);
+  const [request] = mocks.scheduleNotificationAsync.mock.lastCall;
+  const handler = jest.fn();
+  notificationCenter.onOpen(handler);
+  const [emitResponse] = mocks.addNotificationResponseReceivedListener.mock.lastCall;
+
+  emitResponse({ notification: { request } });
+
+  expect(handler.mock.calls).toEqual([[MESSAGE]]);
+});
+
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],

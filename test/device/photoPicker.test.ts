@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { photoPicker } from '@/services/device/photoPicker';
@@ -11,7 +12,7 @@ jest.mock('expo-image-picker', () => {
   return {
     requestCameraPermissionsAsync: jest.fn(),
     launchCameraAsync: () => Promise.reject(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' })),
-    launchImageLibraryAsync: pickPhoto,
+    launchImageLibraryAsync: jest.fn(pickPhoto),
     getPendingResultAsync: pickPhoto,
   };
 });
@@ -41,6 +42,20 @@ it('converts a small photo without enlarging it', async () => {
   expect(await photoPicker.choosePhotos(1)).toMatchObject([
     { uri: 'file:///converted.jpg', contentType: 'image/jpeg' },
   ]);
+});
+
+it.each([
+  ['deletes', 'cache', false],
+  ['keeps', 'document', true],
+] as const)('%s an original in the %s directory', async (_verb, directoryName, shouldExist) => {
+  mockDecodedSize(800, 600);
+  const original = new File(Paths[directoryName], 'original.jpg');
+  original.create();
+  (ImagePicker.launchImageLibraryAsync as jest.Mock).mockResolvedValueOnce({ assets: [{ uri: original.uri }] });
+
+  await photoPicker.choosePhotos(1);
+
+  expect(original.exists).toBe(shouldExist);
 });
 
 it('recovers the photo of a killed activity', async () => {

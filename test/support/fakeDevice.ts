@@ -50,6 +50,7 @@ export function createFakeDevice(overrides: Partial<DeviceServices> = {}): FakeD
       previewPdf: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
       shareBytes: jest.fn(async () => {}),
+      deleteTemporaryFiles: jest.fn(async () => {}),
     },
     getDeviceTime: () => new Date(),
     getPosition: async () => ({ lat: 40.8431, lng: 29.4256, accuracyMeters: 8 }),

@@ -78,3 +78,14 @@ it('keeps the session and queue when reading the secure store fails once', async
 
   expect(await phone.listUnsentWrites()).toHaveLength(1);
 });
+
+it.each<[string, (phone: TestPhone) => Promise<void>]>([
+  ['a sign-out', (phone) => phone.sessionManager.signOut()],
+  ['a start', (phone) => phone.restartApp()],
+])('deletes the temporary documents on %s', async (_name, runEvent) => {
+  const phone = await new TestPhone().signIn();
+
+  await runEvent(phone);
+
+  expect(phone.device.documents.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});
