@@ -11,6 +11,8 @@ import { useTranslate } from '@/hooks/useTranslate';
 import type { DeviceFile } from '@/services/device/types';
 
 const MAX_FILE_BYTE_COUNT = 25 * 1024 * 1024;
+/** The setting that names the draft whose form last opened a picker. */
+const PICKER_OWNER_KEY = 'pickerOwner';
 
 type Source = 'camera' | 'gallery' | 'pdf' | 'recovery';
 
@@ -31,16 +33,23 @@ interface FilePicker {
 
 export function useFilePicker({ title, maxCount, allowsPdf = false, onPicked }: Options): FilePicker {
   const t = useTranslate();
-  const { photoPicker, documents } = useAppContext().services;
-  const { files } = useSession().workspace;
+  const { photoPicker, documents, settingsStore } = useAppContext().services;
+  const { files, userId } = useSession().workspace;
   const { orgId } = useMembership();
   const { draft, trackPendingInput } = useFormLayout();
   const [openSheet, setOpenSheet] = useState<'sources' | 'cameraDenied'>();
+  const ownerId = [userId, orgId, draft?.key].join();
+
+  async function recoverPhotos(): Promise<DeviceFile[]> {
+    if ((await settingsStore.getItem(PICKER_OWNER_KEY)) !== ownerId) return [];
+    return (await photoPicker.recoverPhotos()).slice(0, maxCount);
+  }
 
   async function pickFiles(source: Source): Promise<DeviceFile[]> {
-    if (source === 'recovery') return (await photoPicker.recoverPhotos()).slice(0, maxCount);
+    if (source === 'recovery') return recoverPhotos();
     // Android may kill the app while another app's picker is in front.
     await draft?.flush();
+    await settingsStore.setItem(PICKER_OWNER_KEY, ownerId);
     if (source === 'gallery') return photoPicker.choosePhotos(maxCount);
     if (source === 'camera') {
       const photos = await photoPicker.takePhoto();

@@ -10,6 +10,7 @@ import type { RecordTypeName } from '@/types/api';
 const SAVE_INTERVAL_MS = 400;
 
 export interface DraftControl {
+  key: string;
   isRestored: boolean;
   /** Stores the current input now. */
   flush(): Promise<void>;
@@ -59,6 +60,7 @@ export function useDraft<Values extends FieldValues>(
   const { draftKey } = target;
   if (!draftKey) return undefined;
   return {
+    key: draftKey,
     isRestored: target.draft !== undefined,
     flush: flushDraft,
     discard() {

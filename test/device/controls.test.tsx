@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { KeyboardController } from 'react-native-keyboard-controller';
 import AnimatedModal from 'react-native-modal';
 import { CodeInput } from '@/app/auth/CodeInput';
+import { incidentsFeature } from '@/app/incidents/manifest';
 import { LocationField } from '@/components/form/LocationField';
 import { NativeDatePicker } from '@/components/form/NativeDatePicker';
 import { ZoomableView } from '@/components/photos/ZoomableView';
@@ -15,8 +16,13 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
+import { translateKey } from '@/locales/i18n';
+import { saveDraft } from '@/services/database/drafts';
 import { addToDate, getToday } from '@/utils/dates';
 import { formatDay } from '@/utils/format';
+import { createId } from '@/utils/ids';
+import { TEST_PHOTO } from '../support/fakeDevice';
+import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { TestPhone } from '../support/testPhone';
 
@@ -44,6 +50,19 @@ describe('sheets', () => {
     await waitFor(() => expect(onPress).toHaveReturnedWith(null));
     expect(onPress).toHaveBeenCalledTimes(1);
     expect('onDismiss' in screen.UNSAFE_getByType(Modal).props).toBe(Platform.OS === 'ios');
+  });
+
+  it("closes on Android's back button", () => {
+    const onClose = jest.fn();
+    render(
+      <BottomSheet isVisible title="Reason" onClose={onClose}>
+        {null}
+      </BottomSheet>,
+    );
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   it('closes only the keyboard on a backdrop press while typing', () => {
@@ -160,6 +179,39 @@ it('offers the settings when location is denied permanently', async () => {
   fireEvent.press(await screen.findByText('Open phone settings'));
 
   await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+});
+
+describe('a photo that was taken while Android killed the app', () => {
+  /** Opens the camera from a near miss report, and then a restored draft of `type` in a new process. */
+  async function reopenDraft(type: 'nearMiss' | 'accident'): Promise<jest.Mock> {
+    const takePhoto = jest.fn(async () => []);
+    const recoverPhotos = jest.fn(async () => [TEST_PHOTO]);
+    const phone = await new TestPhone(new FakeServer({ permissions: ['incident:write'] }), {
+      photoPicker: { takePhoto, recoverPhotos, choosePhotos: async () => [] },
+    }).signIn();
+    const accidentDraft = { key: 'incident:accident', recordId: createId(), values: {}, savedAt: '' };
+    await saveDraft(phone.workspace.database, phone.server.orgId, accidentDraft);
+    renderScreen(phone, incidentsFeature, 'IncidentForm', { type: 'nearMiss' });
+    fireEvent.press(await screen.findByLabelText('Add photo'));
+    fireEvent.press(await screen.findByText('Take a photo'));
+    await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+    screen.unmount();
+
+    renderScreen(phone, incidentsFeature, 'IncidentForm', { type });
+    await screen.findByText(translateKey('common.form.draftRestored'));
+    await waitFor(() => expect(screen.getByLabelText('Add photo')).toBeEnabled());
+    return recoverPhotos;
+  }
+
+  it('returns to the draft that opened the camera', async () => {
+    await reopenDraft('nearMiss');
+
+    expect(await screen.findByLabelText('Remove photo 1')).toBeOnTheScreen();
+  });
+
+  it('is not taken by another draft', async () => {
+    expect(await reopenDraft('accident')).not.toHaveBeenCalled();
+  });
 });
 
 describe('a resume on the next day', () => {
