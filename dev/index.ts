@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 import { createApp } from '@/app/createApp';
 import { NativeDatePicker } from '@/components/form/NativeDatePicker';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
@@ -15,6 +15,9 @@ function getDevServerUrl(): string {
   // The end-to-end tests serve the exported preview from the API's own origin.
   return __DEV__ ? `http://${window.location.hostname}:${DEV_SERVER_PORT}` : window.location.origin;
 }
+
+// react-native-modal reads InteractionManager whenever a sheet opens. Its calls do nothing in this React Native.
+LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
 const phoneServices = { ...createDeviceServices(getDevServerUrl()), DatePicker: NativeDatePicker };
 
