@@ -118,7 +118,7 @@ export function buildInstructionDeletion({ id, title }: Instruction): WriteReque
 }
 
 export function buildAcknowledgement(
-  { id, title }: Instruction,
+  { id, title }: Pick<Instruction, 'id' | 'title'>,
   body: Required<Schemas['AcknowledgementInput']>,
 ): WriteRequest {
   return {

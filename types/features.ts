@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { MenuName } from '@/config/modules';
 import type { TranslationKey } from '@/locales/i18n';
 import type { Replica } from '@/services/database/replica';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Permission, RecordTypeName, SyncState } from './api';
 import type { GlyphName } from './icons';
 import type { Navigation, RouteName } from './navigation';
@@ -80,6 +81,8 @@ export interface RecordLink {
   open(navigation: Navigation, id: string): void;
   /** Opens the form that corrects a refused PUT. */
   edit?(navigation: Navigation, id: string): void;
+  /** Opens the form that corrects a refused POST. Keyed by the last segment of the request's path. */
+  commandForms?: Record<string, (navigation: Navigation, refusedCommand: QueuedWrite) => void>;
 }
 
 /** What a directory under app/ adds to the app. */

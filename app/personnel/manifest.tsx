@@ -2,17 +2,19 @@ import { Stack } from '@/components/screen/stack';
 import type { TranslationKey } from '@/locales/i18n';
 import { countPeople } from '@/models/people';
 import type { PersonItemType } from '@/models/personItems';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { FeatureManifest, RecordLink } from '@/types/features';
 import { DocumentsTab, IdentityTab, JobTab } from './file/tabs';
 import { PersonFileScreen, PersonItemScreen } from './file/PersonFileScreen';
 import { PeopleImportScreen } from './import/PeopleImportScreen';
+import { AcknowledgementCorrectionScreen } from './instructions/AcknowledgementCorrectionScreen';
 import { InstructionDetailScreen } from './instructions/InstructionDetailScreen';
 import { InstructionFormScreen } from './instructions/InstructionFormScreen';
 import { InstructionListScreen } from './instructions/InstructionListScreen';
 import { InstructionsTab } from './instructions/InstructionsTab';
 import { ITEM_TYPES, type ItemFormParameters } from './items/itemTypes';
 import { EquipmentTab, QualificationsTab } from './items/ItemsTab';
-import { PpeIssueFormScreen } from './items/PpeIssueFormScreen';
+import { PpeDistributionCorrectionScreen, PpeIssueFormScreen } from './items/PpeIssueFormScreen';
 import { QualificationFormScreen } from './items/QualificationFormScreen';
 import { RegisterScreen } from './items/RegisterScreen';
 import { PersonFormScreen } from './people/PersonFormScreen';
@@ -29,9 +31,11 @@ declare module '@/types/navigation' {
     PersonItemRegister: { type: PersonItemType };
     QualificationForm: ItemFormParameters;
     PpeIssueForm: ItemFormParameters;
+    PpeDistributionCorrection: { refusedCommand: QueuedWrite };
     InstructionList: undefined;
     InstructionDetail: { id: string };
     InstructionForm: { id?: string };
+    AcknowledgementCorrection: { refusedCommand: QueuedWrite };
     PeopleImport: undefined;
   }
 }
@@ -67,7 +71,9 @@ export const personnelFeature: FeatureManifest = {
       <Stack.Screen name="PersonForm" component={PersonFormScreen} />
       <Stack.Screen name="QualificationForm" component={QualificationFormScreen} />
       <Stack.Screen name="PpeIssueForm" component={PpeIssueFormScreen} />
+      <Stack.Screen name="PpeDistributionCorrection" component={PpeDistributionCorrectionScreen} />
       <Stack.Screen name="InstructionForm" component={InstructionFormScreen} />
+      <Stack.Screen name="AcknowledgementCorrection" component={AcknowledgementCorrectionScreen} />
     </>
   ),
   tiles: [
@@ -114,12 +120,22 @@ export const personnelFeature: FeatureManifest = {
       open: (navigation, id) => navigation.navigate('PersonFile', { id, tab: 'people.tabs.identity' }),
     },
     buildItemLink('qualification'),
-    buildItemLink('ppeIssue'),
+    {
+      ...buildItemLink('ppeIssue'),
+      commandForms: {
+        'ppe-issues': (navigation, refusedCommand) =>
+          navigation.navigate('PpeDistributionCorrection', { refusedCommand }),
+      },
+    },
     {
       type: 'instruction',
       icon: 'reader-outline',
       open: (navigation, id) => navigation.navigate('InstructionDetail', { id }),
       edit: (navigation, id) => navigation.navigate('InstructionForm', { id }),
+      commandForms: {
+        acknowledge: (navigation, refusedCommand) =>
+          navigation.navigate('AcknowledgementCorrection', { refusedCommand }),
+      },
     },
   ],
 };

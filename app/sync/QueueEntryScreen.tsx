@@ -19,11 +19,13 @@ import { describeProblem } from '@/services/api/errorText';
 import { listFileUrls } from '@/services/database/files';
 import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { ScreenProps } from '@/types/navigation';
+import { useCorrectionForm } from './useCorrectionForm';
 import { useEntrySummary } from './useEntrySummary';
 
 function QueueEntry({ write }: { write: QueuedWrite }): ReactElement {
   const t = useTranslate();
   const summary = useEntrySummary(write);
+  const openForm = useCorrectionForm(write);
   const { recordType, body = {} } = write.request;
   const namesById = useReplicaQuery(getNamesById, body).data ?? {};
   const facts = Object.entries(body).flatMap(([field, rawValue]) => {
@@ -38,7 +40,12 @@ function QueueEntry({ write }: { write: QueuedWrite }): ReactElement {
   return (
     <Screen
       title={t('sync.entryTitle')}
-      footer={<Button label={t('sync.shareText')} icon="share-outline" variant="secondary" onPress={share.run} />}
+      footer={
+        <>
+          {write.state === 'rejected' && openForm && <Button label={t('sync.correct')} onPress={openForm} />}
+          <Button label={t('sync.shareText')} icon="share-outline" variant="secondary" onPress={share.run} />
+        </>
+      }
     >
       <ScreenContent>
         <RowGroup>

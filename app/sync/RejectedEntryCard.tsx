@@ -7,29 +7,25 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Fill, Row } from '@/components/ui/Row';
 import { SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useRecordLinks } from '@/hooks/useContributions';
 import { useOperation } from '@/hooks/useOperation';
-import { useRecord } from '@/hooks/useReplicaQuery';
 import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { describeProblem } from '@/services/api/errorText';
 import type { QueuedWrite } from '@/services/database/writeQueue';
 import { discardWrite, retryWrite } from '@/services/sync/writes';
+import { useCorrectionForm } from './useCorrectionForm';
 import { useEntrySummary } from './useEntrySummary';
 
 export function RejectedEntryCard({ write }: { write: QueuedWrite }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { workspace } = useSession();
-  const { position, request, problem } = write;
+  const { position, problem } = write;
   const { icon, title } = useEntrySummary(write);
-  const link = useRecordLinks()(request.recordType);
-  // Null if the record is gone or belongs to another organization than the open one.
-  const record = useRecord(request.recordType, request.recordId).data;
+  const openForm = useCorrectionForm(write);
   const retry = useOperation(() => retryWrite(workspace, position));
   const discard = useOperation(() => discardWrite(workspace, position), t('sync.discarded'));
 
-  const openForm = record && request.method === 'PUT' ? link?.edit : undefined;
   const openEntry = (): void => navigation.navigate('QueueEntry', { position });
 
   return (
@@ -45,11 +41,7 @@ export function RejectedEntryCard({ write }: { write: QueuedWrite }): ReactEleme
       <Row style={styles.buttons}>
         <Fill>
           {openForm ? (
-            <Button
-              label={t('sync.correct')}
-              variant="secondary"
-              onPress={() => openForm(navigation, request.recordId)}
-            />
+            <Button label={t('sync.correct')} variant="secondary" onPress={openForm} />
           ) : (
             <Button label={t('sync.sendAgain')} variant="secondary" isBusy={retry.isRunning} onPress={retry.run} />
           )}

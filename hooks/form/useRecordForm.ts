@@ -19,7 +19,10 @@ export interface RecordForm<Values extends FieldValues> extends SchemaForm<Value
   draft?: DraftControl;
 }
 
-/** A form that starts from the draft, else the record, else `defaultValues`, and confirms and closes when saved. */
+/**
+ * A form that starts from the draft, else the refused command, else the record, else `defaultValues`, and confirms and
+ * closes when saved.
+ */
 export function useRecordForm<Values extends FieldValues>({
   target,
   onSaved,
@@ -27,7 +30,11 @@ export function useRecordForm<Values extends FieldValues>({
 }: RecordFormOptions<Values>): RecordForm<Values> {
   const navigation = useAppNavigation();
   const { sync } = useSession().workspace;
-  const storedValues = pickSchemaFields(options.schemaName, { ...target.existing, ...target.draft?.values });
+  const storedValues = pickSchemaFields(options.schemaName, {
+    ...target.existing,
+    ...options.refusedCommand?.request.body,
+    ...target.draft?.values,
+  });
 
   const form = useSchemaForm({
     ...options,

@@ -31,6 +31,8 @@ export const people = {
   setupTitle: 'Add your employees',
   setupDescription: 'One by one, or from a spreadsheet',
   nationalIdHolder: '{{name}} already has this national ID.',
+  missingRecipients_one: '{{count}} person was left out: their file was deleted or moved out of your units.',
+  missingRecipients_other: '{{count}} people were left out: their files were deleted or moved out of your units.',
   tabs: { identity: 'Identity', job: 'Job' },
   picker: {
     selectedCount: '{{count, number}} selected',

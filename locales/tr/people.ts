@@ -33,6 +33,8 @@ export const people: typeof english = {
   setupTitle: 'Çalışanlarınızı ekleyin',
   setupDescription: 'Tek tek ya da Excel listesinden',
   nationalIdHolder: 'Bu kimlik numarası {{name}} adına kayıtlı.',
+  missingRecipients_one: '{{count}} kişi listeden çıkarıldı: dosyası silinmiş veya birimlerinizin dışına taşınmış.',
+  missingRecipients_other: '{{count}} kişi listeden çıkarıldı: dosyaları silinmiş veya birimlerinizin dışına taşınmış.',
   tabs: { identity: 'Kimlik', job: 'Görev' },
   picker: {
     selectedCount: '{{count, number}} kişi seçildi',

@@ -39,6 +39,15 @@ export function listSchemaViolations(schemaName: SchemaName, value: unknown): Er
   return sharedAjv.validate(`api${SCHEMA_PREFIX}${schemaName}`, value) ? [] : (sharedAjv.errors ?? []);
 }
 
+function matchesSchema<Name extends SchemaName>(schemaName: Name, value: unknown): value is Schemas[Name] {
+  return listSchemaViolations(schemaName, value).length === 0;
+}
+
+/** `value` with the schema's type, or undefined if it violates the schema. */
+export function parseWithSchema<Name extends SchemaName>(schemaName: Name, value: unknown): Schemas[Name] | undefined {
+  return value !== undefined && matchesSchema(schemaName, value) ? value : undefined;
+}
+
 function listPropertyNames(node: SchemaNode = {}): string[] {
   if (node.$ref) return listPropertyNames(schemas[node.$ref.slice(SCHEMA_PREFIX.length)]);
   return [...Object.keys(node.properties ?? {}), ...(node.allOf ?? []).flatMap((child) => listPropertyNames(child))];

@@ -1,5 +1,11 @@
 import type { Overlay } from '@/services/database/overlays';
-import { deleteWrite, insertWrite, listWritesOfRecord, type WriteRequest } from '@/services/database/writeQueue';
+import {
+  deleteWrite,
+  findWrite,
+  insertWrite,
+  listWritesOfRecord,
+  type WriteRequest,
+} from '@/services/database/writeQueue';
 import type { SyncContext } from './context';
 
 interface EnqueuedWrite {
@@ -47,17 +53,24 @@ function mergeRequests(earlier: WriteRequest, later: WriteRequest): WriteRequest
 
 /**
  * Appends a write to the queue. If the server refused a PUT to the same path, a new PUT takes its position, so that
- * dependent writes still follow it, and a DELETE withdraws it.
+ * dependent writes still follow it, and a DELETE withdraws it. Two commands to one path can be independent, so a
+ * refused command is replaced only if `refusedPosition` names it.
  */
 export function enqueueWrite(
   context: SyncContext,
   orgId: string,
   unstampedRequest: WriteRequest,
+  refusedPosition?: number,
 ): Promise<EnqueuedWrite> {
   const request = stampRequest(context, orgId, unstampedRequest);
   const now = context.getNow();
 
   return context.database.runTransaction(async (transaction) => {
+    if (refusedPosition !== undefined && (await findWrite(transaction, refusedPosition))?.state === 'rejected') {
+      await deleteWrite(transaction, refusedPosition);
+      return { position: await insertWrite(transaction, orgId, request, now, refusedPosition), isCorrection: true };
+    }
+
     const writes = await listWritesOfRecord(transaction, orgId, request.recordId);
     const puts = writes.filter((write) => write.request.method === 'PUT' && write.request.path === request.path);
     const refused = puts.find((write) => write.state === 'rejected');

@@ -19,8 +19,13 @@ async function waitWithTimeout(promise: Promise<void>, timeoutMs: number): Promi
  * Queues a write. Once this resolves, the entry reaches the server or appears under "Needs your attention".
  * A refusal that arrives at once is thrown as ProblemError instead, while the caller still holds the input.
  */
-export async function submitWrite(workspace: Workspace, orgId: string, request: WriteRequest): Promise<void> {
-  const { position, isCorrection } = await enqueueWrite(workspace, orgId, request);
+export async function submitWrite(
+  workspace: Workspace,
+  orgId: string,
+  request: WriteRequest,
+  refusedPosition?: number,
+): Promise<void> {
+  const { position, isCorrection } = await enqueueWrite(workspace, orgId, request, refusedPosition);
   const pushed = workspace.sync.requestPush();
   if (position === undefined || !workspace.sync.status.getState().isOnline) return;
 

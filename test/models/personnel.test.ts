@@ -139,7 +139,7 @@ describe('offline', () => {
     await (await phone.signIn()).setOnline(false);
 
     const body = { personIds: [secondId], acknowledgedAt: `${TODAY}T08:00:00.000Z` };
-    await phone.queueWrite(buildAcknowledgement({ ...instruction, syncState: 'synced' }, body));
+    await phone.queueWrite(buildAcknowledgement(instruction, body));
 
     expect(await countRecipients(phone.replica, instruction.id)).toEqual({ audience: 3, acknowledged: 2, pending: 1 });
   });

@@ -1,6 +1,8 @@
 import { buildIncidentDeletion } from '@/models/incidents';
+import { buildCommand } from '@/models/writes';
 import { ProblemError } from '@/services/api/errors';
-import { discardWrite } from '@/services/sync/writes';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import { discardWrite, submitWrite } from '@/services/sync/writes';
 import type { Failure } from '../support/fakeServer';
 import { TestPhone } from '../support/testPhone';
 import { createOfflinePhone, saveIncident } from './incidentWrites';
@@ -153,5 +155,44 @@ describe('a refused write', () => {
     await phone.queueWrite(buildIncidentDeletion((await phone.replica.findRecord('incident', id))!));
 
     expect(await phone.listUnsentWrites()).toEqual([]);
+  });
+});
+
+describe('a refused command', () => {
+  function buildRejection(reason: string): WriteRequest {
+    const options = { command: 'reject', body: { reason }, title: 'Ali Kaya', changes: {} };
+    return buildCommand({ type: 'application', path: '/applications' }, 'application-id', options);
+  }
+
+  async function createRefusedCommand(): Promise<{ phone: TestPhone; submitCorrection(): Promise<void> }> {
+    const phone = await createOfflinePhone();
+    await phone.queueWrite(buildRejection('Refused'));
+    phone.server.failOnce(/reject$/, REFUSAL);
+    await phone.setOnline(true);
+    const [write] = await phone.listUnsentWrites();
+    return {
+      phone,
+      submitCorrection: () => submitWrite(phone.workspace, write!.orgId, buildRejection('Corrected'), write!.position),
+    };
+  }
+
+  it('is replaced by its correction, ahead of the writes that waited for it', async () => {
+    const { phone, submitCorrection } = await createRefusedCommand();
+    await phone.queueWrite(buildRejection('Dependent'));
+
+    await submitCorrection();
+
+    expect(phone.server.writes.map((write) => write.body?.reason)).toEqual(['Corrected', 'Dependent']);
+  });
+
+  it('stays in the queue with the new input when its correction is refused too', async () => {
+    const { phone, submitCorrection } = await createRefusedCommand();
+    phone.server.failOnce(/reject$/, REFUSAL);
+
+    await expect(submitCorrection()).rejects.toThrow(ProblemError);
+
+    expect(await phone.listUnsentWrites()).toMatchObject([
+      { state: 'rejected', request: { body: { reason: 'Corrected' } } },
+    ]);
   });
 });

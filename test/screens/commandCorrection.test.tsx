@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { personnelFeature } from '@/app/personnel/manifest';
+import { syncFeature } from '@/app/sync/manifest';
+import { buildAcknowledgement } from '@/models/instructions';
+import { buildPpeDistribution } from '@/models/ppeIssues';
+import { describeErrorCode } from '@/services/api/errorText';
+import type { WriteRequest } from '@/services/database/writeQueue';
+import { type Failure, FakeServer } from '../support/fakeServer';
+import { renderScreen } from '../support/renderScreen';
+import { TestPhone } from '../support/testPhone';
+
+const NOT_FOUND: Failure = { status: 404, code: 'not_found' };
+const INVALID_ITEM: Failure = {
+  status: 422,
+  code: 'validation_failed',
+  errors: [{ field: 'item', code: 'invalid', message: 'is invalid' }],
+};
+
+async function createPhone(): Promise<{ phone: TestPhone; personIds: string[] }> {
+  const server = new FakeServer();
+  const personIds = ['Ali Kaya', 'Elif Demir'].map(
+    (fullName) => server.putRecord('person', { fullName, status: 'active', unitId: null }).id,
+  );
+  return { phone: await new TestPhone(server).signIn(), personIds };
+}
+
+function buildDistribution(personIds: string[]): WriteRequest {
+  return buildPpeDistribution({ personIds, item: 'Welding mask', issuedAt: '2026-03-02' });
+}
+
+async function renderRefusedCommand(phone: TestPhone, request: WriteRequest, failure: Failure): Promise<void> {
+  await phone.setOnline(false);
+  await phone.queueWrite(request);
+  phone.server.failOnce(/^POST/, failure);
+  await phone.setOnline(true);
+  renderScreen(phone, { ...personnelFeature, ...syncFeature }, 'Sync');
+}
+
+async function pressButton(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it("opens a refused command's form with its input and the server's field error", async () => {
+  const { phone, personIds } = await createPhone();
+  await renderRefusedCommand(phone, buildDistribution(personIds), INVALID_ITEM);
+
+  await pressButton('Correct and send');
+
+  expect(await screen.findByLabelText('Issued to: Ali Kaya, Elif Demir')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Item')).toHaveDisplayValue('Welding mask');
+  expect(screen.getByText(describeErrorCode('invalid'))).toBeOnTheScreen();
+});
+
+it("clears the server's field error when the field is edited", async () => {
+  const { phone, personIds } = await createPhone();
+  await renderRefusedCommand(phone, buildDistribution(personIds), INVALID_ITEM);
+  await pressButton('Correct and send');
+
+  fireEvent.changeText(await screen.findByLabelText('Item'), 'Welding helmet');
+
+  await waitFor(() => expect(screen.queryByText(describeErrorCode('invalid'))).toBeNull());
+});
+
+it('replaces a refused distribution with one that omits the deleted person and keeps the other record id', async () => {
+  const { phone, personIds } = await createPhone();
+  const request = buildDistribution(personIds);
+  phone.server.removeRecord('person', personIds[0]!);
+  await renderRefusedCommand(phone, request, NOT_FOUND);
+  await pressButton('Correct and send');
+
+  await pressButton('Save');
+
+  await screen.findByText('Nothing is waiting');
+  expect(phone.server.writes).toMatchObject([
+    { body: { item: 'Welding mask', issues: [{ id: request.overlays[1]?.id, personId: personIds[1] }] } },
+  ]);
+});
+
+it('replaces a refused acknowledgement with one that omits the deleted person and keeps its time', async () => {
+  const { phone, personIds } = await createPhone();
+  const instruction = phone.server.putRecord('instruction', { title: 'Lockout' });
+  const acknowledgedAt = '2026-03-02T08:00:00.000Z';
+  phone.server.removeRecord('person', personIds[0]!);
+  await renderRefusedCommand(phone, buildAcknowledgement(instruction, { personIds, acknowledgedAt }), NOT_FOUND);
+  await pressButton('Correct and send');
+
+  await pressButton('Save');
+
+  await screen.findByText('Nothing is waiting');
+  expect(phone.server.writes).toMatchObject([{ body: { personIds: [personIds[1]], acknowledgedAt } }]);
+});
+
+it('offers no form for a command that was refused with 403', async () => {
+  const { phone, personIds } = await createPhone();
+
+  await renderRefusedCommand(phone, buildDistribution(personIds), { status: 403, code: 'forbidden' });
+
+  expect(await screen.findByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+});
