@@ -45,7 +45,7 @@ export function EmptyWorkPlan({ year }: { year: number }): ReactElement {
         { title, year, month, notes, unitId: unitId ?? defaultUnitId },
       ),
     );
-    return Promise.all(requests.map(queueWrite));
+    return Promise.all(requests.map((request) => queueWrite(request)));
   }, t('common.saved'));
 
   return (
