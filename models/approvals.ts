@@ -65,14 +65,15 @@ export function listOfferRequests(replica: Replica, offerId: string): Promise<Ap
   });
 }
 
-/** The members whom the server accepts as approvers of `kind` in `unitId`. */
-export async function listEligibleApprovers(
+/** The members whom the server accepts as approvers of `kind` in `unitId`. Null until it has sent its role table. */
+export async function findEligibleApprovers(
   replica: Replica,
   kind: ApprovalKind,
   unitId: string | null,
-): Promise<Member[]> {
-  const members = await listAssignableMembers(replica, unitId);
-  return members.filter(({ role }) => role === 'admin' || role === 'hr' || (role === 'ops' && kind !== 'offer'));
+): Promise<Member[] | null> {
+  const roles = (await replica.findResponse<Schemas['Account']>('/me'))?.body.approverRoles?.[kind];
+  if (!roles) return null;
+  return (await listAssignableMembers(replica, unitId)).filter(({ role }) => roles.includes(role));
 }
 
 export async function findApprovalPolicy(replica: Replica, kind: ApprovalKind): Promise<ApprovalPolicy | null> {

@@ -6,7 +6,7 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { type ApprovalRequest, buildApprovalCommand, listEligibleApprovers } from '@/models/approvals';
+import { type ApprovalRequest, buildApprovalCommand, findEligibleApprovers } from '@/models/approvals';
 import { ApproverPickerSheet } from './ApproverPickerSheet';
 
 /** Names the first remaining approver who can no longer decide, and lets an admin replace them. */
@@ -16,7 +16,7 @@ export function AbsentApproverNotice({ request }: { request: ApprovalRequest }):
   const { sendOnline } = useWrites();
   const canReplace = usePermission('approvalPolicy:write');
   const [isPicking, setIsPicking] = useState(false);
-  const members = useReplicaQuery(listEligibleApprovers, request.kind, request.unitId).data;
+  const members = useReplicaQuery(findEligibleApprovers, request.kind, request.unitId).data;
   const approverId = request.approverIds.slice(request.step).find((id) => !members?.some((member) => member.id === id));
   const replacement = useOperation(
     (replacementId: string) =>

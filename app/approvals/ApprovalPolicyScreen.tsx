@@ -12,18 +12,16 @@ import { Typography } from '@/components/ui/Typography';
 import { useMemberNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
-import { usePermission } from '@/hooks/useSession';
+import { useMembership, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import {
   type ApprovalKind,
   buildApprovalPolicySave,
   findApprovalPolicy,
-  listEligibleApprovers,
+  findEligibleApprovers,
 } from '@/models/approvals';
 import { ApproverPickerSheet } from './ApproverPickerSheet';
-
-const KINDS: ApprovalKind[] = ['offer', 'hire', 'termination'];
 
 function ApproverList({ kind }: { kind: ApprovalKind }): ReactElement {
   const t = useTranslate();
@@ -32,7 +30,7 @@ function ApproverList({ kind }: { kind: ApprovalKind }): ReactElement {
   const canEdit = usePermission('approvalPolicy:write');
   const [isPicking, setIsPicking] = useState(false);
   const policy = useReplicaQuery(findApprovalPolicy, kind);
-  const members = useReplicaQuery(listEligibleApprovers, kind, null);
+  const members = useReplicaQuery(findEligibleApprovers, kind, null);
   const approverIds = policy.data?.approverIds ?? [];
   const saving = useOperation((ids: string[]) => {
     // The server refuses a list that names an approver who has left.
@@ -41,7 +39,7 @@ function ApproverList({ kind }: { kind: ApprovalKind }): ReactElement {
   }, t('common.saved'));
 
   if (policy.data === undefined) return <QueryFallback query={policy} cardCount={1} />;
-  if (!members.data) return <QueryFallback query={members} cardCount={1} />;
+  if (!members.data) return <QueryFallback query={{ ...members, data: undefined }} cardCount={1} />;
 
   function renderApprover(id: string, index: number): ReactElement {
     const name = getMemberName(id);
@@ -104,11 +102,14 @@ function ApproverList({ kind }: { kind: ApprovalKind }): ReactElement {
 
 export function ApprovalPolicyScreen(): ReactElement {
   const t = useTranslate();
+  const kinds: ApprovalKind[] = useMembership().modules.includes('hr')
+    ? ['offer', 'hire', 'termination']
+    : ['termination'];
   return (
     <Screen title={t('approvals.policy.title')} subtitle={t('approvals.policy.description')}>
       <ScreenContent>
         <OfflineNotice behavior="onlineOnly" />
-        {KINDS.map((kind) => (
+        {kinds.map((kind) => (
           <ApproverList key={kind} kind={kind} />
         ))}
         <Typography variant="caption" tone="neutral">

@@ -26,6 +26,16 @@ components:
     FeedRecords:
       properties:
         approvalPolicy: { type: array, items: { $ref: '#/components/schemas/ApprovalPolicy' } }
+    Account:
+      properties:
+        approverRoles:
+          type: object
+          description: The roles that can approve each kind of request.
+          required: [hire, termination, offer]
+          properties:
+            hire: { type: array, items: { $ref: '#/components/schemas/Role' } }
+            termination: { type: array, items: { $ref: '#/components/schemas/Role' } }
+            offer: { type: array, items: { $ref: '#/components/schemas/Role' } }
     ApprovalPolicyFields:
       type: object
       required: [kind, approverIds]

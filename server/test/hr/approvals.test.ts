@@ -3,9 +3,16 @@ import { describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api.js';
 import { configureModule } from '../organization/factories.js';
 import { createPerson } from '../personnel/factories.js';
-import type { TestClient } from '../support/client.js';
+import { sendRequest, type TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
-import { approveRequest, createTerminationRequest, rejectRequest, setApprovers } from './factories.js';
+import {
+  approveRequest,
+  createHireRequest,
+  createOfferRequest,
+  createTerminationRequest,
+  rejectRequest,
+  setApprovers,
+} from './factories.js';
 
 /** A request by `hr` that `ops` and then `admin` decide. */
 async function createTwoStepRequest(): Promise<
@@ -41,6 +48,14 @@ describe('the approver list', () => {
     const response = await admin.put(`/approval-policies/${randomUUID()}`, { kind, approverIds: [userId] });
 
     expect(response.body).toMatchObject({ status: 422, errors: [{ code: 'approver_role_invalid' }] });
+  });
+
+  it('has its eligible roles in the account', async () => {
+    const admin = await createAdminClient();
+
+    const account = (await sendRequest('get', '/me', admin.token)).body;
+
+    expect(account.approverRoles).toMatchObject({ hire: ['admin', 'hr', 'ops'], offer: ['admin', 'hr'] });
   });
 
   it('skips an approver scoped to another unit', async () => {
@@ -122,12 +137,45 @@ describe('a two-step request', () => {
 
     expect((await admin.post(`/approval-requests/${request.id}/withdraw`)).status).toBe(403);
   });
+});
 
-  it('keeps the approvals module from being disabled', async () => {
-    const { admin } = await createTwoStepRequest();
+describe('disabling the approvals module', () => {
+  it('is refused while a hire request is pending', async () => {
+    const admin = await createAdminClient();
+    await createHireRequest(admin);
 
-    expect((await configureModule(admin, 'approvals', { isEnabled: false })).status).toBe(409);
+    const response = await configureModule(admin, 'approvals', { isEnabled: false });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'approvals_pending' });
   });
+
+  it('is refused while a termination request is pending and hr is disabled', async () => {
+    const admin = await createAdminClient();
+    await createTerminationRequest(admin);
+    await configureModule(admin, 'hr', { isEnabled: false });
+
+    const response = await configureModule(admin, 'approvals', { isEnabled: false });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'approvals_pending' });
+  });
+
+  it.each([createHireRequest, createOfferRequest])(
+    'withdraws the request of $name while hr is disabled',
+    async (createRequest) => {
+      const admin = await createAdminClient();
+      await createRequest(admin);
+      await configureModule(admin, 'hr', { isEnabled: false });
+
+      await configureModule(admin, 'approvals', { isEnabled: false });
+
+      await configureModule(admin, 'hr', { isEnabled: true });
+      await configureModule(admin, 'approvals', { isEnabled: true });
+      expect((await admin.pullChanges()).records).toMatchObject({
+        approvalRequest: [{ status: 'withdrawn' }],
+        offer: [{ status: 'draft' }],
+      });
+    },
+  );
 });
 
 describe('replacing an approver', () => {

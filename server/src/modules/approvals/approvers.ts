@@ -8,7 +8,7 @@ import { getFirstAdminId, listPolicyApproverIds } from './policies/queries.js';
 type ApprovalScope = Pick<Schemas['ApprovalContent'], 'kind' | 'unitId'>;
 
 // An offer's approver reads its salary.
-const APPROVER_ROLES: Record<Schemas['ApprovalKind'], Role[]> = {
+export const APPROVER_ROLES: Record<Schemas['ApprovalKind'], Role[]> = {
   hire: ['admin', 'hr', 'ops'],
   termination: ['admin', 'hr', 'ops'],
   offer: ['admin', 'hr'],

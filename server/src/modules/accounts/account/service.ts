@@ -6,6 +6,7 @@ import { ValidationError } from '../../../http/errors.js';
 import { REGULATIONS } from '../../../regulations.js';
 import type { Runtime } from '../../../runtime.js';
 import { addToInstant } from '../../../utils/dates.js';
+import { APPROVER_ROLES } from '../../approvals/approvers.js';
 import { acceptInvitations, renameMemberships } from '../../organization/members/service.js';
 import { consumeRateLimit, refundRateLimit } from '../rate-limits.js';
 import { deleteOtherSessions, type Session } from '../sessions/queries.js';
@@ -19,6 +20,7 @@ export async function getAccount(runtime: Runtime, userId: string): Promise<Sche
   const { passwordHash, ...user } = await getUser(runtime.database, userId);
   const members = await listMembersOfUser(runtime, userId);
   return {
+    approverRoles: APPROVER_ROLES,
     regulations: REGULATIONS,
     user: { ...user, hasPassword: passwordHash !== null },
     memberships: members.map(({ orgId, orgName, role, unitScope, firmId, firmName, modules, permissions }) => {

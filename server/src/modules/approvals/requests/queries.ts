@@ -73,10 +73,12 @@ export async function updateApproverIds(
 }
 
 /** Over the whole organization, whatever the member may read. */
-export async function countPendingRequests({ database, member }: ReadContext): Promise<number> {
-  const { count } = await database.getRow<{ count: number }>(sql`
-    SELECT count(*) FROM approval_requests WHERE org_id = ${member.orgId} AND status = 'pending'`);
-  return count;
+export function listPendingRequests({
+  database,
+  member,
+}: ReadContext): Promise<Pick<Schemas['ApprovalRequest'], 'id' | 'kind'>[]> {
+  return database.listRows(sql`
+    SELECT id, kind FROM approval_requests WHERE org_id = ${member.orgId} AND status = 'pending'`);
 }
 
 export function findPendingRequest(

@@ -1,6 +1,6 @@
-import { findMember, getMember, SYSTEM_USER_ID } from '../../../access/members.js';
+import { addPermissions, findMember, getMember, SYSTEM_USER_ID } from '../../../access/members.js';
 import { requirePermission } from '../../../access/permissions.js';
-import type { Schemas } from '../../../api.js';
+import type { ModuleName, Schemas } from '../../../api.js';
 import { ConflictError, ForbiddenError } from '../../../http/errors.js';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
 import { applyCommand, getRecord } from '../../../sync/records.js';
@@ -10,7 +10,13 @@ import { terminationOutcomes } from '../../hr/terminations/service.js';
 import { createSignature } from '../../signatures/service.js';
 import { canApprove, requireApprover } from '../approvers.js';
 import { notifyRequestStatus } from './notifications.js';
-import { appendApprovedStep, approvalRequestType, closeRequest, updateApproverIds } from './queries.js';
+import {
+  appendApprovedStep,
+  approvalRequestType,
+  closeRequest,
+  listPendingRequests,
+  updateApproverIds,
+} from './queries.js';
 import type { ApprovalOutcomes } from './submission.js';
 
 type ApprovalRequest = Schemas['ApprovalRequest'];
@@ -41,11 +47,19 @@ function getSignedContent(request: ApprovalRequest): object {
   return { id, kind, subjectId, subjectName, unitId, jobTitle, effectiveDate, offerTerms, termination };
 }
 
-/** Runs with full access under the member's name, because an ops approver may not read the application or CV. */
-async function applyOutcome(context: WriteContext, request: ApprovalRequest): Promise<void> {
+/** A context with full access to `modules`, under the member's name. */
+async function createUnrestrictedContext(context: WriteContext, modules: ModuleName[]): Promise<WriteContext> {
   const { orgId, userId, name, language } = context.member;
-  const systemMember = await getMember(context, orgId, SYSTEM_USER_ID);
-  const unrestrictedContext = { ...context, member: { ...systemMember, userId, name, language } };
+  const systemMember = addPermissions(context.registry, {
+    ...(await getMember(context, orgId, SYSTEM_USER_ID)),
+    modules,
+  });
+  return { ...context, member: { ...systemMember, userId, name, language } };
+}
+
+async function applyOutcome(context: WriteContext, request: ApprovalRequest): Promise<void> {
+  // An ops approver may not read the application or CV.
+  const unrestrictedContext = await createUnrestrictedContext(context, context.member.modules);
   const outcomes = OUTCOMES[request.kind];
   if (request.status === 'approved') await outcomes.applyChange(unrestrictedContext, request);
   else await outcomes.restoreSubject(unrestrictedContext, request);
@@ -97,6 +111,28 @@ export async function withdrawRequest(context: WriteContext, id: string): Promis
   if (request.requesterId !== context.member.userId)
     throw new ForbiddenError('forbidden', `User ${context.member.userId} is not the requester of request ${id}.`);
   return applyDecision(context, request, 'withdraw', () => closeRequest(context, id, 'withdrawn', null));
+}
+
+/**
+ * Throws while a pending request can be decided. Those that the disabled hr module hides are withdrawn, because they
+ * would lock their subjects with nobody able to decide them.
+ */
+export async function prepareApprovalsDisabling(context: WriteContext): Promise<void> {
+  const { modules } = context.member;
+  const requests = await listPendingRequests(context);
+  const visibleRequest = requests.find(({ kind }) => kind === 'termination' || modules.includes('hr'));
+  if (visibleRequest) {
+    throw new ConflictError('approvals_pending', `Module approvals has pending request ${visibleRequest.id}.`);
+  }
+
+  const hrContext = await createUnrestrictedContext(context, [...modules, 'hr']);
+  for (const { id } of requests) {
+    const request = await getRecord(hrContext, approvalRequestType, id);
+    const withdrawn = await applyCommand(hrContext, approvalRequestType, request, 'withdraw', () =>
+      closeRequest(hrContext, id, 'withdrawn', null),
+    );
+    await applyOutcome(hrContext, withdrawn);
+  }
 }
 
 /** Refuses an approver who can still decide, so that an admin cannot bypass one. */

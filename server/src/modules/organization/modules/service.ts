@@ -1,9 +1,9 @@
 import { requirePermission } from '../../../access/permissions.js';
 import type { ModuleName, Schemas } from '../../../api.js';
-import { ConflictError, ValidationError } from '../../../http/errors.js';
+import { ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { applyCommand, getRecord } from '../../../sync/records.js';
-import { countPendingRequests } from '../../approvals/requests/queries.js';
+import { prepareApprovalsDisabling } from '../../approvals/requests/service.js';
 import { organizationType } from '../profile/queries.js';
 import { updateModules } from './queries.js';
 
@@ -25,9 +25,7 @@ export async function configureModule(
     const message = `module ${module} has no approvals to sign`;
     throw new ValidationError({ field: 'requiresSignature', code: 'invalid', message });
   }
-  if (module === 'approvals' && isEnabled === false && (await countPendingRequests(context)) > 0) {
-    throw new ConflictError('approvals_pending', 'Module approvals has pending requests.');
-  }
+  if (module === 'approvals' && isEnabled === false) await prepareApprovalsDisabling(context);
 
   const organization = await getRecord(context, organizationType, context.member.orgId);
   const modules = applySetting(organization.modules, module, isEnabled);
