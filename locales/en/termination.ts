@@ -3,7 +3,7 @@ export const termination = {
   confirm: 'End employment',
   cancel: 'Cancel termination',
   cancelTitle: 'Cancel this termination?',
-  cancelMessage: '{{name}} stays employed. Delete the task for the SGK exit notice afterwards.',
+  cancelMessage: '{{name}} stays employed, and the open task for the SGK exit notice is deleted.',
   cancelled: 'Termination cancelled',
   noticePeriod: 'Notice period',
   noticeTitle: 'Notice period: {{count}} weeks',

@@ -5,7 +5,7 @@ export const termination: typeof english = {
   confirm: 'İşten çıkışı kaydet',
   cancel: 'İşten çıkışı iptal et',
   cancelTitle: 'İşten çıkış iptal edilsin mi?',
-  cancelMessage: '{{name}} çalışmaya devam eder. Ardından SGK işten ayrılış bildirgesi görevini silin.',
+  cancelMessage: '{{name}} çalışmaya devam eder; açık olan SGK işten ayrılış bildirgesi görevi silinir.',
   cancelled: 'İşten çıkış iptal edildi',
   noticePeriod: 'İhbar süresi',
   noticeTitle: 'İhbar süresi: {{count}} hafta',

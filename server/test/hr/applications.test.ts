@@ -98,6 +98,16 @@ describe('the pipeline', () => {
     ]);
   });
 
+  it('renames an interview deadline with its posting', async () => {
+    const admin = await createAdminClient();
+    const { id, postingId } = await createApplication(admin);
+    await admin.post(`/applications/${id}/schedule-interview`, { interviewAt: INTERVIEW_TIME });
+
+    await admin.put(`/postings/${postingId}`, { title: 'Shift lead' }).expect(200);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ title: 'Zeynep Arslan · Shift lead' }]);
+  });
+
   it("removes a rejected applicant's interview deadline", async () => {
     const admin = await createAdminClient();
     const { id } = await createApplication(admin);

@@ -164,9 +164,26 @@ describe('deciding a termination', () => {
 
     expect(response.body).toMatchObject({ status: 'active', terminationDate: null });
   });
+
+  it('deletes only the SGK exit notice task on cancellation', async () => {
+    const admin = await createAdminClient();
+    const request = await createTerminationRequest(await createMemberClient(admin, 'hr', { language: 'tr' }));
+    await approveRequest(admin, request);
+    const link = { linkType: 'person', linkId: request.subjectId };
+    await admin.createRecord('tasks', {
+      title: 'Collect keys',
+      assigneeId: admin.userId,
+      dueAt: '2031-03-31T14:00:00.000Z',
+      ...link,
+    });
+
+    await admin.post(`/people/${request.subjectId}/cancel-termination`).expect(200);
+
+    expect(await admin.listRecords('task')).toMatchObject([{ title: 'Collect keys' }]);
+  });
 });
 
-describe("a leaver's membership", () => {
+describe("a terminated person's membership", () => {
   it('stays active until the termination date', async () => {
     const admin = await createAdminClient();
     const field = await createMemberClient(admin, 'field');
@@ -200,7 +217,7 @@ describe("a leaver's membership", () => {
     );
   });
 
-  it('passes the SGK exit notice to the admin when the leaver is the requester', async () => {
+  it('passes the SGK exit notice to the admin when the requester is terminated', async () => {
     const admin = await createAdminClient();
     const hr = await createMemberClient(admin, 'hr');
     const personId = await createLinkedPerson(admin, hr, 'hr');

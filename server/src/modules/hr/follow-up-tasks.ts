@@ -8,7 +8,8 @@ import { addToCalendarDate, getCalendarDate, getLocalInstant } from '../../utils
 import { getFirstAdmin } from '../approvals/approvers.js';
 import type { RequestedChange } from '../approvals/requests/submission.js';
 import { organizationType } from '../organization/profile/queries.js';
-import { createTask } from '../tasks/service.js';
+import { createTask, deleteTask } from '../tasks/service.js';
+import { listOpenTasksOfPerson } from './terminations/queries.js';
 
 const DUE_TIME = '17:00';
 
@@ -81,13 +82,21 @@ export function createExitNoticeTask(context: WriteContext, termination: Request
   });
 }
 
-/** Asks the first admin to deal with the account of `leaver`. */
+/** A task has no kind, so the exit notice is matched by its generated title in either language. */
+export async function deleteExitNoticeTask(context: WriteContext, personId: string): Promise<void> {
+  const titlePrefixes = Object.values(TITLES.sgkExit);
+  for (const { id, title } of await listOpenTasksOfPerson(context, personId)) {
+    if (titlePrefixes.some((prefix) => title.startsWith(prefix))) await deleteTask(context, id);
+  }
+}
+
+/** Assigns the first admin a task about the account of `terminatedMember`. */
 export function createAccountTask(
   context: WriteContext,
-  leaver: Schemas['Member'],
+  terminatedMember: Schemas['Member'],
   name: 'reassignment' | 'adminHandover',
 ): Promise<void> {
   const dueDate = addToCalendarDate(getCalendarDate(context.now, context.member.timeZone), 1, 'day');
-  const subject = { subjectName: leaver.name, unitId: null, linkType: 'member', linkId: leaver.id };
+  const subject = { subjectName: terminatedMember.name, unitId: null, linkType: 'member', linkId: terminatedMember.id };
   return createFollowUpTask(context, subject, { name, dueDate, assigneeIds: [] });
 }

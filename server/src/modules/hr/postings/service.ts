@@ -17,7 +17,10 @@ export async function savePosting(
   await requireWritableUnit(context, input.unitId);
   return saveRecord(context, postingType, id, input, async (edit, existing) => {
     await upsertPosting(context, edit, input);
-    if (existing && existing.unitId !== (input.unitId ?? null)) await markChildRecordsChanged(context, 'posting', [id]);
+    // The unit decides who reads the applications, and the title is part of their interview deadlines.
+    if (existing && (existing.unitId !== (input.unitId ?? null) || existing.title !== input.title)) {
+      await markChildRecordsChanged(context, 'posting', [id]);
+    }
   });
 }
 

@@ -4,7 +4,7 @@ import type { Database } from '../../../database/database.js';
 import type { ReadContext } from '../../../sync/context.js';
 import { approvalRequestType } from '../../approvals/requests/queries.js';
 
-/** Ignores the member's role: HR reads neither teams nor duties, and has to know what a leaver hands over. */
+/** Ignores the member's role: HR reads neither teams nor duties, and needs them for the handover. */
 export function getHoldings(
   { database, member }: ReadContext,
   personId: string,
@@ -32,6 +32,19 @@ export async function canReadTerminationRequest({ database, member }: ReadContex
     SELECT 1 FROM (${approvalRequestType.selectVisible(member)}) AS request
     WHERE kind = 'termination' AND "personId" = ${personId}`);
   return rowCount > 0;
+}
+
+/** Those created since the person's newest termination request, which excludes an earlier employment's. */
+export function listOpenTasksOfPerson(
+  { database, member }: ReadContext,
+  personId: string,
+): Promise<Pick<Schemas['Task'], 'id' | 'title'>[]> {
+  return database.listRows(sql`
+    SELECT id, title FROM tasks
+    WHERE org_id = ${member.orgId} AND link_type = 'person' AND link_id = ${personId} AND status = 'open'
+      AND created_at >= (
+        SELECT max(created_at) FROM approval_requests
+        WHERE org_id = ${member.orgId} AND kind = 'termination' AND person_id = ${personId})`);
 }
 
 /** Over all organizations, each in its own time zone. Only an approved termination has a termination_date. */

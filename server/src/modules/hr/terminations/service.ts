@@ -9,7 +9,7 @@ import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
 import { type ApprovalOutcomes, submitForApproval } from '../../approvals/requests/submission.js';
 import { personType } from '../../personnel/people/queries.js';
 import { changeEmployment } from '../../personnel/people/service.js';
-import { createExitNoticeTask } from '../follow-up-tasks.js';
+import { createExitNoticeTask, deleteExitNoticeTask } from '../follow-up-tasks.js';
 import { completeDueTermination } from './completion.js';
 import { calculateNoticeWeeks } from './notice-period.js';
 import { canReadTerminationRequest, getHoldings } from './queries.js';
@@ -23,7 +23,7 @@ function getNoticeWeeks({ now, member }: ReadContext, person: Person): number | 
 export const terminationOutcomes: ApprovalOutcomes = {
   async applyChange(context, change) {
     await changeEmployment(context, change.subjectId, { terminationDate: change.effectiveDate });
-    // First, so that a requester who is the leaver is not assigned the task.
+    // First, so that a requester who is the terminated person is not assigned the task.
     await completeDueTermination(context, change.subjectId);
     await createExitNoticeTask(context, change);
   },
@@ -77,6 +77,7 @@ export async function cancelTermination(context: WriteContext, id: string): Prom
       `Person ${id} has no approved termination with a future date.`,
     );
   }
+  await deleteExitNoticeTask(context, id);
   return changeEmployment(context, id, { status: 'active', terminationDate: null });
 }
 
