@@ -19,6 +19,11 @@ export function parseDecimal(text: string, language: Language): number {
   return isGrouped ? Number(compact.replaceAll(',', '')) : NaN;
 }
 
+/** Like `parseDecimal`, for money. An amount has at most two decimals, so 52.500 and 52,500 are both 52500. */
+export function parseAmount(text: string, language: Language): number {
+  return parseDecimal(text.trim().replace(/^([1-9]\d{0,2})[.,](\d{3})$/, '$1$2'), language);
+}
+
 /** The text of a number field, without group separators. */
 export function formatDecimalInput(value: number, language: Language): string {
   return String(value).replace('.', SEPARATORS[language].decimal);

@@ -3,13 +3,14 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { getLanguage } from '@/locales/i18n';
-import { formatDecimalInput, parseDecimal } from '@/utils/numbers';
+import { formatDecimalInput, parseAmount, parseDecimal } from '@/utils/numbers';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 const KEYBOARDS = {
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
+  money: { inputMode: 'decimal' },
   // The numeric keypads of iOS have no minus key.
   signed: { keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation' },
 } satisfies Record<string, TextBoxProps>;
@@ -21,9 +22,10 @@ interface Props<Values extends FieldValues> extends FieldProps<Values>, TextBoxP
 }
 
 /** Text that is no number stays text, so that validation reports it. */
-function parseInput(text: string): number | string | null {
+function parseInput(text: string, kind: keyof typeof KEYBOARDS): number | string | null {
   if (text.trim() === '') return null;
-  const value = parseDecimal(text, getLanguage());
+  const parseNumber = kind === 'money' ? parseAmount : parseDecimal;
+  const value = parseNumber(text, getLanguage());
   return Number.isFinite(value) ? value : text;
 }
 
@@ -45,7 +47,7 @@ export function NumberField<Values extends FieldValues>({
 
   function changeText(text: string): void {
     setTypedText(text);
-    onChange(parseInput(text));
+    onChange(parseInput(text, kind));
   }
 
   return (
@@ -57,7 +59,7 @@ export function NumberField<Values extends FieldValues>({
         {...boxProps}
         hasError={fieldState.invalid}
         // Keeps an unfinished "85," as typed, and follows a value that the form sets.
-        value={parseInput(typedText) === value ? typedText : formattedValue}
+        value={parseInput(typedText, kind) === value ? typedText : formattedValue}
         onChangeText={changeText}
       />
     </FieldFrame>

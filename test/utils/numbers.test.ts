@@ -1,5 +1,5 @@
 import type { Language } from '@/types/api';
-import { parseDecimal } from '@/utils/numbers';
+import { parseAmount, parseDecimal } from '@/utils/numbers';
 
 it.each<[string, Language, number]>([
   ['85,5', 'tr', 85.5],
@@ -24,4 +24,14 @@ it.each<[string, Language]>([
   ['', 'tr'],
 ])('refuses the ambiguous or malformed %j in %s', (text, language) => {
   expect(parseDecimal(text, language)).toBeNaN();
+});
+
+it.each<[string, Language, number]>([
+  ['52.500', 'tr', 52500],
+  ['52.500', 'en', 52500],
+  ['52,500', 'tr', 52500],
+  ['52,50', 'tr', 52.5],
+  ['52.500,75', 'tr', 52500.75],
+])('reads the amount %j in %s as %d', (text, language, expected) => {
+  expect(parseAmount(text, language)).toBe(expected);
 });
