@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
 import { usePagedReplicaQuery, useReplicaFactory } from '@/hooks/useReplicaQuery';
+import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { listPeople, type PersonFilter } from '@/models/people';
 import { joinParts } from '@/utils/text';
@@ -15,6 +17,7 @@ import { Fill, Row } from './ui/Row';
 import { SearchBar } from './ui/SearchBar';
 import { TextButton } from './ui/TextButton';
 import { Typography } from './ui/Typography';
+import { useDeferredAction } from './ui/useDeferredAction';
 
 interface Props extends SheetProps {
   selectedIds: string[];
@@ -25,8 +28,13 @@ interface Props extends SheetProps {
   onChange(selectedIds: string[]): void;
 }
 
-function PersonOptions({ selectedIds, isMultiple, unitId, onChange, onClose }: Props): ReactElement {
+interface OptionsProps extends Props {
+  onCreate(unitId: PersonFilter['unitId']): void;
+}
+
+function PersonOptions({ selectedIds, isMultiple, unitId, onChange, onClose, onCreate }: OptionsProps): ReactElement {
   const t = useTranslate();
+  const canCreate = usePermission('person:write');
   const createReplica = useReplicaFactory();
   const getUnitName = useUnitNames();
   const unitOptions = useUnitOptions();
@@ -92,6 +100,14 @@ function PersonOptions({ selectedIds, isMultiple, unitId, onChange, onClose }: P
           )
         }
       />
+      {canCreate && people.data?.length === 0 && (
+        <Button
+          label={t('people.add')}
+          icon="person-add-outline"
+          variant="secondary"
+          onPress={() => onCreate(filter.unitId || null)}
+        />
+      )}
       {isMultiple && <Button label={t('common.done')} onPress={onClose} />}
     </>
   );
@@ -99,9 +115,14 @@ function PersonOptions({ selectedIds, isMultiple, unitId, onChange, onClose }: P
 
 /** Searches and pages the employees in SQL, and only while it is open. */
 export function PersonPickerSheet(props: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const { closeThenRun, onHidden } = useDeferredAction(props.onClose);
   return (
-    <BottomSheet isVisible={props.isVisible} title={props.title} onClose={props.onClose}>
-      <PersonOptions {...props} />
+    <BottomSheet isVisible={props.isVisible} title={props.title} onClose={props.onClose} onHidden={onHidden}>
+      <PersonOptions
+        {...props}
+        onCreate={(unitId) => closeThenRun(() => navigation.navigate('PersonForm', { unitId }))}
+      />
     </BottomSheet>
   );
 }

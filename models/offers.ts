@@ -1,9 +1,10 @@
-import sql from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import type { Overlay } from '@/services/database/overlays';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { OnlineRequest } from '@/services/sync/writes';
 import type { LocalRecord, Schemas } from '@/types/api';
+import { splitSearchTerms } from '@/utils/text';
 import {
   type ApplicationDetails,
   findApplication,
@@ -17,11 +18,39 @@ export type OfferDetails = LocalRecord<'offer'> & { application: ApplicationDeta
 export type OfferStatus = OfferDetails['status'];
 export type OfferCommand = keyof typeof STATUS_AFTER_COMMAND;
 
+export interface OfferFilter {
+  status: OfferStatus | 'all';
+  search: string;
+}
+
 const OFFERS: Collection<'offer'> = { type: 'offer', path: '/offers' };
 const STATUS_AFTER_COMMAND = { accept: 'accepted', decline: 'declined', revise: 'draft' } as const;
+const STATUS_CONDITIONS = {
+  all: sql`true`,
+  draft: sql`body ->> 'status' = 'draft'`,
+  pendingApproval: sql`body ->> 'status' = 'pendingApproval'`,
+  sent: sql`body ->> 'status' = 'sent'`,
+  accepted: sql`body ->> 'status' = 'accepted'`,
+  declined: sql`body ->> 'status' = 'declined'`,
+};
 
-export async function listOffers(replica: Replica, status: OfferStatus | 'all', page: Page): Promise<OfferDetails[]> {
-  const where = status === 'all' ? undefined : sql`body ->> 'status' = ${status}`;
+/** An offer has no text of its own, so `term` is searched in its candidate and its posting. */
+function matchesTerm(replica: Replica, term: string): Sql {
+  const selectMatchingIds = (type: 'candidate' | 'posting'): Sql =>
+    sql`SELECT id FROM ${replica.selectRecords(type)} WHERE instr(search_text, ${term}) > 0`;
+  return sql`body ->> 'applicationId' IN (
+    SELECT id FROM ${replica.selectRecords('application')}
+    WHERE body ->> 'candidateId' IN (${selectMatchingIds('candidate')})
+      OR body ->> 'postingId' IN (${selectMatchingIds('posting')}))`;
+}
+
+export async function listOffers(
+  replica: Replica,
+  { status, search }: OfferFilter,
+  page: Page,
+): Promise<OfferDetails[]> {
+  const termConditions = splitSearchTerms(search).map((term) => matchesTerm(replica, term));
+  const where = join([STATUS_CONDITIONS[status], ...termConditions], ' AND ');
   const offers = await replica.listRecords('offer', { where, orderBy: sql`body ->> 'createdAt' DESC`, page });
   const applications = await listApplicationsByIds(
     replica,
@@ -39,11 +68,8 @@ export async function findOffer(replica: Replica, id: string): Promise<OfferDeta
   return application && { ...offer, application };
 }
 
-/** A status with no offers is absent. */
-export async function countOffersByStatus(replica: Replica): Promise<Partial<Record<OfferStatus, number>>> {
-  const rows = await replica.listRows<{ status: OfferStatus; count: number }>(sql`
-    SELECT body ->> 'status' AS status, count(*) AS count FROM ${replica.selectRecords('offer')} GROUP BY 1`);
-  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
+export function countOffersByStatus(replica: Replica): Promise<Record<OfferFilter['status'], number>> {
+  return replica.countByCondition('offer', STATUS_CONDITIONS);
 }
 
 export function buildOfferSave(

@@ -80,7 +80,11 @@ function ApprovalDetail({ request }: { request: ApprovalRequest }): ReactElement
   return (
     <Screen
       title={t(`approvals.requestTitles.${kind}`)}
-      subtitle={isPending ? t('approvals.stepOf', { step: step + 1, total: approverIds.length }) : undefined}
+      subtitle={
+        isPending && approverIds.length > 1
+          ? t('approvals.stepOf', { step: step + 1, total: approverIds.length })
+          : undefined
+      }
       actions={isPending && request.requesterId === userId ? [withdrawAction] : undefined}
       footer={canDecide && decisionButtons}
     >

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { ApprovalRow } from '@/components/approvals/ApprovalRow';
+import { ApprovalSection } from '@/components/approvals/ApprovalSection';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
 import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -32,12 +30,7 @@ export function EmploymentSection({ personId }: { personId: string }): ReactElem
   const isTerminationScheduled = person.status === 'terminationPending' && person.terminationDate !== null;
   return (
     <>
-      {requests.length > 0 && <SectionHeader title={t('approvals.title')} />}
-      <RowGroup>
-        {requests.map((request) => (
-          <ApprovalRow key={request.id} request={request} />
-        ))}
-      </RowGroup>
+      <ApprovalSection requests={requests} />
       {canRequest && person.status === 'active' && (
         <Button
           label={t('termination.request')}

@@ -4,7 +4,7 @@ import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FileField } from '@/components/form/FileField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
-import { TextField } from '@/components/form/TextField';
+import { SuggestionField } from '@/components/form/SuggestionField';
 import { useUnitOptions } from '@/components/form/UnitField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useMembership } from '@/hooks/useSession';
@@ -33,12 +33,18 @@ function DocumentForm({ title, target, owner }: Props): ReactElement {
     onSubmit: (fields) => queueWrite(buildDocumentSave(target, fields)),
   });
   const { control } = form;
+  const ownerKind = (target.existing ?? owner)?.ownerType === 'person' ? 'person' : 'company';
 
   return (
     <FormScreen form={form} title={title}>
       <FileField control={control} name="url" label={t('documents.fields.url')} />
-      <TextField control={control} name="name" label={t('documents.fields.name')} />
-      {(target.existing ?? owner)?.ownerType !== 'person' && (
+      <SuggestionField
+        control={control}
+        name="name"
+        label={t('documents.fields.name')}
+        suggestions={t(`documents.suggestions.${ownerKind}`).split('|')}
+      />
+      {ownerKind === 'company' && (
         <SelectField
           control={control}
           name="ownerId"

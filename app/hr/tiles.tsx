@@ -59,7 +59,7 @@ export function OffersTile(): ReactElement {
     <MenuTile
       icon="document-text-outline"
       title={t('hr.offers.title')}
-      subtitle={counts && t('hr.offers.sentCount', { count: counts.sent ?? 0 })}
+      subtitle={counts && t('hr.offers.sentCount', { count: counts.sent })}
       onPress={() => navigation.navigate('OfferList')}
     />
   );

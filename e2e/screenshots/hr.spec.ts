@@ -44,6 +44,8 @@ test('postings, pipeline, candidates and offers', async ({ openPhone }) => {
   await captureScreen(phone, 'hr-12-offer');
   const letter = await captureReport(phone, 'hr-offer-letter', () => phone.tap(t('hr.offers.shareLetter')));
   expect(letter).toMatch(/Marmara Kimya[^]*Deniz Karaca[^]*₺62.500.00/);
+  await phone.tap(t('hr.offers.decline'));
+  await captureScreen(phone, 'hr-20-offer-decline');
 });
 
 test('recruitment forms', async ({ api, openPhone }) => {
@@ -60,6 +62,7 @@ test('recruitment forms', async ({ api, openPhone }) => {
   await phone.tap(t('common.save'));
   await phone.tap(t('hr.postings.open'));
   await phone.tap(t('hr.postings.showBoard'));
+  await captureScreen(phone, 'hr-21-empty-pipeline');
   await phone.tap(t('hr.applications.add'));
   await expect(phone.getControl('Zeynep Arslan')).toBeVisible();
   await captureScreen(phone, 'hr-15-candidate-picker');
@@ -78,6 +81,7 @@ test('recruitment forms', async ({ api, openPhone }) => {
   await captureScreen(phone, 'hr-17-offer-form');
   await phone.tap(t('common.save'));
   await expect(phone.getControl(t('approvals.submit'))).toBeEnabled();
+  await captureScreen(phone, 'hr-22-draft-offer');
   await phone.goBack();
   await phone.chooseAction(t('hr.hire.start'));
   await phone.fillField(t('people.fields.nationalId'), '10000000146');

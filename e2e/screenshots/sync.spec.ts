@@ -38,3 +38,27 @@ test('sync queue', async ({ api, openPhone }) => {
   await expect(phone.getText(t('sync.emptyTitle'))).toBeVisible();
   await captureScreen(phone, 'sync-03-empty');
 });
+
+test('correction of a refused command', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  await api.createRecord(admin, 'people', { fullName: 'Doğan Yücel', nationalId: '27182818284' });
+  const deletedId = await api.createRecord(admin, 'people', { fullName: 'Çağla Işıktaş', nationalId: '31415926590' });
+  const phone = await openPhone(admin);
+  await phone.openTile('personnel', t('personItems.ppeIssue.title'));
+  await phone.setOffline(true);
+  await phone.tap(t('personItems.ppeIssue.add'));
+  await phone.tap(`${t('personItems.ppeIssue.fields.issues')}:`);
+  await phone.tapInSheet(t('people.picker.selectAll'));
+  await phone.chooseInSheet(t('common.done'));
+  await phone.fillField(t('personItems.ppeIssue.fields.item'), 'Kaynak maskesi');
+  await phone.tap(t('common.save'));
+  await expect(phone.getText(t('sync.pending'))).toBeVisible();
+  await phone.tap(t('sync.statusLabel', { status: t('common.offline') }));
+  await api.send(admin, 'DELETE', `/people/${deletedId}`);
+  await phone.setOffline(false);
+
+  await phone.tap(t('sync.correct'));
+  await captureScreen(phone, 'sync-04-command-correction');
+  await phone.tap(t('common.save'));
+  await expect.poll(() => api.listRecords(admin, 'ppeIssue')).toHaveLength(1);
+});

@@ -13,6 +13,10 @@ export const documents = {
   count_other: '{{count, number}} documents',
   emptyTitle: 'No documents yet',
   emptyMessage: 'Photograph one, or choose a PDF.',
+  suggestions: {
+    person: 'Employment contract|ID card|Diploma|Driving licence|Certificate of residence|SGK entry notice',
+    company: 'Operating licence|Tax certificate|Fire safety report|Environmental permit|Signature circular',
+  },
   expiry: {
     none: 'No expiry',
     until: 'Until {{date}}',

@@ -38,7 +38,7 @@ export const people = {
     selectedCount: '{{count, number}} selected',
     selectAll: 'Select all',
     clear: 'Clear',
-    empty: 'There are no employees here yet. They are added under Personnel.',
+    empty: 'There are no employees here yet.',
   },
   statuses,
   fields,

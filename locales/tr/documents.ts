@@ -15,6 +15,10 @@ export const documents: typeof english = {
   count_other: '{{count, number}} belge',
   emptyTitle: 'Henüz belge yok',
   emptyMessage: 'Fotoğrafını çekin ya da PDF seçin.',
+  suggestions: {
+    person: 'İş sözleşmesi|Kimlik fotokopisi|Diploma|Sürücü belgesi|İkametgâh belgesi|SGK işe giriş bildirgesi',
+    company: 'İşyeri açma ve çalışma ruhsatı|Vergi levhası|İtfaiye raporu|Çevre izin belgesi|İmza sirküleri',
+  },
   expiry: {
     none: 'Süresiz',
     until: 'Bitiş {{date}}',

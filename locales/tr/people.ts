@@ -40,7 +40,7 @@ export const people: typeof english = {
     selectedCount: '{{count, number}} kişi seçildi',
     selectAll: 'Tümünü seç',
     clear: 'Temizle',
-    empty: 'Burada henüz çalışan yok. Çalışanlar Personel bölümünden eklenir.',
+    empty: 'Burada henüz çalışan yok.',
   },
   statuses,
   fields,

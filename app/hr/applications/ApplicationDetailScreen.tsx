@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ApprovalRow } from '@/components/approvals/ApprovalRow';
+import { ApprovalSection } from '@/components/approvals/ApprovalSection';
 import { RecordHistory } from '@/components/RecordHistory';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Screen } from '@/components/screen/Screen';
@@ -97,12 +97,7 @@ function ApplicationDetail({ application }: { application: ApplicationDetails })
             />
           ))}
         </RowGroup>
-        {requests.length > 0 && <SectionHeader title={t('approvals.title')} />}
-        <RowGroup>
-          {requests.map((request) => (
-            <ApprovalRow key={request.id} request={request} />
-          ))}
-        </RowGroup>
+        <ApprovalSection requests={requests} />
         <RecordHistory type="application" id={id} />
       </ScreenContent>
       {sheets}

@@ -53,6 +53,10 @@ function HireForm({ application, hasCandidateFile }: HireTarget): ReactElement {
   const { control } = form;
   const { nationalId = '', hireDate, unitId, jobTitle } = useWatch({ control });
   const holder = useReplicaQuery(findPersonByNationalId, nationalId, '').data;
+  const isHolderEmployed = holder?.status === 'active' || holder?.status === 'terminationPending';
+  const checksumWarning = hasChecksumError(nationalId) && nationalId.length === 11 && t('common.validation.checksum');
+  // An existing file keeps its own identity details.
+  const isNewFile = needsIdentity && !holder;
   const hireDateField = <DatePickerField control={control} name="hireDate" label={t('hr.offers.fields.startAt')} />;
   const unitField = <UnitField control={control} name="unitId" isRequired={posting.unitId !== null} />;
 
@@ -70,7 +74,7 @@ function HireForm({ application, hasCandidateFile }: HireTarget): ReactElement {
           name="nationalId"
           kind="digits"
           label={t('people.fields.nationalId')}
-          warning={hasChecksumError(nationalId) && nationalId.length === 11 && t('common.validation.checksum')}
+          warning={isHolderEmployed ? t('people.nationalIdHolder', { name: holder.fullName }) : checksumWarning}
           autoFocus
         />
       )}
@@ -84,8 +88,8 @@ function HireForm({ application, hasCandidateFile }: HireTarget): ReactElement {
         <FactRow label={t('people.fields.jobTitle')} value={jobTitle} />
         {posting.unitId && <FactRow label={t('common.unit')} value={getUnitName(unitId)} />}
         {offer && <FactRow label={t('hr.offers.fields.startAt')} value={hireDate && formatDate(hireDate)} />}
-        {candidate.phone && <FactRow label={t('people.fields.phone')} value={candidate.phone} />}
-        {candidate.email && <FactRow label={t('people.fields.email')} value={candidate.email} />}
+        {isNewFile && candidate.phone && <FactRow label={t('people.fields.phone')} value={candidate.phone} />}
+        {isNewFile && candidate.email && <FactRow label={t('people.fields.email')} value={candidate.email} />}
         {candidate.cvUrl && (
           <FactRow label={t('hr.candidates.fields.cvUrl')} value={t('common.fileCount', { count: 1 })} />
         )}
@@ -94,7 +98,7 @@ function HireForm({ application, hasCandidateFile }: HireTarget): ReactElement {
         <TextField control={control} name="jobTitle" label={t('people.fields.jobTitle')} />
         {posting.unitId && unitField}
         {offer && hireDateField}
-        {needsIdentity && !holder && (
+        {isNewFile && (
           <DatePickerField
             control={control}
             name="birthDate"

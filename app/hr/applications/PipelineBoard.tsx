@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/AddButton';
 import { FilterPills } from '@/components/ui/FilterPills';
@@ -12,21 +12,38 @@ const MAX_COLUMN_WIDTH = 360;
 // The margin, the gap and the visible edge of the next column.
 const COLUMN_INSET = 72;
 
-export function PipelineBoard({ postingId, counts }: { postingId: string; counts: StageCounts }): ReactElement {
+export interface PipelineBoardHandle {
+  showStage(stage: Stage): void;
+}
+
+interface Props {
+  postingId: string;
+  counts: StageCounts;
+  ref: Ref<PipelineBoardHandle>;
+}
+
+/** Opens on the first stage that has an application. */
+export function PipelineBoard({ postingId, counts, ref }: Props): ReactElement {
   const t = useTranslate();
   const { listActions, sheets } = useApplicationActions();
   const scrollView = useRef<ScrollView>(null);
-  const [visibleStage, setVisibleStage] = useState<Stage>('applied');
+  const [visibleStage, setVisibleStage] = useState(STAGES.find((stage) => counts[stage] > 0) ?? 'applied');
   const windowWidth = useWindowDimensions().width;
   const columnWidth = Math.min(windowWidth - COLUMN_INSET, MAX_COLUMN_WIDTH);
   const snapInterval = columnWidth + SPACING.md;
+
+  function scrollToStage(stage: Stage, { animated }: { animated: boolean }): void {
+    scrollView.current?.scrollTo({ x: STAGES.indexOf(stage) * snapInterval, animated });
+  }
+
+  useImperativeHandle(ref, () => ({ showStage: (stage) => scrollToStage(stage, { animated: false }) }));
 
   return (
     <>
       <View style={styles.pills}>
         <FilterPills
           value={visibleStage}
-          onChange={(stage) => scrollView.current?.scrollTo({ x: STAGES.indexOf(stage) * snapInterval })}
+          onChange={(stage) => scrollToStage(stage, { animated: true })}
           options={STAGES.map((stage) => ({
             value: stage,
             label: t(`hr.applications.stages.${stage}`),
@@ -42,6 +59,7 @@ export function PipelineBoard({ postingId, counts }: { postingId: string; counts
         decelerationRate="fast"
         disableIntervalMomentum
         scrollEventThrottle={16}
+        onContentSizeChange={() => scrollToStage(visibleStage, { animated: false })}
         onScroll={({ nativeEvent }) =>
           setVisibleStage(STAGES[Math.round(nativeEvent.contentOffset.x / snapInterval)] ?? visibleStage)
         }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { joinParts } from '@/utils/text';
 import { CandidatePickerSheet } from '../candidates/CandidatePickerSheet';
 import { usePostingActions } from '../postings/usePostingActions';
-import { PipelineBoard } from './PipelineBoard';
+import { PipelineBoard, type PipelineBoardHandle } from './PipelineBoard';
 
 function Pipeline({ posting, counts }: { posting: Posting; counts: StageCounts }): ReactElement {
   const t = useTranslate();
@@ -25,7 +25,15 @@ function Pipeline({ posting, counts }: { posting: Posting; counts: StageCounts }
   const actions = usePostingActions(posting);
   const saving = useOperation(useWrites().queueWrite, t('common.saved'));
   const [isPicking, setIsPicking] = useState(false);
-  const addAction = canAdd && { label: t('hr.applications.add'), onPress: () => setIsPicking(true) };
+  const board = useRef<PipelineBoardHandle>(null);
+
+  function pickCandidate(): void {
+    // The new card appears there.
+    board.current?.showStage('applied');
+    setIsPicking(true);
+  }
+
+  const addAction = canAdd && { label: t('hr.applications.add'), onPress: pickCandidate };
 
   return (
     <Screen
@@ -44,7 +52,7 @@ function Pipeline({ posting, counts }: { posting: Posting; counts: StageCounts }
       addAction={counts.all > 0 && addAction}
     >
       {counts.all > 0 ? (
-        <PipelineBoard postingId={postingId} counts={counts} />
+        <PipelineBoard ref={board} postingId={postingId} counts={counts} />
       ) : (
         <ScreenContent>
           <EmptyState

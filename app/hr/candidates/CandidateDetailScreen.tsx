@@ -11,7 +11,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
@@ -60,9 +59,27 @@ function CandidateDetail({ candidate }: { candidate: Candidate }): ReactElement 
       <ScreenContent>
         <SyncNotice state={syncState} />
         <CandidateProfile candidate={candidate} badges={<SyncBadge state={syncState} />} />
-        {applications && <SectionHeader title={t('hr.applications.title')} />}
-        {hasNoApplications && <Typography tone="neutral">{t('hr.candidates.noApplications')}</Typography>}
+        {applications && (
+          <SectionHeader
+            title={t('hr.applications.title')}
+            action={
+              postings.length === 0 && {
+                label: t('hr.postings.add'),
+                icon: 'add',
+                onPress: () => navigation.navigate('PostingForm', {}),
+              }
+            }
+          />
+        )}
         <RowGroup>
+          {hasNoApplications && (
+            <ListRow
+              icon="albums-outline"
+              iconTone="neutral"
+              title={t('hr.candidates.noApplications')}
+              subtitle={postings.length === 0 ? t('hr.candidates.noOpenPosting') : null}
+            />
+          )}
           {applications?.map((application) => (
             <ListRow
               key={application.id}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ApprovalRow } from '@/components/approvals/ApprovalRow';
+import { ApprovalSection } from '@/components/approvals/ApprovalSection';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { RecordHistory } from '@/components/RecordHistory';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
@@ -17,11 +16,9 @@ import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNeedsApproval } from '@/hooks/useNeedsApproval';
-import { type Operation, useOperation } from '@/hooks/useOperation';
+import { useOperation } from '@/hooks/useOperation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useReports } from '@/hooks/useReports';
 import { useCanEdit } from '@/hooks/useSession';
@@ -32,7 +29,6 @@ import { listOfferRequests } from '@/models/approvals';
 import {
   buildOfferCommand,
   buildOfferDeletion,
-  buildOfferSubmission,
   findOffer,
   type OfferCommand,
   type OfferDetails,
@@ -43,50 +39,7 @@ import { formatLira } from '@/utils/money';
 import { OfferStatusBadge } from '../badges';
 import { PendingRequestNotice } from '../PendingRequestNotice';
 import { buildOfferLetter } from './offerLetter';
-
-function NextStep({ offer, command }: { offer: OfferDetails; command: Operation<OfferCommand> }): ReactElement {
-  const t = useTranslate();
-  const navigation = useAppNavigation();
-  const { sendOnline } = useWrites();
-  const needsApproval = useNeedsApproval();
-  const submission = useOperation(
-    () => sendOnline(buildOfferSubmission(offer)),
-    t(needsApproval ? 'approvals.submitted' : 'common.saved'),
-  );
-
-  if (offer.status === 'draft') {
-    return (
-      <Button
-        label={t(needsApproval ? 'approvals.submit' : 'hr.offers.markSent')}
-        icon="paper-plane-outline"
-        // The server submits its own copy, which lacks an edit that is still queued.
-        isDisabled={offer.syncState !== 'synced'}
-        isBusy={submission.isRunning}
-        onPress={submission.run}
-      />
-    );
-  }
-  if (offer.status === 'sent') {
-    return (
-      <Row gap="md">
-        <Button
-          label={t('hr.offers.decline')}
-          variant="danger"
-          onPress={() => command.run('decline')}
-          style={styles.button}
-        />
-        <Button label={t('hr.offers.accept')} onPress={() => command.run('accept')} style={styles.button} />
-      </Row>
-    );
-  }
-  return (
-    <Button
-      label={t('hr.hire.start')}
-      icon="person-add-outline"
-      onPress={() => navigation.navigate('HireForm', { applicationId: offer.applicationId })}
-    />
-  );
-}
+import { OfferNextStep } from './OfferNextStep';
 
 function OfferDetail({ offer }: { offer: OfferDetails }): ReactElement {
   const t = useTranslate();
@@ -117,9 +70,10 @@ function OfferDetail({ offer }: { offer: OfferDetails }): ReactElement {
       onPress: () => command.run('revise'),
     },
     status === 'accepted' && {
-      label: t('hr.offers.decline'),
+      label: t('hr.offers.markDeclined'),
       icon: 'close-circle-outline',
       tone: 'danger',
+      confirmation: { title: t('hr.offers.declineTitle'), message: t('hr.offers.declineMessage') },
       onPress: () => command.run('decline'),
     },
   ];
@@ -131,8 +85,8 @@ function OfferDetail({ offer }: { offer: OfferDetails }): ReactElement {
       actions={canChange ? actions : []}
       footer={
         canChange &&
-        status !== 'declined' &&
-        status !== 'pendingApproval' && <NextStep offer={offer} command={command} />
+        id === application.offers[0]?.id &&
+        status !== 'pendingApproval' && <OfferNextStep offer={offer} onCommand={command.run} />
       }
     >
       <ScreenContent>
@@ -168,12 +122,7 @@ function OfferDetail({ offer }: { offer: OfferDetails }): ReactElement {
             onPress={sharing.run}
           />
         )}
-        {requests.length > 0 && <SectionHeader title={t('approvals.title')} />}
-        <RowGroup>
-          {requests.map((request) => (
-            <ApprovalRow key={request.id} request={request} />
-          ))}
-        </RowGroup>
+        <ApprovalSection requests={requests} />
         <RecordHistory type="offer" id={id} />
       </ScreenContent>
     </Screen>
@@ -189,5 +138,3 @@ export function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>): ReactE
     <FallbackScreen title={t('hr.records.offer.name')} query={query} />
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

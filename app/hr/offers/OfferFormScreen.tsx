@@ -32,15 +32,17 @@ function OfferForm({ title, target, application }: Props & { application: Applic
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
+  // A counter-offer starts from the declined one.
+  const previousOffer = application.offers.find((offer) => offer.status === 'declined');
   const form = useRecordForm<Schemas['OfferFields']>({
     target,
     schemaName: 'OfferFields',
     defaultValues: {
       applicationId: application.id,
-      salary: undefined,
-      salaryBasis: 'gross',
+      salary: previousOffer?.salary,
+      salaryBasis: previousOffer?.salaryBasis ?? 'gross',
       startAt: addToDate(getToday(), DEFAULT_LEAD_DAYS, 'day'),
-      terms: '',
+      terms: previousOffer?.terms ?? '',
     },
     validate: (fields) => ({ salary: !hasAtMostTwoDecimals(fields.salary) && t('hr.errors.salary_precision') }),
     onSubmit: (fields) => queueWrite(buildOfferSave(target, application, fields)),
@@ -54,6 +56,7 @@ function OfferForm({ title, target, application }: Props & { application: Applic
       <NumberField
         control={control}
         name="salary"
+        kind="money"
         label={t('hr.offers.fields.salary')}
         suffix="₺"
         hint={Number.isFinite(salary) ? formatLira(salary) : undefined}

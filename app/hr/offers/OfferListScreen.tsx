@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { FilterPills } from '@/components/ui/FilterPills';
 import { Fill, Row } from '@/components/ui/Row';
+import { SearchBar } from '@/components/ui/SearchBar';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -52,28 +53,32 @@ function OfferCard({ offer }: { offer: OfferDetails }): ReactElement {
 export function OfferListScreen({ navigation }: ScreenProps<'OfferList'>): ReactElement {
   const t = useTranslate();
   const [status, setStatus] = useState<OfferStatus | 'all'>('all');
-  const offers = usePagedReplicaQuery(listOffers, status);
-  const counts = useReplicaQuery(countOffersByStatus).data ?? {};
-  const totalCount = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const [search, setSearch] = useState('');
+  const offers = usePagedReplicaQuery(listOffers, { status, search });
+  const counts = useReplicaQuery(countOffersByStatus).data;
+  const hasOffers = counts !== undefined && counts.all > 0;
 
-  const controls = totalCount > 0 && (
-    <FilterPills
-      value={status}
-      onChange={setStatus}
-      options={[
-        { value: 'all', label: t('common.all'), count: totalCount },
-        ...STATUSES.map((value) => ({ value, label: t(`hr.offers.statuses.${value}`), count: counts[value] ?? 0 })),
-      ]}
-    />
+  const controls = hasOffers && (
+    <>
+      <SearchBar label={t('hr.offers.search')} value={search} onChange={setSearch} />
+      <FilterPills
+        value={status}
+        onChange={setStatus}
+        options={[
+          { value: 'all', label: t('common.all'), count: counts.all },
+          ...STATUSES.map((value) => ({ value, label: t(`hr.offers.statuses.${value}`), count: counts[value] })),
+        ]}
+      />
+    </>
   );
 
   return (
-    <Screen title={t('hr.offers.title')} subtitle={t('hr.offers.sentCount', { count: counts.sent ?? 0 })}>
+    <Screen title={t('hr.offers.title')} subtitle={counts && t('hr.offers.sentCount', { count: counts.sent })}>
       <RecordList
         query={offers}
         renderItem={(offer) => <OfferCard offer={offer} />}
         controls={controls}
-        isFiltered={totalCount > 0}
+        isFiltered={hasOffers}
         empty={{
           icon: 'document-text-outline',
           title: t('hr.offers.emptyTitle'),

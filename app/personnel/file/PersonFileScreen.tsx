@@ -33,11 +33,17 @@ function PersonFile({ person, initialTab }: { person: Person; initialTab: Transl
     icon: 'create-outline',
     onPress: () => navigation.navigate('PersonForm', { id: person.id }),
   };
+  const canRequestTermination = useCanEdit('termination:request', person) && person.status === 'active';
+  const terminationAction: SheetAction | false = canRequestTermination && {
+    label: t('termination.request'),
+    icon: 'exit-outline',
+    onPress: () => navigation.navigate('TerminationForm', { personId: person.id }),
+  };
 
   return (
     <Screen
       title={t('people.fileTitle')}
-      actions={canEdit ? [editAction, deleteAction] : undefined}
+      actions={canEdit ? [editAction, terminationAction, deleteAction] : undefined}
       addAction={
         (selectedKey === ITEM_TYPES.qualification.tabKey && addQualification) ||
         (selectedKey === ITEM_TYPES.ppeIssue.tabKey && addEquipment)
