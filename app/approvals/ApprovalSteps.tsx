@@ -18,7 +18,6 @@ export function ApprovalSteps({ request, isSignatureRequired }: Props): ReactEle
   const t = useTranslate();
   const getMemberName = useMemberNames();
   const { userId } = useSession().workspace;
-  const requesterName = getMemberName(request.requesterId);
   const [currentApproverId, ...laterApproverIds] = request.approverIds.slice(request.step);
   const decisionTime = request.decidedAt ? formatDayAndTime(request.decidedAt) : '';
 
@@ -51,10 +50,15 @@ export function ApprovalSteps({ request, isSignatureRequired }: Props): ReactEle
         const title = t('approvals.steps.rejectedBy', { name: getMemberName(currentApproverId) });
         return [{ icon: 'close', tone: 'danger', title, subtitle: `${decisionTime}\n${request.reason}` }];
       }
-      case 'withdrawn': {
-        const title = t('approvals.steps.withdrawnBy', { name: requesterName });
-        return [{ icon: 'arrow-undo-outline', tone: 'neutral', title, subtitle: decisionTime }];
-      }
+      case 'withdrawn':
+        return [
+          {
+            icon: 'arrow-undo-outline',
+            tone: 'neutral',
+            title: t('approvals.statuses.withdrawn'),
+            subtitle: decisionTime,
+          },
+        ];
       case 'approved':
         if (request.approverIds.length > 0) return [];
         return [{ icon: 'checkmark', tone: 'success', title: t('approvals.steps.skipped'), subtitle: decisionTime }];
@@ -65,7 +69,7 @@ export function ApprovalSteps({ request, isSignatureRequired }: Props): ReactEle
     {
       icon: 'paper-plane',
       tone: 'neutral',
-      title: t('approvals.steps.requestedBy', { name: requesterName }),
+      title: t('approvals.steps.requestedBy', { name: getMemberName(request.requesterId) }),
       subtitle: formatDayAndTime(request.createdAt),
     },
     ...request.approvedSteps.map(({ approverId, approvedAt, signature }): StepEntry => ({

@@ -10,7 +10,7 @@ import type { Schemas } from '@/types/api';
 import { useTerminationSummary } from './useTerminationSummary';
 
 const HOLDING_KINDS = ['equipment', 'teamKinds', 'duties'] as const;
-const HOLDING_ICONS = { equipment: 'shirt-outline', teamKinds: 'flame-outline', duties: 'ribbon-outline' } as const;
+const HOLDING_ICONS = { equipment: 'glasses-outline', teamKinds: 'flame-outline', duties: 'ribbon-outline' } as const;
 
 function listHeldKinds(summary: Schemas['TerminationSummary']): (typeof HOLDING_KINDS)[number][] {
   return HOLDING_KINDS.filter((kind) => summary[kind].length > 0);

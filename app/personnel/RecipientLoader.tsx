@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -24,8 +24,10 @@ export function RecipientLoader({ personIds, title, children }: Props): ReactEle
 
   const foundIds = new Set(query.data.map((person) => person.id));
   const missingCount = personIds.length - foundIds.size;
-  return children({
+  const recipients = {
     personIds: personIds.filter((id) => foundIds.has(id)),
     hint: missingCount > 0 ? t('people.missingRecipients', { count: missingCount }) : undefined,
-  });
+  };
+  // The key restarts the form if a person's removal is pulled after it opened.
+  return <Fragment key={missingCount}>{children(recipients)}</Fragment>;
 }

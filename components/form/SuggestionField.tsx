@@ -12,7 +12,7 @@ export function SuggestionField<Values extends FieldValues>({
 }: FieldProps<Values> & { suggestions: string[] }): ReactElement {
   const { value, onChange } = useController(fieldProps).field;
   const options = [...new Set(suggestions)]
-    .filter((suggestion) => foldText(suggestion).includes(foldText(value)))
+    .filter((suggestion) => suggestion !== value && foldText(suggestion).includes(foldText(value)))
     .map((suggestion) => ({ value: suggestion, label: suggestion }));
 
   return (

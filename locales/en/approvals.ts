@@ -51,7 +51,6 @@ export const approvals = {
     requestedBy: 'Requested by {{name}}',
     approvedBy: 'Approved by {{name}}',
     rejectedBy: 'Rejected by {{name}}',
-    withdrawnBy: 'Withdrawn by {{name}}',
     skipped: 'Took effect while approvals were off',
     signed: 'signed',
     yourDecision: 'Your decision',

@@ -139,6 +139,7 @@ export const hr = {
   interviews: {
     title: 'Interviews',
     schedule: 'Schedule interview',
+    reschedule: 'Reschedule interview',
     notScheduled: 'Not scheduled',
     count: '{{count}} upcoming',
     emptyTitle: 'No upcoming interviews',

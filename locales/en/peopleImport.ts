@@ -51,7 +51,11 @@ export const peopleImport = {
   confirm_one: 'Import {{count}} person',
   confirm_other: 'Import {{count, number}} people',
   doneTitle: 'Import complete',
-  doneMessage: '{{added, number}} added, {{changed, number}} updated, {{unchanged, number}} already up to date.',
+  doneCounts: {
+    added: '{{count, number}} added',
+    changed: '{{count, number}} updated',
+    unchanged: '{{count, number}} already up to date',
+  },
   fields: {
     fullName: 'Full name',
     firstName: 'First name',

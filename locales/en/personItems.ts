@@ -43,6 +43,7 @@ export const personItems = {
     count_one: '{{count}} item in use',
     count_other: '{{count, number}} items in use',
     issuedOn: 'Issued {{date}}',
+    replaceOn: 'Replace by {{date}}',
     emptyTitle: 'No equipment issued yet',
     emptyMessage: 'Record each hard hat, mask and pair of boots, and be reminded when it is due for replacement.',
     suggestions: 'Hard hat|Safety boots|Safety goggles|Work gloves|Ear defenders|Half-face mask',

@@ -13,7 +13,7 @@ const fields = {
 export const approvals: typeof english = {
   title: 'Onaylar',
   description: 'İşe alım, çıkış ve teklif',
-  search: 'Ad veya görevle ara',
+  search: 'Ad veya görev ara',
   seeAll: 'Tümünü gör',
   show: 'Göster',
   submit: 'Onaya gönder',
@@ -53,7 +53,6 @@ export const approvals: typeof english = {
     requestedBy: '{{name}} talep etti',
     approvedBy: '{{name}} onayladı',
     rejectedBy: '{{name}} reddetti',
-    withdrawnBy: '{{name}} geri çekti',
     skipped: 'Onay modülü kapalıyken uygulandı',
     signed: 'imzalı',
     yourDecision: 'Karar sizde',

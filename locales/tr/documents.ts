@@ -29,7 +29,7 @@ export const documents: typeof english = {
     days_other: '{{count}} gün',
     dueCount: '{{count, number}} uyarı',
     expiredCount: '{{count, number}} süresi dolan',
-    expiringCount: '{{count, number}} yaklaşan',
+    expiringCount: '{{count, number}} süresi yaklaşan',
     hint: '7 gün ve 1 gün önce hatırlatılır.',
   },
   fields,

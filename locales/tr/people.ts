@@ -20,7 +20,7 @@ export const people: typeof english = {
   fileTitle: 'Özlük dosyası',
   add: 'Çalışan ekle',
   edit: 'Çalışanı düzenle',
-  search: 'Ada veya göreve göre ara',
+  search: 'Ad veya görev ara',
   count_one: '{{count}} kişi',
   count_other: '{{count, number}} kişi',
   export: 'Excel’e aktar',
@@ -35,7 +35,7 @@ export const people: typeof english = {
   nationalIdHolder: 'Bu kimlik numarası {{name}} adına kayıtlı.',
   missingRecipients_one: '{{count}} kişi listeden çıkarıldı: dosyası silinmiş veya birimlerinizin dışına taşınmış.',
   missingRecipients_other: '{{count}} kişi listeden çıkarıldı: dosyaları silinmiş veya birimlerinizin dışına taşınmış.',
-  tabs: { identity: 'Kimlik', job: 'Görev' },
+  tabs: { identity: 'Kimlik', job: 'İş bilgileri' },
   picker: {
     selectedCount: '{{count, number}} kişi seçildi',
     selectAll: 'Tümünü seç',

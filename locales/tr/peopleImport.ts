@@ -54,8 +54,11 @@ export const peopleImport: typeof english = {
   confirm_one: '{{count}} kişiyi aktar',
   confirm_other: '{{count, number}} kişiyi aktar',
   doneTitle: 'Aktarım tamamlandı',
-  doneMessage:
-    '{{added, number}} kişi eklendi, {{changed, number}} kişi güncellendi, {{unchanged, number}} kişi zaten günceldi.',
+  doneCounts: {
+    added: '{{count, number}} kişi eklendi',
+    changed: '{{count, number}} kişi güncellendi',
+    unchanged: '{{count, number}} kişi zaten günceldi',
+  },
   fields: {
     fullName: 'Adı soyadı',
     firstName: 'Adı',

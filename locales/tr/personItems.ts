@@ -46,6 +46,7 @@ export const personItems: typeof english = {
     count_one: '{{count}} donanım kullanımda',
     count_other: '{{count, number}} donanım kullanımda',
     issuedOn: 'Teslim {{date}}',
+    replaceOn: 'Değişim {{date}}',
     emptyTitle: 'Henüz KKD zimmeti yok',
     emptyMessage: 'Teslim edilen baret, maske ve ayakkabıları kaydedin; değişim zamanı gelince hatırlatılsın.',
     suggestions: 'Baret|İş ayakkabısı|Koruyucu gözlük|İş eldiveni|Kulak koruyucu|Yarım yüz maskesi',

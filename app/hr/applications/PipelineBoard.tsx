@@ -30,7 +30,7 @@ export function PipelineBoard({ postingId, counts, ref }: Props): ReactElement {
   const [visibleStage, setVisibleStage] = useState(STAGES.find((stage) => counts[stage] > 0) ?? 'applied');
   const windowWidth = useWindowDimensions().width;
   const columnWidth = Math.min(windowWidth - COLUMN_INSET, MAX_COLUMN_WIDTH);
-  const snapInterval = columnWidth + SPACING.md;
+  const snapInterval = columnWidth + SPACING.lg;
 
   function scrollToStage(stage: Stage, { animated }: { animated: boolean }): void {
     scrollView.current?.scrollTo({ x: STAGES.indexOf(stage) * snapInterval, animated });
@@ -84,5 +84,5 @@ export function PipelineBoard({ postingId, counts, ref }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pills: { padding: SPACING.lg, paddingBottom: SPACING.md },
-  columns: { gap: SPACING.md, paddingLeft: SPACING.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  columns: { gap: SPACING.lg, paddingLeft: SPACING.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
 });

@@ -59,7 +59,7 @@ export function useApplicationActions(): ApplicationActions {
       ? dayjs(application.interviewAt)
       : dayjs().add(1, 'day').startOf('hour');
     return {
-      label: t('hr.interviews.schedule'),
+      label: t(application.interviewAt ? 'hr.interviews.reschedule' : 'hr.interviews.schedule'),
       icon: 'calendar-outline',
       onPress: () => setInterview({ application, initialTime: initialTime.toDate() }),
     };

@@ -21,6 +21,7 @@ import { WORKBOOK_CONTENT_TYPE } from '@/hooks/useWorkbookExport';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import { joinParts } from '@/utils/text';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportPreview } from './ImportPreview';
 import { type ImportProgress, type ImportRequest, usePeopleImport } from './usePeopleImport';
@@ -110,8 +111,11 @@ export function PeopleImportScreen({ navigation }: ScreenProps<'PeopleImport'>):
 
   function renderContent(): ReactElement {
     if (result) {
-      const counts = { added: result.new.count, changed: result.changed.count, unchanged: result.unchangedCount };
-      const message = t('peopleImport.doneMessage', counts);
+      const message = joinParts(
+        result.new.count > 0 && t('peopleImport.doneCounts.added', { count: result.new.count }),
+        result.changed.count > 0 && t('peopleImport.doneCounts.changed', { count: result.changed.count }),
+        result.unchangedCount > 0 && t('peopleImport.doneCounts.unchanged', { count: result.unchangedCount }),
+      );
       return <EmptyState icon="checkmark" tone="success" title={t('peopleImport.doneTitle')} message={message} />;
     }
     if (!request) return <ImportIntroduction />;

@@ -10,6 +10,7 @@ import { getExpiryState } from '@/models/expiry';
 import { getItemDueDate, listItemsOfPerson, type PersonItem, type PersonItemType } from '@/models/personItems';
 import { ItemRow } from './ItemRow';
 import { ITEM_TYPES } from './itemTypes';
+import { useAddItemAction } from './useAddItemAction';
 
 interface Props {
   personId: string;
@@ -22,7 +23,9 @@ function isDue(item: PersonItem): boolean {
 function ItemsTab({ type, personId }: Props & { type: PersonItemType }): ReactElement {
   const t = useTranslate();
   const query = useReplicaQuery(listItemsOfPerson, type, personId);
-  const canEdit = useCanEdit(`${type}:write`, useRecord('person', personId).data);
+  const person = useRecord('person', personId).data ?? undefined;
+  const canEdit = useCanEdit(`${type}:write`, person);
+  const addAction = useAddItemAction(type, person);
   if (!query.data) return <QueryFallback query={query} cardCount={2} />;
   if (query.data.length === 0) {
     return (
@@ -30,6 +33,7 @@ function ItemsTab({ type, personId }: Props & { type: PersonItemType }): ReactEl
         icon={ITEM_TYPES[type].icon}
         title={t(`personItems.${type}.emptyTitle`)}
         message={t(`personItems.${type}.emptyMessage`)}
+        action={addAction}
       />
     );
   }

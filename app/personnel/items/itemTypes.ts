@@ -18,5 +18,6 @@ export function describeItem(item: PersonItem): string {
     return joinParts(numberText, formatExpiry(item.expiresAt));
   }
   const issueText = translateKey('personItems.ppeIssue.issuedOn', { date: formatDate(item.issuedAt) });
-  return item.replaceBy ? `${issueText}\n${formatExpiry(item.replaceBy)}` : issueText;
+  if (!item.replaceBy) return issueText;
+  return `${issueText}\n${translateKey('personItems.ppeIssue.replaceOn', { date: formatDate(item.replaceBy) })}`;
 }
