@@ -110,17 +110,28 @@ components:
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
     User:
       type: object
-      required: [id, email, name, language, hasPassword]
+      required: [id, authId, email, name, orgIds, status, language, hasPassword]
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        authId:
+          { type: string, description: 'The identity that signs in. Baret keeps its own accounts, so it equals `id`.' }
+        orgIds:
+          type: array
+          description: The organizations that the user has access to.
+          items: { $ref: '#/components/schemas/Id' }
+        status:
+          $ref: '#/components/schemas/UserStatus'
+          description: '`disabled` while `orgIds` is empty. Never `invited`, because reading the account accepts its invitations.'
         email: { type: string }
         name: { type: string }
         language: { $ref: '#/components/schemas/Language' }
         hasPassword: { type: boolean }
+    UserStatus: { type: string, enum: [invited, active, disabled] }
     Membership:
       type: object
-      required: [orgId, orgName, role, unitScope, firmId, firmName, modules, permissions]
+      required: [userId, orgId, orgName, role, unitScope, firmId, firmName, modules, permissions]
       properties:
+        userId: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
         orgName: { type: [string, 'null'], description: Null until the first admin completes onboarding. }
         role: { $ref: '#/components/schemas/Role' }

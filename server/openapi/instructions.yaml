@@ -14,7 +14,7 @@ paths:
       responses: &instructionResponses
         '200':
           description: The stored instruction.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Instruction' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/InstructionWithAcknowledgements' } } }
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
@@ -68,6 +68,16 @@ components:
       description: It applies to the employees of its unit and of the units below it.
       required: [unitId]
       allOf: [$ref: '#/components/schemas/RecordMetadata', $ref: '#/components/schemas/InstructionFields']
+    InstructionWithAcknowledgements:
+      allOf:
+        - $ref: '#/components/schemas/Instruction'
+        - type: object
+          required: [ackPersonIds]
+          properties:
+            ackPersonIds:
+              type: array
+              description: Within the caller's unit scope. The feed sends one `acknowledgement` record for each instead.
+              items: { $ref: '#/components/schemas/Id' }
     AcknowledgementInput:
       type: object
       additionalProperties: false

@@ -106,4 +106,4 @@ components:
               description: >-
                 Like `phone`, null unless the reader manages users or is this member, or this member is the assigned
                 specialist or physician.
-            status: { type: string, enum: [invited, active, disabled] }
+            status: { $ref: '#/components/schemas/UserStatus' }

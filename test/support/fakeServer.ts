@@ -29,7 +29,7 @@ function getRecordType(collection: string): string {
 /** An in-memory API with one organization. It stores records and returns scripted failures, and has no business rules. */
 export class FakeServer {
   readonly orgId = randomUUID();
-  readonly membership: Schemas['Membership'];
+  readonly membership: Omit<Schemas['Membership'], 'userId'>;
   /** Every applied write, in order. Replays and uploads are left out. */
   readonly writes: ReceivedWrite[] = [];
   readonly fileUrls = new Set<string>();
@@ -143,7 +143,7 @@ export class FakeServer {
     if (method === 'get') {
       const user = { id: userId, email, name: 'Test user', language: 'en', hasPassword: true };
       if (path === '/me')
-        return { status: 200, data: { user, memberships: [{ ...this.membership }], regulations: REGULATIONS } };
+        return { status: 200, data: { user, memberships: [{ ...this.membership, userId }], regulations: REGULATIONS } };
       if (path === '/changes') return { status: 200, data: this.getFeedPage(params?.cursor) };
       const response = this.responses.get(path);
       return response ? { status: 200, data: response } : { status: 404, data: { status: 404, code: 'not_found' } };

@@ -20,9 +20,15 @@ export async function getAccount(runtime: Runtime, userId: string): Promise<Sche
   const members = await listMembersOfUser(runtime, userId);
   return {
     regulations: REGULATIONS,
-    user: { ...user, hasPassword: passwordHash !== null },
+    user: {
+      ...user,
+      authId: user.id,
+      orgIds: members.map((member) => member.orgId),
+      status: members.length > 0 ? 'active' : 'disabled',
+      hasPassword: passwordHash !== null,
+    },
     memberships: members.map(({ orgId, orgName, role, unitScope, firmId, firmName, modules, permissions }) => {
-      return { orgId, orgName, role, unitScope, firmId, firmName, modules, permissions };
+      return { userId, orgId, orgName, role, unitScope, firmId, firmName, modules, permissions };
     }),
   };
 }

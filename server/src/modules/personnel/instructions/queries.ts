@@ -39,6 +39,18 @@ export const acknowledgementType: RecordType<Schemas['Acknowledgement']> = {
       AND ${isInScope(member, sql`instructions.unit_id`)}`,
 };
 
+/** The response to a write. In the feed, each acknowledgement would send the whole list again. */
+export const instructionWithAcknowledgementsType: RecordType<Schemas['InstructionWithAcknowledgements']> = {
+  ...instructionType,
+  selectVisible: (member) => sql`
+    SELECT instruction.*,
+      ARRAY(
+        SELECT "personId" FROM (${acknowledgementType.selectVisible(member)}) AS acknowledgement
+        WHERE "instructionId" = instruction.id
+      ) AS "ackPersonIds"
+    FROM (${instructionType.selectVisible(member)}) AS instruction`,
+};
+
 export async function upsertInstruction(
   { database }: WriteContext,
   edit: RecordEdit,

@@ -3,26 +3,33 @@ import { requireWritableUnit } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
 import { addAuditEvent } from '../../../sync/audit.js';
 import type { WriteContext } from '../../../sync/context.js';
-import { markChildRecordsChanged } from '../../../sync/queries.js';
+import { findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
 import { createRecordEdit, deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { attachFiles } from '../../files/service.js';
 import { requireEditablePeople } from '../people/service.js';
-import { deleteAcknowledgement, instructionType, upsertAcknowledgements, upsertInstruction } from './queries.js';
+import {
+  deleteAcknowledgement,
+  instructionType,
+  instructionWithAcknowledgementsType,
+  upsertAcknowledgements,
+  upsertInstruction,
+} from './queries.js';
 
 export async function saveInstruction(
   context: WriteContext,
   id: string,
   input: Schemas['InstructionInput'],
-): Promise<Saved<Schemas['Instruction']>> {
+): Promise<Saved<Schemas['InstructionWithAcknowledgements']>> {
   requirePermission(context.member, 'instruction:write');
   await requireWritableUnit(context, input.unitId);
-  return saveRecord(context, instructionType, id, input, async (edit, existing) => {
+  await saveRecord(context, instructionType, id, input, async (edit, existing) => {
     await upsertInstruction(context, edit, input);
     await attachFiles(context, instructionType, id, [input.fileUrl]);
     if (existing && existing.unitId !== (input.unitId ?? null)) {
       await markChildRecordsChanged(context, 'instruction', [id]);
     }
   });
+  return findRecord(context, instructionWithAcknowledgementsType, id);
 }
 
 export async function deleteInstruction(context: WriteContext, id: string): Promise<void> {
@@ -34,7 +41,7 @@ export async function acknowledgeInstruction(
   context: WriteContext,
   id: string,
   { personIds, acknowledgedAt }: Schemas['AcknowledgementInput'],
-): Promise<Schemas['Instruction']> {
+): Promise<Schemas['InstructionWithAcknowledgements']> {
   requirePermission(context.member, 'instruction:write');
   const instruction = await getRecord(context, instructionType, id);
   await requireEditablePeople(context, personIds);
@@ -43,14 +50,14 @@ export async function acknowledgeInstruction(
   const acknowledgements = personIds.map((personId) => ({ edit: createRecordEdit(context), personId }));
   await upsertAcknowledgements(context, id, acknowledgements, reportedAt < context.now ? reportedAt : context.now);
   addAuditEvent(context, instructionType, instruction, 'acknowledge', { personIds: { from: null, to: personIds } });
-  return instruction;
+  return getRecord(context, instructionWithAcknowledgementsType, id);
 }
 
 export async function withdrawAcknowledgement(
   context: WriteContext,
   id: string,
   { personId }: Schemas['AcknowledgementWithdrawalInput'],
-): Promise<Schemas['Instruction']> {
+): Promise<Schemas['InstructionWithAcknowledgements']> {
   requirePermission(context.member, 'instruction:write');
   const instruction = await getRecord(context, instructionType, id);
   await requireEditablePeople(context, [personId]);
@@ -59,5 +66,5 @@ export async function withdrawAcknowledgement(
     const fieldChanges = { personId: { from: personId, to: null } };
     addAuditEvent(context, instructionType, instruction, 'withdrawAcknowledgement', fieldChanges);
   }
-  return instruction;
+  return getRecord(context, instructionWithAcknowledgementsType, id);
 }
