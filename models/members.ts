@@ -91,3 +91,7 @@ export function buildMemberCommand(
 ): OnlineRequest {
   return { method: 'POST', path: `/members/${id}/${command}` };
 }
+
+export function buildInvitationWithdrawal(id: string): OnlineRequest {
+  return { method: 'DELETE', path: `/members/${id}` };
+}

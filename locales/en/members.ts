@@ -29,6 +29,10 @@ export const members = {
   notJoined: 'Has not signed in yet.',
   resend: 'Resend',
   resent: 'The invitation was sent again',
+  withdraw: 'Withdraw invitation',
+  withdrawTitle: 'Withdraw the invitation to {{name}}?',
+  withdrawMessage: '{{email}} loses access and leaves your user list. If the address was wrong, invite them again.',
+  withdrawn: 'Invitation withdrawn',
   edit: 'Edit user',
   access: 'Access',
   noFirm: 'None: our own staff',
@@ -81,6 +85,7 @@ export const members = {
   errors: {
     admin_restricted: 'An administrator covers the whole company and cannot belong to a firm.',
     already_member: 'This e-mail address is already in your user list.',
+    invitee_assigned: 'They are in your safety team, or a record names them. Replace them there, or deactivate them.',
     last_admin: 'The company needs at least one active administrator.',
     member_not_invited: 'This invitation is no longer open.',
     person_linked: 'This personnel file belongs to another user.',

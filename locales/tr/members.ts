@@ -30,6 +30,11 @@ export const members: typeof english = {
   notJoined: 'Henüz giriş yapmadı.',
   resend: 'Yeniden gönder',
   resent: 'Davet e-postası yeniden gönderildi',
+  withdraw: 'Daveti geri çek',
+  withdrawTitle: '{{name}} için davet geri çekilsin mi?',
+  withdrawMessage:
+    '{{email}} adresinin erişimi kapanır ve kullanıcı listenizden silinir. Adres yanlışsa yeniden davet edin.',
+  withdrawn: 'Davet geri çekildi',
   edit: 'Kullanıcıyı düzenle',
   access: 'Erişim',
   noFirm: 'Yok: kendi çalışanımız',
@@ -81,6 +86,8 @@ export const members: typeof english = {
   errors: {
     admin_restricted: 'Yönetici tüm işletmeden sorumludur ve bir firmaya bağlı olamaz.',
     already_member: 'Bu e-posta adresi kullanıcı listenizde zaten var.',
+    invitee_assigned:
+      'Bu kişi İSG ekibinizde ya da bir kayda atanmış. Yerine başkasını atayın ya da kişiyi pasife alın.',
     last_admin: 'İşletmede en az bir aktif yönetici olmalıdır.',
     member_not_invited: 'Bu davet artık açık değil.',
     person_linked: 'Bu özlük dosyası başka bir kullanıcıya bağlı.',

@@ -27,6 +27,12 @@ paths:
         '200': { $ref: '#/components/responses/Member' }
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: withdrawInvitation
+      summary: Remove an invitee who has not joined, and their account if it has no other membership
+      responses:
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
   /organizations/{orgId}/members/{id}/resend-invitation:
     parameters: *memberParameters
     post:
@@ -52,7 +58,8 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
   schemas:
     Permission: { enum: ['member:write'] }
-    ErrorCode: { enum: [already_member, last_admin, admin_restricted, member_not_invited, person_linked] }
+    ErrorCode:
+      { enum: [already_member, last_admin, admin_restricted, member_not_invited, invitee_assigned, person_linked] }
     FeedRecords:
       properties:
         member: { type: array, items: { $ref: '#/components/schemas/Member' }, x-search-fields: [name, email] }

@@ -21,6 +21,7 @@ import { buildMemberCommand, listOpenWork, type Member } from '@/models/members'
 import type { ScreenProps } from '@/types/navigation';
 import { MemberRow } from './MemberRow';
 import { OpenWorkSection } from './OpenWorkSection';
+import { useRemovalActions } from './useRemovalActions';
 
 function AccessSection({ member }: { member: Member }): ReactElement {
   const t = useTranslate();
@@ -69,11 +70,10 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
   const navigation = useAppNavigation();
   const canEdit = usePermission('member:write');
   const { sendOnline } = useWrites();
-  const { id, name, status, hasAccess } = member;
+  const { id, status, hasAccess } = member;
   const openWork = useReplicaQuery(listOpenWork, id).data ?? [];
-  const workWarning = openWork.length > 0 ? `\n\n${t('members.openWork.warning', { count: openWork.length })}` : '';
+  const removalActions = useRemovalActions(member, openWork.length);
   const resending = useOperation(() => sendOnline(buildMemberCommand(id, 'resend-invitation')), t('members.resent'));
-  const deactivation = useOperation(() => sendOnline(buildMemberCommand(id, 'deactivate')), t('common.saved'));
   const reactivation = useOperation(() => sendOnline(buildMemberCommand(id, 'reactivate')), t('common.saved'));
 
   const editAction: SheetAction = {
@@ -81,16 +81,7 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
     icon: 'create-outline',
     onPress: () => navigation.navigate('MemberForm', { id }),
   };
-  const deactivateAction: SheetAction = {
-    label: t('members.deactivate'),
-    icon: 'lock-closed-outline',
-    tone: 'danger',
-    confirmation: {
-      title: t('members.deactivateTitle', { name }),
-      message: t('members.deactivateMessage') + workWarning,
-    },
-    onPress: deactivation.run,
-  };
+  const actions = status === 'disabled' ? [editAction] : removalActions;
   const footer =
     status === 'disabled' ? (
       <Button label={t('members.reactivate')} isBusy={reactivation.isRunning} onPress={reactivation.run} />
@@ -99,11 +90,7 @@ function MemberDetail({ member }: { member: Member }): ReactElement {
     );
 
   return (
-    <Screen
-      title={t('members.detailTitle')}
-      actions={[canEdit && (status === 'disabled' ? editAction : deactivateAction)]}
-      footer={canEdit && footer}
-    >
+    <Screen title={t('members.detailTitle')} actions={canEdit ? actions : undefined} footer={canEdit && footer}>
       <ScreenContent>
         <RowGroup>
           <MemberRow member={member} />

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import sql from 'sql-template-tag';
+import { describe, expect, it } from 'vitest';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
-import { mailer, runQueuedJobs } from '../support/test-server.js';
+import { getRuntime, mailer, runQueuedJobs } from '../support/test-server.js';
 import { fetchAccount, findMemberRecord, inviteMember } from './factories.js';
 
 it('mails the lower-cased address', async () => {
@@ -61,4 +62,62 @@ it('becomes an active membership when the invitee opens the app', async () => {
   await fetchAccount(user);
 
   expect(await findMemberRecord(admin, user.userId)).toMatchObject({ status: 'active' });
+});
+
+describe('withdrawing an invitation', () => {
+  it('removes the member from the feed', async () => {
+    const admin = await createAdminClient();
+    const { body: invitee } = await inviteMember(admin);
+    const { cursor } = await admin.pullChanges();
+
+    await admin.delete(`/members/${invitee.id}`).expect(204);
+
+    expect((await admin.pullChanges(cursor)).removedIds.member).toEqual([invitee.id]);
+  });
+
+  it('deletes an account that has no other membership', async () => {
+    const admin = await createAdminClient();
+    const { body: invitee } = await inviteMember(admin);
+
+    await admin.delete(`/members/${invitee.id}`).expect(204);
+
+    expect(await getRuntime().database.listRows(sql`SELECT id FROM users WHERE id = ${invitee.id}`)).toEqual([]);
+  });
+
+  it("leaves the invitee's other organization accessible", async () => {
+    const [admin, user] = [await createAdminClient(), await createAdminClient()];
+    await inviteMember(admin, { email: user.email }).expect(200);
+
+    await admin.delete(`/members/${user.userId}`).expect(204);
+
+    expect((await fetchAccount(user)).memberships).toMatchObject([{ orgId: user.orgId }]);
+  });
+
+  it('allows a new invitation of the same account', async () => {
+    const [admin, user] = [await createAdminClient(), await createAdminClient()];
+    await inviteMember(admin, { email: user.email }).expect(200);
+    await admin.delete(`/members/${user.userId}`).expect(204);
+
+    await inviteMember(admin, { email: user.email }).expect(200);
+
+    expect(await findMemberRecord(admin, user.userId)).toMatchObject({ status: 'invited' });
+  });
+
+  it('returns 409 for a member who has joined', async () => {
+    const admin = await createAdminClient();
+    const { userId } = await createMemberClient(admin, 'field');
+
+    expect((await admin.delete(`/members/${userId}`)).body).toMatchObject({ status: 409, code: 'member_not_invited' });
+  });
+
+  it('returns 409 for an invitee who is the assigned specialist', async () => {
+    const admin = await createAdminClient();
+    const { body: invitee } = await inviteMember(admin, { role: 'safety' });
+    await admin.put('', { name: 'Test Kimya', specialistUserId: invitee.id }).expect(200);
+
+    expect((await admin.delete(`/members/${invitee.id}`)).body).toMatchObject({
+      status: 409,
+      code: 'invitee_assigned',
+    });
+  });
 });

@@ -86,6 +86,15 @@ export default {
       },
     },
     {
+      operationId: 'withdrawInvitation',
+      allowedRoles: ['admin'],
+      isUnitScoped: false,
+      async prepareRequest({ owner }) {
+        const { body: invitee } = await inviteMember(owner).expect(200);
+        return { method: 'delete', path: `/members/${invitee.id}` };
+      },
+    },
+    {
       operationId: 'deactivateMember',
       allowedRoles: ['admin'],
       isUnitScoped: false,

@@ -42,3 +42,12 @@ export async function updateLanguage(database: Database, id: string, language: L
 export async function updateName(database: Database, id: string, name: string): Promise<void> {
   await database.execute(sql`UPDATE users SET name = ${name} WHERE id = ${id}`);
 }
+
+/** Call it after deleting a membership. The account's sessions, codes and idempotency keys are deleted by cascade. */
+export async function deleteUserWithoutMemberships(database: Database, id: string): Promise<void> {
+  // Without the lock, two organizations that remove the user at once would each see the other's membership.
+  await database.execute(sql`SELECT FROM users WHERE id = ${id} FOR UPDATE`);
+  await database.execute(
+    sql`DELETE FROM users WHERE id = ${id} AND NOT EXISTS (SELECT FROM memberships WHERE id = ${id})`,
+  );
+}

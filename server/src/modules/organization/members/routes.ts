@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { handleRecordWrite, respondToWrite } from '../../../http/handlers.js';
+import { withdrawInvitation } from './invitation-withdrawal.js';
 import { memberType } from './queries.js';
 import { deactivateMember, inviteMember, reactivateMember, resendInvitation, saveMember } from './service.js';
 
@@ -9,6 +10,7 @@ memberRouter.post('/invitations', (request, response) =>
   respondToWrite(request, response, (context) => inviteMember(context, request.body)),
 );
 memberRouter.put('/members/:id', handleRecordWrite(memberType, saveMember));
+memberRouter.delete('/members/:id', handleRecordWrite(memberType, withdrawInvitation));
 memberRouter.post('/members/:id/resend-invitation', handleRecordWrite(memberType, resendInvitation));
 memberRouter.post('/members/:id/deactivate', handleRecordWrite(memberType, deactivateMember));
 memberRouter.post('/members/:id/reactivate', handleRecordWrite(memberType, reactivateMember));

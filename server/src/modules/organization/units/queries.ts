@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { isInScope } from '../../../access/queries.js';
 import type { Schemas } from '../../../api.js';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
 import {
@@ -9,7 +10,6 @@ import {
   type RecordEdit,
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
-import { isInScope } from '../../../access/queries.js';
 
 export const unitType: RecordType<Schemas['Unit']> = {
   name: 'unit',

@@ -1,6 +1,7 @@
 import sql, { empty, join } from 'sql-template-tag';
 import type { WriteContext } from '../../../sync/context.js';
 import type { RecordType } from '../../../sync/record-type.js';
+import { deleteUserWithoutMemberships } from '../../accounts/account/queries.js';
 import {
   quoteIdentifier,
   type RecordReference,
@@ -108,12 +109,8 @@ export async function replaceIdInColumns(
     WHERE org_id = ${member.orgId} AND strpos(concat(${join(columns.map(({ name }) => quoteIdentifier(name)))}), ${oldId}) > 0`);
 }
 
-/** With the last membership it deletes the account, and by cascade its sessions, codes and idempotency keys. */
+/** With the last membership it deletes the account. */
 export async function deleteMembership({ database, member }: WriteContext, userId: string): Promise<void> {
-  // Without the lock, two organizations that erase the user at once would each see the other's membership.
-  await database.execute(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
   await database.execute(sql`DELETE FROM memberships WHERE org_id = ${member.orgId} AND id = ${userId}`);
-  await database.execute(
-    sql`DELETE FROM users WHERE id = ${userId} AND NOT EXISTS (SELECT FROM memberships WHERE id = ${userId})`,
-  );
+  await deleteUserWithoutMemberships(database, userId);
 }
