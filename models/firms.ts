@@ -6,6 +6,8 @@ import type { EditTarget } from './writes';
 
 export type Firm = LocalRecord<'firm'>;
 
+export const FIRM_KINDS: Firm['kind'][] = ['safety', 'hazmat', 'hr'];
+
 /** Linked firms first. */
 export function listFirms(replica: Replica): Promise<Firm[]> {
   return replica.listRecords('firm', { orderBy: sql`body ->> 'isLinked' DESC, sort_key` });

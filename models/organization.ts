@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import type { Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { OnlineRequest } from '@/services/sync/writes';
@@ -12,8 +13,10 @@ export const SAFETY_TEAM_DUTIES = [
   { duty: 'physician', field: 'physicianUserId', role: 'physician' },
 ] as const;
 
+export type SafetyTeamDuty = (typeof SAFETY_TEAM_DUTIES)[number];
+
 export interface SafetyTeamMember {
-  duty: 'specialist' | 'physician';
+  duty: SafetyTeamDuty['duty'];
   member: Member;
 }
 
@@ -30,6 +33,14 @@ export async function listSafetyTeam(replica: Replica): Promise<SafetyTeamMember
     if (member?.hasAccess) team.push({ duty, member });
   }
   return team;
+}
+
+/** Includes the assigned member whatever their role and access now are, so that the assignment can be cleared. */
+export async function listDutyCandidates(replica: Replica, { field, role }: SafetyTeamDuty): Promise<Member[]> {
+  const assignedId = (await findOrganization(replica))?.[field] ?? null;
+  return replica.listRecords('member', {
+    where: sql`id = ${assignedId} OR (body ->> 'hasAccess' AND body ->> 'role' IN (${role}, 'admin'))`,
+  });
 }
 
 export function buildModuleChange(module: Schemas['ModuleName'], settings: Schemas['ModuleSettings']): OnlineRequest {

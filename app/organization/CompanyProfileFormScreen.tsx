@@ -13,7 +13,7 @@ export function CompanyProfileFormScreen(): ReactElement {
   const timeZones = listTimeZones(useReplicaQuery(findOrganization).data?.timeZone);
   return (
     <OrganizationForm title={t('organization.profile.title')}>
-      {(control) => (
+      {({ control }) => (
         <>
           <TextField control={control} name="name" kind="name" label={t('organization.fields.name')} />
           <ProfileFields control={control} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
 import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { type RecordForm, useRecordForm } from '@/hooks/form/useRecordForm';
 import { useMembership } from '@/hooks/useSession';
 import { useWrites } from '@/hooks/useWrites';
 import { buildOrganizationSave } from '@/models/organization';
@@ -11,7 +10,7 @@ import type { Schemas } from '@/types/api';
 
 interface Props {
   title: string;
-  children(control: Control<Schemas['OrganizationFields']>): ReactElement;
+  children(form: RecordForm<Schemas['OrganizationFields']>): ReactElement;
 }
 
 function LoadedForm({ title, target, children }: Props & { target: EditTarget<'organization'> }): ReactElement {
@@ -24,7 +23,7 @@ function LoadedForm({ title, target, children }: Props & { target: EditTarget<'o
   });
   return (
     <FormScreen form={form} title={title}>
-      {children(form.control)}
+      {children(form)}
     </FormScreen>
   );
 }

@@ -11,6 +11,8 @@ import { type SchemaForm, type SchemaFormOptions, useSchemaForm } from './useSch
 
 interface RecordFormOptions<Values extends FieldValues> extends SchemaFormOptions<Values> {
   target: EditTarget<RecordTypeName>;
+  /** Replaces the text of the toast. */
+  savedMessage?: string;
   /** By default the form closes. */
   onSaved?(): void;
 }
@@ -22,6 +24,7 @@ export interface RecordForm<Values extends FieldValues> extends SchemaForm<Value
 /** A form that starts from the draft, else the record, else `defaultValues`, and confirms and closes when saved. */
 export function useRecordForm<Values extends FieldValues>({
   target,
+  savedMessage,
   onSaved,
   ...options
 }: RecordFormOptions<Values>): RecordForm<Values> {
@@ -39,7 +42,7 @@ export function useRecordForm<Values extends FieldValues>({
   async function saveValues(values: Values): Promise<void> {
     await options.onSubmit(values);
     await draft?.discard();
-    showToast(translateKey(sync.status.getState().isOnline ? 'common.saved' : 'common.savedOffline'));
+    showToast(savedMessage ?? translateKey(sync.status.getState().isOnline ? 'common.saved' : 'common.savedOffline'));
     if (onSaved) onSaved();
     else navigation.goBack();
   }

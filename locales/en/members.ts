@@ -26,6 +26,7 @@ export const members = {
   setupDescription: 'Managers, consultants and field users',
   invite: 'Invite a user',
   sendInvitation: 'Send invitation',
+  invitationSent: 'Invitation sent',
   notJoined: 'Has not signed in yet.',
   resend: 'Resend',
   resent: 'The invitation was sent again',

@@ -27,6 +27,7 @@ export const members: typeof english = {
   setupDescription: 'Yöneticiler, danışmanlar ve saha çalışanları',
   invite: 'Kullanıcı davet et',
   sendInvitation: 'Daveti gönder',
+  invitationSent: 'Davet gönderildi',
   notJoined: 'Henüz giriş yapmadı.',
   resend: 'Yeniden gönder',
   resent: 'Davet e-postası yeniden gönderildi',

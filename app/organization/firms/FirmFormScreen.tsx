@@ -7,21 +7,25 @@ import { TextField } from '@/components/form/TextField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { buildFirmSave } from '@/models/firms';
+import { buildFirmSave, type Firm, FIRM_KINDS } from '@/models/firms';
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { hasChecksumError } from '@/utils/checksums';
 
-const FIRM_KINDS = ['safety', 'hazmat', 'hr'] as const;
+interface Props {
+  title: string;
+  target: EditTarget<'firm'>;
+  kind: Firm['kind'];
+}
 
-function FirmForm({ title, target }: { title: string; target: EditTarget<'firm'> }): ReactElement {
+function FirmForm({ title, target, kind }: Props): ReactElement {
   const t = useTranslate();
   const { sendOnline } = useWrites();
   const form = useRecordForm<Schemas['FirmFields']>({
     target,
     schemaName: 'FirmFields',
-    defaultValues: { name: '', kind: 'safety', taxNo: '' },
+    defaultValues: { name: '', kind, taxNo: '' },
     onSubmit: (fields) => sendOnline(buildFirmSave(target, fields)),
   });
   const { control } = form;
@@ -61,11 +65,11 @@ function FirmForm({ title, target }: { title: string; target: EditTarget<'firm'>
 
 export function FirmFormScreen({ route }: ScreenProps<'FirmForm'>): ReactElement {
   const t = useTranslate();
-  const { id } = route.params;
+  const { id, kind = 'safety' } = route.params;
   const title = t(id ? 'firms.edit' : 'firms.add');
   return (
     <EditTargetLoader type="firm" id={id} title={title}>
-      {(target) => <FirmForm title={title} target={target} />}
+      {(target) => <FirmForm title={title} target={target} kind={kind} />}
     </EditTargetLoader>
   );
 }

@@ -1,4 +1,5 @@
 import { Stack } from '@/components/screen/stack';
+import type { Firm } from '@/models/firms';
 import type { FeatureManifest } from '@/types/features';
 import { FirmsTile } from '../tiles';
 import { FirmDetailScreen } from './FirmDetailScreen';
@@ -9,7 +10,7 @@ declare module '@/types/navigation' {
   interface RouteParameters {
     FirmList: undefined;
     FirmDetail: { id: string };
-    FirmForm: { id?: string };
+    FirmForm: { id?: string; kind?: Firm['kind'] };
   }
 }
 

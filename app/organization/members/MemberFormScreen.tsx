@@ -1,53 +1,21 @@
 import type { ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoreDetails } from '@/components/form/MoreDetails';
 import { PersonField } from '@/components/form/PersonField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { useUnitOptions } from '@/components/form/UnitField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { listFirms } from '@/models/firms';
 import { buildMemberSave, type MemberFormValues } from '@/models/members';
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import { RestrictionFields } from './RestrictionFields';
 
 const ROLES: Schemas['Role'][] = ['field', 'ops', 'safety', 'physician', 'hazmat', 'hr', 'admin'];
-
-function RestrictionFields({ control }: { control: Control<MemberFormValues> }): ReactElement {
-  const t = useTranslate();
-  const unitOptions = useUnitOptions();
-  const firmId = useWatch({ control, name: 'firmId' });
-  const firmOptions = (useReplicaQuery(listFirms).data ?? [])
-    .filter((firm) => firm.isLinked || firm.id === firmId)
-    .map(({ id, name, kind }) => ({ value: id, label: name, description: t(`firms.kinds.${kind}`) }));
-  return (
-    <>
-      <SelectField
-        control={control}
-        name="unitScope"
-        label={t('members.fields.unitScope')}
-        hint={t('members.hints.unitScope')}
-        placeholder={t('common.wholeOrganization')}
-        options={unitOptions}
-        isMultiple
-        isClearable
-      />
-      <SelectField
-        control={control}
-        name="firmId"
-        label={t('members.fields.firmId')}
-        hint={t('members.hints.firmId')}
-        options={[{ value: null, label: t('members.noFirm') }, ...firmOptions]}
-      />
-    </>
-  );
-}
 
 interface Props {
   title: string;
@@ -63,6 +31,7 @@ function MemberForm({ title, target, defaults }: Props): ReactElement {
     target,
     schemaName: isInvitation ? 'InvitationInput' : 'MemberEditFields',
     defaultValues: { name: '', unitScope: [], phone: null, personId: null, ...defaults },
+    savedMessage: isInvitation ? t('members.invitationSent') : undefined,
     onSubmit: (fields) => sendOnline(buildMemberSave(target, fields)),
   });
   const { control } = form;
@@ -89,7 +58,7 @@ function MemberForm({ title, target, defaults }: Props): ReactElement {
           description: t(`members.roleDescriptions.${value}`),
         }))}
       />
-      {role !== 'admin' && <RestrictionFields control={control} />}
+      {role !== 'admin' && <RestrictionFields form={form} />}
       <MoreDetails control={control} names={['phone', 'personId']} isInitiallyOpen={!isInvitation}>
         <TextField
           control={control}
