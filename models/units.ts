@@ -2,6 +2,7 @@ import sql, { join } from 'sql-template-tag';
 import type { Page, Replica } from '@/services/database/replica';
 import type { OnlineRequest } from '@/services/sync/writes';
 import type { LocalRecord, RecordTypeName, Schemas } from '@/types/api';
+import { foldText, splitSearchTerms } from '@/utils/text';
 import { formatFieldValue, getNamesById } from './recordText';
 import type { EditTarget } from './writes';
 
@@ -37,6 +38,14 @@ export async function listUnitTree(replica: Replica): Promise<UnitNode[]> {
 export function listVisibleNodes(nodes: UnitNode[], isExpanded: (unitId: string) => boolean): UnitNode[] {
   // pathIds also holds the ancestors outside the member's scope, which `depth` does not count.
   return nodes.filter(({ pathIds, depth }) => pathIds.slice(-depth - 1, -1).every(isExpanded));
+}
+
+/** The nodes whose name has every term of `search`, and their ancestors. */
+export function listMatchingNodes(nodes: UnitNode[], search: string): UnitNode[] {
+  const terms = splitSearchTerms(search);
+  const matches = nodes.filter(({ name }) => terms.every((term) => foldText(name).includes(term)));
+  const shownIds = new Set(matches.flatMap((node) => node.pathIds));
+  return nodes.filter((node) => shownIds.has(node.id));
 }
 
 export function listChildUnits(replica: Replica, parentId: string): Promise<Unit[]> {

@@ -7,6 +7,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import type { Schemas } from '@/types/api';
 import { hasChecksumError } from '@/utils/checksums';
 import { HazardClassField } from './HazardClassField';
+import { SgkNoField } from './SgkNoField';
 
 /** Every profile field except the name. */
 export function ProfileFields({ control }: { control: Control<Schemas['OrganizationFields']> }): ReactElement {
@@ -23,7 +24,7 @@ export function ProfileFields({ control }: { control: Control<Schemas['Organizat
         label={t('organization.fields.taxNo')}
         warning={hasChecksumError(taxNo) && t('common.validation.checksum')}
       />
-      <TextField control={control} name="sgkNo" kind="digits" label={t('organization.fields.sgkNo')} />
+      <SgkNoField control={control} name="sgkNo" />
       <TextField
         control={control}
         name="naceCode"
@@ -31,7 +32,7 @@ export function ProfileFields({ control }: { control: Control<Schemas['Organizat
         label={t('organization.fields.naceCode')}
         hint={t('organization.profile.naceCodeHint')}
       />
-      <HazardClassField control={control} name="hazardClass" />
+      <HazardClassField control={control} name="hazardClass" hint={t('organization.profile.hazardClassHint')} />
       <SectionHeader title={t('organization.profile.contact')} />
       <TextField control={control} name="phone" kind="phone" label={t('organization.fields.phone')} />
       <TextField control={control} name="email" kind="email" label={t('organization.fields.email')} />

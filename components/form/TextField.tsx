@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTranslate } from '@/hooks/useTranslate';
+import { removeSeparators } from '@/utils/registrationNumbers';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -59,7 +60,7 @@ export function TextField<Values extends FieldValues>({
         {...boxProps}
         hasError={fieldState.invalid}
         value={value ?? ''}
-        onChangeText={(text) => onChange(kind === 'digits' ? text.replace(/[\s.-]/g, '') : text)}
+        onChangeText={(text) => onChange(kind === 'digits' ? removeSeparators(text) : text)}
       />
     </FieldFrame>
   );

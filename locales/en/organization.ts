@@ -38,6 +38,7 @@ export const organization = {
     registration: 'Tax and social security',
     contact: 'Contact',
     naceCodeHint: 'The 6-digit activity code on your tax certificate.',
+    hazardClassHint: 'Training, examination and risk review dates follow it.',
     timeZoneHint: 'Due dates and reminders follow this city’s time.',
   },
   onboarding: {
@@ -80,6 +81,7 @@ export const organization = {
     treeTitle: 'Organization',
     count_one: '{{count}} unit',
     count_other: '{{count}} units',
+    search: 'Search units',
     emptyTitle: 'No units yet',
     emptyMessage: 'Branches, departments and annexes give people and records their place in the company.',
     expand: 'Expand {{name}}',

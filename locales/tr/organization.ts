@@ -39,6 +39,7 @@ export const organization: typeof english = {
     registration: 'Vergi ve sosyal güvenlik',
     contact: 'İletişim',
     naceCodeHint: 'Vergi levhanızdaki 6 haneli faaliyet kodu.',
+    hazardClassHint: 'Eğitim, muayene ve risk analizi yenileme süreleri buna göre belirlenir.',
     timeZoneHint: 'Terminler ve hatırlatmalar bu şehrin saatine göre işler.',
   },
   onboarding: {
@@ -81,6 +82,7 @@ export const organization: typeof english = {
     treeTitle: 'Organizasyon',
     count_one: '{{count}} birim',
     count_other: '{{count}} birim',
+    search: 'Birim ara',
     emptyTitle: 'Henüz birim yok',
     emptyMessage: 'Çalışanlar ve kayıtlar şubelere, bölümlere ve eklentilere bağlanır.',
     expand: 'Genişlet: {{name}}',

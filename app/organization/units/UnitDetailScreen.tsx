@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { RecordHistory } from '@/components/RecordHistory';
-import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
+import { Button } from '@/components/ui/Button';
 import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
-import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { findOrganization } from '@/models/organization';
@@ -53,7 +54,20 @@ function UnitDetail({ unit }: { unit: Unit }): ReactElement {
   const formatHeadCount = (id: string): string => t('people.count', { count: headCounts?.[id] ?? 0 });
 
   return (
-    <Screen title={t('common.unit')} actions={canEdit ? actions : undefined}>
+    <Screen
+      title={t('common.unit')}
+      actions={canEdit ? actions : undefined}
+      footer={
+        canEdit && (
+          <Button
+            label={t('organization.unit.edit')}
+            icon="create-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('UnitForm', { id: unit.id })}
+          />
+        )
+      }
+    >
       <ScreenContent>
         <UnitFacts unit={unit} />
         <RowGroup>
@@ -91,6 +105,9 @@ function UnitDetail({ unit }: { unit: Unit }): ReactElement {
 
 export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactElement {
   const t = useTranslate();
-  const query = useRecord('unit', route.params.id);
-  return query.data ? <UnitDetail unit={query.data} /> : <FallbackScreen title={t('common.unit')} query={query} />;
+  return (
+    <RecordLoader type="unit" id={route.params.id} title={t('common.unit')}>
+      {(unit) => <UnitDetail unit={unit} />}
+    </RecordLoader>
+  );
 }

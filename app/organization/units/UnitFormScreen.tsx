@@ -13,6 +13,7 @@ import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { HazardClassField } from '../HazardClassField';
+import { SgkNoField } from '../SgkNoField';
 import { useParentOptions } from './useParentOptions';
 
 const UNIT_TYPES = ['department', 'branch', 'annex'] as const;
@@ -55,13 +56,7 @@ function UnitForm({ title, target, parentId }: Props): ReactElement {
       {(type === 'branch' || form.formState.errors.sgkNo) && (
         <>
           <HazardClassField control={control} name="hazardClass" hint={t('organization.unit.inheritedHint')} />
-          <TextField
-            control={control}
-            name="sgkNo"
-            kind="digits"
-            label={t('organization.fields.sgkNo')}
-            hint={t('organization.unit.inheritedHint')}
-          />
+          <SgkNoField control={control} name="sgkNo" hint={t('organization.unit.inheritedHint')} />
         </>
       )}
     </FormScreen>
