@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from '@/models/writes';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
@@ -21,6 +21,7 @@ const DECLARATIONS: Collection<'transportDeclaration'> = {
   path: '/transport-declarations',
 };
 const DISPLAY_STATUS = sql`iif(body ->> 'isDeclaredByCarrier', 'carrierDeclared', body ->> 'status')`;
+const MAX_SUGGESTION_COUNT = 200;
 const NO_FAILURE = { error: null, failureReason: null, missingFields: [], lastAttemptAt: null };
 
 function getTitle({ unNumber, vehiclePlate }: DeclarationFields): string {
@@ -38,6 +39,28 @@ export function listDeclarations(
 ): Promise<Declaration[]> {
   const where = status === 'all' ? undefined : sql`${DISPLAY_STATUS} = ${status}`;
   return replica.listRecords('transportDeclaration', { where, search, orderBy: sql`body ->> 'departAt' DESC`, page });
+}
+
+/** The newest declaration for each value of `key` except null, newest first. */
+function listNewestByKey(replica: Replica, key: Sql): Promise<Declaration[]> {
+  // Beside max(), SQLite takes a bare column from the row that has the maximum.
+  const newestRows = sql`
+    SELECT id, max(body ->> 'departAt') FROM ${replica.selectRecords('transportDeclaration')}
+    WHERE ${key} IS NOT NULL GROUP BY ${key}`;
+  return replica.listRecords('transportDeclaration', {
+    where: sql`id IN (SELECT id FROM (${newestRows}))`,
+    orderBy: sql`body ->> 'departAt' DESC`,
+    page: { limit: MAX_SUGGESTION_COUNT, offset: 0 },
+  });
+}
+
+export function listNewestByDriver(replica: Replica): Promise<Declaration[]> {
+  return listNewestByKey(replica, sql`(body ->> 'driverName') || coalesce(body ->> 'driverNationalId', '')`);
+}
+
+/** A consignee with several unloading addresses is listed once for each. */
+export function listNewestByConsignee(replica: Replica): Promise<Declaration[]> {
+  return listNewestByKey(replica, sql`(body ->> 'consigneeName') || coalesce(body ->> 'destinationAddress', '')`);
 }
 
 export async function countDeclarations(replica: Replica): Promise<Record<DeclarationFilter['status'], number>> {

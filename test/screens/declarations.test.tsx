@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { hazmatFeature } from '@/app/hazmat/manifest';
 import type { Schemas } from '@/types/api';
@@ -14,8 +15,8 @@ const WITHOUT_CONSIGNEE: Fields = {
   consigneeName: null,
 };
 
-async function openDeclaration(fields: Fields = {}): Promise<TestPhone> {
-  const server = new FakeServer({ permissions: ['transportDeclaration:write'] });
+async function openDeclaration(fields: Fields = {}, unitScope: string[] = []): Promise<TestPhone> {
+  const server = new FakeServer({ permissions: ['transportDeclaration:write'], unitScope });
   const { id } = server.putRecord('transportDeclaration', {
     unNumber: '0081',
     quantityKg: 40,
@@ -85,4 +86,15 @@ it('copies a sent declaration without its reference and departure', async () => 
 
   await waitFor(() => expect(server.writes).toMatchObject([{ body: { unNumber: '0081', quantityKg: 40 } }]));
   expect(JSON.stringify(server.writes[0]?.body)).not.toMatch(/remoteRef|2020-01-12/);
+});
+
+it("files a scoped adviser's copy of an organization-wide declaration under their unit", async () => {
+  const unitId = randomUUID();
+  const { server } = await openDeclaration({ unitId: null }, [unitId]);
+  await pressButton(/^More actions/);
+  await pressButton('Copy as a new shipment');
+
+  await pressButton('Save declaration');
+
+  await waitFor(() => expect(server.writes).toMatchObject([{ body: { unitId } }]));
 });

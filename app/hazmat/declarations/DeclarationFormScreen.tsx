@@ -8,6 +8,8 @@ import { MoreDetails } from '@/components/form/MoreDetails';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Typography } from '@/components/ui/Typography';
 import type { FieldMessages } from '@/hooks/form/schemaResolver';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -44,6 +46,7 @@ function DeclarationForm({ title, target, initialFields, shouldSend }: Props): R
   const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const { getNow } = useSession().workspace;
+  const defaultUnitId = useDefaultUnitId();
   const { id, existing } = target;
   const requiredPaths = shouldSend && existing ? existing.missingFields : [];
 
@@ -59,7 +62,11 @@ function DeclarationForm({ title, target, initialFields, shouldSend }: Props): R
   const form = useRecordForm<DeclarationFields>({
     target,
     schemaName: 'TransportDeclarationFields',
-    defaultValues: { unitId: useDefaultUnitId(), ...initialFields, ...getInitialTimes(initialFields, getNow()) },
+    defaultValues: {
+      ...initialFields,
+      ...getInitialTimes(initialFields, getNow()),
+      unitId: initialFields.unitId ?? defaultUnitId,
+    },
     validate: validateFields,
     async onSubmit(fields) {
       await queueWrite(buildDeclarationSave(target, fields));
@@ -94,14 +101,20 @@ function DeclarationForm({ title, target, initialFields, shouldSend }: Props): R
         options={TRANSPORT_MODES.map((value) => ({ value, label: t(`declarations.modes.${value}`) }))}
       />
       <LiveExemptionBanner control={control} />
+      {!existing && (
+        <Typography variant="caption" tone="neutral">
+          {t('declarations.sendingHint')}
+        </Typography>
+      )}
       <MoreDetails
         control={control}
         names={[...LOAD_DETAIL_FIELD_NAMES, 'additionalLoads', ...TRIP_FIELD_NAMES]}
         isInitiallyOpen={requiredPaths.length > 0}
       >
+        <TripFields form={form} />
+        <SectionHeader title={t('declarations.loadDetails')} />
         <LoadDetailFields form={form} prefix="" />
         <AdditionalLoadFields form={form} />
-        <TripFields control={control} />
       </MoreDetails>
     </FormScreen>
   );

@@ -6,34 +6,42 @@ import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { RecordForm } from '@/hooks/form/useRecordForm';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import type { DeclarationFields } from '@/models/transportDeclarations';
+import { type DeclarationFields, listNewestByConsignee, listNewestByDriver } from '@/models/transportDeclarations';
 import { hasChecksumError } from '@/utils/checksums';
 import { PROVINCE_OPTIONS } from './provinces';
+import { SuggestionHeader } from './SuggestionHeader';
+import { formatRouteAddress } from './tripText';
 
-export const TRIP_FIELD_NAMES = [
-  'driverName',
-  'driverNationalId',
-  'trailerPlate',
-  'arriveAt',
-  'consignorName',
-  'consignorTaxNo',
-  'originProvinceCode',
-  'originDistrict',
-  'originAddress',
+const DRIVER_FIELD_NAMES = ['driverName', 'driverNationalId'] as const;
+const CONSIGNEE_FIELD_NAMES = [
   'consigneeName',
   'consigneeTaxNo',
   'destinationProvinceCode',
   'destinationDistrict',
   'destinationAddress',
-  'unitId',
+] as const;
+const CONSIGNOR_FIELD_NAMES = [
+  'consignorName',
+  'consignorTaxNo',
+  'originProvinceCode',
+  'originDistrict',
+  'originAddress',
 ] as const;
 
-interface Props {
-  control: Control<DeclarationFields>;
-}
+export const TRIP_FIELD_NAMES = [
+  'arriveAt',
+  'trailerPlate',
+  'unitId',
+  ...DRIVER_FIELD_NAMES,
+  ...CONSIGNEE_FIELD_NAMES,
+  ...CONSIGNOR_FIELD_NAMES,
+] as const;
 
-interface PartyProps extends Props {
+interface PartyProps {
+  control: Control<DeclarationFields>;
   party: 'consignor' | 'consignee';
   end: 'origin' | 'destination';
 }
@@ -43,7 +51,6 @@ function PartyFields({ control, party, end }: PartyProps): ReactElement {
   const taxNo = useWatch({ control, name: `${party}TaxNo` });
   return (
     <>
-      <SectionHeader title={t(`declarations.${party}`)} />
       <TextField control={control} name={`${party}Name`} kind="name" label={t(`declarations.fields.${party}Name`)} />
       <TextField
         control={control}
@@ -71,12 +78,39 @@ function PartyFields({ control, party, end }: PartyProps): ReactElement {
   );
 }
 
-export function TripFields({ control }: Props): ReactElement {
+export function TripFields({ form }: { form: RecordForm<DeclarationFields> }): ReactElement {
   const t = useTranslate();
+  const { control } = form;
   const driverNationalId = useWatch({ control, name: 'driverNationalId' });
+  const driverSources = useReplicaQuery(listNewestByDriver).data;
+  const consigneeSources = useReplicaQuery(listNewestByConsignee).data;
+
   return (
     <>
-      <SectionHeader title={t('declarations.document.trip')} />
+      <FieldRow>
+        <DatePickerField
+          control={control}
+          name="arriveAt"
+          mode="datetime"
+          isClearable
+          label={t('declarations.fields.arriveAt')}
+        />
+        <TextField
+          control={control}
+          name="trailerPlate"
+          label={t('declarations.fields.trailerPlate')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <UnitField control={control} name="unitId" />
+      <SuggestionHeader
+        title={t('declarations.driver')}
+        form={form}
+        fieldNames={DRIVER_FIELD_NAMES}
+        sources={driverSources}
+        describeSource={(source) => ({ label: source.driverName ?? '', description: source.vehiclePlate })}
+      />
       <FieldRow>
         <TextField control={control} name="driverName" kind="name" label={t('declarations.fields.driverName')} />
         <TextField
@@ -87,25 +121,19 @@ export function TripFields({ control }: Props): ReactElement {
           warning={hasChecksumError(driverNationalId) && t('common.validation.checksum')}
         />
       </FieldRow>
-      <FieldRow>
-        <TextField
-          control={control}
-          name="trailerPlate"
-          label={t('declarations.fields.trailerPlate')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <DatePickerField
-          control={control}
-          name="arriveAt"
-          mode="datetime"
-          isClearable
-          label={t('declarations.fields.arriveAt')}
-        />
-      </FieldRow>
-      <UnitField control={control} name="unitId" />
-      <PartyFields control={control} party="consignor" end="origin" />
+      <SuggestionHeader
+        title={t('declarations.consignee')}
+        form={form}
+        fieldNames={CONSIGNEE_FIELD_NAMES}
+        sources={consigneeSources}
+        describeSource={(source) => ({
+          label: source.consigneeName ?? '',
+          description: formatRouteAddress(source, 'destination'),
+        })}
+      />
       <PartyFields control={control} party="consignee" end="destination" />
+      <SectionHeader title={t('declarations.consignor')} />
+      <PartyFields control={control} party="consignor" end="origin" />
     </>
   );
 }

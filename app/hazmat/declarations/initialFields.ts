@@ -27,6 +27,7 @@ export async function getInitialFields(
     vehiclePlate: '',
     transportMode: 'packages',
     additionalLoads: [],
+    unitId: material?.unitId,
     consignorName: organization?.name,
     consignorTaxNo: organization?.taxNo,
     originAddress: organization?.address,
