@@ -16,6 +16,13 @@ export function listWorkPlanItems(replica: Replica, year: number): Promise<WorkP
   });
 }
 
+/** This year's items that are still planned for the current month or an earlier one, the earliest first. */
+export async function listDueItems(replica: Replica): Promise<WorkPlanItem[]> {
+  const now = new Date();
+  const items = await listWorkPlanItems(replica, now.getFullYear());
+  return items.filter(({ status, month }) => status === 'planned' && month <= now.getMonth() + 1);
+}
+
 export function countDoneItems(items: WorkPlanItem[]): number {
   return items.filter((item) => item.status === 'done').length;
 }

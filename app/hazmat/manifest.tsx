@@ -1,9 +1,12 @@
 import { Stack } from '@/components/screen/stack';
+import type { MaterialFilter } from '@/models/materials';
+import type { DisplayStatus } from '@/models/transportDeclarations';
 import type { FeatureManifest } from '@/types/features';
 import { DeclarationDetailScreen } from './declarations/DeclarationDetailScreen';
 import { DeclarationFormScreen } from './declarations/DeclarationFormScreen';
 import { DeclarationListScreen } from './declarations/DeclarationListScreen';
 import type { DeclarationOrigin } from './declarations/initialFields';
+import { HazmatDashboardCard } from './HazmatDashboardCard';
 import { MaterialDetailScreen } from './materials/MaterialDetailScreen';
 import { MaterialFormScreen } from './materials/MaterialFormScreen';
 import { MaterialListScreen } from './materials/MaterialListScreen';
@@ -16,10 +19,10 @@ import { WorkPlanScreen } from './workPlan/WorkPlanScreen';
 
 declare module '@/types/navigation' {
   interface RouteParameters {
-    DeclarationList: undefined;
+    DeclarationList: { status?: DisplayStatus };
     DeclarationDetail: { id: string };
     DeclarationForm: DeclarationOrigin & { id?: string; shouldSend?: boolean };
-    MaterialList: undefined;
+    MaterialList: { group?: MaterialFilter['group'] };
     MaterialDetail: { id: string };
     MaterialForm: { id?: string };
     WorkPlan: { itemId?: string };
@@ -59,6 +62,7 @@ export const hazmatFeature: FeatureManifest = {
     { menu: 'hazmat', order: 60, permissions: ['transportDeclaration:read'], Component: TransportSummaryTile },
     { menu: 'hazmat', order: 100, permissions: ['transportCredentials:write'], Component: TransportSetupTile },
   ],
+  dashboardCards: [{ order: 53, permissions: ['transportDeclaration:write'], Component: HazmatDashboardCard }],
   effects: [{ order: 90, permissions: ['material:read'], Component: SafetyDataSheetDownloader }],
   recordLinks: [
     {

@@ -5,7 +5,7 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countMaterials } from '@/models/materials';
 import { countDeclarations } from '@/models/transportDeclarations';
-import { countDoneItems, listWorkPlanItems } from '@/models/workPlanItems';
+import { countDoneItems, isItemOverdue, listWorkPlanItems } from '@/models/workPlanItems';
 import { useTransportSetup } from './setup/TransportSetupScreen';
 import { getCurrentYear } from './YearStepper';
 
@@ -22,7 +22,7 @@ export function DeclarationsTile(): ReactElement {
         counts &&
         counts.rejected > 0 && { tone: 'danger', label: t('declarations.rejectedCount', { count: counts.rejected }) }
       }
-      onPress={() => navigation.navigate('DeclarationList')}
+      onPress={() => navigation.navigate('DeclarationList', {})}
     />
   );
 }
@@ -40,7 +40,7 @@ export function MaterialsTile(): ReactElement {
         counts &&
         counts.sheetDue > 0 && { tone: 'warning', label: t('materials.sheetDueCount', { count: counts.sheetDue }) }
       }
-      onPress={() => navigation.navigate('MaterialList')}
+      onPress={() => navigation.navigate('MaterialList', {})}
     />
   );
 }
@@ -49,6 +49,7 @@ export function WorkPlanTile(): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const items = useReplicaQuery(listWorkPlanItems, getCurrentYear()).data;
+  const overdueCount = items?.filter(isItemOverdue).length ?? 0;
   return (
     <MenuTile
       icon="calendar-outline"
@@ -60,6 +61,7 @@ export function WorkPlanTile(): ReactElement {
           total: items.length,
         })
       }
+      badge={overdueCount > 0 && { tone: 'danger', label: t('workPlan.overdueCount', { count: overdueCount }) }}
       onPress={() => navigation.navigate('WorkPlan', {})}
     />
   );

@@ -34,6 +34,16 @@ export const hazmat = {
   },
   packingGroups: { I: 'High danger', II: 'Medium danger', III: 'Low danger' },
   physicalStates: { liquid: 'Liquid', solid: 'Solid', liquefiedGas: 'Liquefied gas', compressedGas: 'Compressed gas' },
+  dashboard: {
+    rejected_one: '{{count}} declaration was rejected',
+    rejected_other: '{{count}} declarations were rejected',
+    rejectedHint: 'Correct and send again',
+    dueSheets_one: '{{count}} safety data sheet is due',
+    dueSheets_other: '{{count}} safety data sheets are due',
+    dueSheetsHint: 'Missing, or past the review date',
+    dueItems_one: '{{count}} planned activity is due',
+    dueItems_other: '{{count}} planned activities are due',
+  },
   summary: {
     title: 'Annual summary',
     byClass: 'Tonnage by class',

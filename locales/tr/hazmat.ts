@@ -41,6 +41,16 @@ export const hazmat: typeof english = {
     liquefiedGas: 'Sıvılaştırılmış gaz',
     compressedGas: 'Sıkıştırılmış gaz',
   },
+  dashboard: {
+    rejected_one: '{{count}} taşıma bildirimi reddedildi',
+    rejected_other: '{{count}} taşıma bildirimi reddedildi',
+    rejectedHint: 'Düzeltip yeniden gönderin',
+    dueSheets_one: '{{count}} madde için GBF gerekli',
+    dueSheets_other: '{{count}} madde için GBF gerekli',
+    dueSheetsHint: 'Form yok ya da kontrolü gecikti',
+    dueItems_one: '{{count}} planlı faaliyet bekliyor',
+    dueItems_other: '{{count}} planlı faaliyet bekliyor',
+  },
   summary: {
     title: 'Yıllık faaliyet özeti',
     byClass: 'Sınıfa göre tonaj',

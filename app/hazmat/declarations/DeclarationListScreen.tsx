@@ -17,9 +17,9 @@ import { DeclarationCard } from './DeclarationCard';
 
 const STATUSES: DisplayStatus[] = ['draft', 'rejected', 'queued', 'sent', 'carrierDeclared'];
 
-export function DeclarationListScreen({ navigation }: ScreenProps<'DeclarationList'>): ReactElement {
+export function DeclarationListScreen({ navigation, route }: ScreenProps<'DeclarationList'>): ReactElement {
   const t = useTranslate();
-  const [filter, setFilter] = useState<DeclarationFilter>({ status: 'all', search: '' });
+  const [filter, setFilter] = useState<DeclarationFilter>({ status: route.params.status ?? 'all', search: '' });
   const declarations = usePagedReplicaQuery(listDeclarations, filter);
   const counts = useReplicaQuery(countDeclarations).data;
   const hasDeclarations = counts !== undefined && counts.all > 0;

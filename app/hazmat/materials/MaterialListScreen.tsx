@@ -10,9 +10,9 @@ import { countMaterials, listMaterials, type MaterialFilter } from '@/models/mat
 import type { ScreenProps } from '@/types/navigation';
 import { MaterialCard } from './MaterialCard';
 
-export function MaterialListScreen({ navigation }: ScreenProps<'MaterialList'>): ReactElement {
+export function MaterialListScreen({ navigation, route }: ScreenProps<'MaterialList'>): ReactElement {
   const t = useTranslate();
-  const [filter, setFilter] = useState<MaterialFilter>({ group: 'all', search: '' });
+  const [filter, setFilter] = useState<MaterialFilter>({ group: route.params.group ?? 'all', search: '' });
   const materials = usePagedReplicaQuery(listMaterials, filter);
   const counts = useReplicaQuery(countMaterials).data;
   const hasMaterials = counts !== undefined && counts.all > 0;
