@@ -33,8 +33,7 @@ export function listMaterials(replica: Replica, { group, search }: MaterialFilte
 
 export async function countMaterials(replica: Replica): Promise<MaterialCounts> {
   return {
-    all: await replica.countRecords('material'),
-    sheetDue: await replica.countRecords('material', { where: isInGroup('sheetDue') }),
+    ...(await replica.countByCondition('material', { all: isInGroup('all'), sheetDue: isInGroup('sheetDue') })),
     classes: await replica.listRows(sql`
       SELECT body ->> 'adrClass' AS adrClass, count(*) AS count FROM ${replica.selectRecords('material')}
       GROUP BY adrClass ORDER BY adrClass`),

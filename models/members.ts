@@ -43,12 +43,8 @@ export function listMembers(replica: Replica, filter: MemberFilter, page: Page):
   return replica.listRecords('member', { where: buildCondition(filter), search: filter.search, page });
 }
 
-export async function countMembersByGroup(replica: Replica, unitId?: string): Promise<Record<MemberGroup, number>> {
-  const counts = { all: 0, active: 0, invited: 0, noAccess: 0 };
-  for (const group of MEMBER_GROUPS) {
-    counts[group] = await replica.countRecords('member', { where: buildCondition({ group, unitId }) });
-  }
-  return counts;
+export function countMembersByGroup(replica: Replica, unitId?: string): Promise<Record<MemberGroup, number>> {
+  return replica.countByCondition('member', GROUP_CONDITIONS, buildCondition({ group: 'all', unitId }));
 }
 
 export function listConsultants(replica: Replica, firmId: string): Promise<Member[]> {

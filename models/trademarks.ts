@@ -16,12 +16,9 @@ export function listTrademarks(replica: Replica, search: string, page: Page): Pr
   return replica.listRecords('trademark', { search, orderBy: sql`body ->> 'renewalAt', id`, page });
 }
 
-export async function countTrademarks(replica: Replica, today: string): Promise<{ all: number; due: number }> {
+export function countTrademarks(replica: Replica, today: string): Promise<{ all: number; due: number }> {
   const isDue = sql`body ->> 'renewalAt' <= ${addToDate(today, RENEWAL_WARNING_DAYS, 'day')}`;
-  return {
-    all: await replica.countRecords('trademark'),
-    due: await replica.countRecords('trademark', { where: isDue }),
-  };
+  return replica.countByCondition('trademark', { all: sql`true`, due: isDue });
 }
 
 export function buildTrademarkSave(target: EditTarget<'trademark'>, fields: Schemas['TrademarkFields']): WriteRequest {

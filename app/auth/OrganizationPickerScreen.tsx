@@ -5,6 +5,7 @@ import { ScreenContent } from '@/components/screen/ScreenContent';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppContext } from '@/hooks/useAppContext';
@@ -40,7 +41,12 @@ export function OrganizationPickerScreen(): ReactElement {
               icon="business-outline"
               title={orgName ?? t('shell.newOrganization')}
               subtitle={joinParts(t(`common.roles.${role}`), firmName)}
-              trailing={<OrganizationScore orgId={orgId} />}
+              trailing={
+                <>
+                  <OrganizationScore orgId={orgId} />
+                  <Icon name="chevron-forward" size={18} />
+                </>
+              }
               onPress={() => sessionManager.chooseOrganization(orgId)}
             />
           ))}

@@ -7,6 +7,7 @@ import { useAppContext } from '@/hooks/useAppContext';
 import { useSession } from '@/hooks/useSession';
 import { showToast } from '@/hooks/useToast';
 import { useTranslate } from '@/hooks/useTranslate';
+import { savePassword } from '@/models/account';
 import type { Schemas } from '@/types/api';
 import { AuthLayout } from './AuthLayout';
 
@@ -19,8 +20,8 @@ export function SetPasswordScreen(): ReactElement {
   const form = useSchemaForm<Schemas['PasswordInput']>({
     schemaName: 'PasswordInput',
     defaultValues: { password: '' },
-    async onSubmit(data) {
-      await workspace.api.request({ method: 'PUT', url: '/me/password', data });
+    async onSubmit(input) {
+      await savePassword(workspace, input);
       showToast(t('auth.setPassword.saved'));
       sessionManager.dismissPasswordOffer();
     },

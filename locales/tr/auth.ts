@@ -39,7 +39,7 @@ export const auth: typeof english = {
   picker: { title: 'İşletme seçin', emptyTitle: 'İşletme yok' },
   firstSync: {
     title: 'Çevrimdışı kullanıma hazırlanıyor',
-    message: 'Baret kayıtlarınızı bir kez indirir. Sonrasında çekim olmadan da çalışır.',
+    message: 'Baret kayıtlarınızı bir kez indirir. Sonrasında internet olmadan da çalışır.',
     progress: 'İndirilen kayıt: {{recordCount}}',
   },
   signOut: {

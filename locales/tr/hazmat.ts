@@ -69,7 +69,7 @@ export const hazmat: typeof english = {
     incomplete: 'Kurulum eksik',
     address: 'Servis adresi',
     addressSet: 'Baret sunucunuzda tanımlı',
-    credentials: 'Firmanızın giriş bilgileri',
+    credentials: 'İşletmenizin giriş bilgileri',
     savedOn: '{{date}} tarihinde kaydedildi',
     notEntered: 'Henüz girilmedi',
     username: 'Web servis kullanıcı adı',

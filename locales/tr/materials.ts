@@ -30,7 +30,8 @@ export const materials: typeof english = {
   sheetOffline: 'Telefonda, çevrimdışı okunabilir',
   sheetNotDownloaded: 'Henüz telefonda değil. Bağlantı gelince indirilir.',
   emptyTitle: 'Henüz madde yok',
-  emptyMessage: 'Envanter, tehlikeli maddeleri güvenlik bilgi formlarıyla birlikte tutar ve bildirimleri doldurur.',
+  emptyMessage:
+    'Tehlikeli maddelerinizi güvenlik bilgi formlarıyla ekleyin. Bilgileri taşıma bildirimlerine hazır gelir.',
   fields,
   records: {
     material: { name: 'Tehlikeli madde', fields: { ...hazmat.fields, ...fields }, values: hazmat.physicalStates },

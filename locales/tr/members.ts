@@ -24,7 +24,7 @@ export const members: typeof english = {
   emptyTitle: 'Burada kullanıcı yok',
   emptyMessage: 'Erişimi bu birimle sınırlı kimse yok.',
   setupTitle: 'Ekibinizi davet edin',
-  setupDescription: 'Yöneticiler, danışmanlar ve saha çalışanları',
+  setupDescription: 'Yönetici, danışman ve saha ekibi',
   invite: 'Kullanıcı davet et',
   sendInvitation: 'Daveti gönder',
   invitationSent: 'Davet gönderildi',

@@ -21,12 +21,12 @@ export const modules: typeof english = {
   },
   alwaysOn: 'Personel, görevler ve panel her zaman açıktır.',
   disable: 'Modülü kapat',
-  disableTitle: '{{name}} kapatılsın mı?',
+  disableTitle: '{{name}} modülü kapatılsın mı?',
   disableMessage: 'Modül herkesin uygulamasından kalkar. Kayıtları saklanır ve yeniden açtığınızda geri gelir.',
   disableApprovalsMessage:
     'İşe alım, teklif ve işten çıkışlar onay beklemeden hemen geçerli olur. Önceki kararlar saklanır.',
   signatureTitle: 'Onaylarda imza iste',
-  signatures: { approvals: 'İşe alım ve işten çıkış', hr: 'İş teklifleri', safety: 'Risk değerlendirmeleri' },
+  signatures: { approvals: 'İşe alım ve işten çıkış', hr: 'İş teklifleri', safety: 'Risk analizleri' },
   signatureNote:
     'Ekrana atılan imza şirket içi onayı belgeler; 5070 sayılı Kanun kapsamında güvenli elektronik imza değildir.',
 };

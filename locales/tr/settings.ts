@@ -15,7 +15,7 @@ export const settings: typeof english = {
     current: 'Mevcut şifre',
   },
   devices: {
-    title: 'Oturum açık cihazlar',
+    title: 'Açık oturumlar',
     summary: 'Kayıp ya da eski telefonda oturumu kapatın',
     current: 'Bu telefon',
     unnamed: 'Bilinmeyen cihaz',

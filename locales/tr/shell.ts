@@ -16,7 +16,7 @@ export const shell: typeof english = {
   },
   fieldEntry: {
     title: 'Saha kaydı',
-    subtitle: 'Çekim olmadan da çalışır',
+    subtitle: 'İnternet olmadan da çalışır',
     drafts: 'Taslaklar',
     recent: 'Son kayıtlarınız',
     emptyTitle: 'Henüz kayıt yok',

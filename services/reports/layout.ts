@@ -33,7 +33,7 @@ const STYLE_SHEET: Markup = {
     h1 { margin: 16pt 0 2pt; font-size: 17pt; }
     h2 { margin: 16pt 0 6pt; padding-left: 6pt; border-left: 3pt solid var(--accent); font-size: 11.5pt; break-after: avoid; }
     p, td { white-space: pre-line; }
-    table { width: 100%; margin: 6pt 0; border-collapse: collapse; }
+    table { width: calc(100% - 1pt); margin: 6pt 0; border-collapse: collapse; }
     tr, .signatures, .photos img { break-inside: avoid; }
     th, td { padding: 4pt 6pt; border: 0.5pt solid #c9ced6; text-align: left; vertical-align: top; }
     td { max-width: 260pt; }

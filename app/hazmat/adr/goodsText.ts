@@ -43,6 +43,10 @@ export function formatQuantity({ quantityKg, quantityLitres }: Schemas['Transpor
   return joinParts(quantityLitres ? `${formatNumber(quantityLitres)} L` : null, `${formatNumber(quantityKg)} kg`);
 }
 
+export function formatStoredQuantity({ storedQuantity, storedQuantityUnit }: Schemas['MaterialFields']): string | null {
+  return typeof storedQuantity === 'number' ? `${formatNumber(storedQuantity)} ${storedQuantityUnit}` : null;
+}
+
 /** 2 × steel drum */
 export function formatPackages({ packageCount, packageType }: Schemas['TransportLoad']): string {
   return [packageCount, packageType].filter(Boolean).join(' × ');

@@ -32,14 +32,18 @@ export function DeclarationCard({ declaration }: { declaration: Declaration }): 
               additionalLoads.length > 0 && t('declarations.moreLoads', { count: additionalLoads.length }),
             )}
           </Typography>
+          <Typography variant="caption" tone="neutral">
+            {joinParts(declaration.vehiclePlate, formatRoute(declaration))}
+          </Typography>
         </Fill>
-        <DeclarationStatusBadge declaration={declaration} />
       </Row>
       <Row isWrapping>
-        <Typography variant="caption" tone="neutral">
-          {joinParts(declaration.vehiclePlate, formatDayAndTime(declaration.departAt), formatRoute(declaration))}
-        </Typography>
+        <DeclarationStatusBadge declaration={declaration} />
         <SyncBadge state={declaration.syncState} />
+        <Fill />
+        <Typography variant="caption" tone="neutral">
+          {formatDayAndTime(declaration.departAt)}
+        </Typography>
       </Row>
     </Card>
   );

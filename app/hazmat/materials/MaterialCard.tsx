@@ -7,15 +7,10 @@ import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import type { Material } from '@/models/materials';
-import { formatNumber } from '@/utils/format';
 import { joinParts } from '@/utils/text';
 import { ClassDiamond } from '../adr/ClassDiamond';
-import { formatClassification } from '../adr/goodsText';
+import { formatClassification, formatStoredQuantity } from '../adr/goodsText';
 import { SafetyDataSheetBadge } from './SafetyDataSheetBadge';
-
-export function formatStoredQuantity({ storedQuantity, storedQuantityUnit }: Material): string | null {
-  return typeof storedQuantity === 'number' ? `${formatNumber(storedQuantity)} ${storedQuantityUnit}` : null;
-}
 
 export function MaterialCard({ material }: { material: Material }): ReactElement {
   const navigation = useAppNavigation();
@@ -34,6 +29,7 @@ export function MaterialCard({ material }: { material: Material }): ReactElement
             </Fill>
             <Typography variant="label">{formatStoredQuantity(material)}</Typography>
           </Row>
+          {material.tradeName ? <Typography variant="caption">{material.tradeName}</Typography> : null}
           <Typography variant="caption" tone="neutral">
             {joinParts(`UN ${material.unNumber}`, formatClassification(material))}
           </Typography>

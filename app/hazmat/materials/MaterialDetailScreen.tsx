@@ -25,8 +25,7 @@ import { buildMaterialDeletion, type Material } from '@/models/materials';
 import type { ScreenProps } from '@/types/navigation';
 import { ClassDiamond } from '../adr/ClassDiamond';
 import { GoodsHeading } from '../adr/GoodsHeading';
-import { getClassName } from '../adr/goodsText';
-import { formatStoredQuantity } from './MaterialCard';
+import { formatStoredQuantity, getClassName } from '../adr/goodsText';
 
 function SafetyDataSheetRow({ url }: { url: string }): ReactElement {
   const t = useTranslate();

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { SPACING } from '@/constants/layout';
 import { useOperation } from '@/hooks/useOperation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId, usePermission } from '@/hooks/useSession';
@@ -49,29 +51,36 @@ export function EmptyWorkPlan({ year }: { year: number }): ReactElement {
   }, t('common.saved'));
 
   return (
-    <>
+    <View style={styles.container}>
       <EmptyState
         icon="calendar-outline"
         title={t('workPlan.emptyTitle', { year })}
         message={t(canWrite ? 'workPlan.emptyMessage' : 'workPlan.emptyReadOnlyMessage')}
       />
-      {canWrite && (
-        <Button
-          label={t('workPlan.useStarter')}
-          icon="sparkles-outline"
-          isDisabled={creation.isRunning}
-          onPress={() => creation.run(starterItems)}
-        />
-      )}
-      {canWrite && previousItems.length > 0 && (
-        <Button
-          label={t('workPlan.copyYear', { year: year - 1 })}
-          icon="copy-outline"
-          variant="secondary"
-          isDisabled={creation.isRunning}
-          onPress={() => creation.run(previousItems)}
-        />
-      )}
-    </>
+      <View style={styles.buttons}>
+        {canWrite && (
+          <Button
+            label={t('workPlan.useStarter')}
+            icon="sparkles-outline"
+            isDisabled={creation.isRunning}
+            onPress={() => creation.run(starterItems)}
+          />
+        )}
+        {canWrite && previousItems.length > 0 && (
+          <Button
+            label={t('workPlan.copyYear', { year: year - 1 })}
+            icon="copy-outline"
+            variant="secondary"
+            isDisabled={creation.isRunning}
+            onPress={() => creation.run(previousItems)}
+          />
+        )}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginVertical: 'auto' },
+  buttons: { alignSelf: 'center', gap: SPACING.md, marginTop: -SPACING.xl },
+});
