@@ -19,7 +19,7 @@ interface Props {
 function DutyField({ form, teamDuty }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const members = useReplicaQuery(listDutyCandidates, teamDuty).data ?? [];
+  const members = useReplicaQuery(listDutyCandidates, teamDuty).data;
   const { duty, field, role } = teamDuty;
 
   return (
@@ -29,7 +29,7 @@ function DutyField({ form, teamDuty }: Props): ReactElement {
         name={field}
         icon="person-outline"
         label={t(`organization.fields.${field}`)}
-        options={members.map((member) => ({
+        options={(members ?? []).map((member) => ({
           value: member.id,
           label: member.name,
           description: t(member.hasAccess ? `common.roles.${member.role}` : 'members.groups.noAccess'),
@@ -39,7 +39,7 @@ function DutyField({ form, teamDuty }: Props): ReactElement {
       <AddOptionButton
         icon="person-add-outline"
         label={t(`organization.team.invite.${duty}`)}
-        optionIds={members.map((member) => member.id)}
+        optionIds={members?.map((member) => member.id)}
         onPress={() => navigation.navigate('MemberForm', { role })}
         onAdded={(id) => form.setValue(field, id, { shouldDirty: true })}
       />

@@ -18,8 +18,9 @@ export function RestrictionFields({ form }: { form: RecordForm<MemberFormValues>
   const unitOptions = useUnitOptions();
   const { control } = form;
   const [role, firmId] = useWatch({ control, name: ['role', 'firmId'] });
-  const firmOptions = (useReplicaQuery(listFirms).data ?? [])
-    .filter((firm) => firm.isLinked || firm.id === firmId)
+  const firms = useReplicaQuery(listFirms).data;
+  const firmOptions = firms
+    ?.filter((firm) => firm.isLinked || firm.id === firmId)
     .map(({ id, name, kind }) => ({ value: id, label: name, description: t(`firms.kinds.${kind}`) }));
 
   return (
@@ -42,13 +43,13 @@ export function RestrictionFields({ form }: { form: RecordForm<MemberFormValues>
           name="firmId"
           label={t('members.fields.firmId')}
           hint={t('members.hints.firmId')}
-          options={[{ value: null, label: t('members.noFirm') }, ...firmOptions]}
+          options={[{ value: null, label: t('members.noFirm') }, ...(firmOptions ?? [])]}
         />
         {!firmId && (
           <AddOptionButton
             icon="link-outline"
             label={t('firms.add')}
-            optionIds={firmOptions.map((option) => option.value)}
+            optionIds={firmOptions?.map((option) => option.value)}
             onPress={() => navigation.navigate('FirmForm', { kind: FIRM_KINDS.find((kind) => kind === role) })}
             onAdded={(id) => form.setValue('firmId', id, { shouldDirty: true })}
           />

@@ -22,7 +22,10 @@ export function useRemovalActions({ id, name, email, status }: Member, openWorkC
       label: t('members.withdraw'),
       icon: 'person-remove-outline',
       tone: 'danger',
-      confirmation: { title: t('members.withdrawTitle', { name }), message: t('members.withdrawMessage', { email }) },
+      confirmation: {
+        title: t('members.withdrawTitle', { name }),
+        message: t('members.withdrawMessage', { email: email ?? name }),
+      },
       onPress: withdrawal.run,
     },
     {
