@@ -20,7 +20,9 @@ export function ToastHost({ hasAddButton }: { hasAddButton?: boolean }): ReactEl
 
   useEffect(() => {
     if (!toast || !isFocused) return;
-    const timer = setTimeout(() => useToast.setState({ toast: null }), DURATIONS_MS[toast.tone]);
+    // The next screen's host continues the timeout instead of restarting it.
+    const remainingMs = toast.shownAtMs + DURATIONS_MS[toast.tone] - Date.now();
+    const timer = setTimeout(() => useToast.setState({ toast: null }), remainingMs);
     return () => clearTimeout(timer);
   }, [toast, isFocused]);
 
