@@ -32,13 +32,23 @@ export function getDisplayStatus({ status, isDeclaredByCarrier }: Declaration): 
   return isDeclaredByCarrier ? 'carrierDeclared' : status;
 }
 
+/** A plate is stored as 41 ABC 123, and often typed as 41abc123. */
+function separateDigitGroups(search: string): string {
+  return search.replace(/\d+/g, ' $& ');
+}
+
 export function listDeclarations(
   replica: Replica,
   { status, search }: DeclarationFilter,
   page: Page,
 ): Promise<Declaration[]> {
   const where = status === 'all' ? undefined : sql`${DISPLAY_STATUS} = ${status}`;
-  return replica.listRecords('transportDeclaration', { where, search, orderBy: sql`body ->> 'departAt' DESC`, page });
+  return replica.listRecords('transportDeclaration', {
+    where,
+    search: separateDigitGroups(search),
+    orderBy: sql`body ->> 'departAt' DESC`,
+    page,
+  });
 }
 
 /** The newest declaration for each value of `key` except null, newest first. */

@@ -1,4 +1,4 @@
-import { listNewestByConsignee, listNewestByDriver } from '@/models/transportDeclarations';
+import { listDeclarations, listNewestByConsignee, listNewestByDriver } from '@/models/transportDeclarations';
 import type { Replica } from '@/services/database/replica';
 import type { Schemas } from '@/types/api';
 import { TestPhone } from '../support/testPhone';
@@ -8,6 +8,14 @@ async function createReplica(...declarations: Partial<Schemas['TransportDeclarat
   for (const fields of declarations) phone.server.putRecord('transportDeclaration', fields);
   return (await phone.signIn()).replica;
 }
+
+it.each(['41abc123', '41 ABC 123'])('finds a declaration by the plate %j', async (search) => {
+  const replica = await createReplica({ vehiclePlate: '41 ABC 123' }, { vehiclePlate: '41 MK 286' });
+
+  const matches = await listDeclarations(replica, { status: 'all', search }, { limit: 10, offset: 0 });
+
+  expect(matches).toMatchObject([{ vehiclePlate: '41 ABC 123' }]);
+});
 
 it("suggests a driver's newest trip only", async () => {
   const replica = await createReplica(
