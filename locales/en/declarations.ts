@@ -52,7 +52,7 @@ export const declarations = {
   chooseMaterial: 'Choose from the inventory',
   unNumberMismatch: 'The chosen material has another UN number. Check the classification under More details.',
   chooseEarlier: 'Choose an earlier one',
-  sendingHint: 'To send it, also fill in the arrival, driver, consignee and U-ETDS substance code.',
+  sendingHint: 'U-ETDS also needs the arrival, driver, consignee and substance code.',
   loadDetails: 'Packaging and classification',
   packageTypeExample: 'Drum, IBC, box',
   addLoad: 'Add a load',

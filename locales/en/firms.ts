@@ -6,6 +6,7 @@ export const firms = {
   title: 'Firms',
   detailTitle: 'Firm',
   add: 'Link a firm',
+  added: 'Firm linked',
   edit: 'Edit firm',
   linkedCount: '{{count}} linked',
   consultantCount_one: '{{count}} consultant',

@@ -53,7 +53,7 @@ export const declarations: typeof english = {
   chooseMaterial: 'Envanterden seçin',
   unNumberMismatch: 'Seçilen maddenin UN numarası farklı. Ayrıntılardaki sınıflandırmayı kontrol edin.',
   chooseEarlier: 'Öncekilerden seç',
-  sendingHint: 'Göndermek için varış, şoför ve alıcı bilgileriyle U-ETDS madde kodunu da girin.',
+  sendingHint: 'U-ETDS için varış, şoför ve alıcı bilgileri ile madde kodu da gerekir.',
   loadDetails: 'Ambalaj ve sınıflandırma',
   packageTypeExample: 'Varil, IBC, koli',
   addLoad: 'Yük ekle',

@@ -8,6 +8,7 @@ export const firms: typeof english = {
   title: 'Firmalar',
   detailTitle: 'Firma',
   add: 'Firma bağla',
+  added: 'Firma bağlandı',
   edit: 'Firmayı düzenle',
   linkedCount: '{{count}} bağlı',
   consultantCount_one: '{{count}} danışman',

@@ -46,10 +46,15 @@ export const CLASSIFICATION_FIELD_NAMES = [
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
   getPath(field: keyof Classification): FieldPath<Values>;
+  onSelectPhysicalState?(physicalState: Classification['physicalState']): void;
 }
 
 /** The fields of section 14 of a safety data sheet that follow the UN number. */
-export function ClassificationFields<Values extends FieldValues>({ control, getPath }: Props<Values>): ReactElement {
+export function ClassificationFields<Values extends FieldValues>({
+  control,
+  getPath,
+  onSelectPhysicalState,
+}: Props<Values>): ReactElement {
   const t = useTranslate();
   const classOptions = ADR_CLASSES.map((value) => ({ value, label: value, description: getClassName(value) }));
 
@@ -89,6 +94,7 @@ export function ClassificationFields<Values extends FieldValues>({ control, getP
         <SelectField
           {...getFieldProps('physicalState')}
           options={PHYSICAL_STATES.map((value) => ({ value, label: t(`hazmat.physicalStates.${value}`) }))}
+          onSelect={onSelectPhysicalState}
         />
       </FieldRow>
       <TextField

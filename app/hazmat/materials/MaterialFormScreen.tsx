@@ -40,10 +40,14 @@ function MaterialForm({ title, target }: { title: string; target: EditTarget<'ma
   });
   const { control } = form;
 
+  function prefillQuantityUnit(physicalState: Schemas['MaterialFields']['physicalState']): void {
+    if (!form.getValues('storedQuantity')) form.setValue('storedQuantityUnit', physicalState === 'liquid' ? 'L' : 'kg');
+  }
+
   return (
     <FormScreen form={form} title={title}>
       <TextField control={control} name="unNumber" kind="digits" label={t('hazmat.fields.unNumber')} />
-      <ClassificationFields control={control} getPath={(field) => field} />
+      <ClassificationFields control={control} getPath={(field) => field} onSelectPhysicalState={prefillQuantityUnit} />
       <SectionHeader title={t('materials.storage')} />
       <TextField control={control} name="tradeName" label={t('materials.fields.tradeName')} />
       <FieldRow>

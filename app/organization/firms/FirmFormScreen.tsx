@@ -26,6 +26,7 @@ function FirmForm({ title, target, kind }: Props): ReactElement {
     target,
     schemaName: 'FirmFields',
     defaultValues: { name: '', kind, taxNo: '' },
+    savedMessage: target.existing ? undefined : t('firms.added'),
     onSubmit: (fields) => sendOnline(buildFirmSave(target, fields)),
   });
   const { control } = form;
