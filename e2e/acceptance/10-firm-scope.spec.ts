@@ -57,3 +57,18 @@ test('an entry queued before an offline organization switch reaches its own orga
 
   await expect.poll(() => api.listRecords(admin, 'organization')).toMatchObject([{ taxOffice: 'İlyasbey' }]);
 });
+
+test("a narrowed unit scope removes records from the user's open app", async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const unitId = await api.createRecord(admin, 'units', { name: 'Depo', type: 'department' });
+  await api.createRecord(admin, 'units', { name: 'Laboratuvar', type: 'department' });
+  const manager = await api.createMember(admin, 'ops');
+  const phone = await openPhone(manager);
+  await phone.openTile('organization', 'Organization');
+  await expect(phone.getText('Laboratuvar')).toBeVisible();
+
+  await api.send(admin, 'PUT', `/members/${manager.userId}`, { role: 'ops', unitScope: [unitId] });
+
+  await expect(phone.getText('Laboratuvar')).toBeHidden();
+  await expect(phone.getText('Depo')).toBeVisible();
+});

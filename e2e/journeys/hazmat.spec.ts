@@ -1,20 +1,26 @@
 import { expect, test } from '../support/fixtures';
 
-const PETROL = {
-  unNumber: '1203',
-  shippingName: 'Petrol',
-  adrClass: '3',
-  transportCategory: 2,
-  physicalState: 'liquid',
-};
-
-test('an adviser sends a shipment offline, and corrects it after a refusal', async ({ api, openPhone }) => {
-  const adviser = await api.createMember(await api.createOrganization(), 'hazmat');
-  await api.createRecord(adviser, 'materials', PETROL);
+test('an adviser lists a material, ships it offline, corrects a refusal and plans the year', async ({
+  api,
+  openPhone,
+}) => {
+  const admin = await api.createOrganization();
+  const firmId = await api.createRecord(admin, 'firms', { name: 'Anadolu TMGDK', kind: 'hazmat', taxNo: '1234567890' });
+  const adviser = await api.createMember(admin, 'hazmat', { firmId });
   const phone = await openPhone(adviser);
-  await phone.openTile('hazmat', 'Transport declarations');
+  await phone.openTile('hazmat', 'Materials');
 
   await phone.setOffline(true);
+  await phone.tap('Add material');
+  await phone.fillField('UN number', '1203');
+  await phone.fillField('Proper shipping name', 'Petrol');
+  await phone.selectOption('Class', '3');
+  await phone.selectOption('Transport category', '2');
+  await phone.tap('Save');
+  await expect(phone.getText('No safety data sheet')).toBeVisible();
+  await phone.goBack();
+
+  await phone.tap('Transport declarations');
   await phone.tap('New declaration');
   await phone.selectOption('Material', 'Petrol');
   await phone.fillField('Net weight', '300');

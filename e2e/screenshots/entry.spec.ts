@@ -42,7 +42,8 @@ test('sign-in and onboarding', async ({ api, openPhone }) => {
 
 test('organization picker, dashboard and menus', async ({ openPhone }) => {
   const phone = await openPhone(DEMO_LOGINS.safety);
-  await expect(phone.getText(t('auth.picker.title'))).toBeVisible();
+  // The score appears once the last organization is downloaded.
+  await expect(phone.getControl('Trakya Ambalaj')).toContainText('100');
   await captureScreen(phone, 'entry-09-picker');
   await phone.tap('Marmara Kimya');
   await expect(phone.getText(t('dashboard.score'))).toBeVisible();
@@ -54,4 +55,22 @@ test('organization picker, dashboard and menus', async ({ openPhone }) => {
   await captureScreen(phone, 'entry-12-modules');
   await phone.tap(t('shell.modules.safety.title'));
   await captureScreen(phone, 'entry-13-safety-menu');
+});
+
+test('sign-in offline, and an account without access', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const member = await api.createMember(admin, 'field');
+  const phone = await openPhone();
+  await expect(phone.getText(t('auth.signIn.title'))).toBeVisible();
+  await phone.setOffline(true);
+  await phone.signIn(member.email);
+  await expect(phone.getText(t('common.connection.unreachable'))).toBeVisible();
+  await captureScreen(phone, 'entry-14-sign-in-offline');
+  await phone.setOffline(false);
+  await phone.tap(t('common.retry'));
+  await expect(phone.getText(t('dashboard.score'))).toBeVisible();
+
+  await api.send(admin, 'POST', `/members/${member.userId}/deactivate`);
+  await expect(phone.getText(t('auth.picker.emptyTitle'))).toBeVisible();
+  await captureScreen(phone, 'entry-15-no-organization');
 });

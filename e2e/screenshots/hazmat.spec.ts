@@ -4,6 +4,8 @@ import { captureReport, captureScreen, signInToDemo } from '../support/screensho
 
 test('declarations', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'hazmat');
+  await phone.getText(t('hazmat.dashboard.dueSheetsHint')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'hazmat-00-dashboard');
   await phone.openTile('hazmat', t('declarations.title'));
   await captureScreen(phone, 'hazmat-01-declarations');
   await phone.tapText('Benzin');
@@ -23,8 +25,13 @@ test('declarations', async ({ openPhone }) => {
   await phone.tap(t('common.form.moreDetails'));
   await phone.getText(t('declarations.loadNumber', { number: 2 })).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'hazmat-05-loads');
-  await phone.getText(t('declarations.fields.consignorName')).scrollIntoViewIfNeeded();
+  await phone.getText(t('declarations.fields.consigneeName')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'hazmat-06-parties');
+  await phone.page
+    .getByRole('button', { name: t('declarations.chooseEarlier') })
+    .last()
+    .click();
+  await captureScreen(phone, 'hazmat-06-suggestions');
 });
 
 test('materials offline', async ({ openPhone }) => {

@@ -13,6 +13,7 @@ test('company profile and organization tree', async ({ openPhone }) => {
   await captureScreen(phone, 'organization-03-team-form');
   await phone.goBack();
   await phone.tap(t('organization.profile.edit'));
+  await captureScreen(phone, 'organization-04-profile-form');
   await phone.tap(`${t('organization.fields.timeZone')}:`);
   await captureScreen(phone, 'organization-04-time-zone');
   await phone.chooseInSheet(t('common.dismiss'));
@@ -22,6 +23,8 @@ test('company profile and organization tree', async ({ openPhone }) => {
 
   await phone.tap(t('organization.unit.treeTitle'));
   await captureScreen(phone, 'organization-06-tree');
+  await phone.fillField(t('organization.unit.search'), 'tank');
+  await captureScreen(phone, 'organization-06-tree-search');
   await phone.tap(t('common.moreActions', { title: 'Üretim' }));
   await captureScreen(phone, 'organization-07-unit-menu');
   await phone.chooseInSheet(t('common.delete'));
@@ -40,6 +43,10 @@ test('users, firms and modules', async ({ openPhone }) => {
   await phone.openTile('organization', t('members.title'));
   await expect(phone.getControl(t('members.groups.all'))).toContainText(/\d/);
   await captureScreen(phone, 'organization-11-users');
+  await phone.tap(t('members.invite'));
+  await expect(phone.getControl(t('firms.add'))).toBeVisible();
+  await captureScreen(phone, 'organization-11-users-invitation');
+  await phone.goBack();
   await phone.openTile('organization', t('firms.title'));
   await captureScreen(phone, 'organization-12-firms');
   await phone.tap('Körfez OSGB');
