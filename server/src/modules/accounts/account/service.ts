@@ -22,9 +22,15 @@ export async function getAccount(runtime: Runtime, userId: string): Promise<Sche
   return {
     approverRoles: APPROVER_ROLES,
     regulations: REGULATIONS,
-    user: { ...user, hasPassword: passwordHash !== null },
+    user: {
+      ...user,
+      authId: user.id,
+      orgIds: members.map((member) => member.orgId),
+      status: members.length > 0 ? 'active' : 'disabled',
+      hasPassword: passwordHash !== null,
+    },
     memberships: members.map(({ orgId, orgName, role, unitScope, firmId, firmName, modules, permissions }) => {
-      return { orgId, orgName, role, unitScope, firmId, firmName, modules, permissions };
+      return { userId, orgId, orgName, role, unitScope, firmId, firmName, modules, permissions };
     }),
   };
 }
