@@ -13,7 +13,7 @@ export type Audit = LocalRecord<'audit'>;
 
 export interface AuditFilter {
   module: ServiceModule;
-  status: 'all' | 'overdue' | Audit['result'];
+  view: 'all' | 'overdue' | Audit['result'];
   search: string;
 }
 
@@ -28,7 +28,7 @@ export const NEW_AUDIT_DRAFT_PREFIX = 'audit:new:';
 const AUDITS: Collection<'audit'> = { type: 'audit', path: '/audits' };
 const NEWEST_FIRST = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC`;
 
-function getStatusConditions(): Record<AuditFilter['status'], Sql> {
+function getViewConditions(): Record<AuditFilter['view'], Sql> {
   return {
     all: sql`true`,
     overdue: sql`body ->> 'isLatest' AND body ->> 'nextDueAt' < ${getToday()}`,
@@ -37,16 +37,16 @@ function getStatusConditions(): Record<AuditFilter['status'], Sql> {
   };
 }
 
-export function listAudits(replica: Replica, { module, status, search }: AuditFilter, page: Page): Promise<Audit[]> {
-  const where = sql`body ->> 'module' = ${module} AND ${getStatusConditions()[status]}`;
+export function listAudits(replica: Replica, { module, view, search }: AuditFilter, page: Page): Promise<Audit[]> {
+  const where = sql`body ->> 'module' = ${module} AND ${getViewConditions()[view]}`;
   return replica.listRecords('audit', { where, search, orderBy: NEWEST_FIRST, page });
 }
 
-export function countAuditsByStatus(
+export function countAuditsByView(
   replica: Replica,
   module: ServiceModule,
-): Promise<Record<AuditFilter['status'], number>> {
-  return replica.countByCondition('audit', getStatusConditions(), sql`body ->> 'module' = ${module}`);
+): Promise<Record<AuditFilter['view'], number>> {
+  return replica.countByCondition('audit', getViewConditions(), sql`body ->> 'module' = ${module}`);
 }
 
 export function countAuditsOfChecklist(replica: Replica, checklistId: string): Promise<number> {

@@ -9,27 +9,27 @@ export type Incident = LocalRecord<'incident'>;
 export type IncidentType = Incident['type'];
 
 export interface IncidentFilter {
-  category: IncidentType | 'all' | 'unclosed';
+  view: IncidentType | 'all' | 'unclosed';
   search: string;
 }
 
 const INCIDENTS: Collection<'incident'> = { type: 'incident', path: '/incidents' };
 const NEWEST_FIRST = sql`body ->> 'occurredAt' DESC`;
 
-const CATEGORY_CONDITIONS = {
+const VIEW_CONDITIONS = {
   all: undefined,
   unclosed: sql`body ->> 'status' IN ('open', 'investigated')`,
   nearMiss: sql`body ->> 'type' = 'nearMiss'`,
   accident: sql`body ->> 'type' = 'accident'`,
 };
 
-export function listIncidents(replica: Replica, { category, search }: IncidentFilter, page: Page): Promise<Incident[]> {
-  return replica.listRecords('incident', { where: CATEGORY_CONDITIONS[category], search, orderBy: NEWEST_FIRST, page });
+export function listIncidents(replica: Replica, { view, search }: IncidentFilter, page: Page): Promise<Incident[]> {
+  return replica.listRecords('incident', { where: VIEW_CONDITIONS[view], search, orderBy: NEWEST_FIRST, page });
 }
 
 export function listUnreportedAccidents(replica: Replica, limit: number): Promise<Incident[]> {
   return replica.listRecords('incident', {
-    where: sql`${CATEGORY_CONDITIONS.accident} AND body ->> 'sgkReference' IS NULL`,
+    where: sql`${VIEW_CONDITIONS.accident} AND body ->> 'sgkReference' IS NULL`,
     orderBy: sql`body ->> 'sgkDueAt'`,
     page: { limit, offset: 0 },
   });
@@ -44,10 +44,10 @@ export function listOwnIncidents(replica: Replica, limit: number): Promise<Incid
   return replica.listRecords('incident', { where, orderBy: NEWEST_FIRST, page: { limit, offset: 0 } });
 }
 
-export async function countIncidentsByCategory(replica: Replica): Promise<Record<IncidentFilter['category'], number>> {
+export async function countIncidentsByView(replica: Replica): Promise<Record<IncidentFilter['view'], number>> {
   const all = await replica.countRecords('incident');
-  const accident = await replica.countRecords('incident', { where: CATEGORY_CONDITIONS.accident });
-  const unclosed = await replica.countRecords('incident', { where: CATEGORY_CONDITIONS.unclosed });
+  const accident = await replica.countRecords('incident', { where: VIEW_CONDITIONS.accident });
+  const unclosed = await replica.countRecords('incident', { where: VIEW_CONDITIONS.unclosed });
   return { all, unclosed, accident, nearMiss: all - accident };
 }
 

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { IconButton } from '@/components/ui/IconButton';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { UnitFilter } from '@/components/UnitFilter';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useMembership } from '@/hooks/useSession';
@@ -22,11 +21,10 @@ export function ActionListScreen({ navigation, route }: ScreenProps<'ActionList'
   const { module } = route.params;
   const { permissions } = useMembership();
   const workbookExport = useWorkbookExport();
-  const [view, setView] = useState(route.params.view ?? 'active');
-  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState({ view: route.params.view ?? 'active', search: '' });
   const [unitId, setUnitId] = useState<string | null>(null);
   const [isUnitFilterShown, setIsUnitFilterShown] = useState(false);
-  const actions = usePagedReplicaQuery(listActions, { module, unitId, view, search });
+  const actions = usePagedReplicaQuery(listActions, { module, unitId, ...filter });
   const counts = useReplicaQuery(countActionsByView, { module, unitId }).data;
   const hasUnitChoice = (useReplicaQuery(listUnitTree).data?.length ?? 0) > 1;
   const hasActions = unitId !== null || (counts !== undefined && counts.active + counts.verified > 0);
@@ -46,34 +44,26 @@ export function ActionListScreen({ navigation, route }: ScreenProps<'ActionList'
   }
 
   const controls = hasActions && (
-    <>
-      <SearchBar
-        label={t('actions.search')}
-        value={search}
-        onChange={setSearch}
-        control={
-          hasUnitChoice && (
-            <IconButton
-              icon="options-outline"
-              tone="info"
-              label={t('actions.filterByUnit')}
-              onPress={toggleUnitFilter}
-            />
-          )
-        }
-      />
+    <ListControls
+      searchLabel={t('actions.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(`actions.views.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+      searchControl={
+        hasUnitChoice && (
+          <IconButton icon="options-outline" tone="info" label={t('actions.filterByUnit')} onPress={toggleUnitFilter} />
+        )
+      }
+    >
       {isUnitFilterShown && <UnitFilter unitId={unitId} onChange={setUnitId} />}
-      <FilterPills
-        value={view}
-        onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`actions.views.${value}`), count: counts?.[value] }))}
-      />
-    </>
+    </ListControls>
   );
   const emptyView: EmptyStateProps = {
     icon: 'checkmark-done-outline',
     title: t('actions.emptyViewTitle'),
-    message: t(`actions.emptyViews.${view}`),
+    message: t(`actions.emptyViews.${filter.view}`),
   };
   const emptyList: EmptyStateProps = {
     icon: 'construct-outline',
@@ -85,7 +75,7 @@ export function ActionListScreen({ navigation, route }: ScreenProps<'ActionList'
   return (
     <Screen
       title={t('actions.title')}
-      subtitle={counts && t('common.itemCount', { count: counts[view] })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       actions={[canExport && { label: t('actions.export'), icon: 'download-outline', onPress: exportRegister }]}
       addAction={hasActions && addAction}
     >
@@ -93,7 +83,7 @@ export function ActionListScreen({ navigation, route }: ScreenProps<'ActionList'
         query={actions}
         renderItem={(action) => <ActionCard action={action} />}
         controls={controls}
-        isFiltered={search !== '' || unitId !== null}
+        isFiltered={filter.search !== '' || unitId !== null}
         empty={hasActions ? emptyView : emptyList}
       />
     </Screen>

@@ -1,23 +1,23 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { Banner } from '@/components/ui/Banner';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { type AuditFilter, countAuditsByStatus, listAuditDrafts, listAudits, listCountedAudits } from '@/models/audits';
+import { type AuditFilter, countAuditsByView, listAuditDrafts, listAudits, listCountedAudits } from '@/models/audits';
 import type { ScreenProps } from '@/types/navigation';
 import { AuditCard } from './AuditCard';
+
+const VIEWS = ['all', 'overdue', 'findings', 'pass'] as const;
 
 export function AuditListScreen({ navigation, route }: ScreenProps<'AuditList'>): ReactElement {
   const t = useTranslate();
   const { module } = route.params;
-  const [status, setStatus] = useState<AuditFilter['status']>('all');
-  const [search, setSearch] = useState('');
-  const audits = usePagedReplicaQuery(listAudits, { module, status, search });
-  const counts = useReplicaQuery(countAuditsByStatus, module).data;
+  const [filter, setFilter] = useState<ListFilter<AuditFilter['view']>>({ view: 'all', search: '' });
+  const audits = usePagedReplicaQuery(listAudits, { module, ...filter });
+  const counts = useReplicaQuery(countAuditsByView, module).data;
   const drafts = useReplicaQuery(listAuditDrafts).data?.filter((draft) => draft.module === module) ?? [];
   const [newestDraft] = drafts;
   const hasAudits = counts !== undefined && counts.all > 0;
@@ -39,17 +39,14 @@ export function AuditListScreen({ navigation, route }: ScreenProps<'AuditList'>)
           }}
         />
       )}
-      {hasAudits && <SearchBar label={t('audits.search')} value={search} onChange={setSearch} />}
       {hasAudits && (
-        <FilterPills
-          value={status}
-          onChange={setStatus}
-          options={[
-            { value: 'all', label: t('common.all'), count: counts.all },
-            { value: 'overdue', label: t('audits.overdue'), count: counts.overdue },
-            { value: 'findings', label: t('audits.results.findings'), count: counts.findings },
-            { value: 'pass', label: t('audits.results.pass'), count: counts.pass },
-          ]}
+        <ListControls
+          searchLabel={t('audits.search')}
+          views={VIEWS}
+          getViewLabel={(view) => t(`audits.views.${view}`)}
+          counts={counts}
+          filter={filter}
+          onChange={setFilter}
         />
       )}
     </>

@@ -3,13 +3,13 @@ import { MenuTile } from '@/components/ui/MenuTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countAuditsByStatus } from '@/models/audits';
+import { countAuditsByView } from '@/models/audits';
 import type { ServiceModule } from '@/types/api';
 
 export function AuditsTile({ module }: { module: ServiceModule }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const counts = useReplicaQuery(countAuditsByStatus, module).data;
+  const counts = useReplicaQuery(countAuditsByView, module).data;
   const overdueCount = counts?.overdue ?? 0;
   return (
     <MenuTile

@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWorkbookExport } from '@/hooks/useWorkbookExport';
-import { countIncidentsByCategory, type IncidentFilter, listIncidents } from '@/models/incidents';
+import { countIncidentsByView, type IncidentFilter, listIncidents } from '@/models/incidents';
 import type { ScreenProps } from '@/types/navigation';
 import { INCIDENT_TYPES } from './appearance';
 import { IncidentCard } from './IncidentCard';
+
+const VIEWS = ['all', 'unclosed', ...INCIDENT_TYPES] as const;
 
 export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>): ReactElement {
   const t = useTranslate();
@@ -18,9 +19,9 @@ export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>):
   const canReadAll = usePermission('incident:read');
   const canReadAccidents = usePermission('incident:readAccidents');
   const workbookExport = useWorkbookExport();
-  const [filter, setFilter] = useState<IncidentFilter>({ category: 'all', search: '' });
+  const [filter, setFilter] = useState<IncidentFilter>({ view: 'all', search: '' });
   const incidents = usePagedReplicaQuery(listIncidents, filter);
-  const counts = useReplicaQuery(countIncidentsByCategory).data;
+  const counts = useReplicaQuery(countIncidentsByView).data;
   const hasIncidents = counts !== undefined && counts.all > 0;
   const reportAction = canReport && {
     label: t('incidents.report'),
@@ -28,22 +29,14 @@ export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>):
   };
 
   const controls = hasIncidents && (
-    <>
-      <SearchBar
-        label={t('incidents.search')}
-        value={filter.search}
-        onChange={(search) => setFilter({ ...filter, search })}
-      />
-      <FilterPills
-        value={filter.category}
-        onChange={(category) => setFilter({ ...filter, category })}
-        options={[
-          { value: 'all', label: t('common.all'), count: counts.all },
-          { value: 'unclosed', label: t('incidents.unclosed'), count: counts.unclosed },
-          ...INCIDENT_TYPES.map((type) => ({ value: type, label: t(`incidents.types.${type}`), count: counts[type] })),
-        ]}
-      />
-    </>
+    <ListControls
+      searchLabel={t('incidents.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(`incidents.views.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -16,9 +15,8 @@ const VIEWS = ['all', 'mine', 'withRecommendations'] as const;
 export function VisitListScreen({ navigation, route }: ScreenProps<'VisitList'>): ReactElement {
   const t = useTranslate();
   const { module, contractId } = route.params;
-  const [view, setView] = useState<VisitFilter['view']>('all');
-  const [search, setSearch] = useState('');
-  const visits = usePagedReplicaQuery(listVisits, { module, contractId, view, search });
+  const [filter, setFilter] = useState<ListFilter<VisitFilter['view']>>({ view: 'all', search: '' });
+  const visits = usePagedReplicaQuery(listVisits, { module, contractId, ...filter });
   const counts = useReplicaQuery(countVisitsByView, { module, contractId }).data;
   const contract = useRecord('contract', contractId).data ?? undefined;
   const hasVisits = counts !== undefined && counts.all > 0;
@@ -28,14 +26,14 @@ export function VisitListScreen({ navigation, route }: ScreenProps<'VisitList'>)
   };
 
   const controls = hasVisits && (
-    <>
-      <SearchBar label={t('visits.search')} value={search} onChange={setSearch} />
-      <FilterPills
-        value={view}
-        onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`visits.views.${value}`), count: counts[value] }))}
-      />
-    </>
+    <ListControls
+      searchLabel={t('visits.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(`visits.views.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (

@@ -5,7 +5,7 @@ import { captureReport, captureScreen, signInToDemo } from '../support/screensho
 test('incident list and detail', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'safety');
   await phone.openTile('safety', t('incidents.title'));
-  await expect(phone.getControl(t('incidents.unclosed'))).toBeVisible();
+  await expect(phone.getControl(t('incidents.views.unclosed'))).toBeVisible();
   await captureScreen(phone, 'incidents-01-list');
   await Promise.all([phone.page.waitForEvent('download'), phone.chooseAction(t('incidents.export'))]);
   await phone.tapText('Forklift 2 numaralı');

@@ -33,7 +33,7 @@ export const audits = {
   save: 'Save audit',
   finish: 'Finish audit',
   search: 'Search audits',
-  overdue: 'Overdue',
+  views: { all: 'All', overdue: 'Overdue', ...results },
   overdueCount: '{{count}} overdue',
   overdueNotice: 'The next audit was due on {{date}}.',
   noOverdueTitle: 'No audit is overdue',

@@ -50,7 +50,7 @@ export const incidents = {
   emptyMessage: 'Near misses and accidents appear here as soon as they are reported.',
   description: 'Description',
   status: 'Status',
-  unclosed: 'Active',
+  views: { all: 'All', unclosed: 'Active', ...types },
   closedOn: 'Closed on',
   injuryPlaceholder: 'Such as: Cut on the left hand',
   witnessesHint: 'Their names, and what they saw.',

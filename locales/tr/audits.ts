@@ -35,7 +35,7 @@ export const audits: typeof english = {
   save: 'Denetimi kaydet',
   finish: 'Denetimi bitir',
   search: 'Denetimlerde ara',
-  overdue: 'Geciken',
+  views: { all: 'Tümü', overdue: 'Geciken', ...results },
   overdueCount: '{{count}} geciken',
   overdueNotice: 'Sonraki denetim {{date}} tarihinde yapılmalıydı.',
   noOverdueTitle: 'Geciken denetim yok',

@@ -52,7 +52,7 @@ export const incidents: typeof english = {
   emptyMessage: 'Ramak kala olayları ve iş kazaları bildirildiği anda burada görünür.',
   description: 'Olayın oluş şekli',
   status: 'Durum',
-  unclosed: 'Aktif',
+  views: { all: 'Tümü', unclosed: 'Aktif', ...types },
   closedOn: 'Kapanış tarihi',
   injuryPlaceholder: 'Örnek: Sol elde kesik',
   witnessesHint: 'Adları ve gördükleri.',

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -11,7 +12,6 @@ import {
   listWorkplaceAnalyses,
 } from '@/models/workplaceAnalyses';
 import type { ScreenProps } from '@/types/navigation';
-import { ListControls, type ListFilter } from '../shared/ListControls';
 import { AnalysisCard } from './AnalysisCard';
 
 export function AnalysisListScreen({ navigation }: ScreenProps<'WorkplaceAnalysisList'>): ReactElement {

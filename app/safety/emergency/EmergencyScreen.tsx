@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
@@ -10,7 +11,6 @@ import { listDrills } from '@/models/drills';
 import { countEmergencyRecords, listEmergencyPlans } from '@/models/emergencyPlans';
 import { listEmergencyTeams } from '@/models/emergencyTeams';
 import type { ScreenProps } from '@/types/navigation';
-import { ListControls, type ListFilter } from '../shared/ListControls';
 import { DrillCard } from './DrillCard';
 import { PlanCard } from './PlanCard';
 import { TeamCard } from './TeamCard';

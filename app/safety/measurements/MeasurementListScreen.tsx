@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -6,7 +7,6 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countMeasurements, listMeasurements, MEASUREMENT_VIEWS } from '@/models/measurements';
 import type { ScreenProps } from '@/types/navigation';
-import { ListControls } from '../shared/ListControls';
 import { MeasurementCard } from './MeasurementCard';
 
 export function MeasurementListScreen({ navigation, route }: ScreenProps<'MeasurementList'>): ReactElement {

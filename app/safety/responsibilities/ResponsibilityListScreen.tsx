@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { PersonRow } from '@/components/PersonRow';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,7 +15,6 @@ import {
   listDutyHolders,
 } from '@/models/responsibilities';
 import type { ScreenProps } from '@/types/navigation';
-import { ListControls, type ListFilter } from '../shared/ListControls';
 import { DutyRow } from './DutyRow';
 
 export function ResponsibilityListScreen({ navigation }: ScreenProps<'ResponsibilityList'>): ReactElement {

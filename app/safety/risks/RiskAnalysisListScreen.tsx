@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -14,9 +13,8 @@ const VIEWS: RiskAnalysisView[] = ['current', 'draft', 'approved', 'superseded']
 
 export function RiskAnalysisListScreen({ navigation }: ScreenProps<'RiskAnalysisList'>): ReactElement {
   const t = useTranslate();
-  const [view, setView] = useState<RiskAnalysisView>('current');
-  const [search, setSearch] = useState('');
-  const analyses = usePagedReplicaQuery(listRiskAnalyses, { view, search });
+  const [filter, setFilter] = useState<ListFilter<RiskAnalysisView>>({ view: 'current', search: '' });
+  const analyses = usePagedReplicaQuery(listRiskAnalyses, filter);
   const counts = useReplicaQuery(countRiskAnalysesByView).data;
   const hasAnalyses = counts !== undefined && counts.current > 0;
   const addAction = usePermission('risk:write') && {
@@ -25,20 +23,20 @@ export function RiskAnalysisListScreen({ navigation }: ScreenProps<'RiskAnalysis
   };
 
   const controls = hasAnalyses && (
-    <>
-      <SearchBar label={t('risks.search')} value={search} onChange={setSearch} />
-      <FilterPills
-        value={view}
-        onChange={setView}
-        options={VIEWS.map((value) => ({ value, label: t(`risks.statuses.${value}`), count: counts[value] }))}
-      />
-    </>
+    <ListControls
+      searchLabel={t('risks.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(`risks.statuses.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (
     <Screen
       title={t('risks.title')}
-      subtitle={counts && t('common.itemCount', { count: counts[view] })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       addAction={hasAnalyses && addAction}
     >
       <RecordList

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
@@ -9,7 +10,6 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countTrainings, listTrainings, TRAINING_VIEWS } from '@/models/trainings';
 import type { ScreenProps } from '@/types/navigation';
-import { ListControls } from '../shared/ListControls';
 import { TrainingCard } from './TrainingCard';
 
 export function TrainingListScreen({ navigation, route }: ScreenProps<'TrainingList'>): ReactElement {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { PersonPickerSheet } from '@/components/PersonPickerSheet';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { RecordLoader } from '@/components/screen/RecordLoader';
 import { Screen } from '@/components/screen/Screen';
@@ -17,7 +18,6 @@ import { buildTrainingSave, type Training } from '@/models/trainings';
 import type { ScreenProps } from '@/types/navigation';
 import { countDaysUntil } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
-import { ListControls, type ListFilter } from '../../shared/ListControls';
 import { AttendeeCard } from './AttendeeCard';
 import { useAttendanceWrites } from './useAttendanceWrites';
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { Button } from '@/components/ui/Button';
@@ -9,7 +10,6 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countMatrixStates, listMatrixRows, MATRIX_VIEWS, type MatrixView } from '@/models/trainingMatrix';
 import { listTrainingTopics, type TrainingTopic } from '@/models/trainingTopics';
-import { ListControls, type ListFilter } from '../../shared/ListControls';
 import { useDueTrainingForm } from '@/hooks/useDuePeople';
 import { MatrixHeader, MatrixRowCard } from './MatrixGrid';
 
