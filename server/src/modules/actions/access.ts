@@ -3,21 +3,11 @@ import type { Schemas } from '../../api.js';
 import { ConflictError } from '../../http/errors.js';
 import type { ReadContext } from '../../sync/context.js';
 import { getEditableRecord, getRecord } from '../../sync/records.js';
-import { findRecordModule } from '../service-modules/queries.js';
+import { requireRecordPermission } from '../service-modules/rules.js';
 import { actionType } from './queries.js';
 
-/** Requires `access` in the module of action `id`. Passes if there is no such action. */
-export async function requireActionPermission(
-  context: ReadContext,
-  id: string,
-  access: 'readOwn' | 'write',
-): Promise<void> {
-  const module = await findRecordModule(context, actionType, id);
-  if (module) requirePermission(context.member, `${module}Action:${access}`);
-}
-
 export async function getAction(context: ReadContext, id: string): Promise<Schemas['Action']> {
-  await requireActionPermission(context, id, 'readOwn');
+  await requireRecordPermission(context, actionType, id, 'Action:readOwn');
   return getRecord(context, actionType, id);
 }
 

@@ -6,9 +6,9 @@ import type { WriteContext } from '../../sync/context.js';
 import { findEditState, markChildRecordsChanged } from '../../sync/queries.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../sync/records.js';
 import { attachFiles } from '../files/service.js';
-import { requireSameModule } from '../service-modules/rules.js';
+import { requireRecordPermission, requireSameModule } from '../service-modules/rules.js';
 import { isOnlyActionOfHighItem } from '../risks/items/queries.js';
-import { requireActionPermission, requireUnverified } from './access.js';
+import { requireUnverified } from './access.js';
 import { deleteCommentsOfAction } from './comments/queries.js';
 import { notifyActionEvent } from './notifications.js';
 import { actionType, upsertAction } from './queries.js';
@@ -72,7 +72,7 @@ export async function createLinkedAction(
 }
 
 export async function deleteAction(context: WriteContext, id: string): Promise<void> {
-  await requireActionPermission(context, id, 'write');
+  await requireRecordPermission(context, actionType, id, 'Action:write');
   await deleteRecord(context, actionType, id, async (action) => {
     requireUnverified(action);
     if (await isOnlyActionOfHighItem(context, action)) {

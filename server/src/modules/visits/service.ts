@@ -8,8 +8,7 @@ import { applyCommand, deleteRecord, getRecord, type Saved, saveRecord } from '.
 import { createLinkedAction } from '../actions/service.js';
 import { attachFiles } from '../files/service.js';
 import { firmType } from '../organization/firms/queries.js';
-import { findRecordModule } from '../service-modules/queries.js';
-import { requireSameModule } from '../service-modules/rules.js';
+import { requireRecordPermission, requireSameModule } from '../service-modules/rules.js';
 import { linkRecommendationAction, listCoveringContracts, upsertVisit, visitType } from './queries.js';
 
 /**
@@ -65,8 +64,7 @@ export async function createRecommendationAction(
   id: string,
   { recommendationId, action }: Schemas['RecommendationActionInput'],
 ): Promise<Schemas['Visit']> {
-  const module = await findRecordModule(context, visitType, id);
-  if (module) requirePermission(context.member, `${module}Action:write`);
+  await requireRecordPermission(context, visitType, id, 'Action:write');
   const visit = await getRecord(context, visitType, id);
   if (!visit.recommendations.some((recommendation) => recommendation.id === recommendationId)) {
     throw new ValidationError({
@@ -83,7 +81,6 @@ export async function createRecommendationAction(
 }
 
 export async function deleteVisit(context: WriteContext, id: string): Promise<void> {
-  const module = await findRecordModule(context, visitType, id);
-  if (module) requirePermission(context.member, `${module}Visit:write`);
+  await requireRecordPermission(context, visitType, id, 'Visit:write');
   await deleteRecord(context, visitType, id, (visit) => refreshDeliveredMinutes(context, [visit.contractId]));
 }

@@ -4,11 +4,10 @@ import type { Schemas } from '../../../api.js';
 import { ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { findEditState } from '../../../sync/queries.js';
-import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { deleteRecord, findRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { createLinkedAction } from '../../actions/service.js';
 import { attachFiles } from '../../files/service.js';
-import { findRecordModule } from '../../service-modules/queries.js';
-import { requireSameModule } from '../../service-modules/rules.js';
+import { requireRecordPermission, requireSameModule } from '../../service-modules/rules.js';
 import { checklistType } from '../checklists/queries.js';
 import { auditType, updateLatestAudit, upsertAudit } from './queries.js';
 
@@ -74,10 +73,8 @@ export async function saveAudit(
 }
 
 export async function deleteAudit(context: WriteContext, id: string): Promise<void> {
-  const module = await findRecordModule(context, auditType, id);
-  if (!module) return deleteRecord(context, auditType, id);
-  requirePermission(context.member, `${module}Audit:write`);
-  const audit = await getRecord(context, auditType, id);
+  await requireRecordPermission(context, auditType, id, 'Audit:write');
+  const audit = await findRecord(context, auditType, id);
   await deleteRecord(context, auditType, id);
-  await updateLatestAudit(context, audit);
+  if (audit) await updateLatestAudit(context, audit);
 }

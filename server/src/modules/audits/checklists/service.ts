@@ -3,8 +3,7 @@ import { requireWritableUnit } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
-import { findRecordModule } from '../../service-modules/queries.js';
-import { requireSameModule } from '../../service-modules/rules.js';
+import { requireRecordPermission, requireSameModule } from '../../service-modules/rules.js';
 import { checklistType, upsertChecklist } from './queries.js';
 
 export async function saveChecklist(
@@ -22,7 +21,6 @@ export async function saveChecklist(
 
 /** The foreign key of `audits` refuses the deletion of a checklist that was used. */
 export async function deleteChecklist(context: WriteContext, id: string): Promise<void> {
-  const module = await findRecordModule(context, checklistType, id);
-  if (module) requirePermission(context.member, `${module}Checklist:write`);
+  await requireRecordPermission(context, checklistType, id, 'Checklist:write');
   await deleteRecord(context, checklistType, id);
 }

@@ -8,8 +8,7 @@ import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/r
 import { requireDateOrder } from '../../date-order.js';
 import { attachFiles } from '../../files/service.js';
 import { firmType } from '../../organization/firms/queries.js';
-import { findRecordModule } from '../../service-modules/queries.js';
-import { requireSameModule } from '../../service-modules/rules.js';
+import { requireRecordPermission, requireSameModule } from '../../service-modules/rules.js';
 import { contractType, listContractIdsOfFirms, upsertContract } from './queries.js';
 
 function hasVisits(contract: Schemas['Contract']): boolean {
@@ -48,8 +47,7 @@ export async function saveContract(
 }
 
 export async function deleteContract(context: WriteContext, id: string): Promise<void> {
-  const module = await findRecordModule(context, contractType, id);
-  if (module) requirePermission(context.member, `${module}Contract:write`);
+  await requireRecordPermission(context, contractType, id, 'Contract:write');
   await deleteRecord(context, contractType, id, async (contract) => {
     if (hasVisits(contract)) throw new ConflictError('contract_has_visits', `Contract ${id} has visits.`);
     await refreshExpiries(context, [contract.firmId]);
