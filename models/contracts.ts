@@ -10,7 +10,10 @@ import { findHazardClassRules } from './regulations';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Contract = LocalRecord<'contract'>;
-type ContractTerms = Pick<Contract, 'startAt' | 'endAt' | 'monthlyMinutes' | 'deliveredMinutes'>;
+type ContractTerms = Pick<
+  Contract,
+  'startAt' | 'endAt' | 'monthlyMinutes' | 'deliveredMinutes' | 'proratedMinutes' | 'syncState'
+>;
 
 export interface MonthMinutes {
   firstDate: string;
@@ -29,16 +32,14 @@ export function formatContractKind(kind: string): string {
   return formatFieldValue('contract', kind, {});
 }
 
-/** For the month of `date`. A month that the term covers in part owes its share by days. */
-export function calculateMonthMinutes(contract: ContractTerms, date: string): MonthMinutes {
+/** For the month of `date`. Null until the server has calculated the minutes of the contract's current terms. */
+export function findMonthMinutes(contract: ContractTerms, date: string): MonthMinutes | null {
+  if (contract.syncState !== 'synced' || !contract.proratedMinutes) return null;
   const month = dayjs(date).format('YYYY-MM');
-  const dayCount = dayjs(date).daysInMonth();
-  const firstDay = contract.startAt.startsWith(month) ? dayjs(contract.startAt).date() : 1;
-  const lastDay = contract.endAt.startsWith(month) ? dayjs(contract.endAt).date() : dayCount;
   return {
     firstDate: `${month}-01`,
     deliveredMinutes: contract.deliveredMinutes[month] ?? 0,
-    owedMinutes: Math.round((contract.monthlyMinutes * (lastDay - firstDay + 1)) / dayCount),
+    owedMinutes: contract.proratedMinutes[month] ?? contract.monthlyMinutes,
   };
 }
 
@@ -47,7 +48,8 @@ export function listContractMonths(contract: ContractTerms, today: string): Mont
   const months: MonthMinutes[] = [];
   let date = today < contract.endAt ? today : contract.endAt;
   while (date >= contract.startAt) {
-    const month = calculateMonthMinutes(contract, date);
+    const month = findMonthMinutes(contract, date);
+    if (!month) return [];
     months.push(month);
     date = addToDate(month.firstDate, -1, 'day');
   }

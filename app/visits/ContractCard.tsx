@@ -12,8 +12,8 @@ import { useUnitNames } from '@/hooks/useNames';
 import { useRecord } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import {
-  calculateMonthMinutes,
   type Contract,
+  findMonthMinutes,
   formatContractKind,
   getContractState,
   type MonthMinutes,
@@ -83,6 +83,7 @@ export function ContractCard({ contract, onPress }: { contract: Contract; onPres
   const getUnitName = useUnitNames();
   const firm = useRecord('firm', contract.firmId).data;
   const today = getToday();
+  const month = findMonthMinutes(contract, today);
 
   return (
     <Card onPress={onPress}>
@@ -96,8 +97,13 @@ export function ContractCard({ contract, onPress }: { contract: Contract; onPres
           {joinParts(firm?.name, getUnitName(contract.unitId))}
         </Typography>
       </View>
-      {getContractState(contract, today) === 'active' && (
-        <MinutesBar label={t('contracts.thisMonth')} month={calculateMonthMinutes(contract, today)} />
+      {month && getContractState(contract, today) === 'active' && (
+        <MinutesBar label={t('contracts.thisMonth')} month={month} />
+      )}
+      {!month && (
+        <Typography variant="caption" tone="neutral">
+          {t('contracts.minutesAfterSync')}
+        </Typography>
       )}
     </Card>
   );

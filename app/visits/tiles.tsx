@@ -3,7 +3,7 @@ import { MenuTile } from '@/components/ui/MenuTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { calculateMonthMinutes, listActiveContracts } from '@/models/contracts';
+import { findMonthMinutes, listActiveContracts } from '@/models/contracts';
 import { getExpiryState } from '@/models/expiry';
 import { countVisitsByView } from '@/models/visits';
 import type { ServiceModule } from '@/types/api';
@@ -18,7 +18,7 @@ export function VisitsTile({ module }: Props): ReactElement {
   const navigation = useAppNavigation();
   const contracts = useReplicaQuery(listActiveContracts, module, getToday()).data ?? [];
   const counts = useReplicaQuery(countVisitsByView, { module }).data;
-  const months = contracts.map((contract) => calculateMonthMinutes(contract, getToday()));
+  const months = contracts.flatMap((contract) => findMonthMinutes(contract, getToday()) ?? []);
   const deliveredMinutes = months.reduce((sum, month) => sum + month.deliveredMinutes, 0);
   const owedMinutes = months.reduce((sum, month) => sum + month.owedMinutes, 0);
   return (

@@ -37,6 +37,7 @@ export const contracts = {
   daysLeft_other: '{{count, number}} days left',
   term: 'Term',
   thisMonth: 'This month',
+  minutesAfterSync: 'Minutes delivered and owed appear after the next sync.',
   minutesByMonth: 'Minutes by month',
   showEarlierMonths: 'Show earlier months',
   minutesDelivered: '{{deliveredMinutes, number}} of {{owedMinutes, number}} min',

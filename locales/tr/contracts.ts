@@ -39,6 +39,7 @@ export const contracts: typeof english = {
   daysLeft_other: '{{count, number}} gün kaldı',
   term: 'Süre',
   thisMonth: 'Bu ay',
+  minutesAfterSync: 'Hizmet süreleri eşitlemeden sonra görünür.',
   minutesByMonth: 'Aylık hizmet süreleri',
   showEarlierMonths: 'Önceki ayları göster',
   minutesDelivered: '{{deliveredMinutes, number}} / {{owedMinutes, number}} dk',

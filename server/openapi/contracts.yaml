@@ -64,3 +64,7 @@ components:
               type: object
               description: By YYYY-MM, over all of the contract's visits, whatever the reader's unit scope.
               additionalProperties: { type: integer }
+            proratedMinutes:
+              type: object
+              description: The minutes owed in the term's first and last month, by YYYY-MM. Other months owe `monthlyMinutes`.
+              additionalProperties: { type: integer }

@@ -25,6 +25,16 @@ describe('a contract', () => {
     expect(response.body.errors).toMatchObject([{ field: 'endAt', code: 'contract_ends_before_start' }]);
   });
 
+  it.each([
+    ['2026-11-16', '2027-02-07', { '2026-11': 480, '2027-02': 240 }],
+    ['2027-04-11', '2027-04-20', { '2027-04': 320 }],
+    ['2027-01-01', '2027-12-31', { '2027-01': 960, '2027-12': 960 }],
+  ])('from %s to %s prorates its first and last month by days', async (startAt, endAt, expectedMinutes) => {
+    const contract = await createContract(admin, { firmId, startAt, endAt });
+
+    expect(contract.proratedMinutes).toEqual(expectedMinutes);
+  });
+
   it('reminds its creator 7 days before it ends', async () => {
     const contract = await createContract(admin, { firmId });
 

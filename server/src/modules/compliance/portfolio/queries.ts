@@ -1,17 +1,16 @@
 import sql from 'sql-template-tag';
 import { buildViewerTable, isInViewerScope, VIEWER_MONTH, type ViewerContext } from '../../../access/viewer-queries.js';
 import type { Schemas } from '../../../api.js';
+import { selectOwedMinutes } from '../../visits/contracts/queries.js';
 
 export type ContractShortfall = Schemas['OwedMinutes'] & { orgId: string; module: Schemas['ServiceModule'] };
 
-/** This month's undelivered minutes of the running contracts. A month that a term covers in part owes its share by days. */
+/** This month's undelivered minutes of the running contracts. */
 export function listContractShortfalls(context: ViewerContext): Promise<ContractShortfall[]> {
   return context.database.listRows(sql`
     SELECT viewer.org_id AS "orgId", module, kind, sum(greatest(0, owed_minutes - delivered_minutes)) AS minutes
     FROM ${buildViewerTable(context)}, ${VIEWER_MONTH}, LATERAL (
-      SELECT module, kind,
-        round(monthly_minutes::numeric * (least(end_at, last_date) - greatest(start_at, first_date) + 1)
-          / (last_date - first_date + 1)) AS owed_minutes,
+      SELECT module, kind, ${selectOwedMinutes(sql`viewer.today`)} AS owed_minutes,
         (
           SELECT coalesce(sum(minutes), 0) FROM visits
           WHERE org_id = contracts.org_id AND contract_id = contracts.id AND date BETWEEN first_date AND last_date

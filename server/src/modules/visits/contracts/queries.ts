@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
 import type { Schemas } from '../../../api.js';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
@@ -11,6 +11,18 @@ import {
 } from '../../../sync/queries.js';
 import type { RecordType } from '../../../sync/record-type.js';
 import type { DeadlineSource } from '../../manifest.js';
+
+/**
+ * SQL expression: the minutes that the row of `contracts` owes in the month of `date`. A month that the term covers in
+ * part owes its share by days.
+ */
+export function selectOwedMinutes(date: Sql): Sql {
+  return sql`(
+    SELECT round(monthly_minutes::numeric * (least(end_at + 1, next_start) - greatest(start_at, month_start))
+      / (next_start - month_start))::integer
+    FROM date_trunc('month', ${date}::timestamp) AS truncated,
+      LATERAL (SELECT truncated::date, (truncated + interval '1 month')::date) AS bounds (month_start, next_start))`;
+}
 
 export const contractType: RecordType<Schemas['Contract']> = {
   name: 'contract',
@@ -25,7 +37,11 @@ export const contractType: RecordType<Schemas['Contract']> = {
           SELECT to_char(date, 'YYYY-MM') AS month, sum(minutes) AS minutes FROM visits
           WHERE visits.org_id = contracts.org_id AND contract_id = contracts.id GROUP BY 1
         ) AS months
-      ) AS "deliveredMinutes"
+      ) AS "deliveredMinutes",
+      jsonb_build_object(
+        to_char(start_at, 'YYYY-MM'), ${selectOwedMinutes(sql`start_at`)},
+        to_char(end_at, 'YYYY-MM'), ${selectOwedMinutes(sql`end_at`)}
+      ) AS "proratedMinutes"
     FROM contracts
     WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND (
       (module = 'safety' AND ${isPermitted(member, 'safetyContract:read')})
