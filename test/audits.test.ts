@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildAuditReport } from '@/app/audits/auditReport';
+import { calculateAuditScore, countAnswers } from '@/models/auditAnswers';
 import { buildAuditSave, listRefusedActions } from '@/models/audits';
 import { buildChecklistSave } from '@/models/checklists';
+import { SCORE_CASES } from '@/server/test/audits/score-cases';
 import type { Report } from '@/services/reports/layout';
 import type { Schemas } from '@/types/api';
 import { createOfflinePhone } from './sync/incidentWrites';
@@ -40,7 +42,13 @@ async function buildReport({ replica }: TestPhone): Promise<Report> {
   return buildAuditReport({ replica, loadImages: async () => [] }, (await replica.findRecord('audit', AUDIT_ID))!);
 }
 
-it('scores an offline audit without its N/A answers, rounding down', async () => {
+it.each(SCORE_CASES)('scores the answers %j as %j', (answers, expectedScore) => {
+  const sections = [{ questions: answers.map((answer) => ({ answer })) }];
+
+  expect(calculateAuditScore(countAnswers(sections))).toBe(expectedScore);
+});
+
+it('scores an audit that is saved offline', async () => {
   const phone = await createOfflinePhone();
 
   await saveAudit(phone);

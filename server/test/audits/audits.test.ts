@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import type { Schemas } from '../../src/api.js';
 import { buildNewAction } from '../actions/factories.js';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
 import {
@@ -11,15 +10,10 @@ import {
   createAudit,
   createChecklist,
 } from './factories.js';
+import { SCORE_CASES } from './score-cases.js';
 
 describe('saving an audit', () => {
-  it.each<[Schemas['AuditQuestion']['answer'][], number | null]>([
-    [['pass', 'pass', 'pass', 'fail'], 75],
-    [['pass', 'fail', 'notApplicable', 'notApplicable'], 50],
-    [['pass', 'pass', 'fail'], 66],
-    [['fail'], 0],
-    [['notApplicable'], null],
-  ])('scores the answers %j as %j', async (answers, expectedScore) => {
+  it.each(SCORE_CASES)('scores the answers %j as %j', async (answers, expectedScore) => {
     const admin = await createAdminClient();
 
     const audit = await createAudit(admin, { sections: buildSections(...answers) });
