@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { MemberField } from '@/components/form/MemberField';
 import { SelectField } from '@/components/form/SelectField';
 import { useUnitNames } from '@/hooks/useNames';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { formatContractKind, listActiveContracts } from '@/models/contracts';
+import { formatContractKind, getContractState, listContracts } from '@/models/contracts';
 import { listAssignableMembers } from '@/models/members';
 import type { Schemas } from '@/types/api';
 import { useFirmOptions } from './useFirmOptions';
@@ -15,11 +15,23 @@ export function VisitorFields({ form }: { form: UseFormReturn<Required<Schemas['
   const t = useTranslate();
   const getUnitName = useUnitNames();
   const { control } = form;
-  const [module, date, unitId, firmId] = useWatch({ control, name: ['module', 'date', 'unitId', 'firmId'] });
+  const [module, date, unitId, firmId, contractId] = useWatch({
+    control,
+    name: ['module', 'date', 'unitId', 'firmId', 'contractId'],
+  });
+  const { errors } = useFormState({ control });
   const members = useReplicaQuery(listAssignableMembers, unitId).data ?? [];
   const firmOptions = useFirmOptions(module, firmId) ?? [];
-  const contracts =
-    useReplicaQuery(listActiveContracts, module, date).data?.filter((contract) => contract.firmId === firmId) ?? [];
+  const contractOptions = (useReplicaQuery(listContracts, module, date).data ?? [])
+    .filter(
+      (contract) =>
+        contract.id === contractId || (contract.firmId === firmId && getContractState(contract, date) === 'active'),
+    )
+    .map((contract) => ({
+      value: contract.id,
+      label: formatContractKind(contract.kind),
+      description: getUnitName(contract.unitId),
+    }));
 
   function selectFirm(id: string | null): void {
     form.setValue('firmId', id);
@@ -43,19 +55,13 @@ export function VisitorFields({ form }: { form: UseFormReturn<Required<Schemas['
         options={[{ value: null, label: t('visits.inHouse') }, ...firmOptions]}
         onSelect={selectFirm}
       />
-      {contracts.length > 0 && (
+      {(contractOptions.length > 0 || errors.contractId) && (
         <SelectField
           control={control}
           name="contractId"
           icon="document-text-outline"
-          isClearable
           label={t('visits.fields.contractId')}
-          placeholder={t('visits.automaticContract')}
-          options={contracts.map((contract) => ({
-            value: contract.id,
-            label: formatContractKind(contract.kind),
-            description: getUnitName(contract.unitId),
-          }))}
+          options={[{ value: null, label: t('visits.automaticContract') }, ...contractOptions]}
         />
       )}
     </>

@@ -94,6 +94,23 @@ describe('delivered minutes', () => {
     expect((await ops.listRecords('contract'))[0]?.deliveredMinutes).toEqual({ '2027-01': 180, '2027-02': 90 });
   });
 
+  it('include a visit that was saved before the contract', async () => {
+    await createVisit(admin, { firmId, date: '2027-01-05', minutes: 90 });
+
+    const contract = await createContract(admin, { firmId });
+
+    expect(contract.deliveredMinutes).toEqual({ '2027-01': 90 });
+  });
+
+  it('exclude a visit that a corrected term leaves out', async () => {
+    const { id } = await createContract(admin, { firmId });
+    await createVisit(admin, { firmId, date: '2027-01-05' });
+
+    const response = await admin.put(`/contracts/${id}`, { ...CONTRACT_FIELDS, firmId, startAt: '2027-01-06' });
+
+    expect(response.body.deliveredMinutes).toEqual({});
+  });
+
   it('are synced again when a visit is deleted', async () => {
     await createContract(admin, { firmId });
     const visit = await createVisit(admin, { firmId });
@@ -121,6 +138,13 @@ describe('a visit', () => {
     const visit = await createVisit(field, { firmId, visitorUserId: physician.userId });
 
     expect(visit.contractId).toBe(contract.id);
+  });
+
+  it("by a physician does not count toward the specialist's contract", async () => {
+    const physician = await createMemberClient(admin, 'physician');
+    await createContract(admin, { firmId, kind: 'safety' });
+
+    expect(await createVisit(physician, { firmId })).toMatchObject({ contractId: null });
   });
 
   it.each([{ date: '2028-01-01' }, { firmId: null }, { module: 'hazmat' }])(

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../access/queries.js';
 import type { Schemas } from '../../api.js';
 import type { ReadContext, WriteContext } from '../../sync/context.js';
@@ -10,6 +10,15 @@ import {
   type RecordEdit,
 } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
+
+/** The fields of a visit that decide its contract. */
+export type VisitTerms = Pick<Schemas['VisitFields'], 'module' | 'firmId' | 'unitId' | 'date' | 'visitorUserId'>;
+
+export interface CoveringContract {
+  id: string;
+  kind: string;
+  visitorRole: Schemas['Role'];
+}
 
 export const visitType: RecordType<Schemas['Visit']> = {
   name: 'visit',
@@ -27,19 +36,53 @@ export const visitType: RecordType<Schemas['Visit']> = {
       OR (module = 'hazmat' AND ${isPermitted(member, 'hazmatVisit:read')}))`,
 };
 
-/** The contracts of the visit's firm and module whose term and unit include it. */
+/** SQL condition: the row of `contracts` has the visit's firm and module, and its term and unit include the visit. */
+function isCoveringContract(visit: VisitTerms | Record<'module' | 'firmId' | 'unitId' | 'date', Sql>): Sql {
+  return sql`(
+    contracts.firm_id = ${visit.firmId} AND contracts.module = ${visit.module}
+    AND ${visit.date}::date BETWEEN start_at AND end_at
+    AND (contracts.unit_id IS NULL OR EXISTS (
+      SELECT FROM units
+      WHERE units.org_id = contracts.org_id AND units.id = ${visit.unitId} AND contracts.unit_id = ANY (path_ids))))`;
+}
+
 export function listCoveringContracts(
   { database, member }: ReadContext,
-  visit: Schemas['VisitFields'],
-): Promise<{ id: string; isForVisitorRole: boolean }[]> {
+  visit: VisitTerms,
+): Promise<CoveringContract[]> {
   return database.listRows(sql`
-    SELECT contracts.id, contracts.kind = visitor.role AS "isForVisitorRole"
+    SELECT contracts.id, contracts.kind, visitor.role AS "visitorRole"
     FROM contracts
     JOIN memberships AS visitor ON visitor.org_id = contracts.org_id AND visitor.id = ${visit.visitorUserId}
-    LEFT JOIN units ON units.org_id = contracts.org_id AND units.id = ${visit.unitId}
-    WHERE contracts.org_id = ${member.orgId} AND contracts.firm_id = ${visit.firmId} AND module = ${visit.module}
-      AND ${visit.date}::date BETWEEN start_at AND end_at
-      AND (contracts.unit_id IS NULL OR contracts.unit_id = ANY (units.path_ids))`);
+    WHERE contracts.org_id = ${member.orgId} AND ${isCoveringContract(visit)}`);
+}
+
+/** The contract's visits that it does not cover, and the visits without a contract that it covers. Ignores visibility. */
+export function listMismatchedVisits(
+  { database, member }: ReadContext,
+  contractId: string,
+): Promise<(VisitTerms & { id: string })[]> {
+  const isCovered = isCoveringContract({
+    module: sql`visits.module`,
+    firmId: sql`visits.firm_id`,
+    unitId: sql`visits.unit_id`,
+    date: sql`visits.date`,
+  });
+  return database.listRows(sql`
+    SELECT visits.id, visits.module, visits.firm_id AS "firmId", visits.unit_id AS "unitId", date,
+      visitor_user_id AS "visitorUserId"
+    FROM contracts JOIN visits USING (org_id)
+    WHERE org_id = ${member.orgId} AND contracts.id = ${contractId}
+      AND ((contract_id IS NULL AND ${isCovered}) OR (contract_id = contracts.id AND NOT ${isCovered}))`);
+}
+
+export async function updateVisitContract(
+  { database, member }: WriteContext,
+  visitId: string,
+  contractId: string | undefined,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE visits SET contract_id = ${contractId} WHERE org_id = ${member.orgId} AND id = ${visitId}`);
 }
 
 export async function upsertVisit(

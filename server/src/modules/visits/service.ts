@@ -3,39 +3,13 @@ import { requireAssignee, requireWritableUnit } from '../../access/scope.js';
 import type { Schemas } from '../../api.js';
 import { ValidationError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
-import { markRecordsChanged } from '../../sync/queries.js';
 import { applyCommand, deleteRecord, getRecord, type Saved, saveRecord } from '../../sync/records.js';
 import { createLinkedAction } from '../actions/service.js';
 import { attachFiles } from '../files/service.js';
 import { firmType } from '../organization/firms/queries.js';
 import { requireRecordPermission, requireSameModule } from '../service-modules/rules.js';
-import { linkRecommendationAction, listCoveringContracts, upsertVisit, visitType } from './queries.js';
-
-/**
- * The contract that the visit counts toward. A field user cannot see contracts, so without a `contractId` it is the
- * only covering contract, else the only one for the visitor's role.
- */
-async function resolveContractId(context: WriteContext, visit: Schemas['VisitFields']): Promise<string | undefined> {
-  const contracts = await listCoveringContracts(context, visit);
-  if (!visit.contractId) {
-    const candidates = contracts.length === 1 ? contracts : contracts.filter((contract) => contract.isForVisitorRole);
-    return candidates.length === 1 ? candidates[0]?.id : undefined;
-  }
-  if (contracts.some(({ id }) => id === visit.contractId)) return visit.contractId;
-  throw new ValidationError({
-    field: 'contractId',
-    code: 'visit_outside_contract',
-    message: `contract ${visit.contractId} does not cover the visit's module, firmId, unitId and date`,
-  });
-}
-
-function refreshDeliveredMinutes(context: WriteContext, contractIds: (string | null | undefined)[]): Promise<void> {
-  return markRecordsChanged(
-    context,
-    'contract',
-    contractIds.filter((id) => typeof id === 'string'),
-  );
-}
+import { refreshDeliveredMinutes, resolveContractId } from './contract-matching.js';
+import { linkRecommendationAction, upsertVisit, visitType } from './queries.js';
 
 export async function saveVisit(
   context: WriteContext,

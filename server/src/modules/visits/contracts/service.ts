@@ -9,6 +9,7 @@ import { requireDateOrder } from '../../date-order.js';
 import { attachFiles } from '../../files/service.js';
 import { firmType } from '../../organization/firms/queries.js';
 import { requireRecordPermission, requireSameModule } from '../../service-modules/rules.js';
+import { rematchVisits } from '../contract-matching.js';
 import { contractType, listContractIdsOfFirms, upsertContract } from './queries.js';
 
 function hasVisits(contract: Schemas['Contract']): boolean {
@@ -42,6 +43,7 @@ export async function saveContract(
     }
     await upsertContract(context, edit, { ...input, module });
     await attachFiles(context, contractType, id, [input.fileUrl]);
+    await rematchVisits(context, id);
     await refreshExpiries(context, [firmId, existing?.firmId ?? firmId]);
   });
 }
