@@ -137,11 +137,12 @@ export function buildActionCompletion(
   commentId: string,
   evidence: Schemas['ActionCommentContent'],
 ): WriteRequest {
+  const completedAt = getToday();
   const request = buildCommand(ACTIONS, id, {
     command: 'complete',
-    body: { commentId, ...evidence },
+    body: { commentId, completedAt, ...evidence },
     title: description,
-    changes: { status: 'done', completedAt: getToday() },
+    changes: { status: 'done', completedAt },
   });
   if (hasCommentContent(evidence)) {
     request.overlays.push(buildCommentOverlay(commentId, { ...evidence, actionId: id, kind: 'evidence' }));
@@ -150,10 +151,12 @@ export function buildActionCompletion(
 }
 
 export function buildActionVerification({ id, description }: Action): WriteRequest {
+  const closedAt = getToday();
   return buildCommand(ACTIONS, id, {
     command: 'verify',
+    body: { closedAt },
     title: description,
-    changes: { status: 'verified', closedAt: getToday() },
+    changes: { status: 'verified', closedAt },
   });
 }
 

@@ -111,8 +111,14 @@ export function buildSgkNotice(
   });
 }
 
-export function buildIncidentClosure({ id, description }: Incident): WriteRequest {
-  return buildCommand(INCIDENTS, id, { command: 'close', title: description, changes: { status: 'closed' } });
+export function buildIncidentClosure({ id, description }: Incident, now: Date): WriteRequest {
+  const body = { closedAt: now.toISOString() };
+  return buildCommand(INCIDENTS, id, {
+    command: 'close',
+    body,
+    title: description,
+    changes: { ...body, status: 'closed' },
+  });
 }
 
 export function buildIncidentReopening({ id, description, rootCause }: Incident): WriteRequest {

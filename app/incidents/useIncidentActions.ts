@@ -3,7 +3,7 @@ import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
 import { useReports } from '@/hooks/useReports';
-import { useCanEdit, usePermission } from '@/hooks/useSession';
+import { useCanEdit, usePermission, useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import {
@@ -29,6 +29,7 @@ export function useIncidentActions(incident: Incident): IncidentActions {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
+  const { getNow } = useSession().workspace;
   const { sharePdf } = useReports();
   const { id, type, status } = incident;
   const canInvestigate = useCanEdit('incident:investigate', incident);
@@ -61,7 +62,7 @@ export function useIncidentActions(incident: Incident): IncidentActions {
     isClosable && {
       label: t('incidents.close'),
       icon: 'checkmark-done-outline',
-      onPress: () => command.run(buildIncidentClosure(incident)),
+      onPress: () => command.run(buildIncidentClosure(incident, getNow())),
     };
   const reopenAction: OptionalAction = canInvestigate &&
     status === 'closed' && {

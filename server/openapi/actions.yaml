@@ -42,6 +42,9 @@ paths:
     post:
       operationId: verifyAction
       summary: Move a done action to verified
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/components/schemas/ActionVerification' } } }
       responses: *actionResponses
   /organizations/{orgId}/actions/{id}/return:
     parameters: *writeParameters
@@ -170,8 +173,18 @@ components:
       description: Text or photos are stored as a comment of kind evidence, under `commentId` if given.
       unevaluatedProperties: false
       allOf:
-        - { type: object, properties: { commentId: { $ref: '#/components/schemas/Id' } } }
+        - type: object
+          properties:
+            commentId: { $ref: '#/components/schemas/Id' }
+            completedAt: { $ref: '#/components/schemas/CalendarDate', description: Today if absent or in the future. }
         - $ref: '#/components/schemas/ActionCommentContent'
+    ActionVerification:
+      type: object
+      additionalProperties: false
+      properties:
+        closedAt:
+          $ref: '#/components/schemas/CalendarDate'
+          description: Today if absent, in the future or before the action's `completedAt`.
     ActionReturn:
       type: object
       description: The reason is stored as a comment of kind returnReason, under `commentId` if given.

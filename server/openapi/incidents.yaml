@@ -62,6 +62,9 @@ paths:
     post:
       operationId: closeIncident
       summary: Close an incident
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/components/schemas/IncidentClosure' } } }
       responses:
         '200': { $ref: '#/components/responses/Incident' }
         '204': { $ref: '#/components/responses/NoContent' }
@@ -175,6 +178,11 @@ components:
         rootCause: { $ref: '#/components/schemas/LongText' }
         rootCauseCategory: { $ref: '#/components/schemas/RootCauseCategory' }
         investigationNotes: { $ref: '#/components/schemas/NullableLongText' }
+    IncidentClosure:
+      type: object
+      additionalProperties: false
+      properties:
+        closedAt: { $ref: '#/components/schemas/Instant', description: Now if absent or in the future. }
     SgkNoticeInput:
       type: object
       additionalProperties: false

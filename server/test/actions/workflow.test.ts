@@ -1,8 +1,9 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api.js';
 import { ALL_ROLES } from '../access/matrix.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
+import { clock } from '../support/test-server.js';
 import { buildActionFields, createAction } from './factories.js';
 
 type Status = Schemas['ActionStatus'];
@@ -106,6 +107,38 @@ describe('completing an action', () => {
     await admin.post(`/actions/${id}/complete`).expect(200);
 
     expect(await listNotificationTitles(safety, id)).toEqual(['Action ready to verify']);
+  });
+});
+
+describe('a step that reaches the server on 10 March', () => {
+  beforeEach(() => {
+    clock.setNow('2027-03-10T09:00:00Z');
+  });
+
+  it.each([
+    ['2027-03-08', '2027-03-08'],
+    ['2027-03-11', '2027-03-10'],
+    [undefined, '2027-03-10'],
+  ])('stores completedAt %s as %s', async (completedAt, expectedDate) => {
+    const owner = await createAdminClient();
+    const { id } = await createAction(owner);
+
+    const response = await owner.post(`/actions/${id}/complete`, { completedAt });
+
+    expect(response.body.completedAt).toBe(expectedDate);
+  });
+
+  it.each([
+    ['2027-03-09', '2027-03-09'],
+    ['2027-03-07', '2027-03-10'],
+  ])('stores closedAt %s as %s after a completion on 8 March', async (closedAt, expectedDate) => {
+    const specialist = await createMemberClient(await createAdminClient(), 'safety');
+    const { id } = await createAction(specialist);
+    await specialist.post(`/actions/${id}/complete`, { completedAt: '2027-03-08' }).expect(200);
+
+    const response = await specialist.post(`/actions/${id}/verify`, { closedAt });
+
+    expect(response.body.closedAt).toBe(expectedDate);
   });
 });
 

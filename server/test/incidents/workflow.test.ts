@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
+import { clock } from '../support/test-server.js';
 import { createIncident, INCIDENT_FIELDS, INVESTIGATION, SGK_NOTICE } from './factories.js';
 
 describe('closing an incident', () => {
@@ -25,6 +26,19 @@ describe('closing an incident', () => {
     const response = await admin.post(`/incidents/${id}/close`);
 
     expect(response.body).toMatchObject({ status: 409, code });
+  });
+
+  it.each([
+    ['2027-03-08T09:00:00.000Z', '2027-03-08T09:00:00.000Z'],
+    ['2027-03-11T09:00:00.000Z', '2027-03-10T09:00:00.000Z'],
+  ])('stores closedAt %s as %s on 10 March', async (closedAt, expectedInstant) => {
+    clock.setNow('2027-03-10T09:00:00Z');
+    const admin = await createAdminClient();
+    const { id } = await createIncident(admin);
+
+    const response = await admin.post(`/incidents/${id}/close`, { closedAt });
+
+    expect(response.body.closedAt).toBe(expectedInstant);
   });
 
   it('refuses to turn a closed near miss into an accident', async () => {

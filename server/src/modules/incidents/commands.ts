@@ -24,7 +24,11 @@ export async function investigateIncident(
 }
 
 /** A near miss may be closed without an investigation. */
-export async function closeIncident(context: WriteContext, id: string): Promise<Incident> {
+export async function closeIncident(
+  context: WriteContext,
+  id: string,
+  input: Schemas['IncidentClosure'] = {},
+): Promise<Incident> {
   requirePermission(context.member, 'incident:investigate');
   const incident = await getEditableRecord(context, incidentType, id);
   requireNotClosed(incident);
@@ -34,7 +38,10 @@ export async function closeIncident(context: WriteContext, id: string): Promise<
   if (incident.type === 'accident' && incident.sgkReference === null) {
     throw new ConflictError('sgk_reference_required', `Accident ${id} has no sgkReference.`);
   }
-  return applyCommand(context, incidentType, incident, 'close', () => updateIncidentStatus(context, id, 'closed'));
+  const closedAt = new Date(Math.min(new Date(input.closedAt ?? context.now).getTime(), context.now.getTime()));
+  return applyCommand(context, incidentType, incident, 'close', () =>
+    updateIncidentStatus(context, id, 'closed', closedAt),
+  );
 }
 
 export async function reopenIncident(context: WriteContext, id: string): Promise<Incident> {
@@ -44,7 +51,7 @@ export async function reopenIncident(context: WriteContext, id: string): Promise
     throw new ConflictError('incident_not_closed', `Incident ${id} has status ${incident.status}; expected closed.`);
   }
   const status = incident.rootCause === null ? 'open' : 'investigated';
-  return applyCommand(context, incidentType, incident, 'reopen', () => updateIncidentStatus(context, id, status));
+  return applyCommand(context, incidentType, incident, 'reopen', () => updateIncidentStatus(context, id, status, null));
 }
 
 /** A second call corrects the reference. */

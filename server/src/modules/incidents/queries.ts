@@ -90,12 +90,13 @@ export async function updateInvestigation(
 }
 
 export async function updateIncidentStatus(
-  { database, member, now }: WriteContext,
+  { database, member }: WriteContext,
   id: string,
   status: Schemas['Incident']['status'],
+  closedAt: Date | null,
 ): Promise<void> {
   await database.execute(sql`
-    UPDATE incidents SET status = ${status}, closed_at = ${status === 'closed' ? now : null}
+    UPDATE incidents SET status = ${status}, closed_at = ${closedAt}
     WHERE org_id = ${member.orgId} AND id = ${id}`);
 }
 
