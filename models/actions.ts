@@ -6,7 +6,6 @@ import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate, getToday } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { buildCommentOverlay, hasCommentContent } from './actionComments';
-import { findDashboard } from './dashboard';
 import { getNamesById } from './recordText';
 import { listSubtreeIds } from './units';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
@@ -65,12 +64,6 @@ export async function listActions(replica: Replica, filter: ActionFilter, page: 
 
 export async function countActionsByView(replica: Replica, scope: ActionScope): Promise<Record<ActionView, number>> {
   return replica.countByCondition('action', getViewConditions(replica.userId), await getScopeCondition(replica, scope));
-}
-
-/** Exactly the overdue actions that the compliance score counts. */
-export async function listCountedActions(replica: Replica, search: string, page: Page): Promise<Action[]> {
-  const where = isOneOf(sql`id`, (await findDashboard(replica))?.overdueActions.ids ?? []);
-  return replica.listRecords('action', { where, search, orderBy: MOST_URGENT_FIRST, page });
 }
 
 export function listSourceActions(replica: Replica, sourceIds: string[]): Promise<Action[]> {

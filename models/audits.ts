@@ -1,12 +1,11 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { translateKey } from '@/locales/i18n';
-import { isOneOf, type Page, type Replica } from '@/services/database/replica';
+import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { getToday } from '@/utils/dates';
 import { type ActionSource, buildActionOverlay, listSourceActions } from './actions';
 import { calculateAuditScore, countAnswers } from './auditAnswers';
-import { findDashboard } from './dashboard';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Audit = LocalRecord<'audit'>;
@@ -51,12 +50,6 @@ export function countAuditsByView(
 
 export function countAuditsOfChecklist(replica: Replica, checklistId: string): Promise<number> {
   return replica.countRecords('audit', { where: sql`body ->> 'checklistId' = ${checklistId}` });
-}
-
-/** The audits that the dashboard counts as overdue, of both modules. */
-export async function listCountedAudits(replica: Replica): Promise<Audit[]> {
-  const ids = (await findDashboard(replica))?.overdueAudits.ids ?? [];
-  return replica.listRecords('audit', { where: isOneOf(sql`id`, ids), orderBy: sql`body ->> 'nextDueAt'` });
 }
 
 export function listOwnAudits(replica: Replica, limit: number): Promise<Audit[]> {

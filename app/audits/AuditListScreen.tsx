@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { type AuditFilter, countAuditsByView, listAuditDrafts, listAudits, listCountedAudits } from '@/models/audits';
+import { type AuditFilter, countAuditsByView, listAuditDrafts, listAudits } from '@/models/audits';
 import type { ScreenProps } from '@/types/navigation';
 import { AuditCard } from './AuditCard';
 
@@ -75,28 +75,6 @@ export function AuditListScreen({ navigation, route }: ScreenProps<'AuditList'>)
           title: t('audits.emptyTitle'),
           message: t('audits.emptyMessage'),
           action: startAction && { ...startAction, icon: 'add' },
-        }}
-      />
-    </Screen>
-  );
-}
-
-export function OverdueAuditListScreen(): ReactElement {
-  const t = useTranslate();
-  const audits = useReplicaQuery(listCountedAudits);
-  return (
-    <Screen
-      title={t('dashboard.counts.overdueAudits')}
-      subtitle={audits.data && t('common.itemCount', { count: audits.data.length })}
-    >
-      <RecordList
-        query={audits}
-        renderItem={(audit) => <AuditCard audit={audit} />}
-        empty={{
-          icon: 'checkmark-circle-outline',
-          tone: 'success',
-          title: t('audits.noOverdueTitle'),
-          message: t('audits.noOverdueMessage'),
         }}
       />
     </Screen>

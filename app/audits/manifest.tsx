@@ -2,13 +2,14 @@ import { Stack } from '@/components/screen/stack';
 import type { Permission, Schemas, ServiceModule } from '@/types/api';
 import type { FeatureManifest } from '@/types/features';
 import { AuditDetailScreen } from './AuditDetailScreen';
-import { AuditListScreen, OverdueAuditListScreen } from './AuditListScreen';
+import { AuditListScreen } from './AuditListScreen';
 import { AuditStartScreen } from './AuditStartScreen';
 import { ChecklistDetailScreen } from './checklists/ChecklistDetailScreen';
 import { ChecklistFormScreen } from './checklists/ChecklistFormScreen';
 import { ChecklistListScreen } from './checklists/ChecklistListScreen';
 import { listAuditActivities } from './fieldActivities';
 import { AuditFormScreen } from './form/AuditFormScreen';
+import { OverdueAuditListScreen } from './OverdueAuditListScreen';
 import { AuditEntryTile, AuditsTile } from './tiles';
 
 declare module '@/types/navigation' {

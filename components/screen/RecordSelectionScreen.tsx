@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { usePagedReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { listSelectedRecords, type RecordSelection } from '@/models/recordSelections';
@@ -9,12 +10,15 @@ import { Screen } from './Screen';
 interface Props<Type extends RecordTypeName> extends RecordSelection<Type> {
   title: string;
   renderItem(record: LocalRecord<Type>): ReactElement;
+  /** By default, that the records are gone. */
+  empty?: EmptyStateProps;
 }
 
 /** Lists exactly the records behind a figure that the server calculated. */
 export function RecordSelectionScreen<Type extends RecordTypeName>({
   title,
   renderItem,
+  empty,
   ...selection
 }: Props<Type>): ReactElement {
   const t = useTranslate();
@@ -24,11 +28,13 @@ export function RecordSelectionScreen<Type extends RecordTypeName>({
       <RecordList
         query={query}
         renderItem={renderItem}
-        empty={{
-          icon: 'file-tray-outline',
-          title: t('common.recordGoneTitle'),
-          message: t('common.recordGoneMessage'),
-        }}
+        empty={
+          empty ?? {
+            icon: 'file-tray-outline',
+            title: t('common.recordGoneTitle'),
+            message: t('common.recordGoneMessage'),
+          }
+        }
       />
     </Screen>
   );
