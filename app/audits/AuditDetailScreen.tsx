@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { RecordHistory } from '@/components/RecordHistory';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { RecordLoader } from '@/components/screen/RecordLoader';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
-import { SyncNotice } from '@/components/SyncNotice';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -36,7 +32,6 @@ function AuditDetail({ audit }: { audit: Audit }): ReactElement {
   const { sharePdf } = useReports();
   const { id, module, checklistId, unitId, title, nextDueAt, isLatest, photoUrls } = audit;
   const canEdit = useCanEdit(`${module}Audit:write`, audit);
-  const deleteAction = useDeleteAction(buildAuditDeletion(audit));
   const sharing = useOperation(() => sharePdf((context) => buildAuditReport(context, audit)));
   const coordinates = formatCoordinates(audit);
   const repeatAction: SheetAction = {
@@ -44,49 +39,45 @@ function AuditDetail({ audit }: { audit: Audit }): ReactElement {
     icon: 'repeat-outline',
     onPress: () => navigation.navigate('AuditForm', { module, checklistId, unitId, title }),
   };
-  const editAction: SheetAction = {
-    label: t('audits.edit'),
-    icon: 'create-outline',
-    onPress: () => navigation.navigate('AuditForm', { id }),
-  };
 
   return (
-    <Screen
+    <DetailLayout
       title={t('audits.audit')}
       subtitle={t(`shell.modules.${module}.title`)}
-      actions={canEdit ? [repeatAction, editAction, deleteAction] : []}
+      type="audit"
+      record={audit}
+      canEdit={canEdit}
+      onEdit={() => navigation.navigate('AuditForm', { id })}
+      deletion={buildAuditDeletion(audit)}
+      actions={[canEdit && repeatAction]}
       footer={
         <Button label={t('common.sharePdf')} icon="share-outline" isBusy={sharing.isRunning} onPress={sharing.run} />
       }
     >
-      <ScreenContent>
-        <SyncNotice state={audit.syncState} />
-        {isLatest && nextDueAt && nextDueAt < getToday() && (
-          <Banner
-            tone="danger"
-            message={t('audits.overdueNotice', { date: formatDate(nextDueAt) })}
-            action={canEdit && repeatAction}
-          />
-        )}
-        <Card>
-          <AuditSummary audit={audit} ringSize={80} />
-          {audit.findings ? <Typography selectable>{audit.findings}</Typography> : null}
-        </Card>
-        <RowGroup>
-          <FactRow label={t('audits.auditor')} value={getMemberName(audit.createdBy)} />
-          <FactRow
-            label={t('audits.fields.nextDueAt')}
-            value={isLatest ? nextDueAt && formatDate(nextDueAt) : t('audits.superseded')}
-          />
-          {coordinates && <FactRow label={t('common.location.title')} value={coordinates} />}
-        </RowGroup>
-        {audit.sections.length > 0 && <AuditAnswers sections={audit.sections} />}
-        {photoUrls.length > 0 && <SectionHeader title={t('common.photos.title')} />}
-        {photoUrls.length > 0 && <PhotoGrid urls={photoUrls} size={104} />}
-        <LinkedActions source={getAuditSource(audit)} />
-        <RecordHistory type="audit" id={id} />
-      </ScreenContent>
-    </Screen>
+      {isLatest && nextDueAt && nextDueAt < getToday() && (
+        <Banner
+          tone="danger"
+          message={t('audits.overdueNotice', { date: formatDate(nextDueAt) })}
+          action={canEdit && repeatAction}
+        />
+      )}
+      <Card>
+        <AuditSummary audit={audit} ringSize={80} />
+        {audit.findings ? <Typography selectable>{audit.findings}</Typography> : null}
+      </Card>
+      <RowGroup>
+        <FactRow label={t('audits.auditor')} value={getMemberName(audit.createdBy)} />
+        <FactRow
+          label={t('audits.fields.nextDueAt')}
+          value={isLatest ? nextDueAt && formatDate(nextDueAt) : t('audits.superseded')}
+        />
+        {coordinates && <FactRow label={t('common.location.title')} value={coordinates} />}
+      </RowGroup>
+      {audit.sections.length > 0 && <AuditAnswers sections={audit.sections} />}
+      {photoUrls.length > 0 && <SectionHeader title={t('common.photos.title')} />}
+      {photoUrls.length > 0 && <PhotoGrid urls={photoUrls} size={104} />}
+      <LinkedActions source={getAuditSource(audit)} />
+    </DetailLayout>
   );
 }
 

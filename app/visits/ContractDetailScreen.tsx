@@ -1,11 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { FileRow } from '@/components/FileRow';
-import { RecordHistory } from '@/components/RecordHistory';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { RecordLoader } from '@/components/screen/RecordLoader';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
-import { SyncNotice } from '@/components/SyncNotice';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -67,14 +63,8 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
   const navigation = useAppNavigation();
   const canEdit = useCanEdit(`${module}Contract:write`, contract);
   const canAddVisit = usePermission(`${module}Visit:write`);
-  const deleteAction = useDeleteAction(buildContractDeletion(contract));
   const state = getContractState(contract, getToday());
   const initialValues = { module, firmId, kind, unitId, monthlyMinutes, startAt: addToDate(endAt, 1, 'day') };
-  const editAction: SheetAction = {
-    label: t('contracts.edit'),
-    icon: 'create-outline',
-    onPress: () => navigation.navigate('ContractForm', { id }),
-  };
   const renewAction: SheetAction = {
     label: t('contracts.renew'),
     icon: 'refresh',
@@ -94,24 +84,25 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
   }
 
   return (
-    <Screen
+    <DetailLayout
       title={t('contracts.detailTitle')}
-      actions={canEdit ? [editAction, renewAction, deleteAction] : []}
+      type="contract"
+      record={contract}
+      canEdit={canEdit}
+      onEdit={() => navigation.navigate('ContractForm', { id })}
+      deletion={buildContractDeletion(contract)}
+      actions={[canEdit && renewAction]}
       footer={renderNextStep()}
     >
-      <ScreenContent>
-        <SyncNotice state={contract.syncState} />
-        <ContractCard contract={contract} />
-        <RowGroup>
-          <FactRow label={t('contracts.term')} value={`${formatDate(startAt)} – ${formatDate(endAt)}`} />
-          <FactRow label={t('contracts.fields.monthlyMinutes')} value={formatNumber(monthlyMinutes)} />
-          {notes && <FactRow label={t('contracts.fields.notes')} value={notes} />}
-          {fileUrl && <FileRow url={fileUrl} title={t('contracts.fields.fileUrl')} />}
-        </RowGroup>
-        <MonthlyMinutes contract={contract} />
-        <RecordHistory type="contract" id={id} />
-      </ScreenContent>
-    </Screen>
+      <ContractCard contract={contract} />
+      <RowGroup>
+        <FactRow label={t('contracts.term')} value={`${formatDate(startAt)} – ${formatDate(endAt)}`} />
+        <FactRow label={t('contracts.fields.monthlyMinutes')} value={formatNumber(monthlyMinutes)} />
+        {notes && <FactRow label={t('contracts.fields.notes')} value={notes} />}
+        {fileUrl && <FileRow url={fileUrl} title={t('contracts.fields.fileUrl')} />}
+      </RowGroup>
+      <MonthlyMinutes contract={contract} />
+    </DetailLayout>
   );
 }
 

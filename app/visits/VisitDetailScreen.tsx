@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { RecordHistory } from '@/components/RecordHistory';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { RecordLoader } from '@/components/screen/RecordLoader';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
-import { SyncNotice } from '@/components/SyncNotice';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -28,45 +23,34 @@ function VisitDetail({ visit }: { visit: Visit }): ReactElement {
   const firm = useRecord('firm', visit.firmId).data;
   const contract = useRecord('contract', visit.contractId).data;
   const canEdit = useCanEdit(`${module}Visit:write`, visit);
-  const deleteAction = useDeleteAction(buildVisitDeletion(visit));
   const coordinates = formatCoordinates(visit);
 
   return (
-    <Screen
+    <DetailLayout
       title={t('visits.detailTitle')}
-      actions={[canEdit && deleteAction]}
-      footer={
-        canEdit && (
-          <Button
-            label={t('visits.edit')}
-            icon="create-outline"
-            variant="secondary"
-            onPress={() => navigation.navigate('VisitForm', { id })}
-          />
-        )
-      }
+      type="visit"
+      record={visit}
+      canEdit={canEdit}
+      onEdit={() => navigation.navigate('VisitForm', { id })}
+      deletion={buildVisitDeletion(visit)}
     >
-      <ScreenContent>
-        <SyncNotice state={visit.syncState} />
-        <VisitCard visit={visit} />
-        <RowGroup>
-          <ListRow
-            icon="briefcase-outline"
-            title={visit.firmId ? (firm?.name ?? '') : t('visits.inHouse')}
-            subtitle={contract && t('visits.underContract', { kind: formatContractKind(contract.kind) })}
-            onPress={contract ? () => navigation.navigate('ContractDetail', { id: contract.id }) : undefined}
-          />
-          {coordinates && <ListRow icon="location-outline" title={t('common.location.title')} subtitle={coordinates} />}
-        </RowGroup>
-        {recommendations.length > 0 && <SectionHeader title={t('visits.fields.recommendations')} />}
-        {recommendations.map((recommendation) => (
-          <RecommendationCard key={recommendation.id} visit={visit} recommendation={recommendation} />
-        ))}
-        {photoUrls.length > 0 && <SectionHeader title={t('common.photos.title')} />}
-        <PhotoGrid urls={photoUrls} size={104} />
-        <RecordHistory type="visit" id={id} />
-      </ScreenContent>
-    </Screen>
+      <VisitCard visit={visit} />
+      <RowGroup>
+        <ListRow
+          icon="briefcase-outline"
+          title={visit.firmId ? (firm?.name ?? '') : t('visits.inHouse')}
+          subtitle={contract && t('visits.underContract', { kind: formatContractKind(contract.kind) })}
+          onPress={contract ? () => navigation.navigate('ContractDetail', { id: contract.id }) : undefined}
+        />
+        {coordinates && <ListRow icon="location-outline" title={t('common.location.title')} subtitle={coordinates} />}
+      </RowGroup>
+      {recommendations.length > 0 && <SectionHeader title={t('visits.fields.recommendations')} />}
+      {recommendations.map((recommendation) => (
+        <RecommendationCard key={recommendation.id} visit={visit} recommendation={recommendation} />
+      ))}
+      {photoUrls.length > 0 && <SectionHeader title={t('common.photos.title')} />}
+      <PhotoGrid urls={photoUrls} size={104} />
+    </DetailLayout>
   );
 }
 

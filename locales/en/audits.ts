@@ -29,7 +29,6 @@ export const audits = {
   entryHint: 'Checklist or quick result',
   start: 'Start audit',
   repeat: 'Audit again',
-  edit: 'Edit audit',
   save: 'Save audit',
   finish: 'Finish audit',
   search: 'Search audits',

@@ -107,6 +107,8 @@ export const trainings = {
   noExpiry: 'No expiry',
   expiredNotice: 'This training has expired, and not everyone has been retrained.',
   planRenewal: 'Plan renewal',
+  certifiedDeleteMessage:
+    '“{{name}}” is deleted with its attendance, and its certificates are removed from the personnel files. This cannot be undone.',
   certifiedEditNotice:
     'If you change something that the certificates show, their PDFs must be created again. Their numbers stay.',
   sheet: {

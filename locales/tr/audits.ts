@@ -31,7 +31,6 @@ export const audits: typeof english = {
   entryHint: 'Kontrol listesi veya hızlı sonuç',
   start: 'Denetim başlat',
   repeat: 'Yeniden denetle',
-  edit: 'Denetimi düzenle',
   save: 'Denetimi kaydet',
   finish: 'Denetimi bitir',
   search: 'Denetimlerde ara',

@@ -109,6 +109,8 @@ export const trainings: typeof english = {
   noExpiry: 'Süresiz',
   expiredNotice: 'Bu eğitimin süresi doldu ve yenilemeyen çalışanlar var.',
   planRenewal: 'Planla',
+  certifiedDeleteMessage:
+    '“{{name}}” yoklamasıyla birlikte silinir ve belgeleri özlük dosyalarından kaldırılır. Bu işlem geri alınamaz.',
   certifiedEditNotice:
     'Belgelerde yazan bir bilgiyi değiştirirseniz PDF’lerin yeniden oluşturulması gerekir. Belge numaraları değişmez.',
   sheet: {

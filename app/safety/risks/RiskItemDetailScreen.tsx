@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { LinkedActions } from '@/components/LinkedActions';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
-import { RecordHistory } from '@/components/RecordHistory';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
 import { SyncBadge } from '@/components/SyncBadge';
-import { SyncNotice } from '@/components/SyncNotice';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
@@ -53,54 +48,49 @@ function RiskItemDetail({ item, analysis }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const canEdit = useCanEdit('risk:write', analysis) && analysis.status === 'draft';
-  const deleteAction = useDeleteAction(buildRiskItemDeletion(item));
   const { id, controls, photoUrls, syncState } = item;
-  const editItem = (): void => navigation.navigate('RiskItemForm', { id });
 
   return (
-    <Screen
+    <DetailLayout
       title={t('risks.itemFields.hazard')}
       subtitle={analysis.name}
-      actions={[canEdit && deleteAction]}
-      footer={
-        canEdit && <Button label={t('risks.items.edit')} icon="create-outline" variant="secondary" onPress={editItem} />
-      }
+      type="riskItem"
+      record={item}
+      canEdit={canEdit}
+      onEdit={() => navigation.navigate('RiskItemForm', { id })}
+      deletion={buildRiskItemDeletion(item)}
     >
-      <ScreenContent>
-        <SyncNotice state={syncState} />
-        <Card>
-          {syncState !== 'synced' && (
-            <Row>
-              <SyncBadge state={syncState} />
-            </Row>
-          )}
-          <Typography selectable variant="subheading">
-            {item.hazard}
+      <Card>
+        {syncState !== 'synced' && (
+          <Row>
+            <SyncBadge state={syncState} />
+          </Row>
+        )}
+        <Typography selectable variant="subheading">
+          {item.hazard}
+        </Typography>
+        {controls ? (
+          <Typography selectable tone="neutral">
+            {t('risks.items.controlsLine', { controls })}
           </Typography>
-          {controls ? (
-            <Typography selectable tone="neutral">
-              {t('risks.items.controlsLine', { controls })}
-            </Typography>
-          ) : null}
-          {photoUrls.length > 0 && <PhotoGrid urls={photoUrls} />}
-        </Card>
-        <RatingCard item={item} analysis={analysis} stage="initial" />
-        <RatingCard item={item} analysis={analysis} stage="residual" />
-        <LinkedActions source={getItemSource(id, analysis.unitId)} sourceIds={item.revisionIds} />
-        <RowGroup>
-          <ListRow
-            icon="analytics-outline"
-            title={analysis.name}
-            subtitle={joinParts(
-              t('risks.revision', { number: analysis.revision }),
-              t(`risks.statuses.${getDisplayStatus(analysis)}`),
-            )}
-            onPress={() => navigation.push('RiskAnalysisDetail', { id: analysis.id })}
-          />
-        </RowGroup>
-        <RecordHistory type="riskItem" id={id} />
-      </ScreenContent>
-    </Screen>
+        ) : null}
+        {photoUrls.length > 0 && <PhotoGrid urls={photoUrls} />}
+      </Card>
+      <RatingCard item={item} analysis={analysis} stage="initial" />
+      <RatingCard item={item} analysis={analysis} stage="residual" />
+      <LinkedActions source={getItemSource(id, analysis.unitId)} sourceIds={item.revisionIds} />
+      <RowGroup>
+        <ListRow
+          icon="analytics-outline"
+          title={analysis.name}
+          subtitle={joinParts(
+            t('risks.revision', { number: analysis.revision }),
+            t(`risks.statuses.${getDisplayStatus(analysis)}`),
+          )}
+          onPress={() => navigation.push('RiskAnalysisDetail', { id: analysis.id })}
+        />
+      </RowGroup>
+    </DetailLayout>
   );
 }
 

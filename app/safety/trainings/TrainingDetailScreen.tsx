@@ -88,6 +88,7 @@ function TrainingDetail({ training, counts }: Props): ReactElement {
       canEdit={canEdit && !batch.isRunning}
       onEdit={() => navigation.navigate('TrainingForm', { id })}
       deletion={buildTrainingDeletion(training)}
+      deletionMessage={counts.numbered > 0 && t('trainings.certifiedDeleteMessage', { name: training.topic })}
       footer={canWrite && renderNextStep()}
     >
       <TrainingCard training={training} />
