@@ -14,6 +14,13 @@ export function addToDate(date: string, amount: number, unit: 'day' | 'month' | 
   return dayjs(date).add(amount, unit).format('YYYY-MM-DD');
 }
 
+/** A `dueDate` a whole number of months after `oldStartDate` keeps that interval. Any other is returned unchanged. */
+export function moveDueDate(dueDate: string, oldStartDate: string, newStartDate: string): string {
+  const monthCount = Math.round(dayjs(dueDate).diff(oldStartDate, 'month', true));
+  const isInterval = addToDate(oldStartDate, monthCount, 'month') === dueDate;
+  return isInterval ? addToDate(newStartDate, monthCount, 'month') : dueDate;
+}
+
 /** Calendar days from today to a date or instant; negative in the past. */
 export function countDaysUntil(dateOrInstant: string): number {
   return dayjs(dateOrInstant).startOf('day').diff(dayjs().startOf('day'), 'day');

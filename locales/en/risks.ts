@@ -56,7 +56,6 @@ export const risks = {
   titleHint: 'Optional. A process or area, if the unit has several analyses.',
   teamHint: 'Employer, specialist, physician, employee representative and others who took part.',
   reviewHint: 'This hazard class calls for a renewal at least every {{count}} years.',
-  reviewBeforeDate: 'Choose a day after the date of the analysis.',
   methodHints: { matrix: 'Likelihood × severity', fineKinney: 'Likelihood × frequency × severity' },
   tabs: { hazards: 'Hazards', details: 'Details' },
   heatMap: {

@@ -58,7 +58,6 @@ export const risks: typeof english = {
   titleHint: 'İsteğe bağlı. Birimin birden çok analizi varsa süreç ya da alan adı.',
   teamHint: 'İşveren, İSG uzmanı, işyeri hekimi, çalışan temsilcisi ve diğer katılanlar.',
   reviewHint: 'Bu tehlike sınıfında en geç {{count}} yılda bir yenilenir.',
-  reviewBeforeDate: 'Analiz tarihinden sonraki bir günü seçin.',
   methodHints: { matrix: 'Olasılık × şiddet', fineKinney: 'Olasılık × frekans × şiddet' },
   tabs: { hazards: 'Tehlikeler', details: 'Ayrıntılar' },
   heatMap: {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DatePickerField } from '@/components/form/DatePickerField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { type Coordinates, LocationField } from '@/components/form/LocationField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { UnitField } from '@/components/form/UnitField';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { AuditForm } from './auditForm';
@@ -27,7 +27,7 @@ export function SiteFields({ form, shouldLocateOnOpen }: AuditFormProps): ReactE
     <>
       <FieldRow>
         <UnitField control={control} name="unitId" />
-        <DatePickerField control={control} name="date" isPastOnly label={t('audits.fields.date')} />
+        <StartDateField control={control} name="date" dueName="nextDueAt" label={t('audits.fields.date')} />
       </FieldRow>
       <LocationField
         hasCoordinates={hasCoordinates}

@@ -6,6 +6,7 @@ import { FileField } from '@/components/form/FileField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoreDetails } from '@/components/form/MoreDetails';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -16,8 +17,8 @@ import { ANALYSIS_KINDS, buildWorkplaceAnalysisSave, type WorkplaceAnalysis } fr
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { addToDate, getToday } from '@/utils/dates';
-import { calculateIntervalMonths, findDateOrderError } from '../shared/dueDates';
+import { getToday } from '@/utils/dates';
+import { calculateNextDueDate, findDateOrderError } from '../shared/dueDates';
 
 const RESULTS = ['awaited', 'compliant', 'nonCompliant'] as const;
 
@@ -31,7 +32,6 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const defaultUnitId = useDefaultUnitId();
-  const intervalMonths = calculateIntervalMonths(previous?.sampledAt, previous?.nextDueAt);
   const form = useRecordForm<Required<Schemas['WorkplaceAnalysisFields']>>({
     target,
     schemaName: 'WorkplaceAnalysisFields',
@@ -42,7 +42,7 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
       unitId: previous?.unitId ?? defaultUnitId,
       result: 'awaited',
       sampledAt: getToday(),
-      nextDueAt: addToDate(getToday(), intervalMonths, 'month'),
+      nextDueAt: calculateNextDueDate(previous?.sampledAt, previous?.nextDueAt),
       findings: null,
       reportUrl: null,
     },
@@ -72,13 +72,7 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
         options={RESULTS.map((value) => ({ value, label: t(`analyses.results.${value}`) }))}
       />
       <FieldRow>
-        <DatePickerField
-          control={control}
-          name="sampledAt"
-          isPastOnly
-          label={t('analyses.fields.sampledAt')}
-          onSelect={(date) => form.setValue('nextDueAt', addToDate(date, intervalMonths, 'month'))}
-        />
+        <StartDateField control={control} name="sampledAt" dueName="nextDueAt" label={t('analyses.fields.sampledAt')} />
         <DatePickerField control={control} name="nextDueAt" isClearable label={t('analyses.fields.nextDueAt')} />
       </FieldRow>
       <FileField control={control} name="reportUrl" label={t('analyses.fields.reportUrl')} />

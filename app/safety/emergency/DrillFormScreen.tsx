@@ -6,12 +6,12 @@ import { FileField } from '@/components/form/FileField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useOperation } from '@/hooks/useOperation';
-import { useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -33,7 +33,6 @@ interface Props {
 function DrillForm({ title, target, defaults }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
-  const createReplica = useReplicaFactory();
   const form = useRecordForm<Values>({
     target,
     schemaName: 'DrillFields',
@@ -42,9 +41,6 @@ function DrillForm({ title, target, defaults }: Props): ReactElement {
     onSubmit: (fields) => queueWrite(buildDrillSave(target, fields)),
   });
   const { control } = form;
-  const dueDatePrefill = useOperation(async (heldAt: string) =>
-    form.setValue('nextDueAt', await findNextDrillDate(createReplica(), heldAt)),
-  );
 
   return (
     <FormScreen form={form} title={title}>
@@ -59,12 +55,11 @@ function DrillForm({ title, target, defaults }: Props): ReactElement {
       </FieldRow>
       <TextField control={control} name="scenario" label={t('emergency.drill.fields.scenario')} />
       <FieldRow>
-        <DatePickerField
+        <StartDateField
           control={control}
           name="heldAt"
-          isPastOnly
+          dueName="nextDueAt"
           label={t('emergency.drill.fields.heldAt')}
-          onSelect={dueDatePrefill.run}
         />
         <DatePickerField control={control} name="nextDueAt" isClearable label={t('emergency.drill.fields.nextDueAt')} />
       </FieldRow>

@@ -4,6 +4,7 @@ import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FileField } from '@/components/form/FileField';
 import { FormScreen } from '@/components/form/FormScreen';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
@@ -40,8 +41,8 @@ function PlanForm({ title, target, defaults }: Props): ReactElement {
     onSubmit: (fields) => queueWrite(buildEmergencyPlanSave(target, fields)),
   });
   const { control } = form;
-  const renewalPrefill = useOperation<unknown>(async () => {
-    const renewAt = await findRenewalDate(createReplica(), form.getValues('unitId'), form.getValues('preparedAt'));
+  const renewalPrefill = useOperation(async (unitId: string | null) => {
+    const renewAt = await findRenewalDate(createReplica(), unitId, form.getValues('preparedAt'));
     if (renewAt) form.setValue('renewAt', renewAt);
   });
 
@@ -50,12 +51,11 @@ function PlanForm({ title, target, defaults }: Props): ReactElement {
       <TextField control={control} name="title" label={t('emergency.plan.fields.title')} />
       <UnitField control={control} name="unitId" onSelect={renewalPrefill.run} />
       <FieldRow>
-        <DatePickerField
+        <StartDateField
           control={control}
           name="preparedAt"
-          isPastOnly
+          dueName="renewAt"
           label={t('emergency.plan.fields.preparedAt')}
-          onSelect={renewalPrefill.run}
         />
         <DatePickerField control={control} name="renewAt" label={t('emergency.plan.fields.renewAt')} />
       </FieldRow>

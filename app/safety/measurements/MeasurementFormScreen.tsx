@@ -9,6 +9,7 @@ import { MoreDetails } from '@/components/form/MoreDetails';
 import { NumberField } from '@/components/form/NumberField';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { Card } from '@/components/ui/Card';
@@ -30,8 +31,8 @@ import {
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { addToDate, getToday } from '@/utils/dates';
-import { calculateIntervalMonths, findDateOrderError } from '../shared/dueDates';
+import { getToday } from '@/utils/dates';
+import { calculateNextDueDate, findDateOrderError } from '../shared/dueDates';
 import { LimitBadge, LimitGauge } from './LimitGauge';
 
 const NEW_KIND_OPTION = '(new)';
@@ -65,7 +66,6 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
   const defaultUnitId = useDefaultUnitId();
   const newestByKind = useReplicaQuery(listNewestByKind).data ?? [];
   const kinds = new Set([...MEASUREMENT_KINDS, ...newestByKind.map(({ kind }) => kind)]);
-  const intervalMonths = calculateIntervalMonths(previous?.measuredAt, previous?.nextDueAt);
   const form = useRecordForm<Values>({
     target,
     schemaName: 'MeasurementFields',
@@ -77,7 +77,7 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
       limitType: previous?.limitType ?? 'maximum',
       unitId: previous?.unitId ?? defaultUnitId,
       measuredAt: getToday(),
-      nextDueAt: addToDate(getToday(), intervalMonths, 'month'),
+      nextDueAt: calculateNextDueDate(previous?.measuredAt, previous?.nextDueAt),
       notes: null,
       reportUrl: null,
     },
@@ -142,12 +142,11 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
       </FieldRow>
       <LimitPreview control={control} />
       <FieldRow>
-        <DatePickerField
+        <StartDateField
           control={control}
           name="measuredAt"
-          isPastOnly
+          dueName="nextDueAt"
           label={t('measurements.fields.measuredAt')}
-          onSelect={(date) => form.setValue('nextDueAt', addToDate(date, intervalMonths, 'month'))}
         />
         <DatePickerField control={control} name="nextDueAt" label={t('measurements.fields.nextDueAt')} />
       </FieldRow>

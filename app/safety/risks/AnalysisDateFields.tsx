@@ -6,9 +6,9 @@ import { FieldRow } from '@/components/form/FieldRow';
 import type { FieldMessages } from '@/hooks/form/schemaResolver';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { translateKey } from '@/locales/i18n';
 import { calculateAnalysisDates, findReviewYears } from '@/models/riskAnalyses';
 import type { Schemas } from '@/types/api';
+import { findDateOrderError } from '../shared/dueDates';
 
 interface Props {
   unitIds: (string | null)[];
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function validateAnalysisDates({ date, nextReviewAt }: Schemas['RiskAnalysisDates']): FieldMessages {
-  return { nextReviewAt: nextReviewAt < date && translateKey('risks.reviewBeforeDate') };
+  return { nextReviewAt: findDateOrderError(date, nextReviewAt) };
 }
 
 /** The RiskAnalysisDates fields of the enclosing FormProvider. */

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { translateKey } from '@/locales/i18n';
+import { addToDate, getToday } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
 
 const DEFAULT_INTERVAL_MONTHS = 12;
@@ -10,8 +11,14 @@ export function findDateOrderError(startDate: string, dueDate: string | null): s
   return translateKey('measurements.dueBeforeStart', { date: formatDate(startDate) });
 }
 
-/** The whole months between a previous record's date and its due date, which the next record repeats. */
-export function calculateIntervalMonths(startDate: string | undefined, dueDate: string | null | undefined): number {
-  if (!startDate || !dueDate) return DEFAULT_INTERVAL_MONTHS;
-  return Math.max(1, Math.round(dayjs(dueDate).diff(startDate, 'month', true)));
+/** The due date of a record made today. It repeats the previous record's interval, in whole months. */
+export function calculateNextDueDate(
+  previousDate: string | undefined,
+  previousDueDate: string | null | undefined,
+): string {
+  const monthCount =
+    previousDate && previousDueDate
+      ? Math.max(1, Math.round(dayjs(previousDueDate).diff(previousDate, 'month', true)))
+      : DEFAULT_INTERVAL_MONTHS;
+  return addToDate(getToday(), monthCount, 'month');
 }
