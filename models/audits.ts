@@ -6,6 +6,7 @@ import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { getToday } from '@/utils/dates';
 import { type ActionSource, buildActionOverlay, listSourceActions } from './actions';
 import { calculateAuditScore, countAnswers } from './auditAnswers';
+import { matchesSearch } from './recordSearch';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Audit = LocalRecord<'audit'>;
@@ -37,8 +38,8 @@ function getViewConditions(): Record<AuditFilter['view'], Sql> {
 }
 
 export function listAudits(replica: Replica, { module, view, search }: AuditFilter, page: Page): Promise<Audit[]> {
-  const where = sql`body ->> 'module' = ${module} AND ${getViewConditions()[view]}`;
-  return replica.listRecords('audit', { where, search, orderBy: NEWEST_FIRST, page });
+  const where = sql`${matchesSearch(replica, search)} AND body ->> 'module' = ${module} AND ${getViewConditions()[view]}`;
+  return replica.listRecords('audit', { where, orderBy: NEWEST_FIRST, page });
 }
 
 export function countAuditsByView(

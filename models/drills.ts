@@ -3,8 +3,9 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate } from '@/utils/dates';
+import { matchesSearch } from './recordSearch';
 import { findRegulations } from './regulations';
-import { getSeriesOrder, matchesSearch, type Series } from './safetyLists';
+import { getSeriesOrder, type Series } from './series';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Drill = LocalRecord<'drill'>;

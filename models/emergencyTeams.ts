@@ -4,8 +4,8 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { countPeople, listPeopleByIds, type Person } from './people';
+import { matchesSearch } from './recordSearch';
 import { findHazardClassRules } from './regulations';
-import { matchesSearch } from './safetyLists';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type EmergencyTeam = LocalRecord<'emergencyTeam'>;

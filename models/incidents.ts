@@ -3,6 +3,7 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { getToday } from '@/utils/dates';
+import { matchesSearch } from './recordSearch';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Incident = LocalRecord<'incident'>;
@@ -17,14 +18,15 @@ const INCIDENTS: Collection<'incident'> = { type: 'incident', path: '/incidents'
 const NEWEST_FIRST = sql`body ->> 'occurredAt' DESC`;
 
 const VIEW_CONDITIONS = {
-  all: undefined,
+  all: sql`true`,
   unclosed: sql`body ->> 'status' IN ('open', 'investigated')`,
   nearMiss: sql`body ->> 'type' = 'nearMiss'`,
   accident: sql`body ->> 'type' = 'accident'`,
 };
 
 export function listIncidents(replica: Replica, { view, search }: IncidentFilter, page: Page): Promise<Incident[]> {
-  return replica.listRecords('incident', { where: VIEW_CONDITIONS[view], search, orderBy: NEWEST_FIRST, page });
+  const where = sql`${matchesSearch(replica, search)} AND ${VIEW_CONDITIONS[view]}`;
+  return replica.listRecords('incident', { where, orderBy: NEWEST_FIRST, page });
 }
 
 export function listUnreportedAccidents(replica: Replica, limit: number): Promise<Incident[]> {

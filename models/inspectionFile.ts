@@ -4,7 +4,7 @@ import type { LocalRecord } from '@/types/api';
 import { addToDate, getStartInstant, getToday } from '@/utils/dates';
 import { MEASUREMENT_SERIES } from './measurements';
 import { isEmployed } from './people';
-import { isNewestInSeries } from './safetyLists';
+import { isNewestInSeries } from './series';
 import { listSubtreeIds } from './units';
 
 export const INSPECTED_TYPES = [

@@ -5,7 +5,8 @@ import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { formatNumber } from '@/utils/format';
 import { findDashboard } from './dashboard';
-import { getSeriesOrder, isNewestInSeries, matchesSearch, type Series } from './safetyLists';
+import { matchesSearch } from './recordSearch';
+import { getSeriesOrder, isNewestInSeries, type Series } from './series';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export const MEASUREMENT_KINDS = ['noise', 'dust', 'lighting', 'temperature', 'vibration', 'gas'] as const;

@@ -5,7 +5,7 @@ import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { splitSearchTerms } from '@/utils/text';
 import { isEmployed, type Person } from './people';
-import { matchesSearch } from './safetyLists';
+import { matchesSearch } from './recordSearch';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Responsibility = LocalRecord<'responsibility'>;

@@ -1,11 +1,12 @@
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import { translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { OnlineRequest } from '@/services/sync/writes';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate } from '@/utils/dates';
-import { foldText } from '@/utils/text';
+import { splitSearchTerms } from '@/utils/text';
+import { matchesSearch } from './recordSearch';
 import { findHazardClassRules } from './regulations';
 import { findRiskScale, type RiskScale } from './riskScales';
 import { listQueueEntries } from './syncQueue';
@@ -47,14 +48,13 @@ const VIEW_CONDITIONS: Record<RiskAnalysisView, Sql> = {
   superseded: sql`body ->> 'isSuperseded'`,
 };
 
-/** SQL condition: the analysis's title, unit or one of its hazards holds `search`. */
-function matchesSearch(replica: Replica, search: string): Sql {
-  const term = foldText(search.trim());
-  if (!term) return sql`true`;
-  const hasTerm = sql`instr(search_text, ${term}) > 0`;
-  return sql`(${hasTerm}
-    OR body ->> 'unitId' IN (SELECT id FROM ${replica.selectRecords('unit')} WHERE ${hasTerm})
-    OR id IN (SELECT body ->> 'analysisId' FROM ${replica.selectRecords('riskItem')} WHERE ${hasTerm}))`;
+/** SQL condition: every term of `search` occurs in the analysis's text, its unit's name or one of its hazards. */
+function matchesAnalysisSearch(replica: Replica, search: string): Sql {
+  const conditions = splitSearchTerms(search).map(
+    (term) => sql`(${matchesSearch(replica, term)} OR id IN (
+      SELECT body ->> 'analysisId' FROM ${replica.selectRecords('riskItem')} WHERE instr(search_text, ${term}) > 0))`,
+  );
+  return join([sql`true`, ...conditions], ' AND ');
 }
 
 /** Highest level first. */
@@ -70,7 +70,7 @@ export async function listRiskAnalyses(
   { view, search }: { view: RiskAnalysisView; search: string },
   page: Page,
 ): Promise<RiskAnalysisSummary[]> {
-  const where = sql`${VIEW_CONDITIONS[view]} AND ${matchesSearch(replica, search)}`;
+  const where = sql`${VIEW_CONDITIONS[view]} AND ${matchesAnalysisSearch(replica, search)}`;
   const orderBy = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC, id`;
   const analyses = await replica.listRecords('riskAnalysis', { where, orderBy, page });
   const levelCounts = await listLevelCounts(

@@ -5,6 +5,7 @@ import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate, toCalendarDate } from '@/utils/dates';
 import { findDashboard } from './dashboard';
+import { matchesSearch } from './recordSearch';
 import { findHazardClassRules } from './regulations';
 import { listTrainingTopics, type TrainingTopic } from './trainingTopics';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
@@ -50,7 +51,8 @@ export async function listTrainings(
 ): Promise<Training[]> {
   const orderBy = sql`
     iif(body ->> 'status' = 'planned', body ->> 'plannedAt', NULL) NULLS LAST, body ->> 'plannedAt' DESC, id`;
-  return replica.listRecords('training', { where: (await getViewConditions(replica))[view], search, orderBy, page });
+  const where = sql`${matchesSearch(replica, search)} AND ${(await getViewConditions(replica))[view]}`;
+  return replica.listRecords('training', { where, orderBy, page });
 }
 
 export async function countTrainings(replica: Replica): Promise<Record<TrainingView, number>> {

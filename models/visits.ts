@@ -1,17 +1,21 @@
-import sql, { join, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { formatDate } from '@/utils/format';
 import { type ActionSource, buildActionOverlay } from './actions';
+import { matchesSearch } from './recordSearch';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Visit = LocalRecord<'visit'>;
 
-export interface VisitFilter {
+interface VisitScope {
   module: ServiceModule;
   contractId?: string;
+}
+
+export interface VisitFilter extends VisitScope {
   view: 'all' | 'mine' | 'withRecommendations';
   search: string;
 }
@@ -19,34 +23,26 @@ export interface VisitFilter {
 const VISITS: Collection<'visit'> = { type: 'visit', path: '/visits' };
 const NEWEST_FIRST = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC`;
 
-function matchesFilter({ userId }: Replica, { module, contractId, view }: Omit<VisitFilter, 'search'>): Sql {
-  const conditions = [sql`body ->> 'module' = ${module}`];
-  if (contractId) conditions.push(sql`body ->> 'contractId' = ${contractId}`);
-  if (view === 'mine') conditions.push(sql`${userId} IN (body ->> 'visitorUserId', body ->> 'createdBy')`);
-  if (view === 'withRecommendations') conditions.push(sql`json_array_length(body, '$.recommendations') > 0`);
-  return join(conditions, ' AND ');
-}
-
-export function listVisits(replica: Replica, filter: VisitFilter, page: Page): Promise<Visit[]> {
-  return replica.listRecords('visit', {
-    where: matchesFilter(replica, filter),
-    search: filter.search,
-    orderBy: NEWEST_FIRST,
-    page,
-  });
-}
-
-export async function countVisitsByView(
-  replica: Replica,
-  scope: Pick<VisitFilter, 'module' | 'contractId'>,
-): Promise<Record<VisitFilter['view'], number>> {
-  const countView = (view: VisitFilter['view']): Promise<number> =>
-    replica.countRecords('visit', { where: matchesFilter(replica, { ...scope, view }) });
+function getViewConditions(userId: string): Record<VisitFilter['view'], Sql> {
   return {
-    all: await countView('all'),
-    mine: await countView('mine'),
-    withRecommendations: await countView('withRecommendations'),
+    all: sql`true`,
+    mine: sql`${userId} IN (body ->> 'visitorUserId', body ->> 'createdBy')`,
+    withRecommendations: sql`json_array_length(body, '$.recommendations') > 0`,
   };
+}
+
+function getScopeCondition({ module, contractId }: VisitScope): Sql {
+  return sql`body ->> 'module' = ${module} AND ${contractId ? sql`body ->> 'contractId' = ${contractId}` : sql`true`}`;
+}
+
+export function listVisits(replica: Replica, { view, search, ...scope }: VisitFilter, page: Page): Promise<Visit[]> {
+  const where = sql`
+    ${matchesSearch(replica, search)} AND ${getScopeCondition(scope)} AND ${getViewConditions(replica.userId)[view]}`;
+  return replica.listRecords('visit', { where, orderBy: NEWEST_FIRST, page });
+}
+
+export function countVisitsByView(replica: Replica, scope: VisitScope): Promise<Record<VisitFilter['view'], number>> {
+  return replica.countByCondition('visit', getViewConditions(replica.userId), getScopeCondition(scope));
 }
 
 function getVisitActionSource({ id, module, unitId }: Visit): ActionSource {

@@ -4,7 +4,8 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { getToday } from '@/utils/dates';
-import { getSeriesOrder, isNewestInSeries, matchesSearch, type Series } from './safetyLists';
+import { matchesSearch } from './recordSearch';
+import { getSeriesOrder, isNewestInSeries, type Series } from './series';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export const ANALYSIS_KINDS = ['water', 'surface', 'air', 'other'] as const;

@@ -83,7 +83,7 @@ export const trainings = {
   plan: 'Plan a training',
   recordPast: 'Record a past training',
   edit: 'Edit training',
-  search: 'Search by topic or trainer',
+  search: 'Search topic, trainer or unit',
   emptyTitle: 'No trainings yet',
   emptyMessage: 'Plan a training, take attendance and issue certificates, or record the ones already held.',
   views: { all: 'All', ...statuses, expired: 'Expired' },

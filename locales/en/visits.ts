@@ -17,7 +17,7 @@ export const visits = {
   add: 'Record visit',
   edit: 'Edit visit',
   save: 'Save visit',
-  search: 'Search visit notes',
+  search: 'Search notes or unit',
   emptyTitle: 'No visits yet',
   emptyMessage: 'Record each site visit with its minutes, findings and recommendations.',
   inHouse: 'In-house staff',

@@ -85,7 +85,7 @@ export const trainings: typeof english = {
   plan: 'Eğitim planla',
   recordPast: 'Geçmiş eğitimi kaydet',
   edit: 'Eğitimi düzenle',
-  search: 'Konu veya eğitici ara',
+  search: 'Konu, eğitici veya birim ara',
   emptyTitle: 'Henüz eğitim yok',
   emptyMessage: 'Eğitim planlayın, yoklama alın ve belge düzenleyin ya da yapılmış eğitimleri kaydedin.',
   views: { all: 'Tümü', ...statuses, expired: 'Süresi doldu' },

@@ -19,7 +19,7 @@ export const visits: typeof english = {
   add: 'Ziyaret ekle',
   edit: 'Ziyareti düzenle',
   save: 'Ziyareti kaydet',
-  search: 'Tespitlerde ara',
+  search: 'Tespit veya birim ara',
   emptyTitle: 'Henüz ziyaret yok',
   emptyMessage: 'Her saha ziyaretini süresi, tespitleri ve önerileriyle kaydedin.',
   inHouse: 'İşletme personeli',

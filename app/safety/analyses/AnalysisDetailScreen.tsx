@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { listSeries } from '@/models/safetyLists';
+import { listSeries } from '@/models/series';
 import { ANALYSIS_SERIES, buildWorkplaceAnalysisDeletion, type WorkplaceAnalysis } from '@/models/workplaceAnalyses';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/format';

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { formatReading, isBreach, type Measurement, MEASUREMENT_SERIES } from '@/models/measurements';
-import { listSeries } from '@/models/safetyLists';
+import { listSeries } from '@/models/series';
 import { formatDate } from '@/utils/format';
 import { LimitBadge } from './LimitGauge';
 

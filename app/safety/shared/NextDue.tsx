@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Typography } from '@/components/ui/Typography';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { listNewestIds, type Series } from '@/models/safetyLists';
+import { listNewestIds, type Series } from '@/models/series';
 import type { RecordTypeName } from '@/types/api';
 
 const WARNING_DAYS = 30;

@@ -1,7 +1,6 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { isOneOf, type Replica } from '@/services/database/replica';
+import type { Replica } from '@/services/database/replica';
 import type { ApiRecord, LocalRecord, RecordTypeName } from '@/types/api';
-import { foldText, splitSearchTerms } from '@/utils/text';
 
 const MAX_SERIES_LENGTH = 24;
 
@@ -52,20 +51,4 @@ export async function listSeries<Type extends RecordTypeName>(
     orderBy: getSeriesOrder(series),
     page: { limit: MAX_SERIES_LENGTH, offset: 0 },
   });
-}
-
-/** SQL condition: every term of `search` occurs in the record's text, its unit's name or its kind's label. */
-export function matchesSearch<Kind extends string>(
-  replica: Replica,
-  search: string,
-  kinds: readonly Kind[],
-  getKindLabel: (kind: Kind) => string,
-): Sql {
-  const terms = splitSearchTerms(search);
-  const conditions = terms.map((term) => {
-    const matchingKinds = kinds.filter((kind) => foldText(getKindLabel(kind)).includes(term));
-    return sql`(instr(search_text, ${term}) > 0 OR ${isOneOf(sql`body ->> 'kind'`, matchingKinds)}
-      OR body ->> 'unitId' IN (SELECT id FROM ${replica.selectRecords('unit')} WHERE instr(search_text, ${term}) > 0))`;
-  });
-  return join([sql`true`, ...conditions], ' AND ');
 }
