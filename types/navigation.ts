@@ -12,6 +12,6 @@ export type RouteName = keyof RouteParameters;
 export type RouteList = Pick<RouteParameters, RouteName>;
 export type Navigation = Pick<
   NativeStackNavigationProp<RouteList>,
-  'navigate' | 'push' | 'replace' | 'goBack' | 'dispatch'
+  'navigate' | 'push' | 'replace' | 'popTo' | 'goBack' | 'dispatch'
 >;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteList, Name>;

@@ -68,7 +68,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
   const renewAction: SheetAction = {
     label: t('contracts.renew'),
     icon: 'refresh',
-    onPress: () => navigation.navigate('ContractForm', { initialValues }),
+    onPress: () => navigation.navigate('ContractForm', { initialValues, isRenewal: true }),
   };
 
   function renderNextStep(): ReactElement | null {

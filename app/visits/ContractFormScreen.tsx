@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { DatePickerField } from '@/components/form/DatePickerField';
 import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -11,6 +12,8 @@ import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { Banner } from '@/components/ui/Banner';
+import { Row } from '@/components/ui/Row';
+import { TextButton } from '@/components/ui/TextButton';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -30,13 +33,14 @@ interface Props {
   title: string;
   target: EditTarget<'contract'>;
   initialValues: Partial<Schemas['ContractFields']>;
+  isRenewal: boolean;
 }
 
 function calculateDefaultEnd(startAt: string): string {
   return addToDate(addToDate(startAt, 1, 'year'), -1, 'day');
 }
 
-function ContractForm({ title, target, initialValues }: Props): ReactElement {
+function ContractForm({ title, target, initialValues, isRenewal }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
@@ -60,6 +64,7 @@ function ContractForm({ title, target, initialValues }: Props): ReactElement {
       endAt: values.endAt < values.startAt && t('contracts.errors.contract_ends_before_start'),
     }),
     onSubmit: (fields) => queueWrite(buildContractSave(target, fields)),
+    onSaved: isRenewal ? () => navigation.popTo('ContractDetail', { id: target.id }) : undefined,
   });
   const { control } = form;
   const [firmId, kind, unitId] = useWatch({ control, name: ['firmId', 'kind', 'unitId'] });
@@ -95,14 +100,27 @@ function ContractForm({ title, target, initialValues }: Props): ReactElement {
         <DatePickerField control={control} name="startAt" label={t('contracts.fields.startAt')} onSelect={prefillEnd} />
         <DatePickerField control={control} name="endAt" label={t('contracts.fields.endAt')} />
       </FieldRow>
-      <NumberField
-        control={control}
-        name="monthlyMinutes"
-        kind="integer"
-        suffix={t('visits.minuteUnit')}
-        label={t('contracts.fields.monthlyMinutes')}
-        hint={legalMinutes ? t('contracts.legalMinutes', legalMinutes) : undefined}
-      />
+      <View>
+        <NumberField
+          control={control}
+          name="monthlyMinutes"
+          kind="integer"
+          suffix={t('visits.minuteUnit')}
+          label={t('contracts.fields.monthlyMinutes')}
+          hint={legalMinutes ? t('contracts.legalMinutes', legalMinutes) : undefined}
+        />
+        {legalMinutes && (
+          <Row>
+            <TextButton
+              icon="checkmark"
+              label={t('contracts.useLegalMinutes', legalMinutes)}
+              onPress={() =>
+                form.setValue('monthlyMinutes', legalMinutes.minutes, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          </Row>
+        )}
+      </View>
       <MoreDetails control={control} names={['fileUrl', 'notes']} isInitiallyOpen={target.existing !== null}>
         <FileField control={control} name="fileUrl" label={t('contracts.fields.fileUrl')} />
         <TextField control={control} name="notes" kind="multiline" label={t('contracts.fields.notes')} />
@@ -113,11 +131,11 @@ function ContractForm({ title, target, initialValues }: Props): ReactElement {
 
 export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>): ReactElement {
   const t = useTranslate();
-  const { id, initialValues = {} } = route.params;
+  const { id, initialValues = {}, isRenewal = false } = route.params;
   const title = t(id ? 'contracts.edit' : 'contracts.add');
   return (
     <EditTargetLoader type="contract" id={id} title={title}>
-      {(target) => <ContractForm title={title} target={target} initialValues={initialValues} />}
+      {(target) => <ContractForm title={title} target={target} initialValues={initialValues} isRenewal={isRenewal} />}
     </EditTargetLoader>
   );
 }

@@ -24,7 +24,7 @@ declare module '@/types/navigation' {
     };
     ContractList: { module: ServiceModule };
     ContractDetail: { id: string };
-    ContractForm: { id?: string; initialValues?: Partial<Schemas['ContractFields']> };
+    ContractForm: { id?: string; initialValues?: Partial<Schemas['ContractFields']>; isRenewal?: boolean };
   }
 }
 

@@ -44,6 +44,7 @@ export const contracts = {
   shortfall: '{{minutes, number}} min short',
   legalMinutes:
     'With a head count of {{employeeCount, number}}, the hazard class requires {{minutes, number}} minutes.',
+  useLegalMinutes: 'Use {{minutes, number}} min',
   fields,
   errors: {
     contract_ends_before_start: 'The contract cannot end before it starts.',

@@ -45,6 +45,7 @@ export const contracts: typeof english = {
   minutesDelivered: '{{deliveredMinutes, number}} / {{owedMinutes, number}} dk',
   shortfall: '{{minutes, number}} dk eksik',
   legalMinutes: 'Tehlike sınıfına göre {{employeeCount, number}} çalışan için {{minutes, number}} dakika gerekir.',
+  useLegalMinutes: '{{minutes, number}} dk olarak gir',
   fields,
   errors: {
     contract_ends_before_start: 'Bitiş tarihi başlangıçtan önce olamaz.',

@@ -72,7 +72,7 @@ function AuditEditor({ target, params, checklist, refusedActions }: Props): Reac
     validate: validateAudit,
     onSubmit: ({ stepIndex, photoQuestionIndex, actions, ...fields }) =>
       queueWrite(buildAuditSave(target, { ...fields, result: getResult(fields) }, actions)),
-    onSaved: params.id ? undefined : () => navigation.replace('AuditDetail', { id: target.id }),
+    onSaved: params.id ? undefined : () => navigation.popTo('AuditDetail', { id: target.id }),
   });
   const shouldLocateOnOpen = !target.existing && !target.draft;
 

@@ -10,6 +10,7 @@ import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -30,6 +31,7 @@ interface Props {
 
 function AnalysisForm({ title, target, previous }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const defaultUnitId = useDefaultUnitId();
   const form = useRecordForm<Required<Schemas['WorkplaceAnalysisFields']>>({
@@ -48,6 +50,7 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
     },
     validate: ({ sampledAt, nextDueAt }) => ({ nextDueAt: findDateOrderError(sampledAt, nextDueAt) }),
     onSubmit: (fields) => queueWrite(buildWorkplaceAnalysisSave(target, fields)),
+    onSaved: previous && (() => navigation.popTo('WorkplaceAnalysisDetail', { id: target.id })),
   });
   const { control } = form;
 
@@ -76,7 +79,11 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
         <DatePickerField control={control} name="nextDueAt" isClearable label={t('analyses.fields.nextDueAt')} />
       </FieldRow>
       <FileField control={control} name="reportUrl" label={t('analyses.fields.reportUrl')} />
-      <MoreDetails control={control} names={['laboratory', 'findings']} isInitiallyOpen={previous !== undefined}>
+      <MoreDetails
+        control={control}
+        names={['laboratory', 'findings']}
+        isInitiallyOpen={Boolean(target.existing ?? previous)}
+      >
         <TextField control={control} name="laboratory" kind="name" label={t('analyses.fields.laboratory')} />
         <TextField control={control} name="findings" kind="multiline" label={t('analyses.fields.findings')} />
       </MoreDetails>
@@ -90,7 +97,7 @@ export function AnalysisFormScreen({ route }: ScreenProps<'WorkplaceAnalysisForm
   const title = t(id ? 'analyses.edit' : 'analyses.add');
   return (
     <EditTargetLoader type="workplaceAnalysis" id={id} title={title}>
-      {(target) => <AnalysisForm title={title} target={target} previous={target.existing ?? previous} />}
+      {(target) => <AnalysisForm title={title} target={target} previous={previous} />}
     </EditTargetLoader>
   );
 }

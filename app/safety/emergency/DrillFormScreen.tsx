@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -28,10 +29,12 @@ interface Props {
   title: string;
   target: EditTarget<'drill'>;
   defaults: Partial<Values>;
+  isNextInSeries: boolean;
 }
 
-function DrillForm({ title, target, defaults }: Props): ReactElement {
+function DrillForm({ title, target, defaults, isNextInSeries }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const form = useRecordForm<Values>({
     target,
@@ -39,6 +42,7 @@ function DrillForm({ title, target, defaults }: Props): ReactElement {
     defaultValues: { participantCount: null, durationMinutes: null, findings: null, reportUrl: null, ...defaults },
     validate: ({ heldAt, nextDueAt }) => ({ nextDueAt: findDateOrderError(heldAt, nextDueAt) }),
     onSubmit: (fields) => queueWrite(buildDrillSave(target, fields)),
+    onSaved: isNextInSeries ? () => navigation.popTo('DrillDetail', { id: target.id }) : undefined,
   });
   const { control } = form;
 
@@ -96,7 +100,9 @@ export function DrillFormScreen({ route }: ScreenProps<'DrillForm'>): ReactEleme
   const defaults = { kind, scenario, unitId, heldAt, nextDueAt: nextDue.data };
   return (
     <EditTargetLoader type="drill" id={id} title={title}>
-      {(target) => <DrillForm title={title} target={target} defaults={defaults} />}
+      {(target) => (
+        <DrillForm title={title} target={target} defaults={defaults} isNextInSeries={previous !== undefined} />
+      )}
     </EditTargetLoader>
   );
 }

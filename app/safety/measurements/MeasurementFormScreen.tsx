@@ -15,6 +15,7 @@ import { UnitField } from '@/components/form/UnitField';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -62,6 +63,7 @@ function LimitPreview({ control }: { control: Control<Values> }): ReactElement |
 
 function MeasurementForm({ title, target, previous }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const defaultUnitId = useDefaultUnitId();
   const newestByKind = useReplicaQuery(listNewestByKind).data ?? [];
@@ -87,6 +89,7 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
     }),
     onSubmit: ({ kind, newKind, ...fields }) =>
       queueWrite(buildMeasurementSave(target, { ...fields, kind: kind === NEW_KIND_OPTION ? newKind : kind })),
+    onSaved: previous && (() => navigation.popTo('MeasurementDetail', { id: target.id })),
   });
   const { control } = form;
   const selectedKind = useWatch({ control, name: 'kind' });
@@ -164,7 +167,7 @@ export function MeasurementFormScreen({ route }: ScreenProps<'MeasurementForm'>)
   const title = t(id ? 'measurements.edit' : 'measurements.add');
   return (
     <EditTargetLoader type="measurement" id={id} title={title}>
-      {(target) => <MeasurementForm title={title} target={target} previous={target.existing ?? previous} />}
+      {(target) => <MeasurementForm title={title} target={target} previous={previous} />}
     </EditTargetLoader>
   );
 }
