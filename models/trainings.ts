@@ -15,6 +15,7 @@ export const TRAININGS: Collection<'training'> = { type: 'training', path: '/tra
 
 export type Training = LocalRecord<'training'>;
 export type TrainingFields = Required<Schemas['TrainingFields']>;
+export type TrainingFormValues = TrainingFields & { personIds: string[] };
 export type TrainingView = (typeof TRAINING_VIEWS)[number];
 type TopicDefaults = Pick<Training, 'topicId' | 'topic' | 'durationHours' | 'validMonths'>;
 
@@ -64,7 +65,7 @@ export function countTrainingsOfTopic(replica: Replica, topicId: string): Promis
 }
 
 /** What the topic and the hazard class prefill. */
-export function calculateTopicDefaults(topic: TrainingTopic, rules: Schemas['HazardClassRules'] | null): TopicDefaults {
+function calculateTopicDefaults(topic: TrainingTopic, rules: Schemas['HazardClassRules'] | null): TopicDefaults {
   const statutoryHours = topic.statutoryKind === 'basic' ? rules?.firstTrainingHours : undefined;
   const renewalMonths = 12 * (rules?.trainingRenewalYears ?? DEFAULT_RENEWAL_YEARS);
   return {

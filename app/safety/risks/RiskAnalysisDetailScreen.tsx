@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUnitOptions } from '@/components/form/UnitField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Screen } from '@/components/screen/Screen';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
@@ -54,7 +55,8 @@ function AnalysisDetail({ analysis }: { analysis: RiskAnalysisDetail }): ReactEl
   const [tab, setTab] = useState<(typeof TABS)[number]>('hazards');
   const itemCount = useReplicaQuery(countRiskItems, id).data?.all ?? 0;
   const nextRevision = useReplicaQuery(findNextRevision, id).data;
-  const canCopy = usePermission('risk:write') && itemCount > 0;
+  const hasOtherUnit = useUnitOptions().some(({ value }) => value !== analysis.unitId);
+  const canCopy = usePermission('risk:write') && itemCount > 0 && hasOtherUnit;
   const isWriter = useCanEdit('risk:write', analysis);
   const canEdit = isWriter && status === 'draft';
   const revisionAction = useRevisionAction(analysis);

@@ -8,6 +8,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDueTrainingForm } from '@/hooks/useDuePeople';
 import { useMemberNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -24,7 +25,6 @@ import { CertificateBatch } from './certificates/CertificateBatch';
 import { useCertificateBatch } from './certificates/useCertificateBatch';
 import { formatDuration } from './formatDuration';
 import { TrainingCard } from './TrainingCard';
-import { useDueTrainingForm } from '@/hooks/useDuePeople';
 
 interface Props {
   training: Training;

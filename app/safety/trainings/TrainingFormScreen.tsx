@@ -13,7 +13,7 @@ const DEFAULT_START_HOUR = 9;
 
 export function TrainingFormScreen({ route }: ScreenProps<'TrainingForm'>): ReactElement {
   const t = useTranslate();
-  const { id, isPast = false, topicId, personIds = [] } = route.params;
+  const { id, isPast = false, topicId, addedTopicId, personIds = [] } = route.params;
   const { user } = useSession().account;
   const defaultUnitId = useDefaultUnitId();
   const unitId = route.params.unitId ?? defaultUnitId;
@@ -41,7 +41,15 @@ export function TrainingFormScreen({ route }: ScreenProps<'TrainingForm'>): Reac
   };
   return (
     <EditTargetLoader type="training" id={id} title={title}>
-      {(target) => <TrainingForm title={title} target={target} isPast={isPast} defaults={{ ...defaults, personIds }} />}
+      {(target) => (
+        <TrainingForm
+          title={title}
+          target={target}
+          isPast={isPast}
+          addedTopicId={addedTopicId}
+          defaults={{ ...defaults, personIds }}
+        />
+      )}
     </EditTargetLoader>
   );
 }

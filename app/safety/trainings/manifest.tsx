@@ -17,11 +17,19 @@ declare module '@/types/navigation' {
     TrainingList: { view: TrainingView };
     TrainingDetail: { id: string };
     /** With `isPast`, the chosen people are marked present. */
-    TrainingForm: { id?: string; isPast?: boolean; topicId?: string; unitId?: string | null; personIds?: string[] };
+    TrainingForm: {
+      id?: string;
+      isPast?: boolean;
+      topicId?: string;
+      addedTopicId?: string;
+      unitId?: string | null;
+      personIds?: string[];
+    };
     TrainingAttendance: { id: string };
     TrainingMatrix: undefined;
     TrainingTopicList: undefined;
-    TrainingTopicForm: { id?: string };
+    /** With `isForTraining`, saving returns the topic to the open TrainingForm as `addedTopicId`. */
+    TrainingTopicForm: { id?: string; isForTraining?: boolean };
     AttendanceDetail: { id: string };
   }
 }

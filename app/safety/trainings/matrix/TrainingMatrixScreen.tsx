@@ -5,12 +5,13 @@ import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { Button } from '@/components/ui/Button';
 import { UnitFilter } from '@/components/UnitFilter';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDueTrainingForm } from '@/hooks/useDuePeople';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countMatrixStates, listMatrixRows, MATRIX_VIEWS, type MatrixView } from '@/models/trainingMatrix';
 import { listTrainingTopics, type TrainingTopic } from '@/models/trainingTopics';
-import { useDueTrainingForm } from '@/hooks/useDuePeople';
 import { MatrixHeader, MatrixRowCard } from './MatrixGrid';
 
 interface Props {
@@ -21,6 +22,8 @@ interface Props {
 
 function TrainingMatrix({ topics, topic, onSelectTopic }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
+  const canAddPerson = usePermission('person:write');
   const canWrite = usePermission('training:write');
   const [unitId, setUnitId] = useState<string | null>(null);
   const [filter, setFilter] = useState<ListFilter<MatrixView>>({ view: 'all', search: '' });
@@ -65,6 +68,11 @@ function TrainingMatrix({ topics, topic, onSelectTopic }: Props): ReactElement {
           icon: 'grid-outline',
           title: t('trainings.matrix.emptyTitle'),
           message: t('trainings.matrix.emptyMessage'),
+          action: canAddPerson && {
+            label: t('people.add'),
+            icon: 'add',
+            onPress: () => navigation.navigate('PersonForm', {}),
+          },
         }}
       />
     </Screen>

@@ -6,6 +6,7 @@ import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { useDeleteAction } from '@/components/screen/useDeleteAction';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -15,8 +16,15 @@ import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
-function TopicForm({ title, target }: { title: string; target: EditTarget<'trainingTopic'> }): ReactElement {
+interface Props {
+  title: string;
+  target: EditTarget<'trainingTopic'>;
+  isForTraining: boolean;
+}
+
+function TopicForm({ title, target, isForTraining }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const { id, existing } = target;
   const isUnused = useReplicaQuery(countTrainingsOfTopic, id).data === 0;
@@ -26,6 +34,7 @@ function TopicForm({ title, target }: { title: string; target: EditTarget<'train
     schemaName: 'TrainingTopicFields',
     defaultValues: { name: '', isRequiredForAll: false, durationHours: null, validMonths: null, contents: null },
     onSubmit: (fields) => queueWrite(buildTrainingTopicSave(target, fields)),
+    onSaved: isForTraining ? () => navigation.popTo('TrainingForm', { addedTopicId: id }, { merge: true }) : undefined,
   });
   const { control } = form;
 
@@ -67,11 +76,11 @@ function TopicForm({ title, target }: { title: string; target: EditTarget<'train
 
 export function TopicFormScreen({ route }: ScreenProps<'TrainingTopicForm'>): ReactElement {
   const t = useTranslate();
-  const { id } = route.params;
+  const { id, isForTraining = false } = route.params;
   const title = t(id ? 'trainings.topics.edit' : 'trainings.topics.add');
   return (
     <EditTargetLoader type="trainingTopic" id={id} title={title}>
-      {(target) => <TopicForm title={title} target={target} />}
+      {(target) => <TopicForm title={title} target={target} isForTraining={isForTraining} />}
     </EditTargetLoader>
   );
 }
