@@ -24,6 +24,6 @@ export function useActionAccess(action: Action): ActionAccess {
     canEdit: isWriter && status !== 'verified',
     canComplete: (isOwner || isWriter) && (status === 'open' || status === 'inProgress'),
     canVerify: isVerifier && status === 'done',
-    canComment: isOwner || isWriter || isVerifier,
+    canComment: (isOwner || isWriter || isVerifier) && status !== 'verified',
   };
 }

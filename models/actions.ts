@@ -112,6 +112,20 @@ export function buildActionSave(target: EditTarget<'action'>, fields: Schemas['A
   return buildSave(ACTIONS, target, { fields, title: fields.description, newRecord: buildNewRecord(fields) });
 }
 
+/** The plans of those `actions` that exist only within a refused write of their source. */
+export function listRefusedPlans(actions: Action[]): Schemas['NewAction'][] {
+  return actions
+    .filter(({ syncState, version }) => syncState === 'rejected' && version === 0)
+    .map(({ id, description, ownerUserId, dueAt, priority, kind }) => ({
+      id,
+      description,
+      ownerUserId,
+      dueAt,
+      priority,
+      kind,
+    }));
+}
+
 /** For a write that creates the action together with its source. */
 export function buildActionOverlay(source: ActionSource, { id, ...plan }: Schemas['NewAction']): Overlay {
   return { type: 'action', id, kind: 'create', fields: buildNewRecord({ ...plan, ...source }) };

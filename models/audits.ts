@@ -4,7 +4,7 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { getToday } from '@/utils/dates';
-import { type ActionSource, buildActionOverlay, listSourceActions } from './actions';
+import { type ActionSource, buildActionOverlay, listRefusedPlans, listSourceActions } from './actions';
 import { calculateAuditScore, countAnswers } from './auditAnswers';
 import { matchesSearch } from './recordSearch';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
@@ -70,16 +70,7 @@ export async function listRefusedActions(replica: Replica, auditId: string | nul
   const audit = await replica.findRecord('audit', auditId);
   if (audit?.syncState !== 'rejected') return [];
   const actionIds = audit.sections.flatMap((section) => section.questions.map((question) => question.actionId));
-  return (await listSourceActions(replica, [audit.id]))
-    .filter(({ id, version }) => version === 0 && actionIds.includes(id))
-    .map(({ id, description, ownerUserId, dueAt, priority, kind }) => ({
-      id,
-      description,
-      ownerUserId,
-      dueAt,
-      priority,
-      kind,
-    }));
+  return listRefusedPlans(await listSourceActions(replica, [audit.id])).filter(({ id }) => actionIds.includes(id));
 }
 
 export function getAuditTitle({ title }: { title?: string | null }): string {

@@ -46,12 +46,6 @@ function ActionDetail({ action }: { action: Action }): ReactElement {
       title={t('actions.detailTitle')}
       subtitle={joinParts(t(`actions.kinds.${action.kind}`), t(`actions.modules.${action.module}`))}
       actions={[
-        canComplete &&
-          status === 'open' && {
-            label: t('actions.steps.complete'),
-            icon: 'checkmark',
-            onPress: () => navigation.navigate('ActionCompletionForm', { actionId: id }),
-          },
         canEdit && {
           label: t('actions.edit'),
           icon: 'create-outline',

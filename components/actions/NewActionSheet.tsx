@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { type FormLayout, FormLayoutContext, useFormLayout } from '@/components/form/formLayout';
@@ -25,7 +25,21 @@ interface Props {
   onClose(): void;
 }
 
-function NewActionForm({ unitId, action, defaults, onSave, onRemove, onClose }: Props): ReactElement {
+interface FormProps extends Props {
+  typedValues: Schemas['NewAction'] | undefined;
+  onType(values: Schemas['NewAction'] | undefined): void;
+}
+
+function NewActionForm({
+  unitId,
+  action,
+  defaults,
+  typedValues,
+  onType,
+  onSave,
+  onRemove,
+  onClose,
+}: FormProps): ReactElement {
   const t = useTranslate();
   const { userId } = useSession().workspace;
   const scrollView = useRef<ScrollView>(null);
@@ -33,12 +47,19 @@ function NewActionForm({ unitId, action, defaults, onSave, onRemove, onClose }: 
   const [inputs] = useState(() => new Set<TextInput>());
   const form = useSchemaForm<Schemas['NewAction']>({
     schemaName: 'NewAction',
-    defaultValues: { id: newId, ...createDefaultActionPlan(userId), ...defaults, ...action },
+    defaultValues: { id: newId, ...createDefaultActionPlan(userId), ...defaults, ...action, ...typedValues },
     onSubmit: async (values) => {
       onSave(values);
+      onType(undefined);
       onClose();
     },
   });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onType(values) }),
+    [subscribe, onType],
+  );
+
   // Only the first field, the description, can be invalid.
   const layout: FormLayout = {
     ...useFormLayout(),
@@ -48,6 +69,7 @@ function NewActionForm({ unitId, action, defaults, onSave, onRemove, onClose }: 
 
   function removeAction(): void {
     onRemove();
+    onType(undefined);
     onClose();
   }
 
@@ -71,9 +93,11 @@ function NewActionForm({ unitId, action, defaults, onSave, onRemove, onClose }: 
 /** Edits an action that is saved later, together with its source. */
 export function NewActionSheet(props: Props): ReactElement {
   const t = useTranslate();
+  // Outlives the form, so that a tap beside the sheet loses no input.
+  const [typedValues, setTypedValues] = useState<Schemas['NewAction']>();
   return (
     <BottomSheet isVisible={props.isVisible} title={t('actions.detailTitle')} onClose={props.onClose}>
-      <NewActionForm {...props} />
+      <NewActionForm {...props} typedValues={typedValues} onType={setTypedValues} />
     </BottomSheet>
   );
 }

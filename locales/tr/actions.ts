@@ -70,7 +70,7 @@ export const actions: typeof english = {
     verified: 'Kapanış {{date}}',
   },
   steps: {
-    start: 'Çalışmayı başlat',
+    start: 'Başlat',
     started: 'Başlatıldı',
     complete: 'Tamamla',
     verify: 'Doğrula',

@@ -11,6 +11,7 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { translateKey } from '@/locales/i18n';
+import { listRefusedPlans } from '@/models/actions';
 import type { RiskAnalysisDetail } from '@/models/riskAnalyses';
 import { buildRiskItemSave, findItemAndAnalysis, OPTIONAL_ITEM_FIELDS, type RiskItem } from '@/models/riskItems';
 import { calculateRating, listScaleFactors, type RiskScale, STAGE_FIELDS } from '@/models/riskScales';
@@ -37,10 +38,7 @@ function validateResidual(scale: RiskScale, values: Schemas['RiskItemFields']): 
 
 /** The action inside a refused PUT of the item. The correction sends it again, so the form must be able to change it. */
 function findRefusedAction(item: RiskItem | undefined): Schemas['NewAction'] | undefined {
-  const action = item?.actions.find(({ syncState, version }) => syncState === 'rejected' && version === 0);
-  if (!action || item?.syncState !== 'rejected') return undefined;
-  const { id, description, ownerUserId, dueAt, priority, kind } = action;
-  return { id, description, ownerUserId, dueAt, priority, kind };
+  return item?.syncState === 'rejected' ? listRefusedPlans(item.actions)[0] : undefined;
 }
 
 function RiskItemForm({ title, target, item, analysis }: Props): ReactElement {
