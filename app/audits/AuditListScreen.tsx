@@ -55,7 +55,7 @@ export function AuditListScreen({ navigation, route }: ScreenProps<'AuditList'>)
   return (
     <Screen
       title={t(`audits.titles.${module}`)}
-      subtitle={counts && t('common.itemCount', { count: counts.all })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       actions={[
         {
           label: t('audits.checklists.title'),

@@ -42,7 +42,7 @@ export function IncidentListScreen({ navigation }: ScreenProps<'IncidentList'>):
   return (
     <Screen
       title={t('incidents.title')}
-      subtitle={counts && t('common.itemCount', { count: counts.all })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       actions={[
         hasIncidents &&
           (canReadAll || canReadAccidents) && {

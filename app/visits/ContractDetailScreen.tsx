@@ -15,7 +15,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { buildContractDeletion, type Contract, getContractState, listContractMonths } from '@/models/contracts';
 import type { ScreenProps } from '@/types/navigation';
 import { addToDate, getToday } from '@/utils/dates';
-import { formatDate, formatNumber } from '@/utils/format';
+import { formatDate } from '@/utils/format';
 import { ContractCard, MinutesBar } from './ContractCard';
 
 const MONTHS_PER_PAGE = 12;
@@ -97,7 +97,10 @@ function ContractDetail({ contract }: { contract: Contract }): ReactElement {
       <ContractCard contract={contract} />
       <RowGroup>
         <FactRow label={t('contracts.term')} value={`${formatDate(startAt)} – ${formatDate(endAt)}`} />
-        <FactRow label={t('contracts.fields.monthlyMinutes')} value={formatNumber(monthlyMinutes)} />
+        <FactRow
+          label={t('contracts.fields.monthlyMinutes')}
+          value={t('visits.minuteCount', { minutes: monthlyMinutes })}
+        />
         {notes && <FactRow label={t('contracts.fields.notes')} value={notes} />}
         {fileUrl && <FileRow url={fileUrl} title={t('contracts.fields.fileUrl')} />}
       </RowGroup>

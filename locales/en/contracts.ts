@@ -12,7 +12,7 @@ const fields = {
   unitId: 'Unit',
   startAt: 'Starts',
   endAt: 'Ends',
-  monthlyMinutes: 'Minutes a month',
+  monthlyMinutes: 'Service time a month',
   fileUrl: 'Signed contract',
   notes: 'Notes',
 };

@@ -51,7 +51,7 @@ export const actions: typeof english = {
   seeAll: 'Tümü ({{count}})',
   openCount: '{{count}} açık',
   overdueCount: '{{count}} geciken',
-  views: { active: 'Aktif', overdue: 'Geciken', mine: 'Bende', toVerify: 'Doğrulanacak', verified: 'Doğrulanan' },
+  views: { active: 'Aktif', overdue: 'Geciken', mine: 'Bana atanan', toVerify: 'Doğrulanacak', verified: 'Doğrulanan' },
   emptyViews: {
     active: 'Tüm DÖF’ler doğrulandı.',
     overdue: 'Termini geçen DÖF yok.',

@@ -1,7 +1,7 @@
 import type { audits as english } from '../en/audits';
 
 const results = { pass: 'Uygun', findings: 'Bulgu var' };
-const answers = { pass: 'Evet', fail: 'Hayır', notApplicable: 'İlgisiz' };
+const answers = { pass: 'Evet', fail: 'Hayır', notApplicable: 'Kapsam dışı' };
 const modules = { safety: 'İş güvenliği', hazmat: 'Tehlikeli madde' };
 
 const fields = {
@@ -61,11 +61,11 @@ export const audits: typeof english = {
   answerCounts: {
     pass: '{{count}} uygun',
     fail: '{{count}} uygunsuz',
-    notApplicable: '{{count}} ilgisiz',
+    notApplicable: '{{count}} kapsam dışı',
   },
-  unansweredNotice: 'Bitirmek için tüm soruları yanıtlayın. Kapsam dışındaki sorularda “İlgisiz”i seçin.',
+  unansweredNotice: 'Bitirmek için tüm soruları yanıtlayın. Birimle ilgisi olmayanlarda “Kapsam dışı”nı seçin.',
   actionRefused: 'Bir DÖF sorumlusunun bu birime erişimi yok. DÖF’ü açıp başka bir sorumlu seçin.',
-  scoreHint: '“İlgisiz” yanıtlar puana katılmaz.',
+  scoreHint: 'Kapsam dışı sorular puana katılmaz.',
   toQuestions: 'Sorulara geç',
   nextSection: 'Sonraki bölüm',
   review: 'Gözden geçir',
@@ -100,7 +100,7 @@ export const audits: typeof english = {
     archiveHint: 'Yeni denetimlerde artık önerilmez.',
     questionHint: 'Soruları, “evet” yanıtı uygunluğu gösterecek şekilde yazın.',
     sectionNumber: '{{number}}. bölüm',
-    questionNumber: 'Soru {{number}}',
+    questionNumber: '{{number}}. soru',
     addSection: 'Bölüm ekle',
     addQuestion: 'Soru ekle',
     moveUp: 'Yukarı taşı',

@@ -14,7 +14,7 @@ const fields = {
   unitId: 'Birim',
   startAt: 'Başlangıç',
   endAt: 'Bitiş',
-  monthlyMinutes: 'Aylık dakika',
+  monthlyMinutes: 'Aylık hizmet süresi',
   fileUrl: 'İmzalı sözleşme',
   notes: 'Notlar',
 };
@@ -27,8 +27,7 @@ export const contracts: typeof english = {
   renew: 'Sözleşmeyi yenile',
   save: 'Sözleşmeyi kaydet',
   emptyTitle: 'Henüz sözleşme yok',
-  emptyMessage:
-    'Sözleşme, firmanın verdiği hizmet süresini vermesi gerekenle karşılaştırır ve bitmeden önce hatırlatır.',
+  emptyMessage: 'Firmanın her ay verdiği hizmet süresini izleyin; sözleşme bitmeden size hatırlatılsın.',
   noFirms: 'Henüz bağlı firma yok. Yönetici, İşletme menüsündeki Firmalar bölümünden firma bağlayabilir.',
   activeCount: '{{count}} yürürlükte',
   endingCount: '{{count}} bitiyor',
@@ -37,7 +36,7 @@ export const contracts: typeof english = {
   lastDay: 'Son gün',
   daysLeft_one: '{{count}} gün kaldı',
   daysLeft_other: '{{count, number}} gün kaldı',
-  term: 'Süre',
+  term: 'Dönem',
   thisMonth: 'Bu ay',
   minutesAfterSync: 'Hizmet süreleri eşitlemeden sonra görünür.',
   minutesByMonth: 'Aylık hizmet süreleri',

@@ -1,7 +1,7 @@
 import type { risks as english } from '../en/risks';
 
 const methods = { matrix: '5×5 matris', fineKinney: 'Fine-Kinney' };
-const statuses = { current: 'Güncel', draft: 'Taslak', approved: 'Onaylı', superseded: 'Eski revizyon' };
+const statuses = { current: 'Güncel', draft: 'Taslak', approved: 'Onaylı', superseded: 'Arşivde' };
 
 const levels = {
   low: 'Düşük',
@@ -75,7 +75,7 @@ export const risks: typeof english = {
     count_other: '{{count}} tehlike',
     actionCount_one: '{{count}} DÖF',
     actionCount_other: '{{count}} DÖF',
-    residualScore: 'Kalan {{score}}',
+    residualScore: 'Kalan risk {{score}}',
     emptyTitle: 'Henüz tehlike yok',
     emptyMessage: 'Sahayı gezin ve gördüğünüz her tehlikeyi ekleyin.',
     rate: 'Riski puanlayın',

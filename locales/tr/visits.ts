@@ -34,7 +34,7 @@ export const visits: typeof english = {
   removeRecommendation: '{{number}}. öneriyi kaldır',
   action: 'DÖF',
   createAction: 'DÖF aç',
-  views: { all: 'Tümü', mine: 'Ziyaretlerim', withRecommendations: 'Önerili' },
+  views: { all: 'Tümü', mine: 'Ziyaretlerim', withRecommendations: 'Öneri içeren' },
   entries: {
     safety: { title: 'Saha ziyareti', hint: 'Süre, tespit ve öneri' },
     hazmat: { title: 'TMGD ziyareti', hint: 'Tehlikeli madde' },

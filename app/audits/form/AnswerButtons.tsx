@@ -49,6 +49,7 @@ export function AnswerButtons({ label, value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   button: {
     flex: 1,
+    paddingHorizontal: SPACING.xs,
     alignSelf: 'stretch',
     minHeight: CONTROL_HEIGHT.input,
     flexDirection: 'row',
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

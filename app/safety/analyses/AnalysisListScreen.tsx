@@ -28,7 +28,7 @@ export function AnalysisListScreen({ navigation }: ScreenProps<'WorkplaceAnalysi
   return (
     <Screen
       title={t('analyses.title')}
-      subtitle={counts && t('common.itemCount', { count: counts.all })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       addAction={hasAnalyses && addAction}
     >
       <RecordList

@@ -23,7 +23,7 @@ export function MeasurementListScreen({ navigation, route }: ScreenProps<'Measur
   return (
     <Screen
       title={t('measurements.title')}
-      subtitle={counts && t('common.itemCount', { count: counts.all })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       addAction={hasMeasurements && addAction}
     >
       <RecordList

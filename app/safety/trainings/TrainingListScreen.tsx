@@ -58,7 +58,7 @@ export function TrainingListScreen({ navigation, route }: ScreenProps<'TrainingL
   return (
     <Screen
       title={t('trainings.title')}
-      subtitle={counts && t('common.itemCount', { count: counts.all })}
+      subtitle={counts && t('common.itemCount', { count: counts[filter.view] })}
       actions={[
         {
           label: t('trainings.topics.title'),
