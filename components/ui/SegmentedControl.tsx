@@ -14,9 +14,14 @@ interface Props<Value> {
 }
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: Props<Value>): ReactElement {
-  const palette = usePalette();
+  const { isDark, surface, border, inputBorder } = usePalette();
+  // The selected segment is the lighter part in both themes. A shadow is invisible in the dark one.
+  const trackColor = isDark ? surface : border;
+  const selectedStyle = isDark
+    ? { backgroundColor: border, borderColor: inputBorder }
+    : { backgroundColor: surface, boxShadow: CARD_SHADOW };
   return (
-    <View role="radiogroup" style={[styles.track, { backgroundColor: palette.border }]}>
+    <View role="radiogroup" style={[styles.track, { backgroundColor: trackColor, borderColor: border }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -26,7 +31,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             aria-checked={isSelected}
             hitSlop={INSET}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.surface, boxShadow: CARD_SHADOW }]}
+            style={[styles.segment, isSelected && selectedStyle]}
           >
             <Typography variant="label" tone={isSelected ? undefined : 'neutral'} style={styles.label}>
               {option.label}
@@ -39,12 +44,14 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: INSET, borderRadius: RADIUS.card },
+  track: { flexDirection: 'row', padding: INSET - 1, borderWidth: 1, borderRadius: RADIUS.card },
   segment: {
     flex: 1,
     minHeight: CONTROL_HEIGHT.touchTarget - 2 * INSET,
     justifyContent: 'center',
-    padding: SPACING.xs,
+    padding: SPACING.xs - 1,
+    borderWidth: 1,
+    borderColor: 'transparent',
     borderRadius: RADIUS.card - INSET,
   },
   label: { fontSize: 14, textAlign: 'center' },
