@@ -60,12 +60,13 @@ function CommentCard({ comment, isLocked }: { comment: ActionComment; isLocked: 
   );
 }
 
-export function ActionComments({ action }: { action: Action }): ReactElement {
+export function ActionComments({ action }: { action: Action }): ReactElement | null {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { canComment } = useActionAccess(action);
   const query = useReplicaQuery(listActionComments, action.id);
   const addComment = (): void => navigation.navigate('ActionCommentForm', { actionId: action.id });
+  if (query.data?.length === 0 && !canComment) return null;
 
   return (
     <>

@@ -105,13 +105,18 @@ export function AuditStartScreen({ navigation, route }: ScreenProps<'AuditStart'
               onPress={() => navigation.replace('AuditForm', { module, checklistId: checklist.id })}
             />
           ))}
+        </RowGroup>
+        {starters.length > 0 && activeChecklists.length > 0 && (
+          <SectionHeader title={t('audits.checklists.starters')} />
+        )}
+        <RowGroup>
           {starters.map((starter) => (
             <ListRow
               key={starter.starterKey}
               icon="library-outline"
               iconTone="neutral"
               title={starter.name}
-              subtitle={joinParts(t('audits.checklists.starter'), describeChecklist(starter))}
+              subtitle={describeChecklist(starter)}
               onPress={() => starterCopy.run(starter)}
             />
           ))}

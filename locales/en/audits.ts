@@ -85,7 +85,7 @@ export const audits = {
     edit: 'Edit checklist',
     save: 'Save checklist',
     search: 'Search checklists',
-    starter: 'Starter',
+    starters: 'Starter checklists',
     blank: 'Write your own',
     emptyTitle: 'No checklists yet',
     emptyMessage: 'A checklist turns an audit into one tap per question, and gives it a score.',

@@ -87,7 +87,7 @@ export const audits: typeof english = {
     edit: 'Listeyi düzenle',
     save: 'Listeyi kaydet',
     search: 'Kontrol listelerinde ara',
-    starter: 'Hazır liste',
+    starters: 'Hazır listeler',
     blank: 'Kendiniz yazın',
     emptyTitle: 'Henüz kontrol listesi yok',
     emptyMessage: 'Kontrol listesiyle her soru tek dokunuşla yanıtlanır ve denetim puanlanır.',

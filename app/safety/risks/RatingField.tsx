@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { SelectField } from '@/components/form/SelectField';
 import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/constants/layout';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { GridPosition } from '@/models/riskItems';
 import {
@@ -75,7 +77,7 @@ function FineKinneyField({ control, scale, stage }: Props): ReactElement {
   const title = t(rating ? `risks.itemFields.${names.score}` : 'risks.items.rate');
 
   return (
-    <Card>
+    <Card style={styles.factors}>
       <RatingSummary title={title} method="fineKinney" factors={factors} rating={rating} />
       {listScaleFactors(scale).map((factor) => (
         <SelectField
@@ -96,3 +98,5 @@ function FineKinneyField({ control, scale, stage }: Props): ReactElement {
 export function RatingField(props: Props): ReactElement {
   return props.scale.method === 'matrix' ? <MatrixField {...props} /> : <FineKinneyField {...props} />;
 }
+
+const styles = StyleSheet.create({ factors: { gap: SPACING.lg } });

@@ -58,8 +58,13 @@ function renderHeatMap(scale: RiskScale, cells: HeatMapCell[]): Markup {
   </table>`;
 }
 
+/** High ≥ 15 · Medium ≥ 8 · Low < 8 */
 function describeBands({ bands }: RiskScale): string {
-  return joinParts(...bands.map(({ level, minScore }) => `${translateKey(`risks.levels.${level}`)} ≥ ${minScore}`));
+  const descriptions = bands.map(({ level, minScore }, index) => {
+    const range = index < bands.length - 1 ? `≥ ${minScore}` : `< ${bands[index - 1]?.minScore}`;
+    return `${translateKey(`risks.levels.${level}`)} ${range}`;
+  });
+  return joinParts(...descriptions);
 }
 
 async function renderOverview(replica: Replica, analysis: RiskAnalysisDetail): Promise<Markup> {
@@ -125,7 +130,7 @@ async function renderItemTable(
     translateKey('risks.report.number'),
     ...columns.map((column) => translateKey(`risks.itemFields.${column}`)),
   ];
-  return buildHtml`<div class="items">${renderTable(headers, rows)}</div>`;
+  return buildHtml`<div class="items">${renderTable(headers, rows, [5, 24, 21, 15, 20, 15])}</div>`;
 }
 
 async function renderApproval(

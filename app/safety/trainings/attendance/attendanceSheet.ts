@@ -11,7 +11,7 @@ import { formatDuration } from '../formatDuration';
 
 const BLANK_ROW_COUNT = 3;
 const COLUMNS = ['number', 'name', 'jobTitle', 'mark', 'signature'] as const;
-const SIGNATURE_SPACE = buildHtml`<div style="width: 120pt; height: 18pt"></div>`;
+const SIGNATURE_SPACE = buildHtml`<div style="height: 18pt"></div>`;
 
 export async function buildAttendanceSheet(replica: Replica, training: Training): Promise<Report> {
   const attendees = await listAttendees(replica, { trainingId: training.id, view: 'all' });
@@ -38,6 +38,7 @@ export async function buildAttendanceSheet(replica: Replica, training: Training)
       renderTable(
         COLUMNS.map((column) => translateKey(`trainings.sheet.columns.${column}`)),
         [...attendeeRows, ...blankRows].map((cells, index) => [index + 1, ...cells, SIGNATURE_SPACE]),
+        [7, 30, 26, 13, 24],
       ),
       renderSignatureLines([
         { role: translateKey('trainings.fields.trainer'), name: training.trainer },
