@@ -96,6 +96,7 @@ export const incidents = {
     incident_not_open: 'This report has been reviewed. Ask the safety specialist to change it.',
     incident_not_accident: 'Only an accident is reported to SGK.',
     investigation_required: 'Record the root cause before closing an accident.',
+    notice_before_accident: 'The notice cannot be dated before the accident.',
     sgk_reference_required: 'Record the SGK reference before closing an accident.',
   },
   types,

@@ -113,6 +113,7 @@ components:
         - incident_not_accident
         - investigation_required
         - sgk_reference_required
+        - notice_before_accident
     NotificationCategory: { enum: [incident] }
     FeedRecords:
       properties:

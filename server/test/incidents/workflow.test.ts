@@ -103,6 +103,18 @@ describe('the SGK notice', () => {
     expect(accident.sgkDueAt).toBe(expectedDate);
   });
 
+  it('cannot be dated before the accident', async () => {
+    const admin = await createAdminClient();
+    const { id } = await createIncident(admin, { type: 'accident', occurredAt: '2027-01-04T09:00:00Z' });
+
+    const response = await admin.post(`/incidents/${id}/record-sgk-notice`, {
+      ...SGK_NOTICE,
+      sgkReportedAt: '2027-01-03',
+    });
+
+    expect(response.body.errors).toMatchObject([{ field: 'sgkReportedAt', code: 'notice_before_accident' }]);
+  });
+
   it('cannot be recorded for a near miss', async () => {
     const admin = await createAdminClient();
     const { id } = await createIncident(admin, { type: 'nearMiss' });

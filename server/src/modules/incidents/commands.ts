@@ -4,6 +4,7 @@ import { ConflictError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
 import { applyCommand, getEditableRecord, getRecord } from '../../sync/records.js';
 import { getCalendarDate } from '../../utils/dates.js';
+import { requireDateOrder } from '../date-order.js';
 import { incidentType, updateIncidentStatus, updateInvestigation, updateSgkNotice } from './queries.js';
 
 type Incident = Schemas['Incident'];
@@ -66,6 +67,8 @@ export async function recordSgkNotice(
   if (incident.type !== 'accident') {
     throw new ConflictError('incident_not_accident', `Incident ${id} has type ${incident.type}; expected accident.`);
   }
+  const accidentDate = getCalendarDate(new Date(incident.occurredAt), context.member.timeZone);
+  requireDateOrder('sgkReportedAt', accidentDate, input.sgkReportedAt, 'notice_before_accident');
   const reportedAt = input.sgkReportedAt ?? getCalendarDate(context.now, context.member.timeZone);
   return applyCommand(context, incidentType, incident, 'recordSgkNotice', () =>
     updateSgkNotice(context, id, input.sgkReference.trim(), reportedAt),
