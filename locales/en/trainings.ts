@@ -105,7 +105,7 @@ export const trainings = {
   hourCount_other: '{{count, number}} hours',
   validUntil: 'Valid until',
   noExpiry: 'No expiry',
-  expiredNotice: 'This training has expired, and not everyone has been retrained.',
+  expiredNotice: 'Some attendees have not been retrained.',
   planRenewal: 'Plan renewal',
   certifiedDeleteMessage:
     '“{{name}}” is deleted with its attendance, and its certificates are removed from the personnel files. This cannot be undone.',
@@ -118,7 +118,7 @@ export const trainings = {
   },
   matrix: {
     title: 'Training matrix',
-    hint: 'Who is trained in what, and who is due',
+    hint: 'Who is trained, and who is due',
     views: { all: 'All', expired: 'Expired', expiring: 'Expiring', never: 'Never trained', valid: 'Valid' },
     previousTopics: 'Previous topics',
     nextTopics: 'Next topics',

@@ -107,7 +107,7 @@ export const trainings: typeof english = {
   hourCount_other: '{{count, number}} saat',
   validUntil: 'Geçerlilik sonu',
   noExpiry: 'Süresiz',
-  expiredNotice: 'Bu eğitimin süresi doldu ve yenilemeyen çalışanlar var.',
+  expiredNotice: 'Eğitimini yenilemeyen çalışanlar var.',
   planRenewal: 'Planla',
   certifiedDeleteMessage:
     '“{{name}}” yoklamasıyla birlikte silinir ve belgeleri özlük dosyalarından kaldırılır. Bu işlem geri alınamaz.',

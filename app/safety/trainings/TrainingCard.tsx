@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { DueBadge } from '@/components/DueBadge';
 import { SyncBadge } from '@/components/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Fill, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Typography } from '@/components/ui/Typography';
 import { useUnitNames } from '@/hooks/useNames';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -33,9 +34,8 @@ export function TrainingCard({ training, onPress }: { training: Training; onPres
         <Badge {...STATUS_APPEARANCE[status]} label={t(`trainings.views.${status}`)} />
         {status === 'planned' && <DueBadge dueAt={training.plannedAt} />}
         <SyncBadge state={training.syncState} />
-        <Fill />
         {counts && (
-          <Typography variant="caption" tone="neutral">
+          <Typography variant="caption" tone="neutral" style={styles.count}>
             {status === 'planned' ? t('people.count', { count: counts.all }) : t('trainings.attendedCount', counts)}
           </Typography>
         )}
@@ -43,3 +43,5 @@ export function TrainingCard({ training, onPress }: { training: Training; onPres
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ count: { marginLeft: 'auto' } });
