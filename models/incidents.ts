@@ -3,33 +3,35 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { getToday } from '@/utils/dates';
+import { matchesSearch } from './recordSearch';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Incident = LocalRecord<'incident'>;
 export type IncidentType = Incident['type'];
 
 export interface IncidentFilter {
-  category: IncidentType | 'all' | 'unclosed';
+  view: IncidentType | 'all' | 'unclosed';
   search: string;
 }
 
 const INCIDENTS: Collection<'incident'> = { type: 'incident', path: '/incidents' };
 const NEWEST_FIRST = sql`body ->> 'occurredAt' DESC`;
 
-const CATEGORY_CONDITIONS = {
-  all: undefined,
+const VIEW_CONDITIONS = {
+  all: sql`true`,
   unclosed: sql`body ->> 'status' IN ('open', 'investigated')`,
   nearMiss: sql`body ->> 'type' = 'nearMiss'`,
   accident: sql`body ->> 'type' = 'accident'`,
 };
 
-export function listIncidents(replica: Replica, { category, search }: IncidentFilter, page: Page): Promise<Incident[]> {
-  return replica.listRecords('incident', { where: CATEGORY_CONDITIONS[category], search, orderBy: NEWEST_FIRST, page });
+export function listIncidents(replica: Replica, { view, search }: IncidentFilter, page: Page): Promise<Incident[]> {
+  const where = sql`${matchesSearch(replica, search)} AND ${VIEW_CONDITIONS[view]}`;
+  return replica.listRecords('incident', { where, orderBy: NEWEST_FIRST, page });
 }
 
 export function listUnreportedAccidents(replica: Replica, limit: number): Promise<Incident[]> {
   return replica.listRecords('incident', {
-    where: sql`${CATEGORY_CONDITIONS.accident} AND body ->> 'sgkReference' IS NULL`,
+    where: sql`${VIEW_CONDITIONS.accident} AND body ->> 'sgkReference' IS NULL`,
     orderBy: sql`body ->> 'sgkDueAt'`,
     page: { limit, offset: 0 },
   });
@@ -44,10 +46,10 @@ export function listOwnIncidents(replica: Replica, limit: number): Promise<Incid
   return replica.listRecords('incident', { where, orderBy: NEWEST_FIRST, page: { limit, offset: 0 } });
 }
 
-export async function countIncidentsByCategory(replica: Replica): Promise<Record<IncidentFilter['category'], number>> {
+export async function countIncidentsByView(replica: Replica): Promise<Record<IncidentFilter['view'], number>> {
   const all = await replica.countRecords('incident');
-  const accident = await replica.countRecords('incident', { where: CATEGORY_CONDITIONS.accident });
-  const unclosed = await replica.countRecords('incident', { where: CATEGORY_CONDITIONS.unclosed });
+  const accident = await replica.countRecords('incident', { where: VIEW_CONDITIONS.accident });
+  const unclosed = await replica.countRecords('incident', { where: VIEW_CONDITIONS.unclosed });
   return { all, unclosed, accident, nearMiss: all - accident };
 }
 
@@ -111,8 +113,14 @@ export function buildSgkNotice(
   });
 }
 
-export function buildIncidentClosure({ id, description }: Incident): WriteRequest {
-  return buildCommand(INCIDENTS, id, { command: 'close', title: description, changes: { status: 'closed' } });
+export function buildIncidentClosure({ id, description }: Incident, now: Date): WriteRequest {
+  const body = { closedAt: now.toISOString() };
+  return buildCommand(INCIDENTS, id, {
+    command: 'close',
+    body,
+    title: description,
+    changes: { ...body, status: 'closed' },
+  });
 }
 
 export function buildIncidentReopening({ id, description, rootCause }: Incident): WriteRequest {

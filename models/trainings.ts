@@ -5,6 +5,7 @@ import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate, toCalendarDate } from '@/utils/dates';
 import { findDashboard } from './dashboard';
+import { matchesSearch } from './recordSearch';
 import { findHazardClassRules } from './regulations';
 import { listTrainingTopics, type TrainingTopic } from './trainingTopics';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
@@ -14,6 +15,7 @@ export const TRAININGS: Collection<'training'> = { type: 'training', path: '/tra
 
 export type Training = LocalRecord<'training'>;
 export type TrainingFields = Required<Schemas['TrainingFields']>;
+export type TrainingFormValues = TrainingFields & { personIds: string[] };
 export type TrainingView = (typeof TRAINING_VIEWS)[number];
 type TopicDefaults = Pick<Training, 'topicId' | 'topic' | 'durationHours' | 'validMonths'>;
 
@@ -50,7 +52,8 @@ export async function listTrainings(
 ): Promise<Training[]> {
   const orderBy = sql`
     iif(body ->> 'status' = 'planned', body ->> 'plannedAt', NULL) NULLS LAST, body ->> 'plannedAt' DESC, id`;
-  return replica.listRecords('training', { where: (await getViewConditions(replica))[view], search, orderBy, page });
+  const where = sql`${matchesSearch(replica, search)} AND ${(await getViewConditions(replica))[view]}`;
+  return replica.listRecords('training', { where, orderBy, page });
 }
 
 export async function countTrainings(replica: Replica): Promise<Record<TrainingView, number>> {
@@ -62,7 +65,7 @@ export function countTrainingsOfTopic(replica: Replica, topicId: string): Promis
 }
 
 /** What the topic and the hazard class prefill. */
-export function calculateTopicDefaults(topic: TrainingTopic, rules: Schemas['HazardClassRules'] | null): TopicDefaults {
+function calculateTopicDefaults(topic: TrainingTopic, rules: Schemas['HazardClassRules'] | null): TopicDefaults {
   const statutoryHours = topic.statutoryKind === 'basic' ? rules?.firstTrainingHours : undefined;
   const renewalMonths = 12 * (rules?.trainingRenewalYears ?? DEFAULT_RENEWAL_YEARS);
   return {

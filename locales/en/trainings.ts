@@ -83,7 +83,7 @@ export const trainings = {
   plan: 'Plan a training',
   recordPast: 'Record a past training',
   edit: 'Edit training',
-  search: 'Search by topic or trainer',
+  search: 'Search topic, trainer or unit',
   emptyTitle: 'No trainings yet',
   emptyMessage: 'Plan a training, take attendance and issue certificates, or record the ones already held.',
   views: { all: 'All', ...statuses, expired: 'Expired' },
@@ -105,8 +105,10 @@ export const trainings = {
   hourCount_other: '{{count, number}} hours',
   validUntil: 'Valid until',
   noExpiry: 'No expiry',
-  expiredNotice: 'This training has expired, and not everyone has been retrained.',
+  expiredNotice: 'Some attendees have not been retrained.',
   planRenewal: 'Plan renewal',
+  certifiedDeleteMessage:
+    '“{{name}}” is deleted with its attendance, and its certificates are removed from the personnel files. This cannot be undone.',
   certifiedEditNotice:
     'If you change something that the certificates show, their PDFs must be created again. Their numbers stay.',
   sheet: {
@@ -116,7 +118,7 @@ export const trainings = {
   },
   matrix: {
     title: 'Training matrix',
-    hint: 'Who is trained in what, and who is due',
+    hint: 'Who is trained, and who is due',
     views: { all: 'All', expired: 'Expired', expiring: 'Expiring', never: 'Never trained', valid: 'Valid' },
     previousTopics: 'Previous topics',
     nextTopics: 'Next topics',

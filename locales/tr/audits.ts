@@ -1,7 +1,7 @@
 import type { audits as english } from '../en/audits';
 
 const results = { pass: 'Uygun', findings: 'Bulgu var' };
-const answers = { pass: 'Evet', fail: 'Hayır', notApplicable: 'İlgisiz' };
+const answers = { pass: 'Evet', fail: 'Hayır', notApplicable: 'Kapsam dışı' };
 const modules = { safety: 'İş güvenliği', hazmat: 'Tehlikeli madde' };
 
 const fields = {
@@ -31,11 +31,10 @@ export const audits: typeof english = {
   entryHint: 'Kontrol listesi veya hızlı sonuç',
   start: 'Denetim başlat',
   repeat: 'Yeniden denetle',
-  edit: 'Denetimi düzenle',
   save: 'Denetimi kaydet',
   finish: 'Denetimi bitir',
   search: 'Denetimlerde ara',
-  overdue: 'Geciken',
+  views: { all: 'Tümü', overdue: 'Geciken', ...results },
   overdueCount: '{{count}} geciken',
   overdueNotice: 'Sonraki denetim {{date}} tarihinde yapılmalıydı.',
   noOverdueTitle: 'Geciken denetim yok',
@@ -62,11 +61,11 @@ export const audits: typeof english = {
   answerCounts: {
     pass: '{{count}} uygun',
     fail: '{{count}} uygunsuz',
-    notApplicable: '{{count}} ilgisiz',
+    notApplicable: '{{count}} kapsam dışı',
   },
-  unansweredNotice: 'Bitirmek için tüm soruları yanıtlayın. Kapsam dışındaki sorularda “İlgisiz”i seçin.',
+  unansweredNotice: 'Bitirmek için tüm soruları yanıtlayın. Birimle ilgisi olmayanlarda “Kapsam dışı”nı seçin.',
   actionRefused: 'Bir DÖF sorumlusunun bu birime erişimi yok. DÖF’ü açıp başka bir sorumlu seçin.',
-  scoreHint: '“İlgisiz” yanıtlar puana katılmaz.',
+  scoreHint: 'Kapsam dışı sorular puana katılmaz.',
   toQuestions: 'Sorulara geç',
   nextSection: 'Sonraki bölüm',
   review: 'Gözden geçir',
@@ -88,7 +87,7 @@ export const audits: typeof english = {
     edit: 'Listeyi düzenle',
     save: 'Listeyi kaydet',
     search: 'Kontrol listelerinde ara',
-    starter: 'Hazır liste',
+    starters: 'Hazır listeler',
     blank: 'Kendiniz yazın',
     emptyTitle: 'Henüz kontrol listesi yok',
     emptyMessage: 'Kontrol listesiyle her soru tek dokunuşla yanıtlanır ve denetim puanlanır.',
@@ -101,7 +100,7 @@ export const audits: typeof english = {
     archiveHint: 'Yeni denetimlerde artık önerilmez.',
     questionHint: 'Soruları, “evet” yanıtı uygunluğu gösterecek şekilde yazın.',
     sectionNumber: '{{number}}. bölüm',
-    questionNumber: 'Soru {{number}}',
+    questionNumber: '{{number}}. soru',
     addSection: 'Bölüm ekle',
     addQuestion: 'Soru ekle',
     moveUp: 'Yukarı taşı',

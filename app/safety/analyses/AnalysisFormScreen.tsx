@@ -6,9 +6,11 @@ import { FileField } from '@/components/form/FileField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { MoreDetails } from '@/components/form/MoreDetails';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -16,8 +18,8 @@ import { ANALYSIS_KINDS, buildWorkplaceAnalysisSave, type WorkplaceAnalysis } fr
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { addToDate, getToday } from '@/utils/dates';
-import { calculateIntervalMonths, findDateOrderError } from '../shared/dueDates';
+import { getToday } from '@/utils/dates';
+import { calculateNextDueDate, findDateOrderError } from '../shared/dueDates';
 
 const RESULTS = ['awaited', 'compliant', 'nonCompliant'] as const;
 
@@ -29,9 +31,9 @@ interface Props {
 
 function AnalysisForm({ title, target, previous }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const defaultUnitId = useDefaultUnitId();
-  const intervalMonths = calculateIntervalMonths(previous?.sampledAt, previous?.nextDueAt);
   const form = useRecordForm<Required<Schemas['WorkplaceAnalysisFields']>>({
     target,
     schemaName: 'WorkplaceAnalysisFields',
@@ -42,12 +44,13 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
       unitId: previous?.unitId ?? defaultUnitId,
       result: 'awaited',
       sampledAt: getToday(),
-      nextDueAt: addToDate(getToday(), intervalMonths, 'month'),
+      nextDueAt: calculateNextDueDate(previous?.sampledAt, previous?.nextDueAt),
       findings: null,
       reportUrl: null,
     },
     validate: ({ sampledAt, nextDueAt }) => ({ nextDueAt: findDateOrderError(sampledAt, nextDueAt) }),
     onSubmit: (fields) => queueWrite(buildWorkplaceAnalysisSave(target, fields)),
+    onSaved: previous && (() => navigation.popTo('WorkplaceAnalysisDetail', { id: target.id })),
   });
   const { control } = form;
 
@@ -72,17 +75,15 @@ function AnalysisForm({ title, target, previous }: Props): ReactElement {
         options={RESULTS.map((value) => ({ value, label: t(`analyses.results.${value}`) }))}
       />
       <FieldRow>
-        <DatePickerField
-          control={control}
-          name="sampledAt"
-          isPastOnly
-          label={t('analyses.fields.sampledAt')}
-          onSelect={(date) => form.setValue('nextDueAt', addToDate(date, intervalMonths, 'month'))}
-        />
+        <StartDateField control={control} name="sampledAt" dueName="nextDueAt" label={t('analyses.fields.sampledAt')} />
         <DatePickerField control={control} name="nextDueAt" isClearable label={t('analyses.fields.nextDueAt')} />
       </FieldRow>
       <FileField control={control} name="reportUrl" label={t('analyses.fields.reportUrl')} />
-      <MoreDetails control={control} names={['laboratory', 'findings']} isInitiallyOpen={previous !== undefined}>
+      <MoreDetails
+        control={control}
+        names={['laboratory', 'findings']}
+        isInitiallyOpen={Boolean(target.existing ?? previous)}
+      >
         <TextField control={control} name="laboratory" kind="name" label={t('analyses.fields.laboratory')} />
         <TextField control={control} name="findings" kind="multiline" label={t('analyses.fields.findings')} />
       </MoreDetails>
@@ -96,7 +97,7 @@ export function AnalysisFormScreen({ route }: ScreenProps<'WorkplaceAnalysisForm
   const title = t(id ? 'analyses.edit' : 'analyses.add');
   return (
     <EditTargetLoader type="workplaceAnalysis" id={id} title={title}>
-      {(target) => <AnalysisForm title={title} target={target} previous={target.existing ?? previous} />}
+      {(target) => <AnalysisForm title={title} target={target} previous={previous} />}
     </EditTargetLoader>
   );
 }

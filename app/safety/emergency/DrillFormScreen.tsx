@@ -6,12 +6,13 @@ import { FileField } from '@/components/form/FileField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { SelectField } from '@/components/form/SelectField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useOperation } from '@/hooks/useOperation';
-import { useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -28,23 +29,22 @@ interface Props {
   title: string;
   target: EditTarget<'drill'>;
   defaults: Partial<Values>;
+  isNextInSeries: boolean;
 }
 
-function DrillForm({ title, target, defaults }: Props): ReactElement {
+function DrillForm({ title, target, defaults, isNextInSeries }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
-  const createReplica = useReplicaFactory();
   const form = useRecordForm<Values>({
     target,
     schemaName: 'DrillFields',
     defaultValues: { participantCount: null, durationMinutes: null, findings: null, reportUrl: null, ...defaults },
     validate: ({ heldAt, nextDueAt }) => ({ nextDueAt: findDateOrderError(heldAt, nextDueAt) }),
     onSubmit: (fields) => queueWrite(buildDrillSave(target, fields)),
+    onSaved: isNextInSeries ? () => navigation.popTo('DrillDetail', { id: target.id }) : undefined,
   });
   const { control } = form;
-  const dueDatePrefill = useOperation(async (heldAt: string) =>
-    form.setValue('nextDueAt', await findNextDrillDate(createReplica(), heldAt)),
-  );
 
   return (
     <FormScreen form={form} title={title}>
@@ -59,12 +59,11 @@ function DrillForm({ title, target, defaults }: Props): ReactElement {
       </FieldRow>
       <TextField control={control} name="scenario" label={t('emergency.drill.fields.scenario')} />
       <FieldRow>
-        <DatePickerField
+        <StartDateField
           control={control}
           name="heldAt"
-          isPastOnly
+          dueName="nextDueAt"
           label={t('emergency.drill.fields.heldAt')}
-          onSelect={dueDatePrefill.run}
         />
         <DatePickerField control={control} name="nextDueAt" isClearable label={t('emergency.drill.fields.nextDueAt')} />
       </FieldRow>
@@ -101,7 +100,9 @@ export function DrillFormScreen({ route }: ScreenProps<'DrillForm'>): ReactEleme
   const defaults = { kind, scenario, unitId, heldAt, nextDueAt: nextDue.data };
   return (
     <EditTargetLoader type="drill" id={id} title={title}>
-      {(target) => <DrillForm title={title} target={target} defaults={defaults} />}
+      {(target) => (
+        <DrillForm title={title} target={target} defaults={defaults} isNextInSeries={previous !== undefined} />
+      )}
     </EditTargetLoader>
   );
 }

@@ -9,11 +9,13 @@ import { MoreDetails } from '@/components/form/MoreDetails';
 import { NumberField } from '@/components/form/NumberField';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { UnitField } from '@/components/form/UnitField';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -30,8 +32,8 @@ import {
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { addToDate, getToday } from '@/utils/dates';
-import { calculateIntervalMonths, findDateOrderError } from '../shared/dueDates';
+import { getToday } from '@/utils/dates';
+import { calculateNextDueDate, findDateOrderError } from '../shared/dueDates';
 import { LimitBadge, LimitGauge } from './LimitGauge';
 
 const NEW_KIND_OPTION = '(new)';
@@ -61,11 +63,11 @@ function LimitPreview({ control }: { control: Control<Values> }): ReactElement |
 
 function MeasurementForm({ title, target, previous }: Props): ReactElement {
   const t = useTranslate();
+  const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const defaultUnitId = useDefaultUnitId();
   const newestByKind = useReplicaQuery(listNewestByKind).data ?? [];
   const kinds = new Set([...MEASUREMENT_KINDS, ...newestByKind.map(({ kind }) => kind)]);
-  const intervalMonths = calculateIntervalMonths(previous?.measuredAt, previous?.nextDueAt);
   const form = useRecordForm<Values>({
     target,
     schemaName: 'MeasurementFields',
@@ -77,7 +79,7 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
       limitType: previous?.limitType ?? 'maximum',
       unitId: previous?.unitId ?? defaultUnitId,
       measuredAt: getToday(),
-      nextDueAt: addToDate(getToday(), intervalMonths, 'month'),
+      nextDueAt: calculateNextDueDate(previous?.measuredAt, previous?.nextDueAt),
       notes: null,
       reportUrl: null,
     },
@@ -87,6 +89,7 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
     }),
     onSubmit: ({ kind, newKind, ...fields }) =>
       queueWrite(buildMeasurementSave(target, { ...fields, kind: kind === NEW_KIND_OPTION ? newKind : kind })),
+    onSaved: previous && (() => navigation.popTo('MeasurementDetail', { id: target.id })),
   });
   const { control } = form;
   const selectedKind = useWatch({ control, name: 'kind' });
@@ -142,12 +145,11 @@ function MeasurementForm({ title, target, previous }: Props): ReactElement {
       </FieldRow>
       <LimitPreview control={control} />
       <FieldRow>
-        <DatePickerField
+        <StartDateField
           control={control}
           name="measuredAt"
-          isPastOnly
+          dueName="nextDueAt"
           label={t('measurements.fields.measuredAt')}
-          onSelect={(date) => form.setValue('nextDueAt', addToDate(date, intervalMonths, 'month'))}
         />
         <DatePickerField control={control} name="nextDueAt" label={t('measurements.fields.nextDueAt')} />
       </FieldRow>
@@ -165,7 +167,7 @@ export function MeasurementFormScreen({ route }: ScreenProps<'MeasurementForm'>)
   const title = t(id ? 'measurements.edit' : 'measurements.add');
   return (
     <EditTargetLoader type="measurement" id={id} title={title}>
-      {(target) => <MeasurementForm title={title} target={target} previous={target.existing ?? previous} />}
+      {(target) => <MeasurementForm title={title} target={target} previous={previous} />}
     </EditTargetLoader>
   );
 }

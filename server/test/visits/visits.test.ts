@@ -25,6 +25,16 @@ describe('a contract', () => {
     expect(response.body.errors).toMatchObject([{ field: 'endAt', code: 'contract_ends_before_start' }]);
   });
 
+  it.each([
+    ['2026-11-16', '2027-02-07', { '2026-11': 480, '2027-02': 240 }],
+    ['2027-04-11', '2027-04-20', { '2027-04': 320 }],
+    ['2027-01-01', '2027-12-31', { '2027-01': 960, '2027-12': 960 }],
+  ])('from %s to %s prorates its first and last month by days', async (startAt, endAt, expectedMinutes) => {
+    const contract = await createContract(admin, { firmId, startAt, endAt });
+
+    expect(contract.proratedMinutes).toEqual(expectedMinutes);
+  });
+
   it('reminds its creator 7 days before it ends', async () => {
     const contract = await createContract(admin, { firmId });
 
@@ -84,6 +94,23 @@ describe('delivered minutes', () => {
     expect((await ops.listRecords('contract'))[0]?.deliveredMinutes).toEqual({ '2027-01': 180, '2027-02': 90 });
   });
 
+  it('include a visit that was saved before the contract', async () => {
+    await createVisit(admin, { firmId, date: '2027-01-05', minutes: 90 });
+
+    const contract = await createContract(admin, { firmId });
+
+    expect(contract.deliveredMinutes).toEqual({ '2027-01': 90 });
+  });
+
+  it('exclude a visit that a corrected term leaves out', async () => {
+    const { id } = await createContract(admin, { firmId });
+    await createVisit(admin, { firmId, date: '2027-01-05' });
+
+    const response = await admin.put(`/contracts/${id}`, { ...CONTRACT_FIELDS, firmId, startAt: '2027-01-06' });
+
+    expect(response.body.deliveredMinutes).toEqual({});
+  });
+
   it('are synced again when a visit is deleted', async () => {
     await createContract(admin, { firmId });
     const visit = await createVisit(admin, { firmId });
@@ -111,6 +138,13 @@ describe('a visit', () => {
     const visit = await createVisit(field, { firmId, visitorUserId: physician.userId });
 
     expect(visit.contractId).toBe(contract.id);
+  });
+
+  it("by a physician does not count toward the specialist's contract", async () => {
+    const physician = await createMemberClient(admin, 'physician');
+    await createContract(admin, { firmId, kind: 'safety' });
+
+    expect(await createVisit(physician, { firmId })).toMatchObject({ contractId: null });
   });
 
   it.each([{ date: '2028-01-01' }, { firmId: null }, { module: 'hazmat' }])(
