@@ -25,6 +25,9 @@ const schemas: Record<string, SchemaNode> = specification.components.schemas;
 /** By record type. */
 export const REPLICA_HINTS: Record<string, ReplicaHints> = specification.components.schemas.FeedRecords.properties;
 
+/** The record types whose changes can change the dashboard. */
+export const DASHBOARD_SOURCE_TYPES: string[] = specification.components.schemas.Dashboard['x-source-types'];
+
 let sharedAjv: Ajv | undefined;
 
 function createAjv(): Ajv {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '@/services/api/errors';
+import { DASHBOARD_SOURCE_TYPES } from '@/services/api/schemas';
 import type { Schemas } from '@/types/api';
 import { clearOtherReplicas, purgeRemovedData } from './cleanup';
 import type { SyncContext } from './context';
@@ -101,7 +102,8 @@ export class SyncEngine {
     // The account repeats the member's permissions and the organization's name.
     if (isReset || records.organization) this.isAccountStale = true;
     if (isReset || records.erasure || hasRemovedRecords) this.isPurgeDue = true;
-    if (isReset || Object.keys({ ...records, ...removedIds }).length > 0) this.staleDashboardOrgIds.add(orgId);
+    const hasSourceChange = DASHBOARD_SOURCE_TYPES.some((type) => type in records || type in removedIds);
+    if (isReset || hasSourceChange) this.staleDashboardOrgIds.add(orgId);
   }
 
   private hasMoreUrgentWork(currentOrgId: string): boolean {

@@ -1,4 +1,5 @@
 import { findDashboard } from '@/models/dashboard';
+import type { FakeServer } from '../support/fakeServer';
 import { TestPhone } from '../support/testPhone';
 import { createOfflinePhone, INCIDENT_FIELDS, saveIncident } from './incidentWrites';
 
@@ -81,17 +82,21 @@ describe('the stored dashboard', () => {
     return phone;
   }
 
-  it('is refreshed by a pull that brings a change', async () => {
+  it.each<[string, (server: FakeServer) => unknown]>([
+    ['an action', (server) => server.putRecord('action', {})],
+    ['the id of an action that the member may not read', (server) => server.removeRecord('action', 'action-id')],
+  ])('is refreshed by a pull that brings %s', async (_name, changeRecord) => {
     const phone = await createPhoneWithOutdatedScore();
-    phone.server.putRecord('unit', { name: 'Depo' });
+    changeRecord(phone.server);
 
     await phone.workspace.sync.requestPull(phone.server.orgId);
 
     expect(await findDashboard(phone.replica)).toMatchObject({ score: 35 });
   });
 
-  it('is not fetched after a pull with no changes', async () => {
+  it('is not fetched after a pull that brings no counted record type', async () => {
     const phone = await createPhoneWithOutdatedScore();
+    phone.server.putRecord('incident', INCIDENT_FIELDS);
 
     await phone.workspace.sync.requestPull(phone.server.orgId);
 
