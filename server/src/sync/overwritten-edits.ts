@@ -14,16 +14,16 @@ export function invertFieldChanges(fieldChanges: FieldChanges): FieldChanges {
  * Tells `editorId` that their edit lost a conflict, unless both edits hold the same values.
  * `fieldChanges` go from the editor's values to the winning ones.
  */
-export async function notifyOverwrittenEditor<Entity extends ApiRecord>(
+export function notifyOverwrittenEditor<Entity extends ApiRecord>(
   context: WriteContext,
   type: RecordType<Entity>,
   record: Entity,
   editorId: string,
   fieldChanges: FieldChanges,
-): Promise<void> {
+): void {
   if (Object.keys(fieldChanges).length === 0) return;
   const title = getRecordTitle(type, record);
-  await notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: [editorId] },
     includesActor: true,
     category: 'overwrittenEdit',

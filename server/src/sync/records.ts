@@ -87,7 +87,7 @@ export async function saveRecord<Entity extends ApiRecord>(
   if (isConflict && updatedAt < new Date(existing.updatedAt)) {
     const discardedChanges = calculateFieldChanges(existing, input);
     addAuditEvent(context, type, existing, 'discardEdit', discardedChanges);
-    await notifyOverwrittenEditor(context, type, existing, context.member.userId, invertFieldChanges(discardedChanges));
+    notifyOverwrittenEditor(context, type, existing, context.member.userId, invertFieldChanges(discardedChanges));
     return existing;
   }
 
@@ -101,8 +101,7 @@ export async function saveRecord<Entity extends ApiRecord>(
   const updated = await findRecord(context, type, id);
   const fieldChanges = calculateFieldChanges(existing, updated ?? input);
   addAuditEvent(context, type, updated ?? existing, 'update', fieldChanges);
-  if (isConflict && state.updatedBy)
-    await notifyOverwrittenEditor(context, type, existing, state.updatedBy, fieldChanges);
+  if (isConflict && state.updatedBy) notifyOverwrittenEditor(context, type, existing, state.updatedBy, fieldChanges);
   return updated;
 }
 

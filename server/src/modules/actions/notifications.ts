@@ -20,9 +20,9 @@ export function notifyActionEvent(
   event: keyof typeof TITLES,
   action: Pick<Schemas['Action'], 'id' | 'description'>,
   recipients: MemberFilter,
-): Promise<void> {
+): void {
   const body = truncateText(action.description, MAX_BODY_LENGTH);
-  return notifyMembers(context, {
+  notifyMembers(context, {
     recipients,
     category: event === 'assigned' ? 'assignment' : 'action',
     link: { type: actionType, id: action.id },

@@ -52,7 +52,7 @@ export async function saveAction(
 
     const hasNewOwner = existing?.ownerUserId !== ownerUserId;
     if (existing && (hasNewOwner || existing.unitId !== unitId)) await markChildRecordsChanged(context, 'action', [id]);
-    if (hasNewOwner) await notifyActionEvent(context, 'assigned', { id, description }, { userIds: [ownerUserId] });
+    if (hasNewOwner) notifyActionEvent(context, 'assigned', { id, description }, { userIds: [ownerUserId] });
   });
 }
 

@@ -60,7 +60,7 @@ export async function completeAction(
   const action = await getOwnedOrEditableAction(context, id);
   requireStatus(action, ['open', 'inProgress'], 'action_not_active');
   await createWorkflowComment(context, { ...evidence, actionId: id, kind: 'evidence' }, commentId);
-  await notifyActionEvent(context, 'completed', action, { roles: ['safety'] });
+  notifyActionEvent(context, 'completed', action, { roles: ['safety'] });
   const completedAt = resolveStepDate(context, action, requestedDate);
   return applyProgress(context, action, 'complete', { status: 'done', completedAt });
 }
@@ -71,7 +71,7 @@ export async function verifyAction(
   input: Schemas['ActionVerification'] = {},
 ): Promise<Action> {
   const action = await getActionToVerify(context, id);
-  await notifyActionEvent(context, 'verified', action, { userIds: [action.ownerUserId] });
+  notifyActionEvent(context, 'verified', action, { userIds: [action.ownerUserId] });
   const closedAt = resolveStepDate(context, action, input.closedAt);
   return applyProgress(context, action, 'verify', { status: 'verified', closedAt });
 }
@@ -83,6 +83,6 @@ export async function returnAction(
 ): Promise<Action> {
   const action = await getActionToVerify(context, id);
   await createWorkflowComment(context, { actionId: id, kind: 'returnReason', text: reason }, commentId);
-  await notifyActionEvent(context, 'returned', action, { userIds: [action.ownerUserId] });
+  notifyActionEvent(context, 'returned', action, { userIds: [action.ownerUserId] });
   return applyProgress(context, action, 'return', { status: 'inProgress', completedAt: null });
 }

@@ -22,7 +22,7 @@ export async function notifyPhysiciansOfAppointment(
 ): Promise<void> {
   const physicians = await listMembers(context, { roles: ['physician'] });
   const adminName = context.member.name;
-  await notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: physicians.map((physician) => physician.userId).filter((userId) => userId !== id) },
     category: 'medicalAccess',
     link: { type: memberType, id },

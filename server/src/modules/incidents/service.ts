@@ -19,9 +19,9 @@ const NOTIFICATION_TITLES = {
   accident: { en: 'New work accident', tr: 'Yeni iş kazası bildirimi' },
 };
 
-function notifyNewIncident(context: WriteContext, id: string, type: Schemas['Incident']['type']): Promise<void> {
+function notifyNewIncident(context: WriteContext, id: string, type: Schemas['Incident']['type']): void {
   const titles = NOTIFICATION_TITLES[type];
-  return notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { roles: ['admin', 'safety', 'hr'] },
     category: 'incident',
     link: { type: incidentType, id },
@@ -59,7 +59,7 @@ export async function saveIncident(
     if (existing || input.photoUrls?.length) await attachFiles(context, incidentType, id, input.photoUrls ?? []);
 
     const isNewAccident = isAccident && existing?.type !== 'accident';
-    if (!existing || isNewAccident) await notifyNewIncident(context, id, input.type);
+    if (!existing || isNewAccident) notifyNewIncident(context, id, input.type);
     if (isNewAccident) await enqueueJob(context, accidentMailJob, id);
   });
 }

@@ -24,9 +24,8 @@ export interface PendingNotificationRequest extends NotificationRequest {
 }
 
 /** Notifies, in their own language, each recipient who may read the linked record when the write ends. */
-export function notifyMembers(context: WriteContext, request: NotificationRequest): Promise<void> {
+export function notifyMembers(context: WriteContext, request: NotificationRequest): void {
   context.notificationRequests.push({ ...request, actorId: context.member.userId });
-  return Promise.resolve();
 }
 
 function buildNotifications(request: PendingNotificationRequest, members: Member[]): NewNotification[] {

@@ -22,12 +22,8 @@ type Task = Schemas['Task'];
 
 const MAX_TITLE_LENGTH = 200;
 
-function notifyAssignee(
-  context: WriteContext,
-  id: string,
-  { assigneeId, title }: Schemas['TaskFields'],
-): Promise<void> {
-  return notifyMembers(context, {
+function notifyAssignee(context: WriteContext, id: string, { assigneeId, title }: Schemas['TaskFields']): void {
+  notifyMembers(context, {
     recipients: { userIds: [assigneeId] },
     category: 'assignment',
     link: { type: taskType, id },
@@ -64,7 +60,7 @@ export async function saveTask(context: WriteContext, id: string, input: Schemas
     await requireAssignee(context, 'assigneeId', input.assigneeId, input.unitId);
     await requireReadableLink(context, input, existing);
     await upsertTask(context, edit, input);
-    if (input.assigneeId !== existing?.assigneeId) await notifyAssignee(context, id, input);
+    if (input.assigneeId !== existing?.assigneeId) notifyAssignee(context, id, input);
   });
 }
 
@@ -74,7 +70,7 @@ export async function createTask(context: WriteContext, fields: Schemas['TaskFie
   const edit = createRecordEdit(context);
   const task = { ...fields, title: truncateText(fields.title, MAX_TITLE_LENGTH) };
   await upsertTask(context, edit, task);
-  await notifyAssignee(context, edit.id, task);
+  notifyAssignee(context, edit.id, task);
   // The task's unit can be outside the writer's scope, so the event is built without reading the record back.
   context.auditEvents.push({
     action: 'create',

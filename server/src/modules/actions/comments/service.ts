@@ -49,7 +49,7 @@ export async function saveActionComment(
       requireAuthor(context, existing);
       requireUnverified(await getAction(context, existing.actionId));
     } else {
-      await notifyActionEvent(context, 'commented', action, { userIds: [action.ownerUserId, action.createdBy] });
+      notifyActionEvent(context, 'commented', action, { userIds: [action.ownerUserId, action.createdBy] });
     }
     await storeComment(context, edit, { ...input, kind: 'comment' });
   });

@@ -19,7 +19,7 @@ const STATUS_TEXTS = {
 };
 
 /** Tells the requester of a decision, and the current approver of their turn or of a withdrawal. */
-export function notifyRequestStatus(context: WriteContext, request: ApprovalRequest): Promise<void> {
+export function notifyRequestStatus(context: WriteContext, request: ApprovalRequest): void {
   const { id, kind, status, step, approverIds, requesterId, subjectName } = request;
   const isDecided = status === 'approved' || status === 'rejected';
   // The rejection reason is left out, because it can name a salary.
@@ -27,7 +27,7 @@ export function notifyRequestStatus(context: WriteContext, request: ApprovalRequ
     title: `${KIND_TEXTS[kind][language]} ${STATUS_TEXTS[status][language]}`,
     body: subjectName,
   });
-  return notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: isDecided ? [requesterId] : approverIds.slice(step, step + 1) },
     category: 'approval',
     link: { type: approvalRequestType, id },

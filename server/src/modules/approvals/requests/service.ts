@@ -73,7 +73,7 @@ async function applyDecision(
 ): Promise<ApprovalRequest> {
   const updated = await applyCommand(context, approvalRequestType, request, action, update);
   if (updated.status !== 'pending') await applyOutcome(context, updated);
-  await notifyRequestStatus(context, updated);
+  notifyRequestStatus(context, updated);
   return updated;
 }
 
@@ -156,6 +156,6 @@ export async function replaceApprover(
   const updated = await applyCommand(context, approvalRequestType, request, 'replaceApprover', () =>
     updateApproverIds(context, id, request.approverIds.with(index, replacementId)),
   );
-  if (index === request.step) await notifyRequestStatus(context, updated);
+  if (index === request.step) notifyRequestStatus(context, updated);
   return updated;
 }

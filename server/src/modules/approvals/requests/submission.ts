@@ -36,6 +36,6 @@ export async function submitForApproval(
     fieldChanges: calculateFieldChanges(undefined, { kind, effectiveDate, approverIds }),
   });
 
-  if (needsApproval) await notifyRequestStatus(context, await getRecord(context, approvalRequestType, edit.id));
+  if (needsApproval) notifyRequestStatus(context, await getRecord(context, approvalRequestType, edit.id));
   else await outcomes.applyChange(context, { ...content, requesterId: context.member.userId });
 }

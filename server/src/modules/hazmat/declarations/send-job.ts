@@ -59,7 +59,7 @@ async function finishAttempt(
   const titles = NOTIFICATION_TITLES[action];
   // The error text stays out of the body, because it can quote the driver's national ID.
   const body = declarationType.getTitle(declaration);
-  await notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: [queuedBy] },
     category: 'transport',
     link: { type: declarationType, id },

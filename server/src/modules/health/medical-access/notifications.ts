@@ -2,9 +2,9 @@ import type { WriteContext } from '../../../sync/context.js';
 import { notifyMembers } from '../../notifications/service.js';
 import { memberType } from '../../organization/members/queries.js';
 
-export function notifyReaderOfGrant(context: WriteContext, readerId: string): Promise<void> {
+export function notifyReaderOfGrant(context: WriteContext, readerId: string): void {
   const { name } = context.member;
-  return notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: [readerId] },
     category: 'medicalAccess',
     link: { type: memberType, id: readerId },
@@ -15,9 +15,9 @@ export function notifyReaderOfGrant(context: WriteContext, readerId: string): Pr
   });
 }
 
-export function notifyReaderOfRevocation(context: WriteContext, readerId: string): Promise<void> {
+export function notifyReaderOfRevocation(context: WriteContext, readerId: string): void {
   const { name } = context.member;
-  return notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: [readerId] },
     category: 'medicalAccess',
     link: { type: memberType, id: readerId },

@@ -58,7 +58,7 @@ export async function grantMedicalAccess(
   if (isSubscriptionChanged && !input.isSubscribed) await auditAccessChange(context, reader, 'endMedicalSubscription');
   if (noteCount > 0 || (isSubscriptionChanged && input.isSubscribed)) {
     await auditAccessChange(context, reader, 'grantMedicalAccess', input);
-    await notifyReaderOfGrant(context, readerId);
+    notifyReaderOfGrant(context, readerId);
   }
 }
 
@@ -69,7 +69,7 @@ export async function revokeMedicalAccess(context: WriteContext, readerId: strin
   const wasSubscribed = await updateSubscription(context, reader, false);
   if (rowCount === 0 && !wasSubscribed) return;
   await auditAccessChange(context, reader, 'revokeMedicalAccess');
-  await notifyReaderOfRevocation(context, readerId);
+  notifyReaderOfRevocation(context, readerId);
 }
 
 /** `noteId` is a note that the member has just created. */
@@ -87,7 +87,7 @@ export async function grantOrphanedNotes(context: WriteContext, readerId: string
   const noteCount = await insertReaderOfOrphanedNotes(context, reader);
   if (noteCount > 0) {
     await auditAccessChange(context, reader, 'grantOrphanedNotes', { noteCount });
-    await notifyReaderOfGrant(context, readerId);
+    notifyReaderOfGrant(context, readerId);
   }
   return noteCount;
 }

@@ -3,9 +3,9 @@ import type { WriteContext } from '../../../sync/context.js';
 import { notifyMembers } from '../../notifications/service.js';
 import { type DeletionRequest, deletionRequestType } from './queries.js';
 
-export function notifyAdminsOfRequest(context: WriteContext, id: string): Promise<void> {
+export function notifyAdminsOfRequest(context: WriteContext, id: string): void {
   const { responseDays } = REGULATIONS.privacy;
-  return notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { roles: ['admin'] },
     category: 'deletionRequest',
     link: { type: deletionRequestType, id },
@@ -19,12 +19,9 @@ export function notifyAdminsOfRequest(context: WriteContext, id: string): Promis
   });
 }
 
-export async function notifySubjectOfRefusal(
-  context: WriteContext,
-  { id, subjectType, subjectId }: DeletionRequest,
-): Promise<void> {
+export function notifySubjectOfRefusal(context: WriteContext, { id, subjectType, subjectId }: DeletionRequest): void {
   if (subjectType !== 'member' || !subjectId) return;
-  await notifyMembers(context, {
+  notifyMembers(context, {
     recipients: { userIds: [subjectId] },
     category: 'deletionRequest',
     link: { type: deletionRequestType, id },

@@ -96,7 +96,7 @@ export async function saveDeletionRequest(
       receivedAt,
       dueAt: addToCalendarDate(receivedAt, REGULATIONS.privacy.responseDays, 'day'),
     });
-    if (!existing) await notifyAdminsOfRequest(context, id);
+    if (!existing) notifyAdminsOfRequest(context, id);
   });
 }
 
@@ -129,7 +129,7 @@ export async function declineDeletionRequest(
   const { resultEmail } = await resolveSubject(context, request, []);
   if (resultEmail) await insertResultMail(context, id, resultEmail);
   await updateAsClosed(context, id, 'declined', reason.trim());
-  await notifySubjectOfRefusal(context, request);
+  notifySubjectOfRefusal(context, request);
   await enqueueJob(context, outboxJob, id);
   return auditClosure(context, id, 'decline');
 }

@@ -45,8 +45,8 @@ async function requireTrainingAssignee(context: WriteContext, userId: string, un
   });
 }
 
-function notifyAssignee(context: WriteContext, id: string, assigneeId: string, topicName: string): Promise<void> {
-  return notifyMembers(context, {
+function notifyAssignee(context: WriteContext, id: string, assigneeId: string, topicName: string): void {
+  notifyMembers(context, {
     recipients: { userIds: [assigneeId] },
     category: 'assignment',
     link: { type: trainingType, id },
@@ -87,7 +87,7 @@ export async function saveTraining(
 
     await upsertTraining(context, edit, { ...input, topicId: topic.id, assigneeId, validUntil });
     if (existing) await applyEditToAttendances(context, existing);
-    if (isReassigned) await notifyAssignee(context, id, assigneeId, topic.name);
+    if (isReassigned) notifyAssignee(context, id, assigneeId, topic.name);
   });
 }
 
