@@ -89,7 +89,11 @@ components:
       type: object
       required: [updatedAt]
       properties:
-        updatedAt: { type: string, format: date-time, description: When the user made the edit. }
+        updatedAt:
+          type: string
+          format: date-time
+          pattern: ':\d\d:[0-5]\d(\.\d+)?([Zz]|[+-]\d\d:?\d\d)$'
+          description: When the user made the edit. Unlike an Instant it may be in any year, as a wrong clock's is.
         baseVersion: { type: integer, minimum: 0, maximum: 2147483647, description: The version that the user edited. }
     RecordMetadata:
       type: object

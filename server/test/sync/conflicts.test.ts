@@ -82,3 +82,12 @@ it('returns 409 for an edit of a deleted record', async () => {
 
   expect((await editIncident(second, 'Later', LATER)).body).toMatchObject({ status: 409, code: 'record_deleted' });
 });
+
+it.each(['2027-06-30T23:59:60Z', '2027-01-01T00:00:00+03'])(
+  'returns 422 naming updatedAt for %s',
+  async (updatedAt) => {
+    const { first, editIncident } = await createSharedIncident();
+
+    expect((await editIncident(first, 'Edited', updatedAt)).body.errors).toMatchObject([{ field: 'updatedAt' }]);
+  },
+);
