@@ -12,7 +12,7 @@ const fields = {
   unitId: 'Unit',
   startAt: 'Starts',
   endAt: 'Ends',
-  monthlyMinutes: 'Minutes a month',
+  monthlyMinutes: 'Service time a month',
   fileUrl: 'Signed contract',
   notes: 'Notes',
 };
@@ -37,12 +37,14 @@ export const contracts = {
   daysLeft_other: '{{count, number}} days left',
   term: 'Term',
   thisMonth: 'This month',
+  minutesAfterSync: 'Minutes delivered and owed appear after the next sync.',
   minutesByMonth: 'Minutes by month',
   showEarlierMonths: 'Show earlier months',
   minutesDelivered: '{{deliveredMinutes, number}} of {{owedMinutes, number}} min',
   shortfall: '{{minutes, number}} min short',
   legalMinutes:
     'With a head count of {{employeeCount, number}}, the hazard class requires {{minutes, number}} minutes.',
+  useLegalMinutes: 'Use {{minutes, number}} min',
   fields,
   errors: {
     contract_ends_before_start: 'The contract cannot end before it starts.',

@@ -1,7 +1,7 @@
 import type { risks as english } from '../en/risks';
 
 const methods = { matrix: '5×5 matris', fineKinney: 'Fine-Kinney' };
-const statuses = { current: 'Güncel', draft: 'Taslak', approved: 'Onaylı', superseded: 'Eski revizyon' };
+const statuses = { current: 'Güncel', draft: 'Taslak', approved: 'Onaylı', superseded: 'Arşivde' };
 
 const levels = {
   low: 'Düşük',
@@ -58,7 +58,6 @@ export const risks: typeof english = {
   titleHint: 'İsteğe bağlı. Birimin birden çok analizi varsa süreç ya da alan adı.',
   teamHint: 'İşveren, İSG uzmanı, işyeri hekimi, çalışan temsilcisi ve diğer katılanlar.',
   reviewHint: 'Bu tehlike sınıfında en geç {{count}} yılda bir yenilenir.',
-  reviewBeforeDate: 'Analiz tarihinden sonraki bir günü seçin.',
   methodHints: { matrix: 'Olasılık × şiddet', fineKinney: 'Olasılık × frekans × şiddet' },
   tabs: { hazards: 'Tehlikeler', details: 'Ayrıntılar' },
   heatMap: {
@@ -76,7 +75,7 @@ export const risks: typeof english = {
     count_other: '{{count}} tehlike',
     actionCount_one: '{{count}} DÖF',
     actionCount_other: '{{count}} DÖF',
-    residualScore: 'Kalan {{score}}',
+    residualScore: 'Kalan risk {{score}}',
     emptyTitle: 'Henüz tehlike yok',
     emptyMessage: 'Sahayı gezin ve gördüğünüz her tehlikeyi ekleyin.',
     rate: 'Riski puanlayın',

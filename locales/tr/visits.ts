@@ -19,7 +19,7 @@ export const visits: typeof english = {
   add: 'Ziyaret ekle',
   edit: 'Ziyareti düzenle',
   save: 'Ziyareti kaydet',
-  search: 'Tespitlerde ara',
+  search: 'Tespit veya birim ara',
   emptyTitle: 'Henüz ziyaret yok',
   emptyMessage: 'Her saha ziyaretini süresi, tespitleri ve önerileriyle kaydedin.',
   inHouse: 'İşletme personeli',
@@ -34,7 +34,7 @@ export const visits: typeof english = {
   removeRecommendation: '{{number}}. öneriyi kaldır',
   action: 'DÖF',
   createAction: 'DÖF aç',
-  views: { all: 'Tümü', mine: 'Ziyaretlerim', withRecommendations: 'Önerili' },
+  views: { all: 'Tümü', mine: 'Ziyaretlerim', withRecommendations: 'Öneri içeren' },
   entries: {
     safety: { title: 'Saha ziyareti', hint: 'Süre, tespit ve öneri' },
     hazmat: { title: 'TMGD ziyareti', hint: 'Tehlikeli madde' },

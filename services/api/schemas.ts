@@ -25,6 +25,9 @@ const schemas: Record<string, SchemaNode> = specification.components.schemas;
 /** By record type. */
 export const REPLICA_HINTS: Record<string, ReplicaHints> = specification.components.schemas.FeedRecords.properties;
 
+/** The record types whose changes can change the dashboard. */
+export const DASHBOARD_SOURCE_TYPES: string[] = specification.components.schemas.Dashboard['x-source-types'];
+
 let sharedAjv: Ajv | undefined;
 
 function createAjv(): Ajv {
@@ -37,6 +40,15 @@ function createAjv(): Ajv {
 export function listSchemaViolations(schemaName: SchemaName, value: unknown): ErrorObject[] {
   sharedAjv ??= createAjv();
   return sharedAjv.validate(`api${SCHEMA_PREFIX}${schemaName}`, value) ? [] : (sharedAjv.errors ?? []);
+}
+
+function matchesSchema<Name extends SchemaName>(schemaName: Name, value: unknown): value is Schemas[Name] {
+  return listSchemaViolations(schemaName, value).length === 0;
+}
+
+/** `value` with the schema's type, or undefined if it violates the schema. */
+export function parseWithSchema<Name extends SchemaName>(schemaName: Name, value: unknown): Schemas[Name] | undefined {
+  return value !== undefined && matchesSchema(schemaName, value) ? value : undefined;
 }
 
 function listPropertyNames(node: SchemaNode = {}): string[] {
