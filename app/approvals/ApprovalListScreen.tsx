@@ -1,17 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import {
-  type ApprovalFilter,
-  type ApprovalGroup,
-  countRequestsByGroup,
-  listApprovalRequests,
-} from '@/models/approvals';
+import { type ApprovalGroup, countRequestsByGroup, listApprovalRequests } from '@/models/approvals';
 import type { ScreenProps } from '@/types/navigation';
 import { ApprovalCard } from './ApprovalCard';
 
@@ -20,23 +14,19 @@ const GROUPS: ApprovalGroup[] = ['waiting', 'own', 'pending', 'decided'];
 export function ApprovalListScreen({ navigation, route }: ScreenProps<'ApprovalList'>): ReactElement {
   const t = useTranslate();
   const canSetApprovers = usePermission('approvalPolicy:write');
-  const [filter, setFilter] = useState<ApprovalFilter>({ group: route.params.group, search: '' });
-  const requests = usePagedReplicaQuery(listApprovalRequests, filter);
+  const [filter, setFilter] = useState<ListFilter<ApprovalGroup>>({ view: route.params.group, search: '' });
+  const requests = usePagedReplicaQuery(listApprovalRequests, { group: filter.view, search: filter.search });
   const counts = useReplicaQuery(countRequestsByGroup).data;
 
   const controls = counts && counts.pending + counts.decided > 0 && (
-    <>
-      <SearchBar
-        label={t('approvals.search')}
-        value={filter.search}
-        onChange={(search) => setFilter({ ...filter, search })}
-      />
-      <FilterPills
-        value={filter.group}
-        onChange={(group) => setFilter({ ...filter, group })}
-        options={GROUPS.map((group) => ({ value: group, label: t(`approvals.groups.${group}`), count: counts[group] }))}
-      />
-    </>
+    <ListControls
+      searchLabel={t('approvals.search')}
+      views={GROUPS}
+      getViewLabel={(group) => t(`approvals.groups.${group}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (
@@ -58,7 +48,7 @@ export function ApprovalListScreen({ navigation, route }: ScreenProps<'ApprovalL
         isFiltered={filter.search !== ''}
         empty={{
           icon: 'checkmark-done-outline',
-          title: t(`approvals.empty.${filter.group}`),
+          title: t(`approvals.empty.${filter.view}`),
           message: t('approvals.empty.message'),
         }}
       />

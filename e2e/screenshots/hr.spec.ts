@@ -53,6 +53,10 @@ test('recruitment forms', async ({ api, openPhone }) => {
   await api.createRecord(admin, 'units', { name: 'Üretim', type: 'department' });
   await api.createRecord(admin, 'candidates', { fullName: 'Zeynep Arslan', phone: '+90 555 000 01 10' });
   const phone = await openPhone(await api.createMember(admin, 'hr'));
+  await phone.openTile('hr', t('hr.candidates.title'));
+  await phone.tap('Zeynep Arslan');
+  await captureScreen(phone, 'hr-23-candidate-without-posting');
+  await phone.goBack();
   await phone.openTile('hr', t('hr.postings.title'));
   await captureScreen(phone, 'hr-13-no-postings');
   await phone.tap(t('hr.postings.add'));

@@ -20,6 +20,7 @@ export const instructions = {
   personEmptyMessage: 'The instructions of this person’s unit and of the whole company appear here.',
   unitHint: 'Everyone in this unit and the units below it is asked to acknowledge it.',
   revisionHint: 'Acknowledgements stay when the file changes. Add a revision as a new instruction.',
+  deleteMessage: '“{{title}}” and all of its acknowledgements are deleted for everyone.',
   progress: '{{acknowledged, number}} of {{total, number}} acknowledged',
   pendingCount: '{{count, number}} to go',
   complete: 'Complete',
@@ -35,7 +36,7 @@ export const instructions = {
   withdrawTitle: 'Withdraw this acknowledgement?',
   withdrawMessage: '{{name}} is listed again as not having read this instruction.',
   emptyRecipients: {
-    pending: { title: 'Nobody is left', message: 'People who join the unit later appear here.' },
+    pending: { title: 'No acknowledgement is due', message: 'People who join the unit later appear here.' },
     acknowledged: { title: 'No acknowledgements yet', message: 'Under “Not yet”, tick the people who have read it.' },
   },
   fields,

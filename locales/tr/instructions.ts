@@ -22,6 +22,7 @@ export const instructions: typeof english = {
   personEmptyMessage: 'Bu çalışanın birimine ve tüm şirkete ait talimatlar burada görünür.',
   unitHint: 'Bu birimdeki ve alt birimlerdeki herkese tebliğ edilmesi beklenir.',
   revisionHint: 'Dosya değişse de tebliğ kayıtları kalır. Revizyonu yeni talimat olarak ekleyin.',
+  deleteMessage: '“{{title}}” ve tüm tebliğ kayıtları herkes için silinir.',
   progress: '{{acknowledged, number}} / {{total, number}} kişiye tebliğ edildi',
   pendingCount: '{{count, number}} kişi kaldı',
   complete: 'Tamamlandı',

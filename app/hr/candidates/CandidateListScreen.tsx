@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { SyncBadge } from '@/components/SyncBadge';
 import { Avatar } from '@/components/ui/Avatar';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -18,6 +17,8 @@ import {
 } from '@/models/candidates';
 import type { ScreenProps } from '@/types/navigation';
 import { CvBadge, StageBadge } from '../badges';
+
+const VIEWS = ['all', 'inProcess'] as const;
 
 function CandidateCard({ candidate }: { candidate: CandidateSummary }): ReactElement {
   const t = useTranslate();
@@ -44,25 +45,21 @@ function CandidateCard({ candidate }: { candidate: CandidateSummary }): ReactEle
 
 export function CandidateListScreen({ navigation }: ScreenProps<'CandidateList'>): ReactElement {
   const t = useTranslate();
-  const [group, setGroup] = useState<CandidateFilter['group']>('all');
-  const [search, setSearch] = useState('');
-  const candidates = usePagedReplicaQuery(listCandidates, { group, search });
+  const [filter, setFilter] = useState<ListFilter<CandidateFilter['group']>>({ view: 'all', search: '' });
+  const candidates = usePagedReplicaQuery(listCandidates, { group: filter.view, search: filter.search });
   const counts = useReplicaQuery(countCandidatesByGroup).data;
   const hasCandidates = counts !== undefined && counts.all > 0;
   const addAction = { label: t('hr.candidates.add'), onPress: () => navigation.navigate('CandidateForm', {}) };
 
   const controls = hasCandidates && (
-    <>
-      <SearchBar label={t('hr.candidates.search')} value={search} onChange={setSearch} />
-      <FilterPills
-        value={group}
-        onChange={setGroup}
-        options={[
-          { value: 'all', label: t('common.all'), count: counts.all },
-          { value: 'inProcess', label: t('hr.candidates.inProcess'), count: counts.inProcess },
-        ]}
-      />
-    </>
+    <ListControls
+      searchLabel={t('hr.candidates.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(view === 'all' ? 'common.all' : 'hr.candidates.inProcess')}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (

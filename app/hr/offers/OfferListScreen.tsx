@@ -1,24 +1,23 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { SyncBadge } from '@/components/SyncBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { Fill, Row } from '@/components/ui/Row';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countOffersByStatus, listOffers, type OfferDetails, type OfferStatus } from '@/models/offers';
+import { countOffersByStatus, listOffers, type OfferDetails, type OfferFilter } from '@/models/offers';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDay } from '@/utils/format';
 import { formatLira } from '@/utils/money';
 import { joinParts } from '@/utils/text';
 import { OfferStatusBadge } from '../badges';
 
-const STATUSES: OfferStatus[] = ['draft', 'pendingApproval', 'sent', 'accepted', 'declined'];
+const VIEWS = ['all', 'draft', 'pendingApproval', 'sent', 'accepted', 'declined'] as const;
 
 function OfferCard({ offer }: { offer: OfferDetails }): ReactElement {
   const t = useTranslate();
@@ -52,24 +51,20 @@ function OfferCard({ offer }: { offer: OfferDetails }): ReactElement {
 
 export function OfferListScreen({ navigation }: ScreenProps<'OfferList'>): ReactElement {
   const t = useTranslate();
-  const [status, setStatus] = useState<OfferStatus | 'all'>('all');
-  const [search, setSearch] = useState('');
-  const offers = usePagedReplicaQuery(listOffers, { status, search });
+  const [filter, setFilter] = useState<ListFilter<OfferFilter['status']>>({ view: 'all', search: '' });
+  const offers = usePagedReplicaQuery(listOffers, { status: filter.view, search: filter.search });
   const counts = useReplicaQuery(countOffersByStatus).data;
   const hasOffers = counts !== undefined && counts.all > 0;
 
   const controls = hasOffers && (
-    <>
-      <SearchBar label={t('hr.offers.search')} value={search} onChange={setSearch} />
-      <FilterPills
-        value={status}
-        onChange={setStatus}
-        options={[
-          { value: 'all', label: t('common.all'), count: counts.all },
-          ...STATUSES.map((value) => ({ value, label: t(`hr.offers.statuses.${value}`), count: counts[value] })),
-        ]}
-      />
-    </>
+    <ListControls
+      searchLabel={t('hr.offers.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(view === 'all' ? 'common.all' : `hr.offers.statuses.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -10,30 +9,26 @@ import { countPostingsByStatus, listPostings, type PostingFilter } from '@/model
 import type { ScreenProps } from '@/types/navigation';
 import { PostingCard } from './PostingCard';
 
-const STATUSES = ['open', 'draft', 'closed'] as const;
+const VIEWS = ['all', 'open', 'draft', 'closed'] as const;
 
 export function PostingListScreen({ navigation }: ScreenProps<'PostingList'>): ReactElement {
   const t = useTranslate();
   const canManage = usePermission('recruitment:manage');
-  const [status, setStatus] = useState<PostingFilter['status']>('all');
-  const [search, setSearch] = useState('');
-  const postings = usePagedReplicaQuery(listPostings, { status, search });
+  const [filter, setFilter] = useState<ListFilter<PostingFilter['status']>>({ view: 'all', search: '' });
+  const postings = usePagedReplicaQuery(listPostings, { status: filter.view, search: filter.search });
   const counts = useReplicaQuery(countPostingsByStatus).data;
   const hasPostings = counts !== undefined && counts.all > 0;
   const addAction = canManage && { label: t('hr.postings.add'), onPress: () => navigation.navigate('PostingForm', {}) };
 
   const controls = hasPostings && (
-    <>
-      <SearchBar label={t('hr.postings.search')} value={search} onChange={setSearch} />
-      <FilterPills
-        value={status}
-        onChange={setStatus}
-        options={[
-          { value: 'all', label: t('common.all'), count: counts.all },
-          ...STATUSES.map((value) => ({ value, label: t(`hr.postings.statuses.${value}`), count: counts[value] })),
-        ]}
-      />
-    </>
+    <ListControls
+      searchLabel={t('hr.postings.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(view === 'all' ? 'common.all' : `hr.postings.statuses.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (

@@ -6,10 +6,10 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterPills } from '@/components/ui/FilterPills';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { TextButton } from '@/components/ui/TextButton';
 import { Typography } from '@/components/ui/Typography';
@@ -57,7 +57,7 @@ function EncodingChoice({ encoding, isRefused, onChange }: EncodingProps): React
       label={t('peopleImport.encoding')}
       error={isRefused ? t('peopleImport.wrongEncoding', { encoding: label }) : undefined}
     >
-      <SegmentedControl options={ENCODINGS} value={encoding} onChange={onChange} />
+      <FilterPills options={ENCODINGS} value={encoding} onChange={onChange} />
     </FieldFrame>
   );
 }

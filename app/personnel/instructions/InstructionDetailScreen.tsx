@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FileRow } from '@/components/FileRow';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordLoader } from '@/components/screen/RecordLoader';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
@@ -8,9 +9,7 @@ import { SyncBadge } from '@/components/SyncBadge';
 import { SyncNotice } from '@/components/SyncNotice';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
@@ -29,6 +28,8 @@ import {
 import type { ScreenProps } from '@/types/navigation';
 import { AcknowledgedRecipientRow, PendingRecipientRow } from './RecipientRow';
 import { useAcknowledgement } from './useAcknowledgement';
+
+const VIEWS = ['pending', 'acknowledged'] as const;
 
 interface FooterProps {
   instruction: Instruction;
@@ -69,13 +70,17 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
   const navigation = useAppNavigation();
   const getUnitName = useUnitNames();
   const { id, title, fileUrl, syncState } = instruction;
-  const [filter, setFilter] = useState<Required<RecipientFilter>>({ instructionId: id, state: 'pending', search: '' });
+  const [filter, setFilter] = useState<ListFilter<RecipientFilter['state']>>({ view: 'pending', search: '' });
+  const recipientFilter = { instructionId: id, state: filter.view, search: filter.search };
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const recipients = usePagedReplicaQuery(listRecipients, filter);
+  const recipients = usePagedReplicaQuery(listRecipients, recipientFilter);
   const counts = useReplicaQuery(countRecipients, id).data;
   const canEdit = useCanEdit('instruction:write', instruction);
-  const canRecord = usePermission('instruction:write') && filter.state === 'pending' && Boolean(counts?.pending);
-  const deleteAction = useDeleteAction(buildInstructionDeletion(instruction));
+  const canRecord = usePermission('instruction:write') && filter.view === 'pending' && Boolean(counts?.pending);
+  const deleteAction: SheetAction = {
+    ...useDeleteAction(buildInstructionDeletion(instruction)),
+    confirmation: { title: t('common.deleteTitle'), message: t('instructions.deleteMessage', { title }) },
+  };
   const editAction: SheetAction = {
     label: t('instructions.edit'),
     icon: 'create-outline',
@@ -100,18 +105,13 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
       <RowGroup>
         <FileRow url={fileUrl} title={title} badges={syncState !== 'synced' && <SyncBadge state={syncState} />} />
       </RowGroup>
-      <SearchBar
-        label={t('people.search')}
-        value={filter.search}
-        onChange={(search) => setFilter({ ...filter, search })}
-      />
-      <FilterPills
-        value={filter.state}
-        onChange={(state) => setFilter({ ...filter, state })}
-        options={[
-          { value: 'pending', label: t('instructions.pending'), count: counts?.pending },
-          { value: 'acknowledged', label: t('instructions.acknowledged'), count: counts?.acknowledged },
-        ]}
+      <ListControls
+        searchLabel={t('people.search')}
+        views={VIEWS}
+        getViewLabel={(view) => t(`instructions.${view}`)}
+        counts={counts}
+        filter={filter}
+        onChange={setFilter}
       />
     </>
   );
@@ -125,7 +125,7 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
         canRecord && (
           <SelectionFooter
             instruction={instruction}
-            filter={filter}
+            filter={recipientFilter}
             selectedIds={selectedIds}
             onChange={setSelectedIds}
           />
@@ -139,8 +139,8 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
         isFiltered={filter.search !== ''}
         empty={{
           icon: 'checkmark-done',
-          title: t(`instructions.emptyRecipients.${filter.state}.title`),
-          message: t(`instructions.emptyRecipients.${filter.state}.message`),
+          title: t(`instructions.emptyRecipients.${filter.view}.title`),
+          message: t(`instructions.emptyRecipients.${filter.view}.message`),
         }}
       />
     </Screen>

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { EXPIRY_TONES, ExpiryBadge } from '@/components/ExpiryBadge';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import { SyncBadge } from '@/components/SyncBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { Fill, Row } from '@/components/ui/Row';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -20,12 +19,13 @@ import {
   listRegisterEntries,
   type PersonItemType,
   type RegisterEntry,
-  type RegisterFilter,
 } from '@/models/personItems';
 import type { ScreenProps } from '@/types/navigation';
 import { getToday } from '@/utils/dates';
 import { describeItem, ITEM_TYPES } from './itemTypes';
 import { useAddItemAction } from './useAddItemAction';
+
+const VIEWS = ['all', 'expired', 'expiring'] as const;
 
 function RegisterCard({ type, entry }: { type: PersonItemType; entry: RegisterEntry }): ReactElement {
   const navigation = useAppNavigation();
@@ -56,26 +56,21 @@ export function RegisterScreen({ route }: ScreenProps<'PersonItemRegister'>): Re
   const t = useTranslate();
   const { type } = route.params;
   const today = getToday();
-  const [search, setSearch] = useState('');
-  const [state, setState] = useState<RegisterFilter['state']>('all');
-  const entries = usePagedReplicaQuery(listRegisterEntries, { type, state, search, today });
+  const [filter, setFilter] = useState<ListFilter<(typeof VIEWS)[number]>>({ view: 'all', search: '' });
+  const entries = usePagedReplicaQuery(listRegisterEntries, { type, state: filter.view, search: filter.search, today });
   const counts = useReplicaQuery(countRegisterEntries, type, today).data;
   const hasEntries = counts !== undefined && counts.all > 0;
   const addAction = useAddItemAction(type);
 
   const controls = hasEntries && (
-    <>
-      <SearchBar label={t(`personItems.${type}.search`)} value={search} onChange={setSearch} />
-      <FilterPills
-        value={state}
-        onChange={setState}
-        options={[
-          { value: 'all', label: t('common.all'), count: counts.all },
-          { value: 'expired', label: t('documents.expiry.expired'), count: counts.expired },
-          { value: 'expiring', label: t('documents.expiry.expiring'), count: counts.expiring },
-        ]}
-      />
-    </>
+    <ListControls
+      searchLabel={t(`personItems.${type}.search`)}
+      views={VIEWS}
+      getViewLabel={(view) => t(view === 'all' ? 'common.all' : `documents.expiry.${view}`)}
+      counts={counts}
+      filter={filter}
+      onChange={setFilter}
+    />
   );
 
   return (
