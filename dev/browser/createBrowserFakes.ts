@@ -17,7 +17,7 @@ export function createBrowserFakes(phoneServices: AppServices): Partial<AppServi
     deviceName: 'Browser preview',
     secureStore: phoneServices.settingsStore,
     fileStore: fakeFileStore,
-    documents: { ...phoneServices.documents, ...fakeDocuments },
+    documents: fakeDocuments,
     createPushGateway(findWorkspace) {
       globalThis.pushFake = new FakePushGateway(findWorkspace);
       return globalThis.pushFake;

@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import type { DeviceFile, Documents } from '@/services/device/types';
 
 // A browser cannot print to a file. The fake yields a blank PDF, which the server accepts as an upload, and sharing
@@ -26,7 +27,13 @@ async function downloadFile({ uri, name }: DeviceFile): Promise<void> {
   else downloadUri(uri, name);
 }
 
-export const fakeDocuments: Omit<Documents, 'pickDocument'> = {
+export const fakeDocuments: Documents = {
+  // The phone's adapter moves the picked file with expo-file-system, which has no browser implementation.
+  async pickDocument(contentTypes) {
+    const asset = (await getDocumentAsync({ type: contentTypes })).assets?.[0];
+    if (!asset?.file) return null;
+    return { uri: asset.uri, name: asset.name, contentType: asset.file.type, byteCount: asset.file.size };
+  },
   async printToPdf(html) {
     return createBlobUri(BLANK_PDF + HTML_COMMENT_PREFIX + encodeURIComponent(html), 'application/pdf');
   },
