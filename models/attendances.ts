@@ -118,10 +118,7 @@ export function buildAttendeeAddition(training: TrainingSummary, personIds: stri
   };
 }
 
-export function buildAttendanceMarks(
-  { id, topic }: TrainingSummary,
-  marks: Required<Schemas['AttendanceMarks']>,
-): WriteRequest {
+export function buildAttendanceMarks({ id, topic }: TrainingSummary, marks: Schemas['AttendanceMarks']): WriteRequest {
   const { personIds, ...fields } = marks;
   const request = buildCommand(TRAININGS, id, {
     command: 'mark-attendance',

@@ -53,21 +53,31 @@ export function buildRiskAnalysisRevision(
   return { ...request, overlays: [...request.overlays, ...overlays] };
 }
 
-/** Each high item gets a new action under `assignment`, worded like its first action in the source. */
+/** The analysis that a revise or copy command starts from. */
+export function getSourceAnalysisId({ path }: WriteRequest): string {
+  return path.slice(`${RISK_ANALYSES.path}/`.length, path.lastIndexOf('/'));
+}
+
+/**
+ * Each high item gets a new action under `assignment`, worded like its first action in the source.
+ * A correction reuses the ids of `refusedCopy`, which later writes may name.
+ */
 export function buildRiskAnalysisCopy(
   source: RiskAnalysisDetail,
   sourceItems: RiskItem[],
   destination: Schemas['RiskAnalysisDates'] & { unitId: string },
   assignment: Pick<Schemas['ActionPlan'], 'ownerUserId' | 'dueAt'>,
+  refusedCopy?: Schemas['RiskAnalysisCopy'],
 ): WriteRequest {
-  const analysisId = createId();
+  const analysisId = refusedCopy?.id ?? createId();
   const items: Schemas['RiskItemCopy'][] = [];
   const overlays: Overlay[] = [];
   for (const item of sourceItems) {
-    const id = createId();
+    const refusedItem = refusedCopy?.items?.find(({ sourceId }) => sourceId === item.id);
+    const id = refusedItem?.id ?? createId();
     const description = item.actions[0]?.description ?? item.hazard;
     const action: Schemas['NewAction'] | undefined = item.isActionRequired
-      ? { ...assignment, id: createId(), description, priority: 'high', kind: 'preventive' }
+      ? { ...assignment, id: refusedItem?.action?.id ?? createId(), description, priority: 'high', kind: 'preventive' }
       : undefined;
     items.push({ sourceId: item.id, id, action });
     overlays.push(buildItemOverlay(item, { id, analysisId, originId: id }));

@@ -11,6 +11,8 @@ import { useWrites } from '@/hooks/useWrites';
 import { buildCommentSave, hasCommentContent } from '@/models/actionComments';
 import { type Action, findAction } from '@/models/actions';
 import type { EditTarget } from '@/models/writes';
+import { parseWithSchema } from '@/services/api/schemas';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -18,21 +20,29 @@ interface Props {
   title: string;
   target: EditTarget<'actionComment'>;
   action: Action;
+  /** A refused return, whose reason becomes the comment. */
+  refusedCommand: QueuedWrite | undefined;
 }
 
-function ActionCommentForm({ title, target, action }: Props): ReactElement {
+function ActionCommentForm({ title, target, action, refusedCommand }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const form = useRecordForm<Schemas['ActionCommentContent']>({
     target,
+    refusedCommand,
     schemaName: 'ActionCommentContent',
-    defaultValues: { text: '', photoUrls: [] },
+    defaultValues: { text: parseWithSchema('ActionReturn', refusedCommand?.request.body)?.reason ?? '', photoUrls: [] },
     validate: (content) => ({ text: !hasCommentContent(content) && t('actions.comments.contentRequired') }),
-    onSubmit: (content) => queueWrite(buildCommentSave(target, action, content)),
+    onSubmit: (content) => queueWrite(buildCommentSave(target, action, content), refusedCommand),
   });
 
   return (
-    <FormScreen form={form} title={title} subtitle={action.description}>
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={action.description}
+      submitLabel={refusedCommand && t('actions.comments.saveAs')}
+    >
       <TextField
         control={form.control}
         name="text"
@@ -47,7 +57,7 @@ function ActionCommentForm({ title, target, action }: Props): ReactElement {
 
 export function ActionCommentFormScreen({ route }: ScreenProps<'ActionCommentForm'>): ReactElement {
   const t = useTranslate();
-  const { id, actionId } = route.params;
+  const { id, actionId, refusedCommand } = route.params;
   const title = t(id ? 'actions.comments.edit' : 'actions.comments.add');
   const query = useReplicaQuery(findAction, { id: actionId, commentId: id });
   const action = query.data;
@@ -55,7 +65,7 @@ export function ActionCommentFormScreen({ route }: ScreenProps<'ActionCommentFor
 
   return (
     <EditTargetLoader type="actionComment" id={id} draftKey={`actionComment:${id ?? action.id}`} title={title}>
-      {(target) => <ActionCommentForm title={title} target={target} action={action} />}
+      {(target) => <ActionCommentForm title={title} target={target} action={action} refusedCommand={refusedCommand} />}
     </EditTargetLoader>
   );
 }

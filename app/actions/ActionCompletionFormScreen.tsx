@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhotoField } from '@/components/form/PhotoField';
@@ -8,8 +8,10 @@ import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useRecord } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
+import { buildCommentSave, hasCommentContent } from '@/models/actionComments';
 import { type Action, buildActionCompletion } from '@/models/actions';
 import type { EditTarget } from '@/models/writes';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -17,21 +19,37 @@ interface Props {
   /** The comment that will hold the evidence. */
   target: EditTarget<'actionComment'>;
   action: Action;
+  refusedCommand: QueuedWrite | undefined;
 }
 
-function ActionCompletionForm({ target, action }: Props): ReactElement {
+function ActionCompletionForm({ target, action, refusedCommand }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
+  // Another member can complete the action first. The evidence is then kept as a comment.
+  const [isAlreadyDone] = useState(action.completedAt !== null);
   const form = useRecordForm<Schemas['ActionCommentContent']>({
     target,
+    refusedCommand,
     schemaName: 'ActionCommentContent',
     defaultValues: { text: '', photoUrls: [] },
-    onSubmit: (evidence) => queueWrite(buildActionCompletion(action, target.id, evidence)),
+    validate: (evidence) => ({
+      text: isAlreadyDone && !hasCommentContent(evidence) && t('actions.comments.contentRequired'),
+    }),
+    onSubmit: (evidence) =>
+      queueWrite(
+        isAlreadyDone ? buildCommentSave(target, action, evidence) : buildActionCompletion(action, target.id, evidence),
+        refusedCommand,
+      ),
   });
   const title = t('actions.steps.complete');
 
   return (
-    <FormScreen form={form} title={title} subtitle={action.description} submitLabel={title}>
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={action.description}
+      submitLabel={isAlreadyDone ? t('actions.comments.saveAs') : title}
+    >
       <PhotoField
         control={form.control}
         name="photoUrls"
@@ -51,7 +69,9 @@ export function ActionCompletionFormScreen({ route }: ScreenProps<'ActionComplet
 
   return (
     <EditTargetLoader type="actionComment" id={undefined} draftKey={`actionCompletion:${action.id}`} title={title}>
-      {(target) => <ActionCompletionForm target={target} action={action} />}
+      {(target) => (
+        <ActionCompletionForm target={target} action={action} refusedCommand={route.params.refusedCommand} />
+      )}
     </EditTargetLoader>
   );
 }

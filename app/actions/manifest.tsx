@@ -1,5 +1,6 @@
 import { Stack } from '@/components/screen/stack';
 import type { ActionSource, ActionView } from '@/models/actions';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { FeatureManifest, TileContribution } from '@/types/features';
 import { ActionCommentFormScreen } from './ActionCommentFormScreen';
@@ -20,9 +21,9 @@ declare module '@/types/navigation' {
     ActionSelection: { title: string; ids: string[] };
     ActionDetail: { id: string } | { commentId: string };
     ActionForm: { id?: string; module?: Schemas['ServiceModule']; source?: ActionSource; description?: string };
-    ActionCompletionForm: { actionId: string };
+    ActionCompletionForm: { actionId: string; refusedCommand?: QueuedWrite };
     /** `id` to edit a comment, or `actionId` to add one. */
-    ActionCommentForm: { id?: string; actionId?: string };
+    ActionCommentForm: { id?: string; actionId?: string; refusedCommand?: QueuedWrite };
   }
 }
 
@@ -62,6 +63,12 @@ export const actionsFeature: FeatureManifest = {
       icon: 'construct-outline',
       open: (navigation, id) => navigation.navigate('ActionDetail', { id }),
       edit: (navigation, id) => navigation.navigate('ActionForm', { id }),
+      commandForms: {
+        complete: (navigation, refusedCommand) =>
+          navigation.navigate('ActionCompletionForm', { actionId: refusedCommand.request.recordId, refusedCommand }),
+        return: (navigation, refusedCommand) =>
+          navigation.navigate('ActionCommentForm', { actionId: refusedCommand.request.recordId, refusedCommand }),
+      },
     },
     {
       type: 'actionComment',

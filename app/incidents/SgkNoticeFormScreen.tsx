@@ -8,17 +8,24 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildSgkNotice } from '@/models/incidents';
 import type { EditTarget } from '@/models/writes';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
-function SgkNoticeForm({ target }: { target: EditTarget<'incident'> }): ReactElement {
+interface Props {
+  target: EditTarget<'incident'>;
+  refusedCommand: QueuedWrite | undefined;
+}
+
+function SgkNoticeForm({ target, refusedCommand }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const form = useRecordForm<Schemas['SgkNoticeInput']>({
     target,
+    refusedCommand,
     schemaName: 'SgkNoticeInput',
     defaultValues: {},
-    onSubmit: (input) => queueWrite(buildSgkNotice(target, input)),
+    onSubmit: (input) => queueWrite(buildSgkNotice(target, input), refusedCommand),
   });
 
   return (
@@ -45,9 +52,10 @@ function SgkNoticeForm({ target }: { target: EditTarget<'incident'> }): ReactEle
 
 export function SgkNoticeFormScreen({ route }: ScreenProps<'SgkNoticeForm'>): ReactElement {
   const t = useTranslate();
+  const { id, refusedCommand } = route.params;
   return (
-    <EditTargetLoader type="incident" id={route.params.id} title={t('incidents.sgk.notice')}>
-      {(target) => <SgkNoticeForm target={target} />}
+    <EditTargetLoader type="incident" id={id} title={t('incidents.sgk.notice')}>
+      {(target) => <SgkNoticeForm target={target} refusedCommand={refusedCommand} />}
     </EditTargetLoader>
   );
 }

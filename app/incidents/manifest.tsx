@@ -1,5 +1,6 @@
 import { Stack } from '@/components/screen/stack';
 import type { IncidentType } from '@/models/incidents';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { FeatureManifest } from '@/types/features';
 import { AccidentNoticesCard } from './AccidentNoticesCard';
 import { listIncidentActivities } from './fieldActivities';
@@ -17,8 +18,8 @@ declare module '@/types/navigation' {
     IncidentSelection: { title: string; ids: string[] };
     IncidentDetail: { id: string };
     IncidentForm: { id?: string; type?: IncidentType };
-    InvestigationForm: { id: string };
-    SgkNoticeForm: { id: string };
+    InvestigationForm: { id: string; refusedCommand?: QueuedWrite };
+    SgkNoticeForm: { id: string; refusedCommand?: QueuedWrite };
   }
 }
 
@@ -54,6 +55,12 @@ export const incidentsFeature: FeatureManifest = {
       icon: 'warning-outline',
       open: (navigation, id) => navigation.navigate('IncidentDetail', { id }),
       edit: (navigation, id) => navigation.navigate('IncidentForm', { id }),
+      commandForms: {
+        investigate: (navigation, refusedCommand) =>
+          navigation.navigate('InvestigationForm', { id: refusedCommand.request.recordId, refusedCommand }),
+        'record-sgk-notice': (navigation, refusedCommand) =>
+          navigation.navigate('SgkNoticeForm', { id: refusedCommand.request.recordId, refusedCommand }),
+      },
     },
   ],
 };

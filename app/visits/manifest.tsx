@@ -1,11 +1,13 @@
 import { Stack } from '@/components/screen/stack';
 import type { Contract } from '@/models/contracts';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas, ServiceModule } from '@/types/api';
 import type { FeatureManifest } from '@/types/features';
 import { ContractDetailScreen } from './ContractDetailScreen';
 import { ContractFormScreen } from './ContractFormScreen';
 import { ContractListScreen } from './ContractListScreen';
 import { listVisitActivities } from './fieldActivities';
+import { RecommendationActionFormScreen } from './RecommendationActionFormScreen';
 import { ContractsTile, VisitEntryTile, VisitsTile } from './tiles';
 import { VisitDetailScreen } from './VisitDetailScreen';
 import { VisitFormScreen } from './VisitFormScreen';
@@ -21,6 +23,12 @@ declare module '@/types/navigation' {
       contract?: Pick<Contract, 'id' | 'firmId' | 'unitId'>;
       unitId?: string;
       visitor?: Pick<Schemas['Member'], 'id' | 'firmId'>;
+    };
+    /** `recommendation` for a new action, or `refusedCommand` to correct one. */
+    RecommendationActionForm: {
+      visitId: string;
+      recommendation?: Schemas['Recommendation'];
+      refusedCommand?: QueuedWrite;
     };
     ContractList: { module: ServiceModule };
     ContractDetail: { id: string };
@@ -46,6 +54,7 @@ export const visitsFeature: FeatureManifest = {
   formScreens: (
     <>
       <Stack.Screen name="VisitForm" component={VisitFormScreen} />
+      <Stack.Screen name="RecommendationActionForm" component={RecommendationActionFormScreen} />
       <Stack.Screen name="ContractForm" component={ContractFormScreen} />
     </>
   ),
@@ -79,6 +88,10 @@ export const visitsFeature: FeatureManifest = {
       icon: 'walk-outline',
       open: (navigation, id) => navigation.navigate('VisitDetail', { id }),
       edit: (navigation, id) => navigation.navigate('VisitForm', { id }),
+      commandForms: {
+        'create-action': (navigation, refusedCommand) =>
+          navigation.navigate('RecommendationActionForm', { visitId: refusedCommand.request.recordId, refusedCommand }),
+      },
     },
     {
       type: 'contract',

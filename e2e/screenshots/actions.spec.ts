@@ -37,6 +37,7 @@ test('action workflow offline', async ({ api, openPhone }) => {
   await captureScreen(phone, 'actions-08-dashboard');
 
   await phone.tap(DESCRIPTION);
+  await captureScreen(phone, 'actions-15-open');
   await phone.tap(t('actions.steps.start'));
   await phone.tap(t('actions.steps.complete'));
   await phone.addPhoto();

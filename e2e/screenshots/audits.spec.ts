@@ -63,6 +63,10 @@ test('an audit from a starter checklist, resumed from its draft', async ({ api, 
   await phone.fillField(t('actions.descriptionPrompt'), 'Söndürücüleri değiştir');
   await captureScreen(phone, 'audits-12-action');
   await phone.chooseInSheet(t('common.done'));
+  await phone.page
+    .getByRole('radio', { name: t('audits.answers.notApplicable') })
+    .nth(2)
+    .click();
   await captureScreen(phone, 'audits-13-questions');
   await phone.tap(t('audits.nextSection'));
   await passSection(phone);

@@ -21,6 +21,8 @@ test('teams and plans offline', async ({ openPhone }) => {
 test('drills and responsibilities', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'safety');
   await phone.openTile('safety', t('emergency.title'));
+  await phone.tap(t('emergency.views.plans'));
+  await captureScreen(phone, 'emergency-14-plans');
   await phone.tap(t('emergency.views.drills'));
   await captureScreen(phone, 'emergency-04-drills');
   await phone.tapText('Solvent deposunda');
@@ -65,6 +67,7 @@ test('a first team, plan, drill and duty', async ({ api, openPhone }) => {
   await saveForm('emergency-12-drill-form', 'Depoda yangın');
 
   await phone.openTile('safety', t('responsibilities.title'));
+  await captureScreen(phone, 'emergency-15-no-duties');
   await phone.tap(t('responsibilities.add'));
   await phone.selectOption(t('responsibilities.fields.personId'), 'Ali Güler');
   await saveForm('emergency-13-duty-form', t('responsibilities.count', { count: 1 }));

@@ -84,3 +84,28 @@ test('an accident from report to closing', async ({ api, openPhone }) => {
   const text = await captureReport(phone, 'incidents-report', () => phone.tap(t('common.sharePdf')));
   expect(text).toContain(description);
 });
+
+test('the correction of a refused investigation', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const phone = await openPhone(admin);
+  await phone.openTile('safety', t('incidents.title'));
+  await captureScreen(phone, 'incidents-16-empty');
+  const description = 'Vinç sapanı yük altında kaydı.';
+  const rootCause = 'Sapanlar kontrol planında yok.';
+  const id = await api.createRecord(admin, 'incidents', { type: 'nearMiss', description, occurredAt: new Date() });
+  await phone.tapText(description);
+  await phone.setOffline(true);
+  await phone.tap(t('incidents.investigate'));
+  await phone.fillField(t('incidents.fields.rootCause'), rootCause);
+  await phone.selectOption(t('incidents.fields.rootCauseCategory'), t('incidents.causes.management'));
+  await phone.tap(t('common.save'));
+  await expect(phone.getText(t('sync.pending'))).toBeVisible();
+  await api.send(admin, 'POST', `/incidents/${id}/close`);
+  await phone.setOffline(false);
+  await phone.tap(t('sync.seeReason'));
+  await phone.tap(t('sync.correct'));
+  await captureScreen(phone, 'incidents-17-correction');
+  await phone.tap(t('incidents.reopenAndSave'));
+
+  await expect.poll(() => api.listRecords(admin, 'incident')).toMatchObject([{ status: 'investigated', rootCause }]);
+});

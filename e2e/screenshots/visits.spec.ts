@@ -8,6 +8,9 @@ test('contracts and visits', async ({ openPhone }) => {
   await captureScreen(phone, 'visits-01-contracts');
   await phone.tapText(t('contracts.records.contract.values.safety'));
   await captureScreen(phone, 'visits-02-contract');
+  await phone.chooseAction(t('contracts.renew'));
+  await captureScreen(phone, 'visits-11-renewal');
+  await phone.goBack();
   await phone.tap(t('visits.title'));
   await captureScreen(phone, 'visits-03-list');
   await phone.tapText('Depo şefiyle');
@@ -18,6 +21,8 @@ test('a contract, then a visit from a draft and an action offline', async ({ api
   const admin = await api.createOrganization();
   const firmId = await api.createRecord(admin, 'firms', { name: 'Körfez TMGDK', kind: 'hazmat', taxNo: '1234567890' });
   const phone = await openPhone(await api.createMember(admin, 'hazmat', { name: 'Ayşe Tan', firmId }));
+  await phone.openTile('hazmat', t('visits.title'));
+  await captureScreen(phone, 'visits-10-empty');
   await phone.openTile('hazmat', t('contracts.title'));
   await captureScreen(phone, 'visits-05-no-contracts');
   await phone.tap(t('contracts.add'));
@@ -41,7 +46,7 @@ test('a contract, then a visit from a draft and an action offline', async ({ api
   await phone.tapText(t('sync.pending'));
   await phone.tap(t('visits.createAction'));
   await captureScreen(phone, 'visits-09-action');
-  await phone.chooseInSheet(t('common.done'));
+  await phone.tap(t('actions.save'));
   await phone.setOffline(false);
 
   await expect.poll(() => api.listRecords(admin, 'action')).toMatchObject([{ module: 'hazmat', sourceType: 'visit' }]);

@@ -86,6 +86,7 @@ export const actions = {
     add: 'Comment',
     edit: 'Edit comment',
     empty: 'No comments yet.',
+    saveAs: 'Save as a comment',
     contentRequired: 'Write a comment or add a photo.',
     kinds: commentKinds,
   },

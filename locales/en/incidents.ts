@@ -62,6 +62,7 @@ export const incidents = {
   investigationNotesHint: 'The sequence of events, statements and contributing causes.',
   close: 'Close incident',
   reopen: 'Reopen',
+  reopenAndSave: 'Reopen and save',
   register: 'Incident register',
   export: 'Export to Excel',
   reportTitles: {

@@ -88,6 +88,7 @@ export const actions: typeof english = {
     add: 'Yorum yaz',
     edit: 'Yorumu düzenle',
     empty: 'Henüz yorum yok.',
+    saveAs: 'Yorum olarak kaydet',
     contentRequired: 'Yorum yazın ya da fotoğraf ekleyin.',
     kinds: commentKinds,
   },

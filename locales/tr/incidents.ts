@@ -64,6 +64,7 @@ export const incidents: typeof english = {
   investigationNotesHint: 'Olayın akışı, ifadeler ve katkıda bulunan nedenler.',
   close: 'Olayı kapat',
   reopen: 'Yeniden aç',
+  reopenAndSave: 'Yeniden aç ve kaydet',
   register: 'Olay kayıtları',
   export: 'Excel’e aktar',
   reportTitles: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { DatePickerField } from '@/components/form/DatePickerField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PersonField } from '@/components/form/PersonField';
+import { RecipientLoader, type Recipients } from '@/components/RecipientLoader';
 import { useSchemaForm } from '@/hooks/form/useSchemaForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { showToast } from '@/hooks/useToast';
@@ -12,7 +13,6 @@ import { parseWithSchema } from '@/services/api/schemas';
 import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { RecipientLoader, type Recipients } from '../RecipientLoader';
 
 interface Props {
   title: string;

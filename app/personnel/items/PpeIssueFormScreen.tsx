@@ -3,6 +3,7 @@ import { DatePickerField } from '@/components/form/DatePickerField';
 import { EditTargetLoader } from '@/components/form/EditTargetLoader';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PersonField } from '@/components/form/PersonField';
+import { RecipientLoader, type Recipients } from '@/components/RecipientLoader';
 import type { FieldMessages } from '@/hooks/form/schemaResolver';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -15,7 +16,6 @@ import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { getToday } from '@/utils/dates';
-import { RecipientLoader, type Recipients } from '../RecipientLoader';
 import { ItemNameField } from './ItemNameField';
 
 interface Props {

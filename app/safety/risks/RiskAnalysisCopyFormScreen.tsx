@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { DatePickerField } from '@/components/form/DatePickerField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -8,7 +8,7 @@ import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { Banner } from '@/components/ui/Banner';
 import { useSchemaForm } from '@/hooks/form/useSchemaForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useRecord, useReplicaFactory, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { showToast } from '@/hooks/useToast';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -16,6 +16,8 @@ import { getDefaultDueDate } from '@/models/actions';
 import { calculateAnalysisDates, findRiskAnalysis, type RiskAnalysisDetail } from '@/models/riskAnalyses';
 import { buildRiskAnalysisCopy } from '@/models/riskCopies';
 import { countRiskItems, listRiskItems } from '@/models/riskItems';
+import { parseWithSchema } from '@/services/api/schemas';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 import { getToday } from '@/utils/dates';
@@ -23,16 +25,29 @@ import { AnalysisDateFields, validateAnalysisDates } from './AnalysisDateFields'
 
 type CopyValues = Schemas['RiskAnalysisDates'] & { unitIds: string[]; dueAt: string };
 
-function RiskAnalysisCopyForm({ analysis }: { analysis: RiskAnalysisDetail }): ReactElement {
+interface Props {
+  analysis: RiskAnalysisDetail;
+  refusedCommand: QueuedWrite | undefined;
+  /** The unit of `refusedCommand`, unless it is gone. */
+  initialUnitIds: string[];
+}
+
+function RiskAnalysisCopyForm({ analysis, refusedCommand, initialUnitIds }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const createReplica = useReplicaFactory();
   const { queueWrite } = useWrites();
   const unitOptions = useUnitOptions().filter(({ value }) => value !== analysis.unitId);
   const highCount = useReplicaQuery(countRiskItems, analysis.id).data?.high ?? 0;
+  // Cleared once a copy has replaced it, so that submitting again does not reuse its ids.
+  const uncorrectedCommand = useRef(refusedCommand);
+  const refusedCopy = parseWithSchema('RiskAnalysisCopy', refusedCommand?.request.body);
+  const { date, nextReviewAt } = refusedCopy ?? calculateAnalysisDates(getToday(), null);
+  const initialDueAt = refusedCopy?.items?.find(({ action }) => action)?.action?.dueAt ?? getDefaultDueDate();
   const form = useSchemaForm<CopyValues>({
     schemaName: 'RiskAnalysisDates',
-    defaultValues: { ...calculateAnalysisDates(getToday(), null), unitIds: [], dueAt: getDefaultDueDate() },
+    refusedCommand,
+    defaultValues: { date, nextReviewAt, unitIds: initialUnitIds, dueAt: initialDueAt },
     validate: (values) => ({
       ...validateAnalysisDates(values),
       unitIds: values.unitIds.length === 0 && t('risks.copy.unitsRequired'),
@@ -46,9 +61,17 @@ function RiskAnalysisCopyForm({ analysis }: { analysis: RiskAnalysisDetail }): R
     const replica = createReplica();
     const items = await listRiskItems(replica, { analysisId: analysis.id });
     for (const [index, unitId] of unitIds.entries()) {
-      await queueWrite(
-        buildRiskAnalysisCopy(analysis, items, { ...dates, unitId }, { ownerUserId: replica.userId, dueAt }),
+      const replacedCommand = uncorrectedCommand.current;
+      const assignment = { ownerUserId: replica.userId, dueAt };
+      const request = buildRiskAnalysisCopy(
+        analysis,
+        items,
+        { ...dates, unitId },
+        assignment,
+        replacedCommand && refusedCopy,
       );
+      await queueWrite(request, replacedCommand);
+      uncorrectedCommand.current = undefined;
       // If a later unit is refused, submitting again must not repeat this one.
       form.setValue('unitIds', unitIds.slice(index + 1));
     }
@@ -68,7 +91,7 @@ function RiskAnalysisCopyForm({ analysis }: { analysis: RiskAnalysisDetail }): R
         options={unitOptions}
       />
       <FormProvider {...form}>
-        <AnalysisDateFields unitIds={selectedUnitIds} isNew />
+        <AnalysisDateFields unitIds={selectedUnitIds} isNew={!refusedCommand} />
       </FormProvider>
       {highCount > 0 && (
         <>
@@ -82,10 +105,18 @@ function RiskAnalysisCopyForm({ analysis }: { analysis: RiskAnalysisDetail }): R
 
 export function RiskAnalysisCopyFormScreen({ route }: ScreenProps<'RiskAnalysisCopyForm'>): ReactElement {
   const t = useTranslate();
-  const query = useReplicaQuery(findRiskAnalysis, route.params.id);
-  return query.data ? (
-    <RiskAnalysisCopyForm analysis={query.data} />
-  ) : (
-    <FallbackScreen title={t('risks.copy.title')} leading="close" query={query} />
+  const { id, refusedCommand } = route.params;
+  const title = t('risks.copy.title');
+  const analysis = useReplicaQuery(findRiskAnalysis, id);
+  const unit = useRecord('unit', parseWithSchema('RiskAnalysisCopy', refusedCommand?.request.body)?.unitId);
+  if (!analysis.data) return <FallbackScreen title={title} leading="close" query={analysis} />;
+  if (unit.data === undefined) return <FallbackScreen title={title} leading="close" query={unit} />;
+
+  return (
+    <RiskAnalysisCopyForm
+      analysis={analysis.data}
+      refusedCommand={refusedCommand}
+      initialUnitIds={unit.data ? [unit.data.id] : []}
+    />
   );
 }

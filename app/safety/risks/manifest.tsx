@@ -1,4 +1,6 @@
 import { Stack } from '@/components/screen/stack';
+import { getSourceAnalysisId } from '@/models/riskCopies';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { FeatureManifest } from '@/types/features';
 import { RiskAnalysisApprovalScreen } from './RiskAnalysisApprovalScreen';
 import { RiskAnalysisCopyFormScreen } from './RiskAnalysisCopyFormScreen';
@@ -14,7 +16,7 @@ declare module '@/types/navigation' {
     RiskAnalysisList: undefined;
     RiskAnalysisDetail: { id: string };
     RiskAnalysisForm: { id?: string; unitId?: string };
-    RiskAnalysisCopyForm: { id: string };
+    RiskAnalysisCopyForm: { id: string; refusedCommand?: QueuedWrite };
     RiskAnalysisApproval: { id: string };
     RiskItemDetail: { id: string };
     /** `id` to edit a hazard, or `analysisId` to add one. */
@@ -45,6 +47,13 @@ export const risksFeature: FeatureManifest = {
       icon: 'analytics-outline',
       open: (navigation, id) => navigation.navigate('RiskAnalysisDetail', { id }),
       edit: (navigation, id) => navigation.navigate('RiskAnalysisForm', { id }),
+      commandForms: {
+        copy: (navigation, refusedCommand) =>
+          navigation.navigate('RiskAnalysisCopyForm', {
+            id: getSourceAnalysisId(refusedCommand.request),
+            refusedCommand,
+          }),
+      },
     },
     {
       type: 'riskItem',

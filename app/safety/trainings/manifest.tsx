@@ -1,8 +1,10 @@
 import { Stack } from '@/components/screen/stack';
 import type { TrainingView } from '@/models/trainings';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { FeatureManifest } from '@/types/features';
 import { AttendanceDetailScreen } from './attendance/AttendanceDetailScreen';
 import { AttendanceScreen } from './attendance/AttendanceScreen';
+import { AttendeeCorrectionFormScreen } from './attendance/AttendeeCorrectionFormScreen';
 import { TrainingMatrixScreen } from './matrix/TrainingMatrixScreen';
 import { PersonTrainings } from './PersonTrainings';
 import { TopicFormScreen } from './topics/TopicFormScreen';
@@ -31,6 +33,7 @@ declare module '@/types/navigation' {
     /** With `isForTraining`, saving returns the topic to the open TrainingForm as `addedTopicId`. */
     TrainingTopicForm: { id?: string; isForTraining?: boolean };
     AttendanceDetail: { id: string };
+    AttendeeCorrectionForm: { refusedCommand: QueuedWrite };
   }
 }
 
@@ -48,6 +51,7 @@ export const trainingsFeature: FeatureManifest = {
   formScreens: (
     <>
       <Stack.Screen name="TrainingForm" component={TrainingFormScreen} />
+      <Stack.Screen name="AttendeeCorrectionForm" component={AttendeeCorrectionFormScreen} />
       <Stack.Screen name="TrainingTopicForm" component={TopicFormScreen} />
     </>
   ),
@@ -66,6 +70,12 @@ export const trainingsFeature: FeatureManifest = {
       icon: 'school-outline',
       open: (navigation, id) => navigation.navigate('TrainingDetail', { id }),
       edit: (navigation, id) => navigation.navigate('TrainingForm', { id }),
+      commandForms: {
+        'add-attendees': (navigation, refusedCommand) =>
+          navigation.navigate('AttendeeCorrectionForm', { refusedCommand }),
+        'mark-attendance': (navigation, refusedCommand) =>
+          navigation.navigate('AttendeeCorrectionForm', { refusedCommand }),
+      },
     },
     {
       type: 'trainingTopic',
