@@ -22,9 +22,16 @@ export function usePermission(permission: Permission): boolean {
   return useMembership().permissions.includes(permission);
 }
 
-/** Whether the member may change `record`. Only a member without a unit scope changes an organization-wide record. */
-export function useCanEdit(permission: Permission, record: { unitId: string | null } | null | undefined): boolean {
+/**
+ * Whether the member may change `record`. Only a member without a unit scope changes an organization-wide record.
+ * An anonymized record admits workflow steps and no `:write` permission. For a record about a person, pass the person.
+ */
+export function useCanEdit(
+  permission: Permission,
+  record: { unitId?: string | null; isAnonymized?: boolean } | null | undefined,
+): boolean {
   const { permissions, unitScope } = useMembership();
+  if (record?.isAnonymized && permission.endsWith(':write')) return false;
   return permissions.includes(permission) && (unitScope.length === 0 || Boolean(record?.unitId));
 }
 

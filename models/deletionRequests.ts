@@ -44,7 +44,7 @@ export async function findOwnDeletionRequest(replica: Replica): Promise<Deletion
   return request ?? null;
 }
 
-/** Everyone of `type`, whatever their status. */
+/** Everyone of `type` who is not anonymized, whatever their status. */
 export function listSubjectOptions(
   replica: Replica,
   type: Schemas['ErasureProfile']['type'],
@@ -52,7 +52,7 @@ export function listSubjectOptions(
   return replica.listRows(sql`
     SELECT id AS value, coalesce(body ->> 'fullName', body ->> 'name') AS label,
       coalesce(body ->> 'jobTitle', body ->> 'email', '') AS description
-    FROM ${replica.selectRecords(type)} ORDER BY sort_key`);
+    FROM ${replica.selectRecords(type)} WHERE body ->> 'isAnonymized' IS NOT TRUE ORDER BY sort_key`);
 }
 
 async function findSubjectName(

@@ -70,6 +70,12 @@ test("a user's request is declined, filed again and completed", async ({ api, op
   await expect(adminPhone.getText(t('privacy.detail.completed'))).toBeVisible();
   await captureScreen(adminPhone, 'privacy-12-completed');
   await expect(userPhone.getText(t('privacy.section'))).toBeHidden();
+
+  const anonymized = (await api.listRecords(admin, 'member')).find(({ isAnonymized }) => isAnonymized)!;
+  await adminPhone.page.reload();
+  await adminPhone.openTile('organization', t('members.title'));
+  await adminPhone.tapText(anonymized.name);
+  await captureScreen(adminPhone, 'privacy-17-anonymized-user');
 });
 
 test('an admin exports the records and logs a request', async ({ api, openPhone }) => {

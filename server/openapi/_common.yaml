@@ -101,6 +101,9 @@ components:
         updatedAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
         createdBy: { $ref: '#/components/schemas/Id' }
+        isAnonymized:
+          type: boolean
+          description: On people, members and incidents. If true, a PUT of the record, or of a record about that person, is refused.
     ErrorCode:
       type: string
       enum:

@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
 import { useOperation } from '@/hooks/useOperation';
 import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
-import { usePermission } from '@/hooks/useSession';
+import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildMemberCommand, listOpenWork, type Member } from '@/models/members';
@@ -67,7 +67,7 @@ function AccessSection({ member }: { member: Member }): ReactElement {
 function MemberDetail({ member }: { member: Member }): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
-  const canEdit = usePermission('member:write');
+  const canEdit = useCanEdit('member:write', member);
   const { sendOnline } = useWrites();
   const { id, name, status, hasAccess } = member;
   const openWork = useReplicaQuery(listOpenWork, id).data ?? [];

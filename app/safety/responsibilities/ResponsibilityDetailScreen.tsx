@@ -5,7 +5,7 @@ import { RecordLoader } from '@/components/screen/RecordLoader';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecord } from '@/hooks/useReplicaQuery';
-import { usePermission } from '@/hooks/useSession';
+import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { buildResponsibilityDeletion, type Responsibility } from '@/models/responsibilities';
 import type { ScreenProps } from '@/types/navigation';
@@ -16,7 +16,7 @@ function ResponsibilityDetail({ responsibility }: { responsibility: Responsibili
   const t = useTranslate();
   const navigation = useAppNavigation();
   const person = useRecord('person', responsibility.personId).data;
-  const canEdit = usePermission('responsibility:write');
+  const canEdit = useCanEdit('responsibility:write', person);
   return (
     <DetailLayout
       title={t('responsibilities.detailTitle')}

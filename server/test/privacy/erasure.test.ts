@@ -269,3 +269,18 @@ it('deletes the bytes of a file later if the file store fails', async () => {
 
   expect(await dumpFileStore(admin.orgId)).toEqual([]);
 });
+
+it('flags the anonymized person, member and accident in the feed, and no other record', async () => {
+  const member = await createMemberClient(admin, 'field');
+  await admin.put(`/members/${member.userId}`, { role: 'field', unitScope: [], personId: person.id }).expect(200);
+  await createIncident(admin, { type: 'accident', personId: person.id });
+  await createIncident(admin, { personId: (await createPerson(admin)).id, type: 'accident' });
+
+  await eraseSubject(admin, buildPersonSubject(person));
+
+  const { records } = await admin.pullChanges();
+  const flags = [records.person, records.member, records.incident].map((items) =>
+    items!.map((item) => item.isAnonymized).sort(),
+  );
+  expect(flags).toEqual(Array(3).fill([false, true]));
+});

@@ -32,7 +32,7 @@ export const incidentType: RecordType<Schemas['Incident']> = {
       witnesses, status, root_cause AS "rootCause", root_cause_category AS "rootCauseCategory",
       investigation_notes AS "investigationNotes", investigated_by AS "investigatedBy",
       format_instant(closed_at) AS "closedAt", sgk_due_at AS "sgkDueAt", sgk_reference AS "sgkReference",
-      sgk_reported_at AS "sgkReportedAt"
+      sgk_reported_at AS "sgkReportedAt", is_anonymized AS "isAnonymized"
     FROM incidents
     WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND (
       ${isPermitted(member, 'incident:read')}

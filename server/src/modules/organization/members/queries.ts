@@ -19,7 +19,7 @@ export const memberType: RecordType<Schemas['Member']> = {
   // Everyone may call or mail the assigned specialist and physician.
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('memberships')}, memberships.name, role, unit_scope AS "unitScope", firm_id AS "firmId",
-      person_id AS "personId", status, contact.email, contact.phone,
+      person_id AS "personId", status, contact.email, contact.phone, memberships.is_anonymized AS "isAnonymized",
       EXISTS (SELECT FROM active_members AS active WHERE active.org_id = memberships.org_id AND active.user_id = memberships.id) AS "hasAccess"
     FROM memberships
     JOIN organizations ON organizations.id = memberships.org_id

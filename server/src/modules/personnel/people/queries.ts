@@ -17,7 +17,7 @@ export type Employment = Pick<Schemas['Person'], 'status' | 'terminationDate' | 
 
 const JOB_COLUMNS = sql`
   unit_id AS "unitId", full_name AS "fullName", job_title AS "jobTitle", hire_date AS "hireDate", status,
-  termination_date AS "terminationDate"`;
+  termination_date AS "terminationDate", is_anonymized AS "isAnonymized"`;
 const IDENTITY_COLUMNS = sql`national_id AS "nationalId", birth_date AS "birthDate", phone, email`;
 
 function selectPeople(member: Member, columns: Sql, canRead: Sql): Sql {
