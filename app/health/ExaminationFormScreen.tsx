@@ -11,11 +11,11 @@ import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { buildExaminationSave, findExaminationDefaults } from '@/models/examinations';
+import { buildExaminationSave, calculateNextDate, findExaminationDefaults } from '@/models/examinations';
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { addToDate, getToday } from '@/utils/dates';
+import { getToday } from '@/utils/dates';
 
 const KINDS = ['preEmployment', 'periodic', 'returnToWork'] as const;
 const RESULTS = ['fit', 'fitWithRestrictions', 'unfit'] as const;
@@ -44,16 +44,16 @@ function ExaminationForm({ title, target, initialPersonId }: Props): ReactElemen
   const [personId, examinedAt, result] = useWatch({ control, name: ['personId', 'examinedAt', 'result'] });
   const { kind: defaultKind, intervalYears } = useReplicaQuery(findExaminationDefaults, personId).data ?? {};
   const [isKindChosen, setIsKindChosen] = useState(target.existing !== null);
-  const [isNextDateChosen, setIsNextDateChosen] = useState(target.existing !== null);
+  const [isNextDateChosen, setIsNextDateChosen] = useState(false);
+  const defaultNextDate = intervalYears ? calculateNextDate(examinedAt, intervalYears, target.existing) : null;
 
   useEffect(() => {
     if (defaultKind && !isKindChosen) setValue('kind', defaultKind);
   }, [defaultKind, isKindChosen, setValue]);
 
   useEffect(() => {
-    if (!intervalYears || isNextDateChosen) return;
-    setValue('nextDueAt', addToDate(examinedAt, intervalYears, 'year'), { shouldValidate: true });
-  }, [examinedAt, intervalYears, isNextDateChosen, setValue]);
+    if (defaultNextDate && !isNextDateChosen) setValue('nextDueAt', defaultNextDate, { shouldValidate: true });
+  }, [defaultNextDate, isNextDateChosen, setValue]);
 
   return (
     <FormScreen form={form} title={title}>

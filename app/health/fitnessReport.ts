@@ -5,6 +5,7 @@ import type { Replica } from '@/services/database/replica';
 import { buildHtml } from '@/services/reports/html';
 import { renderBadge, renderFacts, renderSection, renderSignatureLines, type Report } from '@/services/reports/layout';
 import { formatDate } from '@/utils/format';
+import { formatSgkNo } from '@/utils/registrationNumbers';
 import { RESULT_APPEARANCE } from './ResultBadge';
 
 /** The employer's copy. It reads no medical note, even on the physician's phone. */
@@ -28,7 +29,7 @@ export async function buildFitnessReport(replica: Replica, examination: Examinat
           [t('people.fields.birthDate'), identity?.birthDate && formatDate(identity.birthDate)],
           [t('people.fields.jobTitle'), person?.jobTitle],
           [t('common.unit'), unit?.name],
-          [t('incidents.sgk.workplaceNumber'), unit?.branchSgkNo ?? organization?.sgkNo],
+          [t('incidents.sgk.workplaceNumber'), formatSgkNo(unit?.branchSgkNo ?? organization?.sgkNo)],
         ]),
       ),
       renderSection(

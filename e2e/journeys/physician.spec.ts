@@ -4,7 +4,7 @@ import { PHOTO_PATH } from '../support/phone';
 
 const RESTRICTIONS = 'No lifting above 15 kg';
 
-test('a physician examines an employee offline, and the admin sees the result but no note', async ({
+test('a physician examines an employee offline, hands the note over, and the admin sees only the result', async ({
   api,
   openPhone,
 }) => {
@@ -37,6 +37,16 @@ test('a physician examines an employee offline, and the admin sees the result bu
   expect(await api.listRecords(admin, 'examination')).toMatchObject([
     { kind: 'preEmployment', nextDueAt: addToDate(examinedAt, 1, 'year') },
   ]);
+
+  const successor = await api.createMember(admin, 'field');
+  await api.send(admin, 'PUT', `/members/${successor.userId}`, { role: 'physician', unitScope: [] });
+  await phone.openTab('Inbox');
+  await phone.tap('New workplace physician');
+  await phone.tap('Hand over notes');
+  await expect(phone.page.getByRole('dialog')).toContainText(successor.email);
+  await phone.chooseInSheet('Hand over 1 note');
+  await expect.poll(() => api.listRecords(successor, 'medicalNote')).toHaveLength(1);
+
   const adminPhone = await openPhone(admin);
   await adminPhone.openTile('health', 'Work restrictions');
   await adminPhone.tapText('Murat Kaya');

@@ -34,8 +34,9 @@ function GrantForm({ colleague: currentColleague, onConfirm, onClose }: Props): 
           {count > 0 ? t('health.access.grantMessage', { count }) : t('health.access.nothingGrantable')}
         </Typography>
         <View style={[styles.recipient, { borderColor: border }]}>
-          <FactRow label={t('health.access.physician')} value={colleague.name} />
+          {/* The address is first, so that no name that an admin enters can displace it. */}
           <FactRow label={t('health.access.email')} value={colleague.email} />
+          <FactRow label={t('health.access.physician')} value={colleague.name} />
           <SwitchRow
             title={t('health.access.subscribe')}
             subtitle={t('health.access.subscribeHint')}
