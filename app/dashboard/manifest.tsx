@@ -1,6 +1,7 @@
 import { Stack } from '@/components/screen/stack';
 import type { FeatureManifest } from '@/types/features';
 import { ComplianceCard } from './ComplianceCard';
+import { FieldReportsCard } from './FieldReportsCard';
 import { OrganizationDashboardScreen } from './OrganizationDashboardScreen';
 import { SetupChecklist } from './SetupChecklist';
 
@@ -16,5 +17,6 @@ export const dashboardFeature: FeatureManifest = {
   dashboardCards: [
     { order: 10, Component: ComplianceCard },
     { order: 40, Component: SetupChecklist },
+    { order: 58, permissions: ['incident:read', 'hazmatAudit:read'], Component: FieldReportsCard },
   ],
 };

@@ -11,5 +11,10 @@ export const dashboard = {
     overdueAudits: 'Overdue audits',
     overdueMeasurements: 'Overdue measurements',
   },
+  fieldReports: {
+    title: 'Latest from the field',
+    period: 'Last {{days}} days',
+    audits: { pass: 'Audit passed', findings: 'Audit with findings' },
+  },
   setup: { title: 'Set up your workplace', progress: '{{doneCount}} of {{stepCount}} done' },
 };

@@ -13,5 +13,10 @@ export const dashboard: typeof english = {
     overdueAudits: 'Geciken denetim',
     overdueMeasurements: 'Geciken ölçüm',
   },
+  fieldReports: {
+    title: 'Sahadan son kayıtlar',
+    period: 'Son {{days}} gün',
+    audits: { pass: 'Denetim uygun', findings: 'Denetimde bulgu var' },
+  },
   setup: { title: 'İşyerinizi hazırlayın', progress: '{{doneCount}}/{{stepCount}} tamam' },
 };

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildInspectionReport } from '@/app/compliance/inspection/inspectionReport';
 import { complianceFeature } from '@/app/compliance/manifest';
+import { dashboardFeature } from '@/app/dashboard/manifest';
 import { emergencyFeature } from '@/app/safety/emergency/manifest';
+import { buildDeletion } from '@/models/writes';
 import { PORTFOLIO_PATH } from '@/services/database/portfolio';
 import { findResponse, storeResponse } from '@/services/database/responses';
 import { buildHtml } from '@/services/reports/html';
@@ -59,6 +61,53 @@ describe('an obligation line', () => {
     fireEvent.press(await screen.findByText('First-aiders'));
 
     expect(await screen.findByText('No teams yet')).toBeOnTheScreen();
+  });
+});
+
+describe("the dashboard's obligations", () => {
+  let phone: TestPhone;
+
+  function setEmployeeCount(employeeCount: number): void {
+    const obligations: Schemas['Obligation'][] = [{ kind: 'drill', status: 'missing', required: 1, actual: 0 }];
+    phone.server.responses.set('/obligations', { workplaces: [{ branchId: null, employeeCount, obligations }] });
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ advanceTimers: true });
+    phone = new TestPhone(new FakeServer({ permissions: ['obligation:read'] }));
+    setEmployeeCount(30);
+    renderScreen(
+      await phone.signIn(),
+      { ...dashboardFeature, dashboardCards: complianceFeature.dashboardCards },
+      'Dashboard',
+    );
+    await screen.findByText('30 employees');
+    setEmployeeCount(31);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it("follow another member's write after a minute, and no earlier", async () => {
+    phone.server.putRecord('person', {});
+    await act(() => phone.syncAll());
+
+    await expect(screen.findByText('31 employees', {}, { timeout: 5000 })).rejects.toThrow('Unable to find');
+    await act(() => jest.advanceTimersByTimeAsync(55_000));
+
+    expect(await screen.findByText('31 employees')).toBeOnTheScreen();
+  });
+
+  it("follow the user's own write at once", async () => {
+    await act(() => phone.queueWrite(buildDeletion({ type: 'task', path: '/tasks' }, randomUUID(), 'Task')));
+
+    expect(await screen.findByText('31 employees')).toBeOnTheScreen();
+  });
+
+  it('are fetched at once after a feed reset has deleted the stored result', async () => {
+    phone.server.resetFeedWithout(randomUUID());
+    await act(() => phone.syncAll());
+
+    expect(await screen.findByText('31 employees')).toBeOnTheScreen();
   });
 });
 
