@@ -46,6 +46,10 @@ export function countTasksByView(replica: Replica): Promise<Record<TaskView, num
   );
 }
 
+export function hasTasks(counts: Record<TaskView, number> | undefined): boolean {
+  return counts !== undefined && counts.all + counts.done > 0;
+}
+
 /** The open tasks that are overdue or due within 7 days of `today`: their count, and the first `limit`. */
 export async function getUpcomingTasks(
   replica: Replica,

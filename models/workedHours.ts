@@ -22,6 +22,12 @@ export function listWorkedHours(replica: Replica, unitId: string | null, page: P
   });
 }
 
+/** The months that have an entry for exactly `unitId`, where null is the whole organization. */
+export async function listEnteredMonths(replica: Replica, unitId: string | null): Promise<string[]> {
+  const entries = await replica.listRecords('workedHours', { where: sql`body ->> 'unitId' IS ${unitId}` });
+  return entries.map(({ month }) => month);
+}
+
 export function buildWorkedHoursSave(
   target: EditTarget<'workedHours'>,
   fields: Required<Schemas['WorkedHoursFields']>,

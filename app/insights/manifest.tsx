@@ -9,7 +9,7 @@ declare module '@/types/navigation' {
   interface RouteParameters {
     Insights: undefined;
     WorkedHoursList: undefined;
-    WorkedHoursForm: { id?: string; month?: string };
+    WorkedHoursForm: { id?: string; month?: string; unitId?: string | null };
   }
 }
 

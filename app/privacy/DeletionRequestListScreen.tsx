@@ -21,7 +21,7 @@ export function DeletionRequestListScreen({ navigation }: ScreenProps<'DeletionR
   return (
     <Screen
       title={t('privacy.list.title')}
-      subtitle={counts && t('privacy.list.pendingCount', { count: counts.pending })}
+      subtitle={counts?.pending ? t('privacy.list.pendingCount', { count: counts.pending }) : undefined}
       addAction={hasRequests && addAction}
     >
       <RecordList

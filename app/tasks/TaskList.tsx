@@ -10,7 +10,15 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countTasksByView, getTaskGroup, listTasks, type Task, type TaskFilter, type TaskView } from '@/models/tasks';
+import {
+  countTasksByView,
+  getTaskGroup,
+  hasTasks,
+  listTasks,
+  type Task,
+  type TaskFilter,
+  type TaskView,
+} from '@/models/tasks';
 import { TaskRow } from './TaskRow';
 
 const VIEWS = ['mine', 'all', 'done'] as const;
@@ -32,8 +40,7 @@ export function TaskList({ initialView, addAction, header }: Props): ReactElemen
   const [filter, setFilter] = useState<TaskFilter>({ view: initialView, search: '' });
   const tasks = usePagedReplicaQuery(listTasks, filter);
   const counts = useReplicaQuery(countTasksByView).data;
-  const hasTasks = counts !== undefined && counts.all + counts.done > 0;
-  const empty: EmptyStateProps = hasTasks
+  const empty: EmptyStateProps = hasTasks(counts)
     ? {
         icon: 'checkmark-done-outline',
         tone: 'neutral',
@@ -50,18 +57,18 @@ export function TaskList({ initialView, addAction, header }: Props): ReactElemen
   const controls = (
     <>
       {header}
-      {hasTasks && (
+      {hasTasks(counts) && (
         <SearchBar
           label={t('tasks.search')}
           value={filter.search}
           onChange={(search) => setFilter({ ...filter, search })}
         />
       )}
-      {hasTasks && (
+      {hasTasks(counts) && (
         <FilterPills
           value={filter.view}
           onChange={(view) => setFilter({ ...filter, view })}
-          options={VIEWS.map((view) => ({ value: view, label: t(`tasks.views.${view}`), count: counts[view] }))}
+          options={VIEWS.map((view) => ({ value: view, label: t(`tasks.views.${view}`), count: counts?.[view] }))}
         />
       )}
     </>

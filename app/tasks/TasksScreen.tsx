@@ -4,7 +4,7 @@ import { ScreenContent } from '@/components/screen/ScreenContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countTasksByView } from '@/models/tasks';
+import { countTasksByView, hasTasks } from '@/models/tasks';
 import type { ScreenProps } from '@/types/navigation';
 import { getToday } from '@/utils/dates';
 import { DayAgenda } from './DayAgenda';
@@ -33,9 +33,10 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
   return (
     <Screen
       title={t('tasks.title')}
-      subtitle={counts && t('tasks.openCount', { count: counts.all })}
+      subtitle={counts?.all ? t('tasks.openCount', { count: counts.all }) : undefined}
       leading="menu"
-      addAction={addAction}
+      // The empty list has its own button.
+      addAction={(layout === 'month' || hasTasks(counts)) && addAction}
     >
       {layout === 'list' ? (
         <TaskList initialView="mine" addAction={addAction} header={layoutControl} />

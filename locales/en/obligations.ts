@@ -24,7 +24,7 @@ export const obligations = {
   partialScope: 'You have access to part of this workplace. Only your units are counted.',
   noHazardClass:
     'No hazard class is set. Team sizes and service minutes are left out, and the real periods may be shorter.',
-  noEmployees: 'This workplace has no employees yet. Most obligations depend on the head count.',
+  noEmployees: 'No employees yet. Most obligations depend on the head count.',
   emptyTitle: 'No obligations to show',
   emptyMessage: 'They appear once the workplace has employees, and the safety or health module is on.',
   disclaimer: 'Based on Law 6331 and its regulations as of {{month}}. This is not legal advice.',

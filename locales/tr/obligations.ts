@@ -17,7 +17,7 @@ export const obligations: typeof english = {
   employeeCount_one: '{{count}} çalışan',
   employeeCount_other: '{{count, number}} çalışan',
   metCount: '{{met}} / {{all}} tamam',
-  pendingCount: '{{pending}} tanesi bu ay içinde',
+  pendingCount: '{{pending}} tanesi bu ay tamamlanmalı',
   missingCount: '{{count}} eksik',
   noneMissing: 'Eksik yok',
   validUntil: 'son gün {{date}}',
@@ -34,7 +34,7 @@ export const obligations: typeof english = {
     riskAnalysis: {
       title: 'Risk değerlendirmesi',
       progress: documentProgress,
-      rule: 'Onaylanır, en geç {{riskReviewYears}} yılda bir yenilenir',
+      rule: 'Onaylı olmalı; en geç {{riskReviewYears}} yılda bir yenilenir',
       source: '6331 sayılı Kanun, md. 10',
     },
     emergencyPlan: {
@@ -73,13 +73,13 @@ export const obligations: typeof english = {
     basicTraining: {
       title: 'Temel İSG eğitimi',
       progress: '{{actual, number}} / {{required, number}} çalışanın eğitimi geçerli',
-      rule: 'Her çalışana, {{trainingRenewalYears}} yıllık aralıklarla',
+      rule: 'Her çalışan için, en geç {{trainingRenewalYears}} yıl arayla',
       source: '6331 sayılı Kanun, md. 17',
     },
     examination: {
       title: 'Sağlık muayeneleri',
       progress: '{{actual, number}} / {{required, number}} çalışanın muayenesi geçerli',
-      rule: 'Her çalışana, {{examinationYears}} yıllık aralıklarla',
+      rule: 'Her çalışan için, en geç {{examinationYears}} yıl arayla',
       source: '6331 sayılı Kanun, md. 15',
     },
     specialistMinutes: {

@@ -36,7 +36,7 @@ export const tasks: typeof english = {
     done: 'Tamamlanan görevler burada görünür.',
   },
   layouts: { list: 'Liste', month: 'Takvim' },
-  views: { mine: 'Görevlerim', all: 'Tüm açık', done: 'Biten' },
+  views: { mine: 'Görevlerim', all: 'Açık olanlar', done: 'Bitenler' },
   groups: { overdue: 'Geciken', today: 'Bugün', thisWeek: 'Bu hafta', later: 'Daha sonra', done: 'Tamamlanan' },
   due: { overdue_one: '{{count}} gün gecikti', overdue_other: '{{count}} gün gecikti', inDays: '{{count}} gün kaldı' },
   dashboard: {

@@ -4,7 +4,7 @@ import { listInspectedRecords } from '@/models/inspectionFile';
 import { formatReading, getMeasurementKindLabel, isBreach, type Measurement } from '@/models/measurements';
 import { listLevelCounts } from '@/models/riskAnalyses';
 import { renderActionTable } from '@/services/reports/actions';
-import type { Content, Markup } from '@/services/reports/html';
+import { buildHtml, type Content, type Markup } from '@/services/reports/html';
 import { renderBadge } from '@/services/reports/layout';
 import type { SectionContext } from './sectionContext';
 import { renderColumns, renderDate } from './tables';
@@ -90,16 +90,18 @@ export async function renderIncidents({ replica, scope, getUnitName }: SectionCo
   const rows = (await listInspectedRecords(replica, scope, 'incident')).map((incident) => {
     const isAccident = incident.type === 'accident';
     return [
-      renderDate(incident.occurredAt),
-      renderBadge(translateKey(`incidents.types.${incident.type}`), isAccident ? 'danger' : 'warning'),
-      getUnitName(incident.unitId),
-      incident.description,
+      [
+        renderDate(incident.occurredAt),
+        '\n',
+        renderBadge(translateKey(`incidents.types.${incident.type}`), isAccident ? 'danger' : 'warning'),
+      ],
+      [incident.description, buildHtml`<div class="muted">${getUnitName(incident.unitId)}</div>`],
       isAccident && incident.lostDays,
       isAccident && (incident.sgkReference ?? translateKey('incidents.sgk.pending')),
       translateKey(`incidents.statuses.${incident.status}`),
     ];
   });
-  return renderColumns(['date', 'kind', 'unit', 'description', 'lostDays', 'sgkReference', 'status'], rows);
+  return renderColumns(['date', 'description', 'lostDays', 'sgkReference', 'status'], rows, [17, 44, 9, 16, 14]);
 }
 
 export async function renderActions({ replica, scope, memberNames }: SectionContext): Promise<Markup> {

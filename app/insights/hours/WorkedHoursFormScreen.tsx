@@ -18,16 +18,17 @@ interface Props {
   title: string;
   target: EditTarget<'workedHours'>;
   initialMonth: string;
+  initialUnitId: string | null | undefined;
 }
 
-function WorkedHoursForm({ title, target, initialMonth }: Props): ReactElement {
+function WorkedHoursForm({ title, target, initialMonth, initialUnitId }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
-  const unitId = useDefaultUnitId();
+  const defaultUnitId = useDefaultUnitId();
   const form = useRecordForm<Required<Schemas['WorkedHoursFields']>>({
     target,
     schemaName: 'WorkedHoursFields',
-    defaultValues: { month: initialMonth, unitId },
+    defaultValues: { month: initialMonth, unitId: initialUnitId ?? defaultUnitId },
     onSubmit: (fields) => queueWrite(buildWorkedHoursSave(target, fields)),
   });
   const { control } = form;
@@ -56,11 +57,18 @@ function WorkedHoursForm({ title, target, initialMonth }: Props): ReactElement {
 
 export function WorkedHoursFormScreen({ route }: ScreenProps<'WorkedHoursForm'>): ReactElement {
   const t = useTranslate();
-  const { id, month = getMonthStart(-1) } = route.params;
+  const { id, month = getMonthStart(-1), unitId } = route.params;
   const title = t(id ? 'insights.hours.edit' : 'insights.hours.add');
   return (
     <EditTargetLoader type="workedHours" id={id} title={title}>
-      {(target) => <WorkedHoursForm title={title} target={target} initialMonth={target.existing?.month ?? month} />}
+      {(target) => (
+        <WorkedHoursForm
+          title={title}
+          target={target}
+          initialMonth={target.existing?.month ?? month}
+          initialUnitId={unitId}
+        />
+      )}
     </EditTargetLoader>
   );
 }

@@ -11,11 +11,18 @@ import { Typography } from '@/components/ui/Typography';
 import { UnitFilter } from '@/components/UnitFilter';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitNames } from '@/hooks/useNames';
-import { usePagedReplicaQuery } from '@/hooks/useReplicaQuery';
-import { useCanEdit, usePermission } from '@/hooks/useSession';
+import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
+import { useCanEdit, useDefaultUnitId, usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { buildWorkedHoursDeletion, formatMonth, listWorkedHours, type WorkedHours } from '@/models/workedHours';
+import {
+  buildWorkedHoursDeletion,
+  formatMonth,
+  listEnteredMonths,
+  listWorkedHours,
+  type WorkedHours,
+} from '@/models/workedHours';
 import type { ScreenProps } from '@/types/navigation';
+import { getMonthStart, listRecentMonths } from '../periods';
 
 function WorkedHoursCard({ entry }: { entry: WorkedHours }): ReactElement {
   const t = useTranslate();
@@ -48,22 +55,27 @@ export function WorkedHoursListScreen({ navigation }: ScreenProps<'WorkedHoursLi
   const t = useTranslate();
   const [unitId, setUnitId] = useState<string | null>(null);
   const entries = usePagedReplicaQuery(listWorkedHours, unitId);
+  const defaultUnitId = useDefaultUnitId();
+  const enteredMonths = useReplicaQuery(listEnteredMonths, unitId ?? defaultUnitId).data;
+  const openMonth = listRecentMonths().find((month) => month < getMonthStart(0) && !enteredMonths?.includes(month));
+  const hasEntries = unitId !== null || Boolean(entries.data?.length);
   const addAction = usePermission('workedHours:write') && {
     label: t('insights.hours.add'),
-    onPress: () => navigation.navigate('WorkedHoursForm', {}),
+    onPress: () => navigation.navigate('WorkedHoursForm', { month: openMonth, unitId }),
   };
 
   return (
-    <Screen title={t('insights.hours.title')} addAction={addAction}>
+    <Screen title={t('insights.hours.title')} addAction={hasEntries && addAction}>
       <RecordList
         query={entries}
         renderItem={(entry) => <WorkedHoursCard entry={entry} />}
-        controls={<UnitFilter unitId={unitId} onChange={setUnitId} />}
+        controls={hasEntries && <UnitFilter unitId={unitId} onChange={setUnitId} />}
         isFiltered={unitId !== null}
         empty={{
           icon: 'time-outline',
           title: t('insights.rates.needHoursTitle'),
           message: t('insights.rates.needHours'),
+          action: addAction && { ...addAction, icon: 'add' },
         }}
       />
     </Screen>

@@ -76,7 +76,7 @@ export function buildSearchSource({
   return [...new Set(sources)].sort((first, second) => second.length - first.length).join('|') || NEVER_MATCHING_SOURCE;
 }
 
-/** Matches each given name and surname alone, but only if capitalized, since many are also common tokens. */
+/** Matches each given name and surname alone, but only if capitalized, since many are also dictionary words. */
 export function buildNamePartSource(names: string[]): string {
   const parts = names.flatMap(splitName).filter((part) => part.length >= MIN_NAME_LENGTH);
   return parts.map((part) => String.raw`(?=\p{Lu})${buildTextSource(part)}`).join('|') || NEVER_MATCHING_SOURCE;
