@@ -6,7 +6,6 @@ import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate, getToday } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { buildCommentOverlay, hasCommentContent } from './actionComments';
-import { findDashboard } from './dashboard';
 import { getNamesById } from './recordText';
 import { listSubtreeIds } from './units';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
@@ -67,12 +66,6 @@ export async function countActionsByView(replica: Replica, scope: ActionScope): 
   return replica.countByCondition('action', getViewConditions(replica.userId), await getScopeCondition(replica, scope));
 }
 
-/** Exactly the overdue actions that the compliance score counts. */
-export async function listCountedActions(replica: Replica, search: string, page: Page): Promise<Action[]> {
-  const where = isOneOf(sql`id`, (await findDashboard(replica))?.overdueActions.ids ?? []);
-  return replica.listRecords('action', { where, search, orderBy: MOST_URGENT_FIRST, page });
-}
-
 export function listSourceActions(replica: Replica, sourceIds: string[]): Promise<Action[]> {
   const where = isOneOf(sql`body ->> 'sourceId'`, sourceIds);
   return replica.listRecords('action', { where, orderBy: sql`body ->> 'createdAt', sort_key` });
@@ -119,6 +112,20 @@ export function buildActionSave(target: EditTarget<'action'>, fields: Schemas['A
   return buildSave(ACTIONS, target, { fields, title: fields.description, newRecord: buildNewRecord(fields) });
 }
 
+/** The plans of those `actions` that exist only within a refused write of their source. */
+export function listRefusedPlans(actions: Action[]): Schemas['NewAction'][] {
+  return actions
+    .filter(({ syncState, version }) => syncState === 'rejected' && version === 0)
+    .map(({ id, description, ownerUserId, dueAt, priority, kind }) => ({
+      id,
+      description,
+      ownerUserId,
+      dueAt,
+      priority,
+      kind,
+    }));
+}
+
 /** For a write that creates the action together with its source. */
 export function buildActionOverlay(source: ActionSource, { id, ...plan }: Schemas['NewAction']): Overlay {
   return { type: 'action', id, kind: 'create', fields: buildNewRecord({ ...plan, ...source }) };
@@ -137,11 +144,12 @@ export function buildActionCompletion(
   commentId: string,
   evidence: Schemas['ActionCommentContent'],
 ): WriteRequest {
+  const completedAt = getToday();
   const request = buildCommand(ACTIONS, id, {
     command: 'complete',
-    body: { commentId, ...evidence },
+    body: { commentId, completedAt, ...evidence },
     title: description,
-    changes: { status: 'done', completedAt: getToday() },
+    changes: { status: 'done', completedAt },
   });
   if (hasCommentContent(evidence)) {
     request.overlays.push(buildCommentOverlay(commentId, { ...evidence, actionId: id, kind: 'evidence' }));
@@ -150,10 +158,12 @@ export function buildActionCompletion(
 }
 
 export function buildActionVerification({ id, description }: Action): WriteRequest {
+  const closedAt = getToday();
   return buildCommand(ACTIONS, id, {
     command: 'verify',
+    body: { closedAt },
     title: description,
-    changes: { status: 'verified', closedAt: getToday() },
+    changes: { status: 'verified', closedAt },
   });
 }
 

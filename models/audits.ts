@@ -1,19 +1,19 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { translateKey } from '@/locales/i18n';
-import { isOneOf, type Page, type Replica } from '@/services/database/replica';
+import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { getToday } from '@/utils/dates';
-import { type ActionSource, buildActionOverlay, listSourceActions } from './actions';
+import { type ActionSource, buildActionOverlay, listRefusedPlans, listSourceActions } from './actions';
 import { calculateAuditScore, countAnswers } from './auditAnswers';
-import { findDashboard } from './dashboard';
+import { matchesSearch } from './recordSearch';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Audit = LocalRecord<'audit'>;
 
 export interface AuditFilter {
   module: ServiceModule;
-  status: 'all' | 'overdue' | Audit['result'];
+  view: 'all' | 'overdue' | Audit['result'];
   search: string;
 }
 
@@ -28,7 +28,7 @@ export const NEW_AUDIT_DRAFT_PREFIX = 'audit:new:';
 const AUDITS: Collection<'audit'> = { type: 'audit', path: '/audits' };
 const NEWEST_FIRST = sql`body ->> 'date' DESC, body ->> 'createdAt' DESC`;
 
-function getStatusConditions(): Record<AuditFilter['status'], Sql> {
+function getViewConditions(): Record<AuditFilter['view'], Sql> {
   return {
     all: sql`true`,
     overdue: sql`body ->> 'isLatest' AND body ->> 'nextDueAt' < ${getToday()}`,
@@ -37,26 +37,20 @@ function getStatusConditions(): Record<AuditFilter['status'], Sql> {
   };
 }
 
-export function listAudits(replica: Replica, { module, status, search }: AuditFilter, page: Page): Promise<Audit[]> {
-  const where = sql`body ->> 'module' = ${module} AND ${getStatusConditions()[status]}`;
-  return replica.listRecords('audit', { where, search, orderBy: NEWEST_FIRST, page });
+export function listAudits(replica: Replica, { module, view, search }: AuditFilter, page: Page): Promise<Audit[]> {
+  const where = sql`${matchesSearch(replica, search)} AND body ->> 'module' = ${module} AND ${getViewConditions()[view]}`;
+  return replica.listRecords('audit', { where, orderBy: NEWEST_FIRST, page });
 }
 
-export function countAuditsByStatus(
+export function countAuditsByView(
   replica: Replica,
   module: ServiceModule,
-): Promise<Record<AuditFilter['status'], number>> {
-  return replica.countByCondition('audit', getStatusConditions(), sql`body ->> 'module' = ${module}`);
+): Promise<Record<AuditFilter['view'], number>> {
+  return replica.countByCondition('audit', getViewConditions(), sql`body ->> 'module' = ${module}`);
 }
 
 export function countAuditsOfChecklist(replica: Replica, checklistId: string): Promise<number> {
   return replica.countRecords('audit', { where: sql`body ->> 'checklistId' = ${checklistId}` });
-}
-
-/** The audits that the dashboard counts as overdue, of both modules. */
-export async function listCountedAudits(replica: Replica): Promise<Audit[]> {
-  const ids = (await findDashboard(replica))?.overdueAudits.ids ?? [];
-  return replica.listRecords('audit', { where: isOneOf(sql`id`, ids), orderBy: sql`body ->> 'nextDueAt'` });
 }
 
 export function listOwnAudits(replica: Replica, limit: number): Promise<Audit[]> {
@@ -76,16 +70,7 @@ export async function listRefusedActions(replica: Replica, auditId: string | nul
   const audit = await replica.findRecord('audit', auditId);
   if (audit?.syncState !== 'rejected') return [];
   const actionIds = audit.sections.flatMap((section) => section.questions.map((question) => question.actionId));
-  return (await listSourceActions(replica, [audit.id]))
-    .filter(({ id, version }) => version === 0 && actionIds.includes(id))
-    .map(({ id, description, ownerUserId, dueAt, priority, kind }) => ({
-      id,
-      description,
-      ownerUserId,
-      dueAt,
-      priority,
-      kind,
-    }));
+  return listRefusedPlans(await listSourceActions(replica, [audit.id])).filter(({ id }) => actionIds.includes(id));
 }
 
 export function getAuditTitle({ title }: { title?: string | null }): string {

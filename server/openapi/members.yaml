@@ -27,6 +27,12 @@ paths:
         '200': { $ref: '#/components/responses/Member' }
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: withdrawInvitation
+      summary: Remove an invitee who has not joined, and their account if it has no other membership
+      responses:
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
   /organizations/{orgId}/members/{id}/resend-invitation:
     parameters: *memberParameters
     post:
@@ -52,7 +58,8 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
   schemas:
     Permission: { enum: ['member:write'] }
-    ErrorCode: { enum: [already_member, last_admin, admin_restricted, member_not_invited, person_linked] }
+    ErrorCode:
+      { enum: [already_member, last_admin, admin_restricted, member_not_invited, invitee_assigned, person_linked] }
     FeedRecords:
       properties:
         member: { type: array, items: { $ref: '#/components/schemas/Member' }, x-search-fields: [name, email] }
@@ -106,4 +113,4 @@ components:
               description: >-
                 Like `phone`, null unless the reader manages users or is this member, or this member is the assigned
                 specialist or physician.
-            status: { type: string, enum: [invited, active, disabled] }
+            status: { $ref: '#/components/schemas/UserStatus' }

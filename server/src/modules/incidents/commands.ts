@@ -4,6 +4,7 @@ import { ConflictError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
 import { applyCommand, getEditableRecord, getRecord } from '../../sync/records.js';
 import { getCalendarDate } from '../../utils/dates.js';
+import { requireDateOrder } from '../date-order.js';
 import { incidentType, updateIncidentStatus, updateInvestigation, updateSgkNotice } from './queries.js';
 
 type Incident = Schemas['Incident'];
@@ -24,7 +25,11 @@ export async function investigateIncident(
 }
 
 /** A near miss may be closed without an investigation. */
-export async function closeIncident(context: WriteContext, id: string): Promise<Incident> {
+export async function closeIncident(
+  context: WriteContext,
+  id: string,
+  input: Schemas['IncidentClosure'] = {},
+): Promise<Incident> {
   requirePermission(context.member, 'incident:investigate');
   const incident = await getEditableRecord(context, incidentType, id);
   requireNotClosed(incident);
@@ -34,7 +39,10 @@ export async function closeIncident(context: WriteContext, id: string): Promise<
   if (incident.type === 'accident' && incident.sgkReference === null) {
     throw new ConflictError('sgk_reference_required', `Accident ${id} has no sgkReference.`);
   }
-  return applyCommand(context, incidentType, incident, 'close', () => updateIncidentStatus(context, id, 'closed'));
+  const closedAt = new Date(Math.min(new Date(input.closedAt ?? context.now).getTime(), context.now.getTime()));
+  return applyCommand(context, incidentType, incident, 'close', () =>
+    updateIncidentStatus(context, id, 'closed', closedAt),
+  );
 }
 
 export async function reopenIncident(context: WriteContext, id: string): Promise<Incident> {
@@ -44,7 +52,7 @@ export async function reopenIncident(context: WriteContext, id: string): Promise
     throw new ConflictError('incident_not_closed', `Incident ${id} has status ${incident.status}; expected closed.`);
   }
   const status = incident.rootCause === null ? 'open' : 'investigated';
-  return applyCommand(context, incidentType, incident, 'reopen', () => updateIncidentStatus(context, id, status));
+  return applyCommand(context, incidentType, incident, 'reopen', () => updateIncidentStatus(context, id, status, null));
 }
 
 /** A second call corrects the reference. */
@@ -59,6 +67,8 @@ export async function recordSgkNotice(
   if (incident.type !== 'accident') {
     throw new ConflictError('incident_not_accident', `Incident ${id} has type ${incident.type}; expected accident.`);
   }
+  const accidentDate = getCalendarDate(new Date(incident.occurredAt), context.member.timeZone);
+  requireDateOrder('sgkReportedAt', accidentDate, input.sgkReportedAt, 'notice_before_accident');
   const reportedAt = input.sgkReportedAt ?? getCalendarDate(context.now, context.member.timeZone);
   return applyCommand(context, incidentType, incident, 'recordSgkNotice', () =>
     updateSgkNotice(context, id, input.sgkReference.trim(), reportedAt),

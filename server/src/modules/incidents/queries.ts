@@ -23,6 +23,7 @@ export type RegisterRow = Schemas['Incident'] & {
 export const incidentType: RecordType<Schemas['Incident']> = {
   name: 'incident',
   table: 'incidents',
+  hasIndependentSaves: true,
   // An accident's description can hold a health detail.
   getTitle: (incident) => (incident.type === 'nearMiss' ? incident.description : ''),
   selectVisible: (member) => sql`
@@ -90,12 +91,13 @@ export async function updateInvestigation(
 }
 
 export async function updateIncidentStatus(
-  { database, member, now }: WriteContext,
+  { database, member }: WriteContext,
   id: string,
   status: Schemas['Incident']['status'],
+  closedAt: Date | null,
 ): Promise<void> {
   await database.execute(sql`
-    UPDATE incidents SET status = ${status}, closed_at = ${status === 'closed' ? now : null}
+    UPDATE incidents SET status = ${status}, closed_at = ${closedAt}
     WHERE org_id = ${member.orgId} AND id = ${id}`);
 }
 
