@@ -10,12 +10,14 @@ import { buildCommand, buildSave, type Collection, type EditTarget } from './wri
 
 export type DeletionRequest = LocalRecord<'deletionRequest'>;
 export type RequestFields = Schemas['DeletionRequestFields'];
-export type RequestGroup = 'all' | 'pending' | 'closed';
+
+export const REQUEST_VIEWS = ['all', 'pending', 'closed'] as const;
+export type RequestView = (typeof REQUEST_VIEWS)[number];
 
 const REQUESTS: Collection<'deletionRequest'> = { type: 'deletionRequest', path: '/deletion-requests' };
 
 const IS_PENDING = sql`body ->> 'status' = 'pending'`;
-const GROUP_CONDITIONS: Record<RequestGroup, Sql> = {
+const VIEW_CONDITIONS: Record<RequestView, Sql> = {
   all: sql`true`,
   pending: IS_PENDING,
   closed: sql`NOT ${IS_PENDING}`,
@@ -24,15 +26,15 @@ const GROUP_CONDITIONS: Record<RequestGroup, Sql> = {
 /** Pending requests by due date, then the most recently closed. */
 export function listDeletionRequests(
   replica: Replica,
-  { group, search }: { group: RequestGroup; search: string },
+  { view, search }: { view: RequestView; search: string },
   page: Page,
 ): Promise<DeletionRequest[]> {
   const orderBy = sql`${IS_PENDING} DESC, body ->> 'closedAt' DESC, body ->> 'dueAt', id`;
-  return replica.listRecords('deletionRequest', { where: GROUP_CONDITIONS[group], search, orderBy, page });
+  return replica.listRecords('deletionRequest', { where: VIEW_CONDITIONS[view], search, orderBy, page });
 }
 
-export function countDeletionRequests(replica: Replica): Promise<Record<RequestGroup, number>> {
-  return replica.countByCondition('deletionRequest', GROUP_CONDITIONS);
+export function countDeletionRequests(replica: Replica): Promise<Record<RequestView, number>> {
+  return replica.countByCondition('deletionRequest', VIEW_CONDITIONS);
 }
 
 /** The newest request about the signed-in user. */

@@ -103,16 +103,6 @@ export async function findExaminationDefaults(
   };
 }
 
-/** The next date follows `examinedAt`, unless the edited examination has one that the physician chose. */
-export function calculateNextDate(
-  examinedAt: string,
-  intervalYears: number,
-  existing: Pick<Examination, 'examinedAt' | 'nextDueAt'> | null,
-): string {
-  const hasChosenDate = existing && existing.nextDueAt !== addToDate(existing.examinedAt, intervalYears, 'year');
-  return hasChosenDate ? existing.nextDueAt : addToDate(examinedAt, intervalYears, 'year');
-}
-
 function formatExaminationTitle({ kind, examinedAt }: Schemas['ExaminationFields']): string {
   return joinParts(t(`health.kinds.${kind}`), formatDate(examinedAt));
 }

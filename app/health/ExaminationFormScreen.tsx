@@ -6,16 +6,17 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PersonField } from '@/components/form/PersonField';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { buildExaminationSave, calculateNextDate, findExaminationDefaults } from '@/models/examinations';
+import { buildExaminationSave, findExaminationDefaults } from '@/models/examinations';
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
-import { getToday } from '@/utils/dates';
+import { addToDate, getToday } from '@/utils/dates';
 
 const KINDS = ['preEmployment', 'periodic', 'returnToWork'] as const;
 const RESULTS = ['fit', 'fitWithRestrictions', 'unfit'] as const;
@@ -44,16 +45,16 @@ function ExaminationForm({ title, target, initialPersonId }: Props): ReactElemen
   const [personId, examinedAt, result] = useWatch({ control, name: ['personId', 'examinedAt', 'result'] });
   const { kind: defaultKind, intervalYears } = useReplicaQuery(findExaminationDefaults, personId).data ?? {};
   const [isKindChosen, setIsKindChosen] = useState(target.existing !== null);
-  const [isNextDateChosen, setIsNextDateChosen] = useState(false);
-  const defaultNextDate = intervalYears ? calculateNextDate(examinedAt, intervalYears, target.existing) : null;
+  const [isNextDateChosen, setIsNextDateChosen] = useState(target.existing !== null);
 
   useEffect(() => {
     if (defaultKind && !isKindChosen) setValue('kind', defaultKind);
   }, [defaultKind, isKindChosen, setValue]);
 
   useEffect(() => {
-    if (defaultNextDate && !isNextDateChosen) setValue('nextDueAt', defaultNextDate, { shouldValidate: true });
-  }, [defaultNextDate, isNextDateChosen, setValue]);
+    if (!intervalYears || isNextDateChosen) return;
+    setValue('nextDueAt', addToDate(examinedAt, intervalYears, 'year'), { shouldValidate: true });
+  }, [examinedAt, intervalYears, isNextDateChosen, setValue]);
 
   return (
     <FormScreen form={form} title={title}>
@@ -80,7 +81,7 @@ function ExaminationForm({ title, target, initialPersonId }: Props): ReactElemen
           hint={t('health.restrictionsHint')}
         />
       )}
-      <DatePickerField control={control} name="examinedAt" isPastOnly label={t('health.fields.examinedAt')} />
+      <StartDateField control={control} name="examinedAt" dueName="nextDueAt" label={t('health.fields.examinedAt')} />
       <DatePickerField
         control={control}
         name="nextDueAt"

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { UnitFilter } from '@/components/UnitFilter';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
@@ -40,23 +39,16 @@ export function ExaminationListScreen({ navigation, route: { params } }: ScreenP
         query={people}
         renderItem={(person) => <FitnessCard person={person} />}
         controls={
-          <>
-            <SearchBar
-              label={t('people.search')}
-              value={filter.search}
-              onChange={(search) => setFilter({ ...filter, search })}
-            />
+          <ListControls
+            searchLabel={t('people.search')}
+            views={categories}
+            getViewLabel={(category) => t(`health.categories.${category}`)}
+            counts={counts}
+            filter={{ view: filter.category, search: filter.search }}
+            onChange={({ view, search }) => setFilter({ ...filter, category: view, search })}
+          >
             <UnitFilter unitId={filter.unitId} onChange={(unitId) => setFilter({ ...filter, unitId })} />
-            <FilterPills
-              options={categories.map((value) => ({
-                value,
-                label: t(`health.categories.${value}`),
-                count: counts?.[value],
-              }))}
-              value={filter.category}
-              onChange={(category) => setFilter({ ...filter, category })}
-            />
-          </>
+          </ListControls>
         }
         isFiltered={filter.search !== '' || filter.category === 'candidates'}
         empty={{

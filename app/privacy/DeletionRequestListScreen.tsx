@@ -1,19 +1,22 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countDeletionRequests, listDeletionRequests, type RequestGroup } from '@/models/deletionRequests';
+import {
+  countDeletionRequests,
+  listDeletionRequests,
+  REQUEST_VIEWS,
+  type RequestView,
+} from '@/models/deletionRequests';
 import type { ScreenProps } from '@/types/navigation';
 import { DeletionRequestCard } from './DeletionRequestCard';
 
 export function DeletionRequestListScreen({ navigation }: ScreenProps<'DeletionRequestList'>): ReactElement {
   const t = useTranslate();
-  const [group, setGroup] = useState<RequestGroup>('all');
-  const [search, setSearch] = useState('');
-  const requests = usePagedReplicaQuery(listDeletionRequests, { group, search });
+  const [filter, setFilter] = useState<ListFilter<RequestView>>({ view: 'all', search: '' });
+  const requests = usePagedReplicaQuery(listDeletionRequests, filter);
   const counts = useReplicaQuery(countDeletionRequests).data;
   const hasRequests = Boolean(counts?.all);
   const addAction = { label: t('privacy.list.add'), onPress: () => navigation.navigate('DeletionRequestForm', {}) };
@@ -34,18 +37,14 @@ export function DeletionRequestListScreen({ navigation }: ScreenProps<'DeletionR
         )}
         controls={
           hasRequests && (
-            <>
-              <SearchBar label={t('privacy.list.search')} value={search} onChange={setSearch} />
-              <FilterPills<RequestGroup>
-                options={[
-                  { value: 'all', label: t('common.all'), count: counts?.all },
-                  { value: 'pending', label: t('privacy.statuses.pending'), count: counts?.pending },
-                  { value: 'closed', label: t('privacy.list.closed'), count: counts?.closed },
-                ]}
-                value={group}
-                onChange={setGroup}
-              />
-            </>
+            <ListControls
+              searchLabel={t('privacy.list.search')}
+              views={REQUEST_VIEWS}
+              getViewLabel={(view) => t(`privacy.list.views.${view}`)}
+              counts={counts}
+              filter={filter}
+              onChange={setFilter}
+            />
           )
         }
         isFiltered={hasRequests}

@@ -1,11 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import type { ButtonAction } from '@/components/ui/Button';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -58,17 +57,13 @@ export function TaskList({ initialView, addAction, header }: Props): ReactElemen
     <>
       {header}
       {hasTasks(counts) && (
-        <SearchBar
-          label={t('tasks.search')}
-          value={filter.search}
-          onChange={(search) => setFilter({ ...filter, search })}
-        />
-      )}
-      {hasTasks(counts) && (
-        <FilterPills
-          value={filter.view}
-          onChange={(view) => setFilter({ ...filter, view })}
-          options={VIEWS.map((view) => ({ value: view, label: t(`tasks.views.${view}`), count: counts?.[view] }))}
+        <ListControls
+          searchLabel={t('tasks.search')}
+          views={VIEWS}
+          getViewLabel={(view) => t(`tasks.views.${view}`)}
+          counts={counts}
+          filter={filter}
+          onChange={setFilter}
         />
       )}
     </>

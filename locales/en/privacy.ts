@@ -37,7 +37,7 @@ export const privacy = {
     title: 'Deletion requests',
     summary: 'Review and answer',
     pendingCount: '{{count}} waiting',
-    closed: 'Closed',
+    views: { all: 'All', pending: statuses.pending, closed: 'Closed' },
     search: 'Search by name',
     add: 'Log a request',
     received: 'Received {{date}}',

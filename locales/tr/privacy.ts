@@ -40,7 +40,7 @@ export const privacy: typeof english = {
     title: 'Veri silme talepleri',
     summary: 'İnceleyin ve yanıtlayın',
     pendingCount: '{{count}} bekliyor',
-    closed: 'Kapanan',
+    views: { all: 'Tümü', pending: 'Bekleyen', closed: 'Kapanan' },
     search: 'Ada göre ara',
     add: 'Talep kaydet',
     received: 'Başvuru {{date}}',

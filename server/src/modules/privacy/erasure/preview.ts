@@ -106,8 +106,9 @@ function describeProfile({ type, id, name, email, isDeleted }: Profile, isLinked
 
 export async function buildPreview(context: ReadContext, plan: ErasurePlan): Promise<Schemas['ErasurePreview']> {
   const { subject, hash } = plan;
+  // An admin must not learn whether the subject has medical notes.
   const counted = plan.records.filter(
-    ({ type, policy, isDeleted }) => !isDeleted && !policy.isConfidential && type !== 'deletionRequest',
+    ({ type, isDeleted }) => !isDeleted && type !== 'medicalNote' && type !== 'deletionRequest',
   );
   const signatureIds = await listSignatureFileIds(
     context,

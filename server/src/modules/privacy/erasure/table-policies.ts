@@ -18,8 +18,6 @@ export interface OwnershipPolicy {
   clearedColumns?: string[];
   /** The attached files are someone else's, so they stay with an anonymized record. */
   keepsFiles?: boolean;
-  /** An admin must not learn whether such records exist, so the preview does not count them. */
-  isConfidential?: boolean;
 }
 
 /** The record type that an owner column refers to. `link_id` and `subject_id` refer to several. */
@@ -55,7 +53,7 @@ export const OWNERSHIP_POLICIES: OwnershipPolicy[] = [
     keepsFiles: true,
   },
   { table: 'documents', ownerColumns: { owner_id: 'delete' } },
-  { table: 'medical_notes', ownerColumns: { person_id: 'delete' }, isConfidential: true },
+  { table: 'medical_notes', ownerColumns: { person_id: 'delete' } },
   { table: 'examinations', ownerColumns: { person_id: 'anonymize' }, clearedColumns: ['restrictions'] },
   { table: 'qualifications', ownerColumns: { person_id: 'anonymize' }, clearedColumns: ['number'] },
   { table: 'ppe_issues', ownerColumns: { person_id: 'anonymize' } },
