@@ -73,8 +73,10 @@ export const health = {
     orphanedTitle: 'Some notes were never handed over',
     orphanedMessage: 'Their physician has left. Whoever runs your Baret server can hand them over to you.',
     otherNotes: 'This colleague has notes that you cannot read. Ask them for a handover.',
+    deactivationWarning:
+      'Ask them to hand over their medical notes first. You cannot do it for them, and the notes that others handed over to them do not return with a reactivation.',
     notJoined: 'Has not signed in yet',
-    grantedNotes: 'Notes handed over',
+    grantedNotes: 'Notes you handed over',
     grantableNotes: 'Notes not handed over',
     subscribed: 'Gets your future notes',
     grant: 'Hand over notes',

@@ -78,9 +78,11 @@ export const health: typeof english = {
     orphanedTitle: 'Devredilmemiş notlar var',
     orphanedMessage: 'Bu notların hekimi ayrılmış. Baret sunucunuzu işleten kişi notları size devredebilir.',
     otherNotes: 'Bu hekimde okuyamadığınız notlar var. Kendisinden devir isteyin.',
+    deactivationWarning:
+      'Önce tıbbi notlarını devretmesini isteyin; devri siz yapamazsınız. Kendisine devredilmiş notlar, yeniden etkinleştirseniz de geri gelmez.',
     notJoined: 'Henüz giriş yapmadı',
-    grantedNotes: 'Devredilen notlar',
-    grantableNotes: 'Devredilmeyen notlar',
+    grantedNotes: 'Devrettiğiniz notlar',
+    grantableNotes: 'Devretmediğiniz notlar',
     subscribed: 'Yeni notlarınızı görür',
     grant: 'Notları devret',
     changeSharing: 'Paylaşımı değiştir',

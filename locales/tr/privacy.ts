@@ -11,7 +11,7 @@ const fields = {
   dueAt: 'Son yanıt tarihi',
 };
 
-const subjectTypes = { person: 'Çalışan', candidate: 'Aday', member: 'Uygulama kullanıcısı', other: 'Başka bir kişi' };
+const subjectTypes = { person: 'Çalışan', candidate: 'Aday', member: 'Kullanıcı', other: 'Başka bir kişi' };
 const statuses = { pending: 'Bekliyor', completed: 'Tamamlandı', declined: 'Reddedildi', withdrawn: 'Geri çekildi' };
 
 export const privacy: typeof english = {

@@ -6,7 +6,10 @@ import { useWrites } from '@/hooks/useWrites';
 import { buildInvitationWithdrawal, buildMemberCommand, type Member } from '@/models/members';
 
 /** The menu entries that end a member's access. */
-export function useRemovalActions({ id, name, email, status }: Member, openWorkCount: number): (SheetAction | false)[] {
+export function useRemovalActions(
+  { id, name, email, role, status }: Member,
+  openWorkCount: number,
+): (SheetAction | false)[] {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { sendOnline } = useWrites();
@@ -16,6 +19,7 @@ export function useRemovalActions({ id, name, email, status }: Member, openWorkC
     navigation.goBack();
   }, t('members.withdrawn'));
   const workWarning = openWorkCount > 0 ? `\n\n${t('members.openWork.warning', { count: openWorkCount })}` : '';
+  const noteWarning = role === 'physician' ? `\n\n${t('health.access.deactivationWarning')}` : '';
 
   return [
     status === 'invited' && {
@@ -34,7 +38,7 @@ export function useRemovalActions({ id, name, email, status }: Member, openWorkC
       tone: 'danger',
       confirmation: {
         title: t('members.deactivateTitle', { name }),
-        message: t('members.deactivateMessage') + workWarning,
+        message: t('members.deactivateMessage') + workWarning + noteWarning,
       },
       onPress: deactivation.run,
     },
