@@ -1,16 +1,23 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import type { ButtonAction } from '@/components/ui/Button';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { countTasksByView, getTaskGroup, listTasks, type Task, type TaskFilter, type TaskView } from '@/models/tasks';
+import {
+  countTasksByView,
+  getTaskGroup,
+  hasTasks,
+  listTasks,
+  type Task,
+  type TaskFilter,
+  type TaskView,
+} from '@/models/tasks';
 import { TaskRow } from './TaskRow';
 
 const VIEWS = ['mine', 'all', 'done'] as const;
@@ -32,8 +39,7 @@ export function TaskList({ initialView, addAction, header }: Props): ReactElemen
   const [filter, setFilter] = useState<TaskFilter>({ view: initialView, search: '' });
   const tasks = usePagedReplicaQuery(listTasks, filter);
   const counts = useReplicaQuery(countTasksByView).data;
-  const hasTasks = counts !== undefined && counts.all + counts.done > 0;
-  const empty: EmptyStateProps = hasTasks
+  const empty: EmptyStateProps = hasTasks(counts)
     ? {
         icon: 'checkmark-done-outline',
         tone: 'neutral',
@@ -50,18 +56,14 @@ export function TaskList({ initialView, addAction, header }: Props): ReactElemen
   const controls = (
     <>
       {header}
-      {hasTasks && (
-        <SearchBar
-          label={t('tasks.search')}
-          value={filter.search}
-          onChange={(search) => setFilter({ ...filter, search })}
-        />
-      )}
-      {hasTasks && (
-        <FilterPills
-          value={filter.view}
-          onChange={(view) => setFilter({ ...filter, view })}
-          options={VIEWS.map((view) => ({ value: view, label: t(`tasks.views.${view}`), count: counts[view] }))}
+      {hasTasks(counts) && (
+        <ListControls
+          searchLabel={t('tasks.search')}
+          views={VIEWS}
+          getViewLabel={(view) => t(`tasks.views.${view}`)}
+          counts={counts}
+          filter={filter}
+          onChange={setFilter}
         />
       )}
     </>

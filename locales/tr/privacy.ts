@@ -11,7 +11,7 @@ const fields = {
   dueAt: 'Son yanıt tarihi',
 };
 
-const subjectTypes = { person: 'Çalışan', candidate: 'Aday', member: 'Uygulama kullanıcısı', other: 'Başka bir kişi' };
+const subjectTypes = { person: 'Çalışan', candidate: 'Aday', member: 'Kullanıcı', other: 'Başka bir kişi' };
 const statuses = { pending: 'Bekliyor', completed: 'Tamamlandı', declined: 'Reddedildi', withdrawn: 'Geri çekildi' };
 
 export const privacy: typeof english = {
@@ -40,7 +40,7 @@ export const privacy: typeof english = {
     title: 'Veri silme talepleri',
     summary: 'İnceleyin ve yanıtlayın',
     pendingCount: '{{count}} bekliyor',
-    closed: 'Kapanan',
+    views: { all: 'Tümü', pending: 'Bekleyen', closed: 'Kapanan' },
     search: 'Ada göre ara',
     add: 'Talep kaydet',
     received: 'Başvuru {{date}}',
