@@ -15,6 +15,6 @@ export const dashboardFeature: FeatureManifest = {
   tabs: [{ order: 10, routeName: 'Dashboard', titleKey: 'dashboard.title', icon: 'home-outline', activeIcon: 'home' }],
   dashboardCards: [
     { order: 10, Component: ComplianceCard },
-    { order: 40, Component: SetupChecklist },
+    { order: 12, Component: SetupChecklist },
   ],
 };
