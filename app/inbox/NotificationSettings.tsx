@@ -11,9 +11,18 @@ import { useWrites } from '@/hooks/useWrites';
 import { findFeatureText } from '@/locales/i18n';
 import { buildCategoryChange, listMutedCategories } from '@/models/notifications';
 import specification from '@/server/openapi.json';
+import type { Permission } from '@/types/api';
 import { PermissionPrompt } from './PermissionPrompt';
 
 const CATEGORIES = specification.components.schemas.NotificationCategory.enum;
+
+/** For the categories that only some members receive. */
+const RECIPIENT_PERMISSIONS: Record<string, Permission> = {
+  approval: 'approval:decide',
+  incident: 'incident:recordSgkNotice',
+  medicalAccess: 'medicalNote:write',
+  transport: 'transportDeclaration:write',
+};
 
 function CategorySwitch({ category }: { category: string }): ReactElement {
   const createReplica = useReplicaFactory();
@@ -28,13 +37,18 @@ function CategorySwitch({ category }: { category: string }): ReactElement {
 
 export function NotificationSettings(): ReactElement {
   const t = useTranslate();
-  const { orgName } = useMembership();
+  const { orgName, permissions } = useMembership();
+  const categories = CATEGORIES.filter((category) => {
+    const permission = RECIPIENT_PERMISSIONS[category];
+    return !permission || permissions.includes(permission);
+  });
+
   return (
     <>
       <SectionHeader title={t('inbox.notifications')} />
       <PermissionPrompt isShownWhenDenied />
       <RowGroup>
-        {CATEGORIES.map((category) => (
+        {categories.map((category) => (
           <CategorySwitch key={category} category={category} />
         ))}
       </RowGroup>
