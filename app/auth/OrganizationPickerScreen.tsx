@@ -11,7 +11,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import { joinParts } from '@/utils/text';
 
 export function OrganizationPickerScreen(): ReactElement {
   const t = useTranslate();
@@ -40,7 +39,7 @@ export function OrganizationPickerScreen(): ReactElement {
               key={orgId}
               icon="business-outline"
               title={orgName ?? t('shell.newOrganization')}
-              subtitle={joinParts(t(`common.roles.${role}`), firmName)}
+              subtitle={[t(`common.roles.${role}`), firmName].filter(Boolean).join('\n')}
               trailing={
                 <>
                   <OrganizationScore orgId={orgId} />

@@ -10,6 +10,7 @@ import { PaletteContext } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import type { Letterhead } from '@/services/reports/layout';
 
+const LOGO_SIZE = 56;
 const TEXT_LINE_WIDTHS = ['100%', '92%', '64%'] as const;
 
 /** A report's page in miniature. It is light in both themes, as the PDF is. */
@@ -49,8 +50,9 @@ export function LetterheadPreview({ letterhead }: { letterhead: Letterhead }): R
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.md, borderBottomWidth: 3 },
-  logo: { width: 56, height: 56 },
+  // As high without a logo as with one, so that the fields below do not move when it loads.
+  header: { boxSizing: 'content-box', minHeight: LOGO_SIZE, paddingBottom: SPACING.md, borderBottomWidth: 3 },
+  logo: { width: LOGO_SIZE, height: LOGO_SIZE },
   smallText: { fontSize: 11, lineHeight: 15 },
   heading: { marginTop: SPACING.xs, paddingLeft: SPACING.sm, borderLeftWidth: 4 },
   textLine: { height: 6, borderRadius: RADIUS.pill, backgroundColor: PALETTE.light.border },

@@ -1,10 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { RecordHistory } from '@/components/RecordHistory';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { RecordLoader } from '@/components/screen/RecordLoader';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
-import { SyncNotice } from '@/components/SyncNotice';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FactRow } from '@/components/ui/FactRow';
@@ -47,33 +43,25 @@ function TrademarkDetail({ trademark }: { trademark: Trademark }): ReactElement 
   const t = useTranslate();
   const navigation = useAppNavigation();
   const termYears = useReplicaQuery(findRegulations).data?.trademarkTermYears;
-  const deleteAction = useDeleteAction(buildTrademarkDeletion(trademark));
   const { id, filedAt, renewalAt, notes } = trademark;
 
   return (
-    <Screen
+    <DetailLayout
       title={t('brand.trademarks.detailTitle')}
-      actions={[
-        {
-          label: t('common.edit'),
-          icon: 'create-outline',
-          onPress: () => navigation.navigate('TrademarkForm', { id }),
-        },
-        deleteAction,
-      ]}
+      type="trademark"
+      record={trademark}
+      canEdit
+      onEdit={() => navigation.navigate('TrademarkForm', { id })}
+      deletion={buildTrademarkDeletion(trademark)}
       footer={termYears !== undefined && <RenewalButton trademark={trademark} termYears={termYears} />}
     >
-      <ScreenContent>
-        <SyncNotice state={trademark.syncState} />
-        <RowGroup>
-          <TrademarkRow trademark={trademark} />
-          <FactRow label={t('brand.trademarkFields.filedAt')} value={filedAt && formatDate(filedAt)} />
-          <FactRow label={t('brand.trademarkFields.renewalAt')} value={formatDate(renewalAt)} />
-          {notes && <FactRow label={t('brand.trademarkFields.notes')} value={notes} />}
-        </RowGroup>
-        <RecordHistory type="trademark" id={id} />
-      </ScreenContent>
-    </Screen>
+      <RowGroup>
+        <TrademarkRow trademark={trademark} />
+        <FactRow label={t('brand.trademarkFields.filedAt')} value={filedAt && formatDate(filedAt)} />
+        <FactRow label={t('brand.trademarkFields.renewalAt')} value={formatDate(renewalAt)} />
+        {notes && <FactRow label={t('brand.trademarkFields.notes')} value={notes} />}
+      </RowGroup>
+    </DetailLayout>
   );
 }
 

@@ -25,7 +25,7 @@ function TeamMemberCard({ duty, member }: SafetyTeamMember): ReactElement {
     <>
       <Card onPress={() => setIsSheetOpen(true)} style={styles.card}>
         <Row>
-          <Avatar name={member.name} tone={duty === 'physician' ? 'success' : 'info'} />
+          <Avatar name={member.name} size={32} tone={duty === 'physician' ? 'success' : 'info'} />
           <Fill>
             <Typography variant="bodyStrong" numberOfLines={2}>
               {member.name}

@@ -8,6 +8,8 @@ export const firms = {
   add: 'Link a firm',
   added: 'Firm linked',
   edit: 'Edit firm',
+  count_one: '{{count}} firm',
+  count_other: '{{count}} firms',
   linkedCount: '{{count}} linked',
   consultantCount_one: '{{count}} consultant',
   consultantCount_other: '{{count}} consultants',

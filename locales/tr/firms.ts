@@ -10,6 +10,8 @@ export const firms: typeof english = {
   add: 'Firma bağla',
   added: 'Firma bağlandı',
   edit: 'Firmayı düzenle',
+  count_one: '{{count}} firma',
+  count_other: '{{count}} firma',
   linkedCount: '{{count}} bağlı',
   consultantCount_one: '{{count}} danışman',
   consultantCount_other: '{{count}} danışman',

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { DueBadge } from '@/components/DueBadge';
 import { FileRow } from '@/components/FileRow';
-import { RecordHistory } from '@/components/RecordHistory';
+import { DetailLayout } from '@/components/screen/DetailLayout';
 import { RecordLoader } from '@/components/screen/RecordLoader';
-import { Screen } from '@/components/screen/Screen';
-import { ScreenContent } from '@/components/screen/ScreenContent';
-import { useDeleteAction } from '@/components/screen/useDeleteAction';
 import { SyncBadge } from '@/components/SyncBadge';
-import { SyncNotice } from '@/components/SyncNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -62,17 +58,17 @@ function MaterialDetail({ material }: { material: Material }): ReactElement {
   const getUnitName = useUnitNames();
   const canEdit = useCanEdit('material:write', material);
   const canDeclare = usePermission('transportDeclaration:write');
-  const deleteAction = useDeleteAction(buildMaterialDeletion(material));
   const { id, physicalState, safetyDataSheetUrl, safetyDataSheetReviewAt, syncState } = material;
   const openForm = (): void => navigation.navigate('MaterialForm', { id });
 
   return (
-    <Screen
+    <DetailLayout
       title={t('materials.detailTitle')}
-      actions={[
-        canEdit && { label: t('common.edit'), icon: 'create-outline', onPress: openForm },
-        canEdit && deleteAction,
-      ]}
+      type="material"
+      record={material}
+      canEdit={canEdit}
+      onEdit={openForm}
+      deletion={buildMaterialDeletion(material)}
       footer={
         canDeclare && (
           <Button
@@ -82,47 +78,43 @@ function MaterialDetail({ material }: { material: Material }): ReactElement {
         )
       }
     >
-      <ScreenContent>
-        <SyncNotice state={syncState} />
-        <Card>
-          <GoodsHeading goods={material} badge={<SyncBadge state={syncState} />} />
-          <HazardLabels material={material} />
-        </Card>
-        {!safetyDataSheetUrl && (
-          <Banner
-            tone="warning"
-            message={t('materials.sheetMissingMessage')}
-            action={canEdit && { label: t('common.add'), onPress: openForm }}
+      <Card>
+        <GoodsHeading goods={material} badge={<SyncBadge state={syncState} />} />
+        <HazardLabels material={material} />
+      </Card>
+      {!safetyDataSheetUrl && (
+        <Banner
+          tone="warning"
+          message={t('materials.sheetMissingMessage')}
+          action={canEdit && { label: t('common.add'), onPress: openForm }}
+        />
+      )}
+      <RowGroup>
+        {safetyDataSheetUrl && <SafetyDataSheetRow url={safetyDataSheetUrl} />}
+        {safetyDataSheetReviewAt && (
+          <FactRow
+            label={t('materials.fields.safetyDataSheetReviewAt')}
+            value={<DueBadge dueAt={safetyDataSheetReviewAt} warningDays={30} />}
           />
         )}
-        <RowGroup>
-          {safetyDataSheetUrl && <SafetyDataSheetRow url={safetyDataSheetUrl} />}
-          {safetyDataSheetReviewAt && (
-            <FactRow
-              label={t('materials.fields.safetyDataSheetReviewAt')}
-              value={<DueBadge dueAt={safetyDataSheetReviewAt} warningDays={30} />}
-            />
-          )}
-        </RowGroup>
-        <SectionHeader title={t('materials.storage')} />
-        <RowGroup>
-          <FactRow label={t('materials.fields.tradeName')} value={material.tradeName} />
-          <FactRow label={t('common.unit')} value={getUnitName(material.unitId)} />
-          <FactRow label={t('materials.fields.storageLocation')} value={material.storageLocation} />
-          <FactRow label={t('materials.fields.storedQuantity')} value={formatStoredQuantity(material)} />
-        </RowGroup>
-        <SectionHeader title={t('materials.transport')} />
-        <RowGroup>
-          <FactRow label={t('hazmat.fields.transportCategory')} value={material.transportCategory?.toString()} />
-          <FactRow
-            label={t('hazmat.fields.physicalState')}
-            value={physicalState && t(`hazmat.physicalStates.${physicalState}`)}
-          />
-          <FactRow label={t('hazmat.fields.uetdsUnId')} value={material.uetdsUnId} />
-        </RowGroup>
-        <RecordHistory type="material" id={id} />
-      </ScreenContent>
-    </Screen>
+      </RowGroup>
+      <SectionHeader title={t('materials.storage')} />
+      <RowGroup>
+        <FactRow label={t('materials.fields.tradeName')} value={material.tradeName} />
+        <FactRow label={t('common.unit')} value={getUnitName(material.unitId)} />
+        <FactRow label={t('materials.fields.storageLocation')} value={material.storageLocation} />
+        <FactRow label={t('materials.fields.storedQuantity')} value={formatStoredQuantity(material)} />
+      </RowGroup>
+      <SectionHeader title={t('materials.transport')} />
+      <RowGroup>
+        <FactRow label={t('hazmat.fields.transportCategory')} value={material.transportCategory?.toString()} />
+        <FactRow
+          label={t('hazmat.fields.physicalState')}
+          value={physicalState && t(`hazmat.physicalStates.${physicalState}`)}
+        />
+        <FactRow label={t('hazmat.fields.uetdsUnId')} value={material.uetdsUnId} />
+      </RowGroup>
+    </DetailLayout>
   );
 }
 

@@ -16,7 +16,7 @@ export function FirmListScreen({ navigation }: ScreenProps<'FirmList'>): ReactEl
   return (
     <Screen
       title={t('firms.title')}
-      subtitle={firms.data && t('common.itemCount', { count: firms.data.length })}
+      subtitle={firms.data && t('firms.count', { count: firms.data.length })}
       addAction={Boolean(firms.data?.length) && addAction}
     >
       <RecordList
