@@ -101,6 +101,7 @@ test('unit, firm and invitation forms', async ({ api, openPhone }) => {
   await expect(phone.getControl('Yemekhane')).toBeHidden();
 
   await phone.openTile('organization', t('firms.title'));
+  await captureScreen(phone, 'organization-26-firm-empty');
   await phone.tap(t('firms.add'));
   await phone.fillField(t('firms.fields.name'), 'Körfez OSGB');
   await phone.fillField(t('firms.fields.taxNo'), '1234567890');
@@ -148,4 +149,8 @@ test('letterhead and trademark forms', async ({ api, openPhone }) => {
   await phone.chooseInSheet(t('brand.trademarks.renew'));
   await expect(phone.getText(/2029 → .* 2039/)).toBeVisible();
   await captureScreen(phone, 'organization-32-trademark');
+  await phone.chooseAction(t('common.delete'));
+  await phone.chooseInSheet(t('common.delete'));
+  await expect(phone.getText(t('brand.trademarks.emptyTitle'))).toBeVisible();
+  await captureScreen(phone, 'organization-33-no-trademarks');
 });
