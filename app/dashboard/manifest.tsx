@@ -16,7 +16,7 @@ export const dashboardFeature: FeatureManifest = {
   tabs: [{ order: 10, routeName: 'Dashboard', titleKey: 'dashboard.title', icon: 'home-outline', activeIcon: 'home' }],
   dashboardCards: [
     { order: 10, Component: ComplianceCard },
-    { order: 40, Component: SetupChecklist },
+    { order: 12, Component: SetupChecklist },
     { order: 58, permissions: ['incident:read', 'hazmatAudit:read'], Component: FieldReportsCard },
   ],
 };
