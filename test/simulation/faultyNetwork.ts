@@ -19,6 +19,8 @@ function buildResponse(config: InternalAxiosRequestConfig, status: number, data:
 export class FaultyNetwork {
   isOnline = true;
   faults: Fault[] = [];
+  /** Replaces the app's feed page size, which a history's few records would never fill. */
+  pageSize: number | undefined;
   /** The URLs for which the real server refused a request. */
   readonly refusedUrls = new Set<string | undefined>();
 
@@ -35,6 +37,7 @@ export class FaultyNetwork {
     if (fault?.kind === 'unauthorized') return buildResponse(config, 401, { status: 401, code: 'unauthenticated' });
     if (fault?.kind === 'serverError') return buildResponse(config, 500, { status: 500, code: 'internal_error' });
 
+    if (this.pageSize && config.url?.endsWith('/changes')) config.params = { ...config.params, limit: this.pageSize };
     const [response] = await Promise.all([
       sendOverHttp(config),
       fault?.kind === 'duplicate' && sendOverHttp({ ...config, headers: config.headers.concat() }),

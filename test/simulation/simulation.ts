@@ -8,6 +8,7 @@ import { ProcessKilledError, SimulatedPhone } from './simulatedPhone';
 import { PHONE_ROLES, type Step, UNIT_COUNT } from './steps';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff, 0xe0];
+const SMALL_PAGE_SIZE = 3;
 const BASE_FIELDS = { type: 'nearMiss', occurredAt: '2027-01-04T06:35:00.000Z' } as const;
 
 export interface Entry {
@@ -43,9 +44,11 @@ export class Simulation {
       await this.putAsAdmin(`/units/${unitId}`, { name: unitId, type: 'department' });
       await this.putAsAdmin(`/incidents/${randomUUID()}`, { ...BASE_FIELDS, unitId, description: randomUUID() });
     }
-    for (const role of PHONE_ROLES) {
+    for (const [phoneIndex, role] of PHONE_ROLES.entries()) {
       const account = await this.server.createAccount({ orgId: this.admin.orgId, role });
-      this.phones.push(new SimulatedPhone(account, this.server.url, this.photosByName));
+      const phone = new SimulatedPhone(account, this.server.url, this.photosByName);
+      if (phoneIndex % 2 === 1) phone.network.pageSize = SMALL_PAGE_SIZE;
+      this.phones.push(phone);
     }
     await this.restoreConnectivity();
   }
