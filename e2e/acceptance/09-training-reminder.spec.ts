@@ -17,7 +17,7 @@ test('the assignee of a training planned 7 days ahead receives a push that day',
   await api.runScheduledJob('sendReminders');
 
   await expect
-    .poll(async () => (await deliverPushMessages(assigneePhone)).filter(({ link }) => link.category === 'reminder'))
+    .poll(async () => (await deliverPushMessages(assigneePhone)).filter(({ link }) => link?.category === 'reminder'))
     .toMatchObject([{ title: 'Training: Basic safety training', body: expect.stringContaining('in 7 days') }]);
   await tapLastPushMessage(assigneePhone);
   await expect(assigneePhone.getControl('Take attendance')).toBeVisible();

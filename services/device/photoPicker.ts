@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { hasNativeErrorCode } from './errors';
@@ -16,8 +16,8 @@ async function shrinkPhoto(uri: string): Promise<DeviceFile> {
   const image = isTooLarge ? await context.resize(size).renderAsync() : original;
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   for (const sharedObject of new Set([context, original, image])) sharedObject.release();
-  // A file: URI is the picker's full-size copy in the cache, which would outlive the record.
-  if (uri.startsWith('file:')) new File(uri).delete();
+  // The picker's full-size copy would outlive the record. A file outside the cache could be the user's original.
+  if (uri.startsWith('file:') && uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   return { uri: saved.uri, name: 'photo.jpg', contentType: 'image/jpeg' };
 }
 

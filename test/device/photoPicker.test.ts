@@ -15,7 +15,7 @@ jest.mock('expo-image-picker', () => {
   return {
     requestCameraPermissionsAsync: jest.fn(),
     launchCameraAsync: () => Promise.reject(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' })),
-    launchImageLibraryAsync: pickPhoto,
+    launchImageLibraryAsync: jest.fn(pickPhoto),
     getPendingResultAsync: pickPhoto,
   };
 });
@@ -53,6 +53,17 @@ it("deletes the picker's full-size copy", async () => {
   await photoPicker.choosePhotos(1);
 
   expect(mockOriginal.exists).toBe(false);
+});
+
+it('keeps a picked file that is outside the cache', async () => {
+  mockDecodedSize(800, 600);
+  const original = new File(Paths.document, 'original.jpg');
+  original.create();
+  (ImagePicker.launchImageLibraryAsync as jest.Mock).mockResolvedValueOnce({ assets: [{ uri: original.uri }] });
+
+  await photoPicker.choosePhotos(1);
+
+  expect(original.exists).toBe(true);
 });
 
 it('recovers the photo of a killed activity', async () => {
