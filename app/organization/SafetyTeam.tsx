@@ -75,5 +75,5 @@ export function SafetyTeam({ onAssign }: { onAssign?(): void }): ReactElement | 
 
 const styles = StyleSheet.create({
   cards: { alignItems: 'stretch' },
-  card: { flexGrow: 1, flexBasis: 150, justifyContent: 'center', padding: SPACING.md },
+  card: { flexGrow: 1, flexBasis: 150, justifyContent: 'center', padding: SPACING.md, paddingRight: SPACING.xs },
 });

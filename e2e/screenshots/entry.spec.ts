@@ -62,6 +62,8 @@ test('sign-in offline, and an account without access', async ({ api, openPhone }
   const member = await api.createMember(admin, 'field');
   const phone = await openPhone();
   await expect(phone.getText(t('auth.signIn.title'))).toBeVisible();
+  // The preview downloads the logo, which a phone has in its bundle.
+  await phone.page.waitForLoadState('networkidle');
   await phone.setOffline(true);
   await phone.signIn(member.email);
   await expect(phone.getText(t('common.connection.unreachable'))).toBeVisible();

@@ -29,7 +29,7 @@ export const members: typeof english = {
   sendInvitation: 'Daveti gönder',
   invitationSent: 'Davet gönderildi',
   notJoined: 'Henüz giriş yapmadı.',
-  resend: 'Yeniden gönder',
+  resend: 'Daveti yinele',
   resent: 'Davet e-postası yeniden gönderildi',
   withdraw: 'Daveti geri çek',
   withdrawTitle: '{{name}} için davet geri çekilsin mi?',
