@@ -14,6 +14,7 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { listQueueEntries } from '@/models/syncQueue';
+import { ConnectionError } from '@/services/api/errors';
 import { describeError } from '@/services/api/errorText';
 import { dependsOn } from '@/services/sync/push';
 import { PendingEntryRow } from './PendingEntryRow';
@@ -33,7 +34,9 @@ export function SyncScreen(): ReactElement {
   const writes = query.data ?? [];
   const rejected = writes.filter((write) => write.state === 'rejected');
   const pending = writes.filter((write) => write.state === 'pending');
-  const syncError = pushError ?? pullError;
+  // After a reconnect, pullError keeps the outage's error until the whole download has ended.
+  const isOutageError = pullError instanceof ConnectionError && pullError.reason === 'unreachable';
+  const syncError = pushError ?? (isOutageError ? null : pullError);
 
   return (
     <Screen
