@@ -38,7 +38,7 @@ function PersonOptions({ selectedIds, isMultiple, unitId, onChange, onClose, onC
   const createReplica = useReplicaFactory();
   const getUnitName = useUnitNames();
   const unitOptions = useUnitOptions();
-  const [filter, setFilter] = useState<PersonFilter>({ status: 'employed', unitId });
+  const [filter, setFilter] = useState<PersonFilter>({ status: 'employed', unitId, excludesAnonymized: true });
   const people = usePagedReplicaQuery(listPeople, filter);
   const selectAll = useOperation(async () => {
     const matches = await listPeople(createReplica(), filter);

@@ -15,6 +15,8 @@ export interface PersonFilter {
   unitId?: string | null;
   /** A name, a job title, or the first digits of a national ID. */
   search?: string;
+  /** For a picker: the server refuses a new record about an anonymized person. */
+  excludesAnonymized?: boolean;
 }
 
 const PEOPLE: Collection<'person'> = { type: 'person', path: '/people' };
@@ -32,10 +34,11 @@ function hasStatus(status: PersonFilter['status']): Sql {
 
 export async function buildPersonFilter(
   replica: Replica,
-  { status, unitId, search = '' }: PersonFilter,
+  { status, unitId, search = '', excludesAnonymized }: PersonFilter,
 ): Promise<Required<RecordFilter>> {
   const isInUnit = unitId ? isOneOf(sql`body ->> 'unitId'`, await listSubtreeIds(replica, unitId)) : sql`true`;
-  const where = sql`${hasStatus(status)} AND ${isInUnit}`;
+  const isIncluded = excludesAnonymized ? sql`body ->> 'isAnonymized' IS NOT TRUE` : sql`true`;
+  const where = sql`${hasStatus(status)} AND ${isInUnit} AND ${isIncluded}`;
   const digits = search.replace(/\s/g, '');
   if (!/^\d{4,}$/.test(digits)) return { where, search };
 

@@ -91,7 +91,7 @@ export async function countMatrixStates(
  */
 export async function listDuePersonIds(replica: Replica, { topicId, unitId }: TopicScope): Promise<string[]> {
   const topic = await replica.findRecord('trainingTopic', topicId);
-  const { where } = await buildPersonFilter(replica, { status: 'employed', unitId });
+  const { where } = await buildPersonFilter(replica, { status: 'employed', unitId, excludesAnonymized: true });
   const trainedIds = sql`SELECT personId FROM ${selectTopicCells(replica, topicId)}`;
   const isDue = topic?.isRequiredForAll
     ? sql`id NOT IN (${trainedIds} WHERE state = 'valid')`

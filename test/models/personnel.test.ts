@@ -144,3 +144,10 @@ describe('offline', () => {
     expect(await countRecipients(phone.replica, instruction.id)).toEqual({ audience: 3, acknowledged: 2, pending: 1 });
   });
 });
+
+it('leaves an anonymized employee out of a picker', async () => {
+  addPerson('Ali Kaya');
+  addPerson('Anonymous', { isAnonymized: true });
+
+  expect(await listNames({ excludesAnonymized: true })).toEqual(['Ali Kaya']);
+});

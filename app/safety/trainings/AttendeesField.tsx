@@ -22,7 +22,7 @@ export function AttendeesField({ form, label }: { form: RecordForm<TrainingFormV
   }
   const dueSelection = useDuePeople(setPersonIds);
   const unitSelection = useOperation(async () => {
-    const people = await listPeople(createReplica(), { status: 'employed', unitId });
+    const people = await listPeople(createReplica(), { status: 'employed', unitId, excludesAnonymized: true });
     setPersonIds(people.map((person) => person.id));
   });
 
