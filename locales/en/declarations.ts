@@ -30,7 +30,7 @@ const fields = {
 
 export const declarations = {
   title: 'Transport declarations',
-  detailTitle: 'Transport declaration',
+  detailTitle: 'Declaration',
   add: 'New declaration',
   edit: 'Edit declaration',
   save: 'Save declaration',

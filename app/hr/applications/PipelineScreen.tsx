@@ -33,7 +33,7 @@ function Pipeline({ posting, counts }: { posting: Posting; counts: StageCounts }
     setIsPicking(true);
   }
 
-  const addAction = canAdd && { label: t('hr.applications.add'), onPress: pickCandidate };
+  const addLabel = t('hr.applications.add');
 
   return (
     <Screen
@@ -49,7 +49,7 @@ function Pipeline({ posting, counts }: { posting: Posting; counts: StageCounts }
         actions.open,
         actions.close,
       ]}
-      addAction={counts.all > 0 && addAction}
+      addAction={canAdd && counts.all > 0 && { label: addLabel, onPress: pickCandidate }}
     >
       {counts.all > 0 ? (
         <PipelineBoard ref={board} postingId={postingId} counts={counts} />
@@ -59,7 +59,7 @@ function Pipeline({ posting, counts }: { posting: Posting; counts: StageCounts }
             icon="albums-outline"
             title={t('hr.applications.emptyTitle')}
             message={t('hr.applications.emptyMessage')}
-            action={addAction ? { ...addAction, icon: 'add' } : actions.open}
+            action={canAdd ? { label: addLabel, icon: 'add', onPress: pickCandidate } : actions.open}
           />
         </ScreenContent>
       )}
