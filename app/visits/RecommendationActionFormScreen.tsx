@@ -18,12 +18,12 @@ interface Props extends Omit<RouteList['RecommendationActionForm'], 'visitId'> {
   visit: Visit;
 }
 
-function RecommendationActionForm({ visit, recommendation, refusedCommand }: Props): ReactElement {
+function RecommendationActionForm({ visit, recommendationId, refusedCommand }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const { userId } = useSession().workspace;
   const refusedInput = parseWithSchema('RecommendationActionInput', refusedCommand?.request.body);
-  const recommendationId = recommendation?.id ?? refusedInput?.recommendationId ?? '';
+  const recommendation = visit.recommendations.find(({ id }) => id === recommendationId);
   const [target] = useState(() => ({ id: refusedInput?.action.id ?? createId(), existing: null }));
   const form = useRecordForm<Schemas['ActionPlan']>({
     target,

@@ -22,8 +22,7 @@ interface Props {
 }
 
 /** A recommendation with the state of its action, or the button that creates one. */
-export function RecommendationCard({ visit, recommendation }: Props): ReactElement {
-  const { id, text } = recommendation;
+export function RecommendationCard({ visit, recommendation: { id, text } }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const getMemberName = useMemberNames();
@@ -48,7 +47,7 @@ export function RecommendationCard({ visit, recommendation }: Props): ReactEleme
           <TextButton
             label={t('visits.createAction')}
             icon="construct-outline"
-            onPress={() => navigation.navigate('RecommendationActionForm', { visitId: visit.id, recommendation })}
+            onPress={() => navigation.navigate('RecommendationActionForm', { visitId: visit.id, recommendationId: id })}
           />
         </Row>
       )}

@@ -1,8 +1,10 @@
 import { Stack } from '@/components/screen/stack';
 import type { Contract } from '@/models/contracts';
+import { parseWithSchema } from '@/services/api/schemas';
 import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { Schemas, ServiceModule } from '@/types/api';
 import type { FeatureManifest } from '@/types/features';
+import type { Navigation } from '@/types/navigation';
 import { ContractDetailScreen } from './ContractDetailScreen';
 import { ContractFormScreen } from './ContractFormScreen';
 import { ContractListScreen } from './ContractListScreen';
@@ -24,10 +26,9 @@ declare module '@/types/navigation' {
       unitId?: string;
       visitor?: Pick<Schemas['Member'], 'id' | 'firmId'>;
     };
-    /** `recommendation` for a new action, or `refusedCommand` to correct one. */
     RecommendationActionForm: {
       visitId: string;
-      recommendation?: Schemas['Recommendation'];
+      recommendationId: string;
       refusedCommand?: QueuedWrite;
     };
     ContractList: { module: ServiceModule };
@@ -37,6 +38,12 @@ declare module '@/types/navigation' {
 }
 
 const MODULES: ServiceModule[] = ['safety', 'hazmat'];
+
+function openActionCorrection(navigation: Navigation, refusedCommand: QueuedWrite): void {
+  const { recordId: visitId, body } = refusedCommand.request;
+  const recommendationId = parseWithSchema('RecommendationActionInput', body)?.recommendationId;
+  if (recommendationId) navigation.navigate('RecommendationActionForm', { visitId, recommendationId, refusedCommand });
+}
 
 export const visitsFeature: FeatureManifest = {
   listScreens: (
@@ -88,10 +95,7 @@ export const visitsFeature: FeatureManifest = {
       icon: 'walk-outline',
       open: (navigation, id) => navigation.navigate('VisitDetail', { id }),
       edit: (navigation, id) => navigation.navigate('VisitForm', { id }),
-      commandForms: {
-        'create-action': (navigation, refusedCommand) =>
-          navigation.navigate('RecommendationActionForm', { visitId: refusedCommand.request.recordId, refusedCommand }),
-      },
+      commandForms: { 'create-action': openActionCorrection },
     },
     {
       type: 'contract',

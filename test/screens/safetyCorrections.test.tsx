@@ -98,10 +98,11 @@ it('sends the copy of a risk analysis again with its id, unit and dates', async 
 
 it("sends a recommendation's action again with its id and plan", async () => {
   const server = new FakeServer();
-  const visit = server.putRecord('visit', { module: 'safety', unitId: null, actionIds: {} });
+  const recommendation = { id: randomUUID(), text: 'Ventilate the charging area' };
+  const visit = server.putRecord('visit', { unitId: null, recommendations: [recommendation], actionIds: {} });
   const phone = await new TestPhone(server).signIn();
   const action = { id: randomUUID(), description: 'Fit a fan', ownerUserId: randomUUID(), dueAt: '2026-03-16' };
-  const request = buildRecommendationAction({ ...visit, ...SYNCED }, randomUUID(), action);
+  const request = buildRecommendationAction({ ...visit, ...SYNCED }, recommendation.id, action);
 
   await submitCorrection(phone, visitsFeature, request, 'Save action');
 
