@@ -98,15 +98,15 @@ export class SyncEngine {
     this.staleDashboardOrgIds.delete(orgId);
   }
 
-  private scheduleFollowUps({ isReset, records, removedIds, hasRemovedRecords }: StoredPage, orgId: string): void {
+  private invalidateDerivedState({ isReset, records, removedIds, hasRemovedRecords }: StoredPage, orgId: string): void {
     // The account repeats the member's permissions and the organization's name.
     if (isReset || records.organization) this.isAccountStale = true;
     if (isReset || records.erasure || hasRemovedRecords) this.isPurgeDue = true;
     const hasSourceChange = DASHBOARD_SOURCE_TYPES.some((type) => type in records || type in removedIds);
-    if (isReset || hasSourceChange) this.staleDashboardOrgIds.add(orgId);
+    if (isReset || records.erasure || hasSourceChange) this.staleDashboardOrgIds.add(orgId);
   }
 
-  private hasMoreUrgentWork(currentOrgId: string): boolean {
+  private hasHigherPriorityPull(currentOrgId: string): boolean {
     const { isAccountStale, priorityOrgId, staleOrgIds } = this;
     return (
       isAccountStale || (priorityOrgId !== null && priorityOrgId !== currentOrgId && staleOrgIds.has(priorityOrgId))
@@ -117,8 +117,8 @@ export class SyncEngine {
     this.staleOrgIds.delete(orgId);
     try {
       const isComplete = await pullPages(this.context, orgId, {
-        onStored: (page) => this.scheduleFollowUps(page, orgId),
-        shouldPause: () => this.hasMoreUrgentWork(orgId),
+        onStored: (page) => this.invalidateDerivedState(page, orgId),
+        shouldPause: () => this.hasHigherPriorityPull(orgId),
       });
       if (isComplete) await this.refreshDashboard(orgId);
       else this.staleOrgIds.add(orgId);

@@ -83,6 +83,7 @@ describe('the stored dashboard', () => {
   }
 
   it.each<[string, (server: FakeServer) => unknown]>([
+    ['an erasure', (server) => server.putRecord('erasure', {})],
     ['an action', (server) => server.putRecord('action', {})],
     ['the id of an action that the member may not read', (server) => server.removeRecord('action', 'action-id')],
   ])('is refreshed by a pull that brings %s', async (_name, changeRecord) => {
