@@ -3,7 +3,7 @@ import type { Overlay } from '@/services/database/overlays';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
-import { addToDate, getToday } from '@/utils/dates';
+import { addToDate, getToday, toCalendarDate } from '@/utils/dates';
 import { createId } from '@/utils/ids';
 import { buildCommentOverlay, hasCommentContent } from './actionComments';
 import { getNamesById } from './recordText';
@@ -143,8 +143,9 @@ export function buildActionCompletion(
   { id, description }: Action,
   commentId: string,
   evidence: Schemas['ActionCommentContent'],
+  now: Date,
 ): WriteRequest {
-  const completedAt = getToday();
+  const completedAt = toCalendarDate(now);
   const request = buildCommand(ACTIONS, id, {
     command: 'complete',
     body: { commentId, completedAt, ...evidence },
@@ -157,8 +158,8 @@ export function buildActionCompletion(
   return request;
 }
 
-export function buildActionVerification({ id, description }: Action): WriteRequest {
-  const closedAt = getToday();
+export function buildActionVerification({ id, description }: Action, now: Date): WriteRequest {
+  const closedAt = toCalendarDate(now);
   return buildCommand(ACTIONS, id, {
     command: 'verify',
     body: { closedAt },

@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useRecord } from '@/hooks/useReplicaQuery';
+import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildCommentSave, hasCommentContent } from '@/models/actionComments';
@@ -25,6 +26,7 @@ interface Props {
 function ActionCompletionForm({ target, action, refusedCommand }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
+  const { getNow } = useSession().workspace;
   // Another member can complete the action first. The evidence is then kept as a comment.
   const [isAlreadyDone] = useState(action.completedAt !== null);
   const form = useRecordForm<Schemas['ActionCommentContent']>({
@@ -37,7 +39,9 @@ function ActionCompletionForm({ target, action, refusedCommand }: Props): ReactE
     }),
     onSubmit: (evidence) =>
       queueWrite(
-        isAlreadyDone ? buildCommentSave(target, action, evidence) : buildActionCompletion(action, target.id, evidence),
+        isAlreadyDone
+          ? buildCommentSave(target, action, evidence)
+          : buildActionCompletion(action, target.id, evidence, getNow()),
         refusedCommand,
       ),
   });

@@ -54,7 +54,7 @@ it('reopens a closed incident before sending its investigation again', async () 
 });
 
 it.each([
-  ['evidence', (action: Action) => buildActionCompletion(action, randomUUID(), { text: 'Bolts checked.' })],
+  ['evidence', (action: Action) => buildActionCompletion(action, randomUUID(), { text: 'Bolts checked.' }, new Date())],
   ['return reason', (action: Action) => buildActionReturn(action, 'Bolts checked.')],
 ])('saves the %s of an action that was verified meanwhile as a comment', async (_name, buildRequest) => {
   const server = new FakeServer();
