@@ -64,7 +64,12 @@ export function ActionCommentFormScreen({ route }: ScreenProps<'ActionCommentFor
   if (!action) return <FallbackScreen title={title} leading="close" query={query} />;
 
   return (
-    <EditTargetLoader type="actionComment" id={id} draftKey={`actionComment:${id ?? action.id}`} title={title}>
+    <EditTargetLoader
+      type="actionComment"
+      id={id}
+      draftKey={refusedCommand ? undefined : `actionComment:${id ?? action.id}`}
+      title={title}
+    >
       {(target) => <ActionCommentForm title={title} target={target} action={action} refusedCommand={refusedCommand} />}
     </EditTargetLoader>
   );

@@ -72,7 +72,12 @@ export function ActionCompletionFormScreen({ route }: ScreenProps<'ActionComplet
   if (!action) return <FallbackScreen title={title} leading="close" query={query} />;
 
   return (
-    <EditTargetLoader type="actionComment" id={undefined} draftKey={`actionCompletion:${action.id}`} title={title}>
+    <EditTargetLoader
+      type="actionComment"
+      id={undefined}
+      draftKey={route.params.refusedCommand ? undefined : `actionCompletion:${action.id}`}
+      title={title}
+    >
       {(target) => (
         <ActionCompletionForm target={target} action={action} refusedCommand={route.params.refusedCommand} />
       )}

@@ -78,7 +78,12 @@ export function InvestigationFormScreen({ route }: ScreenProps<'InvestigationFor
   const t = useTranslate();
   const { id, refusedCommand } = route.params;
   return (
-    <EditTargetLoader type="incident" id={id} draftKey={`investigation:${id}`} title={t('incidents.investigation')}>
+    <EditTargetLoader
+      type="incident"
+      id={id}
+      draftKey={refusedCommand ? undefined : `investigation:${id}`}
+      title={t('incidents.investigation')}
+    >
       {(target) => <InvestigationForm target={target} refusedCommand={refusedCommand} />}
     </EditTargetLoader>
   );

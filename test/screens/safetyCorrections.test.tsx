@@ -12,6 +12,7 @@ import { buildInvestigation } from '@/models/incidents';
 import { findRiskAnalysis } from '@/models/riskAnalyses';
 import { buildRiskAnalysisCopy } from '@/models/riskCopies';
 import { buildRecommendationAction } from '@/models/visits';
+import { saveDraft } from '@/services/database/drafts';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { FeatureManifest } from '@/types/features';
 import { putPerson, putTraining } from '../models/safetyRecords';
@@ -64,6 +65,10 @@ it.each([
     completedAt: '2026-03-02',
   });
   const phone = await new TestPhone(server).signIn();
+  for (const form of ['actionComment', 'actionCompletion']) {
+    const draft = { key: `${form}:${action.id}`, recordId: randomUUID(), values: { text: 'Unrelated' }, savedAt: '' };
+    await saveDraft(phone.workspace.database, server.orgId, draft);
+  }
 
   await submitCorrection(phone, actionsFeature, buildRequest({ ...action, ...SYNCED }), 'Save as a comment');
 
