@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import sql from 'sql-template-tag';
 import { createDatabase, type Database } from './database.js';
+import { hasSqlState } from './errors.js';
 
 // JIT compilation of a statement with many visibility subqueries takes longer than running it.
 const NO_JIT = 'SET LOCAL jit = off';
@@ -37,12 +38,14 @@ export async function runTransaction<Result>(
 
 /**
  * Awaits steps that were started together in one transaction. PostgreSQL runs their statements in the order sent.
- * Unlike Promise.all, it lets every step end, and throws the error of the first that failed, which caused any others.
+ * Unlike Promise.all, it lets every step end, and throws the first error that is not the result of another step's.
  */
 export async function awaitPipelined<Steps extends Promise<unknown>[] | []>(
   steps: Steps,
 ): Promise<{ [Index in keyof Steps]: Awaited<Steps[Index]> }> {
-  await Promise.allSettled(steps);
+  for (const outcome of await Promise.allSettled<unknown>(steps)) {
+    if (outcome.status === 'rejected' && !hasSqlState(outcome.reason, 'transactionAborted')) throw outcome.reason;
+  }
   return Promise.all(steps);
 }
 

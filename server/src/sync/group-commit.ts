@@ -1,4 +1,5 @@
 import type { RecordTypeName } from '../api.js';
+import { hasSqlState } from '../database/errors.js';
 import type { Runtime } from '../runtime.js';
 import { type ClientWrite, executeClientWrite, executeClientWrites } from './client-writes.js';
 
@@ -8,6 +9,7 @@ const MAX_GROUP_SIZE = 10;
 interface QueuedSave extends ClientWrite {
   recordId: string;
   resolve(result: unknown): void;
+  reject(error: unknown): void;
 }
 
 /** The saves that wait for the running transaction of their organization and record type. */
@@ -18,9 +20,13 @@ async function commitNextGroup(runtime: Runtime, orgId: string, queue: SaveQueue
   try {
     const results = await executeClientWrites(runtime, orgId, group);
     group.forEach((save, index) => save.resolve(results[index]));
-  } catch {
-    // Each save gets a transaction of its own, so only a faulty one is refused, and lock timeouts do not add up.
-    for (const save of [...group, ...queue.splice(0)]) save.resolve(executeClientWrite(runtime, save));
+  } catch (error) {
+    // The whole queue is settled, so that its groups' timeouts do not add up.
+    for (const save of [...group, ...queue.splice(0)]) {
+      if (hasSqlState(error, 'lockTimeout')) save.reject(error);
+      // In a transaction of its own, only a faulty save is refused.
+      else save.resolve(executeClientWrite(runtime, save));
+    }
   }
 }
 
@@ -38,7 +44,7 @@ export function executeGroupedSave(
   const queue = runtime.saveQueues.get(queueKey);
   // Two saves of one record are not independent.
   if (queue?.some((queued) => queued.recordId === recordId)) return executeClientWrite(runtime, save);
-  if (queue) return new Promise((resolve) => queue.push({ ...save, recordId, resolve }));
+  if (queue) return new Promise((resolve, reject) => queue.push({ ...save, recordId, resolve, reject }));
 
   const newQueue: SaveQueue = [];
   async function drainQueue(): Promise<void> {

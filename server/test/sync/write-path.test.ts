@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { expect, it } from 'vitest';
+import { awaitPipelined, pingDatabase, runTransaction } from '../../src/database/queries.js';
 import { executeWrite } from '../../src/sync/write-path.js';
 import { INCIDENT_FIELDS } from '../incidents/factories.js';
 import { createAdminClient } from '../support/organization.js';
@@ -45,6 +47,14 @@ it("returns 503 with Retry-After while another write holds the organization's lo
   const response = await executeWrite(getRuntime(), admin, () => sendWrite());
 
   expect([response.status, response.get('Retry-After')]).toEqual([503, '2']);
+});
+
+it('reports the error that aborted a transaction, not that of a step pipelined behind it', async () => {
+  const transaction = runTransaction(getRuntime().pool, 'write', (database) =>
+    awaitPipelined([pingDatabase(database).then(() => pingDatabase(database)), database.execute(sql`SELECT 1 / 0`)]),
+  );
+
+  await expect(transaction).rejects.toThrow('division by zero');
 });
 
 it('returns 413 naming the limit for a body over 1 MB', async () => {

@@ -1,9 +1,9 @@
 import { requirePermission } from '../../../access/permissions.js';
+import { hasSqlState } from '../../../database/errors.js';
 import { ConflictError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { deleteRecord } from '../../../sync/records.js';
 import { deleteUserWithoutMemberships } from '../../accounts/account/queries.js';
-import { isForeignKeyViolation } from '../foreign-keys.js';
 import { memberType } from './queries.js';
 
 /** A member who has joined is deactivated instead, because records and audit events name them. */
@@ -17,7 +17,7 @@ export async function withdrawInvitation(context: WriteContext, id: string): Pro
       throw new ConflictError('member_not_invited', `Member ${id} has status ${status}; expected invited.`);
     });
   } catch (error) {
-    if (!isForeignKeyViolation(error)) throw error;
+    if (!hasSqlState(error, 'foreignKeyViolation')) throw error;
     throw new ConflictError('invitee_assigned', `Member ${id} is referenced by ${error.table}.`);
   }
   await deleteUserWithoutMemberships(context.database, id);

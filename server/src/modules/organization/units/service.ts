@@ -1,9 +1,9 @@
 import { requirePermission } from '../../../access/permissions.js';
 import type { Schemas } from '../../../api.js';
+import { hasSqlState } from '../../../database/errors.js';
 import { ConflictError, ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
-import { isForeignKeyViolation } from '../foreign-keys.js';
 import { countUnitDependents, unitType, updateSubtreePaths, upsertUnit } from './queries.js';
 
 const MAX_UNIT_DEPTH = 20;
@@ -43,7 +43,7 @@ export async function deleteUnit(context: WriteContext, id: string): Promise<voi
   try {
     await deleteRecord(context, unitType, id);
   } catch (error) {
-    if (!isForeignKeyViolation(error)) throw error;
+    if (!hasSqlState(error, 'foreignKeyViolation')) throw error;
     throw new ConflictError('unit_has_records', `Unit ${id} is referenced by ${error.table}.`);
   }
 }
