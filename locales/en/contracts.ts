@@ -48,7 +48,7 @@ export const contracts = {
   fields,
   errors: {
     contract_ends_before_start: 'The contract cannot end before it starts.',
-    contract_has_visits: 'This contract has visits, so it cannot be deleted or moved to another firm.',
+    contract_has_visits: 'This contract has visits, so it cannot be deleted.',
   },
   records: { contract: { name: 'Contract', fields, values: kinds } },
 };

@@ -48,7 +48,7 @@ export const contracts: typeof english = {
   fields,
   errors: {
     contract_ends_before_start: 'Bitiş tarihi başlangıçtan önce olamaz.',
-    contract_has_visits: 'Bu sözleşmeye bağlı ziyaretler var; silinemez ve firması değiştirilemez.',
+    contract_has_visits: 'Bu sözleşmeye bağlı ziyaretler olduğu için sözleşme silinemez.',
   },
   records: { contract: { name: 'Sözleşme', fields, values: kinds } },
 };

@@ -111,6 +111,16 @@ describe('delivered minutes', () => {
     expect(response.body.deliveredMinutes).toEqual({});
   });
 
+  it("exclude the previous firm's visits once the firm is corrected", async () => {
+    const { id } = await createContract(admin, { firmId });
+    await createVisit(admin, { firmId });
+    const otherFirm = await createFirm(admin, { taxNo: '9876543210' });
+
+    const response = await admin.put(`/contracts/${id}`, { ...CONTRACT_FIELDS, firmId: otherFirm.id });
+
+    expect(response.body.deliveredMinutes).toEqual({});
+  });
+
   it('are synced again when a visit is deleted', async () => {
     await createContract(admin, { firmId });
     const visit = await createVisit(admin, { firmId });

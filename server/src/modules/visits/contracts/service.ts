@@ -1,7 +1,7 @@
 import { requirePermission } from '../../../access/permissions.js';
 import { requireWritableUnit } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
-import { ConflictError, ValidationError } from '../../../http/errors.js';
+import { ConflictError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { markRecordsChanged } from '../../../sync/queries.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
@@ -34,13 +34,6 @@ export async function saveContract(
 
   return saveRecord(context, contractType, id, input, async (edit, existing) => {
     requireSameModule(module, existing);
-    if (existing && existing.firmId !== firmId && hasVisits(existing)) {
-      throw new ValidationError({
-        field: 'firmId',
-        code: 'contract_has_visits',
-        message: `must be ${existing.firmId}`,
-      });
-    }
     await upsertContract(context, edit, { ...input, module });
     await attachFiles(context, contractType, id, [input.fileUrl]);
     await rematchVisits(context, id);
