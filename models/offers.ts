@@ -12,6 +12,7 @@ import {
   getStageChanges,
   listApplicationsByIds,
 } from './applications';
+import { selectMatchingRecords } from './recordSearch';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type OfferDetails = LocalRecord<'offer'> & { application: ApplicationDetails };
@@ -36,12 +37,10 @@ const STATUS_CONDITIONS = {
 
 /** An offer has no text of its own, so `term` is searched in its candidate and its posting. */
 function matchesTerm(replica: Replica, term: string): Sql {
-  const selectMatchingIds = (type: 'candidate' | 'posting'): Sql =>
-    sql`SELECT id FROM ${replica.selectRecords(type)} WHERE instr(search_text, ${term}) > 0`;
   return sql`body ->> 'applicationId' IN (
     SELECT id FROM ${replica.selectRecords('application')}
-    WHERE body ->> 'candidateId' IN (${selectMatchingIds('candidate')})
-      OR body ->> 'postingId' IN (${selectMatchingIds('posting')}))`;
+    WHERE body ->> 'candidateId' IN (SELECT id FROM ${selectMatchingRecords(replica, 'candidate', term)})
+      OR body ->> 'postingId' IN (SELECT id FROM ${selectMatchingRecords(replica, 'posting', term)}))`;
 }
 
 export async function listOffers(

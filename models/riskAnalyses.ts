@@ -6,7 +6,7 @@ import type { OnlineRequest } from '@/services/sync/writes';
 import type { LocalRecord, Schemas } from '@/types/api';
 import { addToDate } from '@/utils/dates';
 import { splitSearchTerms } from '@/utils/text';
-import { matchesSearch } from './recordSearch';
+import { matchesSearch, selectMatchingRecords } from './recordSearch';
 import { findHazardClassRules } from './regulations';
 import { findRiskScale, type RiskScale } from './riskScales';
 import { listQueueEntries } from './syncQueue';
@@ -52,7 +52,7 @@ const VIEW_CONDITIONS: Record<RiskAnalysisView, Sql> = {
 function matchesAnalysisSearch(replica: Replica, search: string): Sql {
   const conditions = splitSearchTerms(search).map(
     (term) => sql`(${matchesSearch(replica, term)} OR id IN (
-      SELECT body ->> 'analysisId' FROM ${replica.selectRecords('riskItem')} WHERE instr(search_text, ${term}) > 0))`,
+      SELECT body ->> 'analysisId' FROM ${selectMatchingRecords(replica, 'riskItem', term)}))`,
   );
   return join([sql`true`, ...conditions], ' AND ');
 }

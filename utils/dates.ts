@@ -14,9 +14,14 @@ export function addToDate(date: string, amount: number, unit: 'day' | 'month' | 
   return dayjs(date).add(amount, unit).format('YYYY-MM-DD');
 }
 
+/** Rounded to the nearest whole month. */
+export function countMonthsBetween(startDate: string, endDate: string): number {
+  return Math.round(dayjs(endDate).diff(startDate, 'month', true));
+}
+
 /** A `dueDate` a whole number of months after `oldStartDate` keeps that interval. Any other is returned unchanged. */
 export function moveDueDate(dueDate: string, oldStartDate: string, newStartDate: string): string {
-  const monthCount = Math.round(dayjs(dueDate).diff(oldStartDate, 'month', true));
+  const monthCount = countMonthsBetween(oldStartDate, dueDate);
   const isInterval = addToDate(oldStartDate, monthCount, 'month') === dueDate;
   return isInterval ? addToDate(newStartDate, monthCount, 'month') : dueDate;
 }

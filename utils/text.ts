@@ -54,6 +54,10 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+export function joinLines(...lines: (string | null | undefined | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 export function truncateText(text: string, maxLength: number): string {
   const characters = [...text];
   return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;

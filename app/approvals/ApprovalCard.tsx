@@ -11,7 +11,7 @@ import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { type ApprovalRequest, isCurrentApprover } from '@/models/approvals';
 import { formatDay } from '@/utils/format';
-import { truncateText } from '@/utils/text';
+import { joinLines, truncateText } from '@/utils/text';
 
 const MAX_BADGE_LENGTH = 24;
 
@@ -40,7 +40,7 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }): ReactEl
       <ListRow
         leading={<Avatar name={subjectName} />}
         title={subjectName}
-        subtitle={[jobTitle, t(dateKey, { day: formatDay(effectiveDate) })].filter(Boolean).join('\n')}
+        subtitle={joinLines(jobTitle, t(dateKey, { day: formatDay(effectiveDate) }))}
         badges={
           <>
             <Badge {...APPROVAL_KIND_APPEARANCE[kind]} label={t(`approvals.kinds.${kind}`)} />

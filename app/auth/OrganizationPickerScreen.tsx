@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
+import { joinLines } from '@/utils/text';
 
 export function OrganizationPickerScreen(): ReactElement {
   const t = useTranslate();
@@ -39,7 +40,7 @@ export function OrganizationPickerScreen(): ReactElement {
               key={orgId}
               icon="business-outline"
               title={orgName ?? t('shell.newOrganization')}
-              subtitle={[t(`common.roles.${role}`), firmName].filter(Boolean).join('\n')}
+              subtitle={joinLines(t(`common.roles.${role}`), firmName)}
               trailing={
                 <>
                   <OrganizationScore orgId={orgId} />

@@ -16,6 +16,7 @@ import { useWrites } from '@/hooks/useWrites';
 import { buildMedicalRevocation, type MedicalColleague } from '@/models/medicalAccess';
 import type { OnlineRequest } from '@/services/sync/writes';
 import { formatNumber } from '@/utils/format';
+import { joinLines } from '@/utils/text';
 import { GrantSheet } from './GrantSheet';
 
 interface Props {
@@ -89,7 +90,7 @@ export function ColleagueCard({ colleague }: Props): ReactElement {
       <ListRow
         leading={<Avatar name={name} size={44} />}
         title={name}
-        subtitle={[email, firmName].filter(Boolean).join('\n')}
+        subtitle={joinLines(email, firmName)}
         badges={!hasJoined && <Badge tone="warning" label={t('health.access.notJoined')} />}
       />
       <FactRow label={t('health.access.grantedNotes')} value={formatNumber(revocableNoteCount)} />

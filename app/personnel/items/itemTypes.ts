@@ -2,6 +2,7 @@ import { formatExpiry } from '@/components/ExpiryBadge';
 import { translateKey } from '@/locales/i18n';
 import type { PersonItem } from '@/models/personItems';
 import { formatDate } from '@/utils/format';
+import { joinLines } from '@/utils/text';
 
 /** `personId` and `name` prefill a new record. */
 export type ItemFormParameters = { id?: string; personId?: string; name?: string };
@@ -14,7 +15,7 @@ export const ITEM_TYPES = {
 export function describeItem(item: PersonItem): string {
   if ('kind' in item) {
     const numberText = item.number && translateKey('personItems.qualification.number', { number: item.number });
-    return [numberText, formatExpiry(item.expiresAt)].filter(Boolean).join('\n');
+    return joinLines(numberText, formatExpiry(item.expiresAt));
   }
   const issueText = translateKey('personItems.ppeIssue.issuedOn', { date: formatDate(item.issuedAt) });
   if (!item.replaceBy) return issueText;

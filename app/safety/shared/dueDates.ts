@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
 import { translateKey } from '@/locales/i18n';
-import { addToDate, getToday } from '@/utils/dates';
+import { addToDate, countMonthsBetween, getToday } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
 
 const DEFAULT_INTERVAL_MONTHS = 12;
@@ -18,7 +17,7 @@ export function calculateNextDueDate(
 ): string {
   const monthCount =
     previousDate && previousDueDate
-      ? Math.max(1, Math.round(dayjs(previousDueDate).diff(previousDate, 'month', true)))
+      ? Math.max(1, countMonthsBetween(previousDate, previousDueDate))
       : DEFAULT_INTERVAL_MONTHS;
   return addToDate(getToday(), monthCount, 'month');
 }

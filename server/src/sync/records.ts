@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listMembers } from '../access/members.js';
 import type { ApiRecord, Schemas } from '../api.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
+import { capInstant } from '../utils/dates.js';
 import { addAuditEvent, buildAuditEvent, calculateFieldChanges } from './audit.js';
 import type { ReadContext, WriteContext } from './context.js';
 import { invertFieldChanges, notifyOverwrittenEditor } from './overwritten-edits.js';
@@ -81,8 +82,7 @@ export async function saveRecord<Entity extends ApiRecord>(
     );
   }
 
-  // Capped, so that a clock set ahead cannot outrank later edits.
-  const updatedAt = new Date(Math.min(Date.parse(input.updatedAt), context.now.getTime()));
+  const updatedAt = capInstant(input.updatedAt, context.now);
   const isConflict = state && existing && isConcurrentEdit(context, state, existing, input.baseVersion);
   if (isConflict && updatedAt < new Date(existing.updatedAt)) {
     const discardedChanges = calculateFieldChanges(existing, input);

@@ -25,6 +25,11 @@ export function addToCalendarDate(date: string, amount: number, unit: 'day' | 'm
   return dayjs.utc(date).add(amount, unit).format('YYYY-MM-DD');
 }
 
+/** A time that a client reports, or `now` if it is absent or later. A clock set ahead then cannot outrank later writes. */
+export function capInstant(reportedAt: string | undefined, now: Date): Date {
+  return reportedAt !== undefined && new Date(reportedAt) < now ? new Date(reportedAt) : now;
+}
+
 export function addToInstant(instant: Date, amount: number, unit: 'minute' | 'hour' | 'day'): Date {
   return dayjs.utc(instant).add(amount, unit).toDate();
 }

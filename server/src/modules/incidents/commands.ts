@@ -3,7 +3,7 @@ import type { Schemas } from '../../api.js';
 import { ConflictError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
 import { applyCommand, getEditableRecord, getRecord } from '../../sync/records.js';
-import { getCalendarDate } from '../../utils/dates.js';
+import { capInstant, getCalendarDate } from '../../utils/dates.js';
 import { requireDateOrder } from '../date-order.js';
 import { incidentType, updateIncidentStatus, updateInvestigation, updateSgkNotice } from './queries.js';
 
@@ -39,7 +39,7 @@ export async function closeIncident(
   if (incident.type === 'accident' && incident.sgkReference === null) {
     throw new ConflictError('sgk_reference_required', `Accident ${id} has no sgkReference.`);
   }
-  const closedAt = new Date(Math.min(new Date(input.closedAt ?? context.now).getTime(), context.now.getTime()));
+  const closedAt = capInstant(input.closedAt, context.now);
   return applyCommand(context, incidentType, incident, 'close', () =>
     updateIncidentStatus(context, id, 'closed', closedAt),
   );

@@ -5,6 +5,7 @@ import { addAuditEvent } from '../../../sync/audit.js';
 import type { WriteContext } from '../../../sync/context.js';
 import { findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
 import { createRecordEdit, deleteRecord, getRecord, type Saved, saveRecord } from '../../../sync/records.js';
+import { capInstant } from '../../../utils/dates.js';
 import { attachFiles } from '../../files/service.js';
 import { requireEditablePeople } from '../people/service.js';
 import {
@@ -46,9 +47,8 @@ export async function acknowledgeInstruction(
   const instruction = await getRecord(context, instructionType, id);
   await requireEditablePeople(context, personIds);
 
-  const reportedAt = new Date(acknowledgedAt ?? context.now);
   const acknowledgements = personIds.map((personId) => ({ edit: createRecordEdit(context), personId }));
-  await upsertAcknowledgements(context, id, acknowledgements, reportedAt < context.now ? reportedAt : context.now);
+  await upsertAcknowledgements(context, id, acknowledgements, capInstant(acknowledgedAt, context.now));
   addAuditEvent(context, instructionType, instruction, 'acknowledge', { personIds: { from: null, to: personIds } });
   return getRecord(context, instructionWithAcknowledgementsType, id);
 }

@@ -4,6 +4,7 @@ import { ConflictError } from '../../../../http/errors.js';
 import type { WriteContext } from '../../../../sync/context.js';
 import { findRecord } from '../../../../sync/queries.js';
 import { applyCommand, deleteRecord, getRecord } from '../../../../sync/records.js';
+import { capInstant } from '../../../../utils/dates.js';
 import { requireEditablePeople } from '../../../personnel/people/service.js';
 import { trainingType, updateTrainingStatus } from '../queries.js';
 import { requireStarted } from '../service.js';
@@ -41,9 +42,7 @@ export async function markAttendance(
   await requireEditablePeople(context, personIds);
   if (present) requireStarted(context, training.plannedAt);
 
-  // Capped, so that a clock set ahead cannot outrank later marks.
-  const isEarlier = markedAt !== undefined && new Date(markedAt) < context.now;
-  const marks: Marks = { personIds, present, markedAt: isEarlier ? new Date(markedAt) : context.now };
+  const marks: Marks = { personIds, present, markedAt: capInstant(markedAt, context.now) };
   if (!present && (await countAffectedCertificates(context, trainingId, marks)) > 0) {
     throw new ConflictError('attendee_certified', `personIds includes a certified attendee of training ${trainingId}.`);
   }
