@@ -26,16 +26,16 @@ interface Props {
 }
 
 interface FormProps extends Props {
-  typedValues: Schemas['NewAction'] | undefined;
-  onType(values: Schemas['NewAction'] | undefined): void;
+  draftValues: Schemas['NewAction'] | undefined;
+  onDraftChange(values: Schemas['NewAction'] | undefined): void;
 }
 
 function NewActionForm({
   unitId,
   action,
   defaults,
-  typedValues,
-  onType,
+  draftValues,
+  onDraftChange,
   onSave,
   onRemove,
   onClose,
@@ -47,17 +47,17 @@ function NewActionForm({
   const [inputs] = useState(() => new Set<TextInput>());
   const form = useSchemaForm<Schemas['NewAction']>({
     schemaName: 'NewAction',
-    defaultValues: { id: newId, ...createDefaultActionPlan(userId), ...defaults, ...action, ...typedValues },
+    defaultValues: { id: newId, ...createDefaultActionPlan(userId), ...defaults, ...action, ...draftValues },
     onSubmit: async (values) => {
       onSave(values);
-      onType(undefined);
+      onDraftChange(undefined);
       onClose();
     },
   });
   const { subscribe } = form;
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => onType(values) }),
-    [subscribe, onType],
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onDraftChange(values) }),
+    [subscribe, onDraftChange],
   );
 
   // Only the first field, the description, can be invalid.
@@ -69,7 +69,7 @@ function NewActionForm({
 
   function removeAction(): void {
     onRemove();
-    onType(undefined);
+    onDraftChange(undefined);
     onClose();
   }
 
@@ -94,10 +94,10 @@ function NewActionForm({
 export function NewActionSheet(props: Props): ReactElement {
   const t = useTranslate();
   // Outlives the form, so that a tap beside the sheet loses no input.
-  const [typedValues, setTypedValues] = useState<Schemas['NewAction']>();
+  const [draftValues, setDraftValues] = useState<Schemas['NewAction']>();
   return (
     <BottomSheet isVisible={props.isVisible} title={t('actions.detailTitle')} onClose={props.onClose}>
-      <NewActionForm {...props} typedValues={typedValues} onType={setTypedValues} />
+      <NewActionForm {...props} draftValues={draftValues} onDraftChange={setDraftValues} />
     </BottomSheet>
   );
 }

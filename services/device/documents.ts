@@ -18,7 +18,7 @@ function getTemporaryDirectory(): Directory {
   return directory;
 }
 
-/** Takes over a file that a library left in the cache, and resolves to its new URI. */
+/** Moves a file that a library left in the cache, and resolves to its new URI. */
 async function moveToTemporaryDirectory(uri: string): Promise<string> {
   const file = new File(uri);
   await file.move(getTemporaryDirectory());

@@ -57,11 +57,11 @@ export function WorkedHoursListScreen({ navigation }: ScreenProps<'WorkedHoursLi
   const entries = usePagedReplicaQuery(listWorkedHours, unitId);
   const defaultUnitId = useDefaultUnitId();
   const enteredMonths = useReplicaQuery(listEnteredMonths, unitId ?? defaultUnitId).data;
-  const openMonth = listRecentMonths().find((month) => month < getMonthStart(0) && !enteredMonths?.includes(month));
+  const missingMonth = listRecentMonths().find((month) => month < getMonthStart(0) && !enteredMonths?.includes(month));
   const hasEntries = unitId !== null || Boolean(entries.data?.length);
   const addAction = usePermission('workedHours:write') && {
     label: t('insights.hours.add'),
-    onPress: () => navigation.navigate('WorkedHoursForm', { month: openMonth, unitId }),
+    onPress: () => navigation.navigate('WorkedHoursForm', { month: missingMonth, unitId }),
   };
 
   return (

@@ -147,7 +147,7 @@ describe('a grant', () => {
     expect(await listNoteIds(successor)).toEqual([note.id]);
   });
 
-  it('can be passed on after the author has left', async () => {
+  it('can be made by a reader after the author has left', async () => {
     const successor = await createPhysician();
     await grantNotes(author, colleague);
     await deactivateMember(author);
