@@ -19,7 +19,7 @@ export function PersonListScreen({ navigation, route }: ScreenProps<'PersonList'
   const t = useTranslate();
   const canEdit = usePermission('person:write');
   const workbookExport = useWorkbookExport();
-  const [filter, setFilter] = useState<Required<PersonFilter>>({
+  const [filter, setFilter] = useState<Required<Pick<PersonFilter, 'status' | 'unitId' | 'search'>>>({
     status: 'employed',
     unitId: route.params?.unitId ?? null,
     search: '',
