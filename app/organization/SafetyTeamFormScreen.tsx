@@ -39,7 +39,7 @@ function DutyField({ form, teamDuty }: Props): ReactElement {
       <AddOptionButton
         icon="person-add-outline"
         label={t(`organization.team.invite.${duty}`)}
-        optionIds={members?.map((member) => member.id)}
+        records={members}
         onPress={() => navigation.navigate('MemberForm', { role })}
         onAdded={(id) => form.setValue(field, id, { shouldDirty: true })}
       />

@@ -49,7 +49,7 @@ export function RestrictionFields({ form }: { form: RecordForm<MemberFormValues>
           <AddOptionButton
             icon="link-outline"
             label={t('firms.add')}
-            optionIds={firmOptions?.map((option) => option.value)}
+            records={firms}
             onPress={() => navigation.navigate('FirmForm', { kind: FIRM_KINDS.find((kind) => kind === role) })}
             onAdded={(id) => form.setValue('firmId', id, { shouldDirty: true })}
           />
