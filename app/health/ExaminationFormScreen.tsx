@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PersonField } from '@/components/form/PersonField';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SelectField } from '@/components/form/SelectField';
+import { StartDateField } from '@/components/form/StartDateField';
 import { TextField } from '@/components/form/TextField';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
@@ -80,7 +81,7 @@ function ExaminationForm({ title, target, initialPersonId }: Props): ReactElemen
           hint={t('health.restrictionsHint')}
         />
       )}
-      <DatePickerField control={control} name="examinedAt" isPastOnly label={t('health.fields.examinedAt')} />
+      <StartDateField control={control} name="examinedAt" dueName="nextDueAt" label={t('health.fields.examinedAt')} />
       <DatePickerField
         control={control}
         name="nextDueAt"
