@@ -45,8 +45,6 @@ function CommentCard({ comment, isLocked }: { comment: ActionComment; isLocked: 
             {formatDayAndTime(comment.createdAt)}
           </Typography>
         </Fill>
-        {kind !== 'comment' && syncState === 'synced' && <Badge {...KIND_APPEARANCE[kind]} label={kindLabel} />}
-        <SyncBadge state={syncState} />
         {isAuthor && !isLocked && (
           <ActionMenu
             title={kindLabel}
@@ -54,6 +52,12 @@ function CommentCard({ comment, isLocked }: { comment: ActionComment; isLocked: 
           />
         )}
       </Row>
+      {(kind !== 'comment' || syncState !== 'synced') && (
+        <Row isWrapping>
+          {kind !== 'comment' && <Badge {...KIND_APPEARANCE[kind]} label={kindLabel} />}
+          <SyncBadge state={syncState} />
+        </Row>
+      )}
       {text ? <Typography selectable>{text}</Typography> : null}
       {photoUrls.length > 0 && <PhotoGrid urls={photoUrls} />}
     </Card>

@@ -30,7 +30,7 @@ export const audits: typeof english = {
   audit: 'Denetim',
   entryHint: 'Kontrol listesi veya hızlı sonuç',
   start: 'Denetim başlat',
-  repeat: 'Yeniden denetle',
+  repeat: 'Tekrar denetle',
   save: 'Denetimi kaydet',
   finish: 'Denetimi bitir',
   search: 'Denetimlerde ara',

@@ -75,7 +75,7 @@ export const risks: typeof english = {
     count_other: '{{count}} tehlike',
     actionCount_one: '{{count}} DÖF',
     actionCount_other: '{{count}} DÖF',
-    residualScore: 'Kalan risk {{score}}',
+    residualScore: 'Kalan {{score}}',
     emptyTitle: 'Henüz tehlike yok',
     emptyMessage: 'Sahayı gezin ve gördüğünüz her tehlikeyi ekleyin.',
     rate: 'Riski puanlayın',

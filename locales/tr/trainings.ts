@@ -94,7 +94,7 @@ export const trainings: typeof english = {
   attendedCount: '{{present}} / {{all}} katıldı',
   attendeesAndCertificates: 'Katılımcılar ve belgeler',
   whoAttended: 'Kimler katıldı?',
-  selectDue: 'Eğitim alması gerekenler',
+  selectDue: 'Alması gerekenler',
   selectUnit: 'Tüm birim',
   selectAll: 'Tüm çalışanlar',
   nobodyDue: 'Eğitim planlanması gereken kimse yok.',
