@@ -38,7 +38,7 @@ export const incidentsFeature: FeatureManifest = {
       <Stack.Screen name="SgkNoticeForm" component={SgkNoticeFormScreen} />
     </>
   ),
-  dashboardCards: [{ order: 20, permissions: ['incident:recordSgkNotice'], Component: AccidentNoticesCard }],
+  dashboardCards: [{ order: 11, permissions: ['incident:recordSgkNotice'], Component: AccidentNoticesCard }],
   tiles: [
     {
       menu: 'safety',
