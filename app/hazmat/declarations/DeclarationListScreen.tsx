@@ -1,21 +1,15 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
-import {
-  countDeclarations,
-  type DeclarationFilter,
-  type DisplayStatus,
-  listDeclarations,
-} from '@/models/transportDeclarations';
+import { countDeclarations, type DeclarationFilter, listDeclarations } from '@/models/transportDeclarations';
 import type { ScreenProps } from '@/types/navigation';
 import { DeclarationCard } from './DeclarationCard';
 
-const STATUSES: DisplayStatus[] = ['draft', 'rejected', 'queued', 'sent', 'carrierDeclared'];
+const VIEWS = ['all', 'draft', 'rejected', 'queued', 'sent', 'carrierDeclared'] as const;
 
 export function DeclarationListScreen({ navigation, route }: ScreenProps<'DeclarationList'>): ReactElement {
   const t = useTranslate();
@@ -29,21 +23,14 @@ export function DeclarationListScreen({ navigation, route }: ScreenProps<'Declar
   };
 
   const controls = hasDeclarations && (
-    <>
-      <SearchBar
-        label={t('declarations.search')}
-        value={filter.search}
-        onChange={(search) => setFilter({ ...filter, search })}
-      />
-      <FilterPills
-        value={filter.status}
-        onChange={(status) => setFilter({ ...filter, status })}
-        options={[
-          { value: 'all', label: t('common.all'), count: counts.all },
-          ...STATUSES.map((value) => ({ value, label: t(`declarations.statuses.${value}`), count: counts[value] })),
-        ]}
-      />
-    </>
+    <ListControls
+      searchLabel={t('declarations.search')}
+      views={VIEWS}
+      getViewLabel={(view) => t(view === 'all' ? 'common.all' : `declarations.statuses.${view}`)}
+      counts={counts}
+      filter={{ view: filter.status, search: filter.search }}
+      onChange={({ view, search }) => setFilter({ status: view, search })}
+    />
   );
 
   return (

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls, type ListFilter } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
-import { FilterPills } from '@/components/ui/FilterPills';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { useUnitNames } from '@/hooks/useNames';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -15,9 +14,8 @@ export function MemberListScreen({ navigation, route }: ScreenProps<'MemberList'
   const t = useTranslate();
   const getUnitName = useUnitNames();
   const { unitId } = route.params;
-  const [search, setSearch] = useState('');
-  const [group, setGroup] = useState<MemberGroup>('all');
-  const members = usePagedReplicaQuery(listMembers, { group, search, unitId });
+  const [filter, setFilter] = useState<ListFilter<MemberGroup>>({ view: 'all', search: '' });
+  const members = usePagedReplicaQuery(listMembers, { group: filter.view, search: filter.search, unitId });
   const counts = useReplicaQuery(countMembersByGroup, unitId).data;
   const countText = counts && t('members.count', { count: counts.all });
 
@@ -35,18 +33,14 @@ export function MemberListScreen({ navigation, route }: ScreenProps<'MemberList'
           </RowGroup>
         )}
         controls={
-          <>
-            <SearchBar label={t('members.search')} value={search} onChange={setSearch} />
-            <FilterPills
-              value={group}
-              onChange={setGroup}
-              options={MEMBER_GROUPS.map((value) => ({
-                value,
-                label: t(`members.groups.${value}`),
-                count: counts?.[value],
-              }))}
-            />
-          </>
+          <ListControls
+            searchLabel={t('members.search')}
+            views={MEMBER_GROUPS}
+            getViewLabel={(group) => t(`members.groups.${group}`)}
+            counts={counts}
+            filter={filter}
+            onChange={setFilter}
+          />
         }
         isFiltered={counts?.all !== 0}
         empty={{ icon: 'key-outline', title: t('members.emptyTitle'), message: t('members.emptyMessage') }}

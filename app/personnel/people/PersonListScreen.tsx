@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { ListControls } from '@/components/screen/ListControls';
 import { RecordList } from '@/components/screen/RecordList';
 import { Screen } from '@/components/screen/Screen';
 import type { SheetAction } from '@/components/ui/ActionSheet';
-import { FilterPills } from '@/components/ui/FilterPills';
-import { SearchBar } from '@/components/ui/SearchBar';
 import { UnitFilter } from '@/components/UnitFilter';
 import { usePagedReplicaQuery, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { usePermission } from '@/hooks/useSession';
@@ -38,29 +37,25 @@ export function PersonListScreen({ navigation, route }: ScreenProps<'PersonList'
     icon: 'share-outline',
     onPress: () => workbookExport.run({ path: '/exports/people', name: t('people.title'), parameters: filter }),
   };
-  const statusOptions = OTHER_STATUSES.filter((status) => counts?.[status] || status === filter.status).map(
-    (status) => ({ value: status, label: t(`people.statuses.${status}`), count: counts?.[status] }),
-  );
+  const otherStatuses = OTHER_STATUSES.filter((status) => counts?.[status] || status === filter.status);
   const countText = counts && t('people.count', { count: counts[filter.status] });
 
+  function getStatusLabel(status: PersonFilter['status']): string {
+    if (status === 'all') return t('common.all');
+    return t(status === 'employed' ? 'people.employed' : `people.statuses.${status}`);
+  }
+
   const controls = hasPeople && (
-    <>
-      <SearchBar
-        label={t('people.search')}
-        value={filter.search}
-        onChange={(search) => setFilter({ ...filter, search })}
-      />
+    <ListControls
+      searchLabel={t('people.search')}
+      views={['employed', ...otherStatuses, 'all']}
+      getViewLabel={getStatusLabel}
+      counts={counts}
+      filter={{ view: filter.status, search: filter.search }}
+      onChange={({ view, search }) => setFilter({ ...filter, status: view, search })}
+    >
       <UnitFilter unitId={filter.unitId} onChange={(unitId) => setFilter({ ...filter, unitId })} />
-      <FilterPills
-        value={filter.status}
-        onChange={(status) => setFilter({ ...filter, status })}
-        options={[
-          { value: 'employed', label: t('people.employed'), count: counts?.employed },
-          ...statusOptions,
-          { value: 'all', label: t('common.all'), count: counts?.all },
-        ]}
-      />
-    </>
+    </ListControls>
   );
 
   return (
