@@ -50,7 +50,10 @@ export const organizationFeature: FeatureManifest = {
       icon: 'briefcase-outline',
       titleKey: 'organization.setup.profileTitle',
       descriptionKey: 'organization.setup.profileDescription',
-      isDone: async (replica) => Boolean((await findOrganization(replica))?.taxNo),
+      async isDone(replica) {
+        const organization = await findOrganization(replica);
+        return Boolean(organization?.taxNo && organization.hazardClass);
+      },
       open: (navigation) => navigation.navigate('CompanyProfileForm'),
     },
     {
