@@ -29,6 +29,9 @@ components:
   schemas:
     Permission: { enum: ['training:read', 'training:write'] }
     ErrorCode: { enum: [assignee_cannot_read_trainings] }
+    Account:
+      properties:
+        trainingAssigneeRoles: { type: array, items: { $ref: '#/components/schemas/Role' } }
     FeedRecords:
       properties:
         training:

@@ -10,6 +10,7 @@ import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { MAX_PEOPLE_PER_REQUEST } from '@/models/attendances';
@@ -33,6 +34,7 @@ interface Props {
 export function TrainingForm({ title, target, isPast, addedTopicId, defaults }: Props): ReactElement {
   const t = useTranslate();
   const { queueWrite } = useWrites();
+  const { account } = useSession();
   const { addAttendees, markAttendees } = useAttendanceWrites();
   const status = target.existing?.status ?? (isPast ? 'held' : 'planned');
 
@@ -100,6 +102,7 @@ export function TrainingForm({ title, target, isPast, addedTopicId, defaults }: 
       />
       <TextField control={control} name="trainer" kind="name" label={t('trainings.fields.trainer')} />
       <MemberField
+        roles={account.trainingAssigneeRoles}
         control={control}
         name="assigneeId"
         unitId={unitId}

@@ -16,3 +16,9 @@ it('reports a user whose only membership is deactivated as disabled', async () =
 
   expect((await fetchAccount(member)).user).toMatchObject({ status: 'disabled', orgIds: [] });
 });
+
+it('lists the roles that can be assigned a training', async () => {
+  const { trainingAssigneeRoles } = await fetchAccount(await createAdminClient());
+
+  expect(trainingAssigneeRoles?.toSorted()).toEqual(['admin', 'hr', 'ops', 'physician', 'safety']);
+});

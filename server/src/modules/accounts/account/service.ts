@@ -21,6 +21,8 @@ export async function getAccount(runtime: Runtime, userId: string): Promise<Sche
   const members = await listMembersOfUser(runtime, userId);
   return {
     approverRoles: APPROVER_ROLES,
+    trainingAssigneeRoles: runtime.registry.permissionGrants.find(({ permission }) => permission === 'training:read')
+      ?.roles,
     regulations: REGULATIONS,
     user: {
       ...user,
