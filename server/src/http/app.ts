@@ -4,6 +4,8 @@ import { middleware as createValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { pingDatabase } from '../database/queries.js';
+import { dashboardRouter } from '../modules/dashboard/routes.js';
+import { incidentRouter } from '../modules/incidents/routes.js';
 import type { Runtime } from '../runtime.js';
 import { feedRouter } from '../sync/feed/routes.js';
 import { requireMembership, requireSession } from './authentication.js';
@@ -59,8 +61,9 @@ export function createHttpApp(runtime: Runtime, middleware: RequestHandler[]): E
     await pingDatabase(runtime.database);
     response.json({ status: 'ok' });
   });
-  // Each router without a matching route costs a turn of the event loop, so the most frequent request comes first.
-  app.use('/organizations/:orgId', express.Router().use(feedRouter, runtime.registry.organizationRouters));
+  // Each router without a matching route costs a turn of the event loop, so the most frequent requests come first.
+  const routers = new Set([feedRouter, incidentRouter, dashboardRouter, ...runtime.registry.organizationRouters]);
+  app.use('/organizations/:orgId', express.Router().use([...routers]));
   app.use(runtime.registry.accountRouters);
   app.use(handleError);
   return app;
