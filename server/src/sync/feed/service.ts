@@ -7,7 +7,7 @@ import { calculateAccessHash, type Cursor, formatCursor, parseCursor } from './c
 import { type FeedHead, listChangeGroups, listLinkTypeNames, serializeChanges } from './queries.js';
 
 // A first download's page takes megabytes. The limit bounds memory, and leaves connections to other requests.
-const limitFirstDownloads = pLimit(4);
+const limitFirstDownloads = pLimit(3);
 
 interface FeedRequest {
   cursor?: string;
