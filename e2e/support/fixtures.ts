@@ -3,8 +3,9 @@ import { i18n } from '@/locales/i18n';
 import { TestApi } from './api';
 import { Phone } from './phone';
 
-// Chromium logs every refused or offline request as an error.
-const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection/;
+// Chromium logs every refused or offline request, and three libraries log what they lack in a browser.
+const EXPECTED_LOG_PATTERN =
+  /Failed to load resource|WebSocket connection|\[expo-notifications\]|`useNativeDriver`|Tmpfile is not implemented/;
 
 interface Fixtures {
   api: TestApi;
@@ -26,7 +27,8 @@ export const test = base.extend<Fixtures>({
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) errors.push(message.text());
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && !EXPECTED_LOG_PATTERN.test(message.text())) errors.push(message.text());
       });
       await page.goto('/');
       const phone = new Phone(page);
@@ -35,7 +37,7 @@ export const test = base.extend<Fixtures>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, 'errors in the browser console').toEqual([]);
+    expect(errors, 'errors and warnings in the browser console').toEqual([]);
   },
 });
 
