@@ -61,7 +61,8 @@ export async function invalidateReplicaQueries(
     return result?.topics.some((topic) => changedTopics.has(topic)) ?? true;
   }
   const filters = { queryKey: ['replica'], predicate: isAffected };
-  await queryClient.cancelQueries(filters);
+  // Waits for the running queries. Cancelled by every page of a download, one with several statements would never end.
+  await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
   await queryClient.invalidateQueries(filters);
 }
 
