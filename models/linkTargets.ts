@@ -37,7 +37,9 @@ export async function listLinkTargets(
   return (await replica.listRecords(type, { search, page })).map((record) => {
     const values = new Map<string, unknown>(Object.entries(record));
     const texts = listSearchFields(type).map((field) => formatFieldValue(type, values.get(field), {}));
-    const date = formatDay(String(values.get('date') ?? record.createdAt));
+    const date = formatDay(
+      String(values.get('date') ?? values.get('occurredAt') ?? values.get('plannedAt') ?? record.createdAt),
+    );
     const description = joinParts(unitNames[String(values.get('unitId'))], date);
     return { type, id: record.id, name: texts.find(Boolean) ?? '', description };
   });

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import { translateKey } from '@/locales/i18n';
+import { getLanguage, translateKey } from '@/locales/i18n';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
@@ -49,7 +49,7 @@ export function isBreach({ value, limit, limitType }: Reading): boolean {
 }
 
 export function formatReading({ value, unit }: Pick<Reading, 'value' | 'unit'>): string {
-  return `${formatNumber(value)} ${unit}`;
+  return unit === '%' && getLanguage() === 'tr' ? `%${formatNumber(value)}` : `${formatNumber(value)} ${unit}`;
 }
 
 async function getViewConditions(replica: Replica): Promise<Record<MeasurementView, Sql>> {

@@ -16,7 +16,7 @@ export type RiskAnalysis = LocalRecord<'riskAnalysis'>;
 export type RiskAnalysisView = 'current' | 'draft' | 'approved' | 'superseded';
 
 /** An analysis with what its screens need. */
-export type RiskAnalysisDetail = RiskAnalysis & { name: string; scale: RiskScale };
+export type RiskAnalysisDetail = RiskAnalysis & { subject: string; name: string; scale: RiskScale };
 
 export interface LevelCount {
   analysisId: string;
@@ -102,7 +102,7 @@ export async function findRiskAnalysis(replica: Replica, id: string | undefined)
   if (!analysis || !scale) return null;
   const unit = await replica.findRecord('unit', analysis.unitId);
   const subject = analysis.title ?? unit?.name ?? translateKey('common.wholeOrganization');
-  return { ...analysis, scale, name: translateKey('risks.name', { name: subject }) };
+  return { ...analysis, scale, subject, name: translateKey('risks.name', { name: subject }) };
 }
 
 export async function findNextRevision(replica: Replica, id: string): Promise<RiskAnalysis | null> {

@@ -6,7 +6,7 @@ import { addToDate, countDaysUntil, getStartInstant } from '@/utils/dates';
 import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Task = LocalRecord<'task'>;
-export type TaskGroup = 'overdue' | 'today' | 'thisWeek' | 'later' | 'done';
+export type TaskGroup = 'overdue' | 'today' | 'upcoming' | 'later' | 'done';
 export type TaskView = 'mine' | 'all' | 'done';
 
 export interface TaskFilter {
@@ -25,7 +25,7 @@ export function getTaskGroup({ status, dueAt }: Task): TaskGroup {
   const dayCount = countDaysUntil(dueAt);
   if (dayCount < 0) return 'overdue';
   if (dayCount === 0) return 'today';
-  return dayCount <= UPCOMING_DAYS ? 'thisWeek' : 'later';
+  return dayCount <= UPCOMING_DAYS ? 'upcoming' : 'later';
 }
 
 function isInView({ userId }: Replica, view: TaskView): Sql {

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { formatNumber } from '@/utils/format';
 import { ChartLegend, type ChartSeries } from './ChartLegend';
 
-const COLUMN_WIDTH = CONTROL_HEIGHT.touchTarget;
+const MIN_COLUMN_WIDTH = CONTROL_HEIGHT.touchTarget;
 const BAR_WIDTH = 26;
 const MAX_BAR_HEIGHT = 110;
 const BASELINE_Y = 130;
@@ -37,20 +37,22 @@ function StackedBar({
   values,
   series,
   scale,
+  width,
 }: {
   values: number[];
   series: ChartSeries[];
   scale: number;
+  width: number;
 }): ReactElement {
   const palette = usePalette();
   const total = sumValues(values);
   return (
-    <Svg width={COLUMN_WIDTH} height={BASELINE_Y + 1} style={styles.bar}>
-      <Line x1={0} x2={COLUMN_WIDTH} y1={BASELINE_Y} y2={BASELINE_Y} stroke={palette.border} />
+    <Svg width={width} height={BASELINE_Y + 1} style={styles.bar}>
+      <Line x1={0} x2={width} y1={BASELINE_Y} y2={BASELINE_Y} stroke={palette.border} />
       {values.map((value, index) => (
         <Rect
           key={index}
-          x={(COLUMN_WIDTH - BAR_WIDTH) / 2}
+          x={(width - BAR_WIDTH) / 2}
           y={BASELINE_Y - sumValues(values.slice(0, index + 1)) * scale}
           width={BAR_WIDTH}
           height={value * scale}
@@ -60,7 +62,7 @@ function StackedBar({
         />
       ))}
       <Text
-        x={COLUMN_WIDTH / 2}
+        x={width / 2}
         y={BASELINE_Y - total * scale - 6}
         textAnchor="middle"
         fontFamily={FONT_FAMILIES.semibold}
@@ -76,6 +78,9 @@ function StackedBar({
 /** Each column is a full touch target, so the chart scrolls sideways. It opens on its last column. */
 export function ColumnChart({ columns, series }: Props): ReactElement {
   const scrollView = useRef<ScrollView>(null);
+  const [chartWidth, setChartWidth] = useState<number>(MIN_COLUMN_WIDTH);
+  // A whole number of columns is visible, so that no label is clipped.
+  const columnWidth = chartWidth / Math.max(1, Math.floor(chartWidth / MIN_COLUMN_WIDTH));
   const scale = MAX_BAR_HEIGHT / Math.max(1, ...columns.map((column) => sumValues(column.values)));
 
   return (
@@ -84,6 +89,7 @@ export function ColumnChart({ columns, series }: Props): ReactElement {
         ref={scrollView}
         horizontal
         contentContainerStyle={styles.columns}
+        onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
         onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
       >
         {columns.map(({ label, description, values, onPress }) => (
@@ -94,7 +100,7 @@ export function ColumnChart({ columns, series }: Props): ReactElement {
             onPress={onPress}
             style={styles.column}
           >
-            <StackedBar values={values} series={series} scale={scale} />
+            <StackedBar values={values} series={series} scale={scale} width={columnWidth} />
             <Typography variant="caption" tone="neutral">
               {label}
             </Typography>

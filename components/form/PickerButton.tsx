@@ -59,7 +59,7 @@ export function PickerButton({ label, valueText, placeholder, icon, hasError, on
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingVertical: 2 },
+  text: { flex: 1, paddingVertical: SPACING.xs },
   clearableText: { marginRight: SPACING.xl },
   clear: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

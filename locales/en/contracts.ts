@@ -12,7 +12,7 @@ const fields = {
   unitId: 'Unit',
   startAt: 'Starts',
   endAt: 'Ends',
-  monthlyMinutes: 'Service time a month',
+  monthlyMinutes: 'Monthly service time',
   fileUrl: 'Signed contract',
   notes: 'Notes',
 };

@@ -70,7 +70,7 @@ export const incidents = {
     accident: 'Work accident report',
   },
   sgk: {
-    title: 'Whom the law says to tell',
+    title: 'Legal notifications',
     dashboardTitle: 'Accidents to report to SGK',
     notice: 'SGK notice',
     pending: 'SGK notice pending',

@@ -60,7 +60,7 @@ export const members = {
   },
   roleDescriptions: {
     admin: 'Manages the company, users and all modules',
-    safety: 'Runs risks, trainings, audits and incidents',
+    safety: 'Manages risks, trainings, audits and incidents',
     hazmat: 'Runs hazardous-goods audits and shipments',
     hr: 'Manages personnel files and recruitment',
     ops: 'Follows their units and assigns tasks',

@@ -35,7 +35,7 @@ export const tasks = {
   },
   layouts: { list: 'List', month: 'Month' },
   views: { mine: 'My tasks', all: 'All open', done: 'Done' },
-  groups: { overdue: 'Overdue', today: 'Today', thisWeek: 'This week', later: 'Later', done: 'Completed' },
+  groups: { overdue: 'Overdue', today: 'Today', upcoming: 'Next 7 days', later: 'Later', done: 'Completed' },
   due: { overdue_one: '{{count}} day overdue', overdue_other: '{{count}} days overdue', inDays: 'In {{count}} days' },
   dashboard: {
     title: 'Due in 7 days',

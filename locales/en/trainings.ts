@@ -49,7 +49,7 @@ const certificate = {
   employerSignature: 'Employer or representative',
   issue_one: 'Issue {{count}} certificate',
   issue_other: 'Issue {{count}} certificates',
-  resume: 'Continue with the remaining {{count}}',
+  resume: 'Create certificates ({{count}})',
   progress: 'Certificates ready: {{printed}} of {{present}}',
   awaitingNumbers: 'Certificates are numbered when you reconnect. Continue then.',
   ready_one: '{{count}} certificate is ready',

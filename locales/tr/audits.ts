@@ -61,7 +61,7 @@ export const audits: typeof english = {
   answerCounts: {
     pass: '{{count}} uygun',
     fail: '{{count}} uygunsuz',
-    notApplicable: '{{count}} kapsam dışı',
+    notApplicable: '{{count}}\u00a0kapsam\u00a0dışı',
   },
   unansweredNotice: 'Bitirmek için tüm soruları yanıtlayın. Birimle ilgisi olmayanlarda “Kapsam dışı”nı seçin.',
   actionRefused: 'Bir DÖF sorumlusunun bu birime erişimi yok. DÖF’ü açıp başka bir sorumlu seçin.',

@@ -18,5 +18,5 @@ export const dashboard: typeof english = {
     period: 'Son {{days}} gün',
     audits: { pass: 'Denetim uygun', findings: 'Denetimde bulgu var' },
   },
-  setup: { title: 'İşyerinizi hazırlayın', progress: '{{doneCount}}/{{stepCount}} tamam' },
+  setup: { title: 'İşyerinizi hazırlayın', progress: '{{doneCount}} / {{stepCount}} tamam' },
 };

@@ -77,7 +77,7 @@ export const privacy: typeof english = {
     retentionAdvice: 'Bu kayıtları saklamanız gerekiyorsa talebi reddedin.',
     retention: { health: 'Sağlık dosyası: {{end}}', socialSecurity: 'SGK kayıtları: {{end}}' },
     retentionEnd: '{{date}} tarihine kadar',
-    retentionOpen: 'hâlâ çalışıyor',
+    retentionOpen: 'kişi çalıştığı sürece saklanır',
     profiles: 'İlgili kişi',
     profileTypes: { person: 'Özlük dosyası', candidate: 'Aday', member: 'Uygulama kullanıcısı' },
     profileDeleted: 'Daha önce silinmiş; geçmişi duruyor',

@@ -55,7 +55,7 @@ export const risks: typeof english = {
   approvedBy: 'Onaylayan',
   preparedBy: 'Hazırlayan',
   employer: 'İşveren / işveren vekili',
-  titleHint: 'İsteğe bağlı. Birimin birden çok analizi varsa süreç ya da alan adı.',
+  titleHint: 'İsteğe bağlı. Birimin birden çok analizi varsa süreci ya da çalışma alanını yazın.',
   teamHint: 'İşveren, İSG uzmanı, işyeri hekimi, çalışan temsilcisi ve diğer katılanlar.',
   reviewHint: 'Bu tehlike sınıfında en geç {{count}} yılda bir yenilenir.',
   methodHints: { matrix: 'Olasılık × şiddet', fineKinney: 'Olasılık × frekans × şiddet' },

@@ -20,7 +20,7 @@ export const settings: typeof english = {
     current: 'Bu telefon',
     unnamed: 'Bilinmeyen cihaz',
     signedInOn: 'Giriş: {{date}}',
-    lastUsed: 'Son kullanım: {{day}}',
+    lastUsed: 'Son etkinlik: {{day}}',
     revoke: 'Oturumu kapat',
     revokeTitle: '{{name}} oturumu kapatılsın mı?',
     revokeMessage: 'Cihaz ilk bağlandığında işletmenizin kayıtları ondan silinir.',

@@ -37,7 +37,7 @@ export const tasks: typeof english = {
   },
   layouts: { list: 'Liste', month: 'Takvim' },
   views: { mine: 'Görevlerim', all: 'Açık olanlar', done: 'Bitenler' },
-  groups: { overdue: 'Geciken', today: 'Bugün', thisWeek: 'Bu hafta', later: 'Daha sonra', done: 'Tamamlanan' },
+  groups: { overdue: 'Geciken', today: 'Bugün', upcoming: 'Önümüzdeki 7 gün', later: 'Daha sonra', done: 'Tamamlanan' },
   due: { overdue_one: '{{count}} gün gecikti', overdue_other: '{{count}} gün gecikti', inDays: '{{count}} gün kaldı' },
   dashboard: {
     title: '7 gün içindeki görevler',

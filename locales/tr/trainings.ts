@@ -29,7 +29,7 @@ const attendance = {
   emptyMessage: 'Çalışanları tek tek ya da bir birimin tamamını seçin.',
   views: { all: 'Tümü', unmarked: 'İşaretlenmedi', present: 'Katıldı', absent: 'Katılmadı' },
   counts: { present: '{{count}} katıldı', absent: '{{count}} katılmadı', unmarked: '{{count}} işaretlenmedi' },
-  markRest: 'Kalan {{count}} kişi katıldı',
+  markRest: 'Kalan {{count}} kişiyi katıldı işaretle',
   upcoming: 'Yoklama {{date}} günü açılır.',
   moveToToday: 'Bugüne al',
   remove: 'Eğitimden çıkar',

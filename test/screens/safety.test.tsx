@@ -62,13 +62,13 @@ it('resumes an interrupted certificate batch after a restart', async () => {
     .mockResolvedValueOnce('file:///cache/1.pdf')
     .mockRejectedValueOnce(new Error('Out of memory.'));
   renderScreen(phone, trainingsFeature, 'TrainingDetail', { id: training.id });
-  fireEvent.press(await screen.findByText('Continue with the remaining 3'));
+  fireEvent.press(await screen.findByText('Create certificates (3)'));
   await screen.findByText('Certificates ready: 1 of 3');
   screen.unmount();
 
   await phone.restartApp();
   renderScreen(phone, trainingsFeature, 'TrainingDetail', { id: training.id });
-  fireEvent.press(await screen.findByText('Continue with the remaining 2'));
+  fireEvent.press(await screen.findByText('Create certificates (2)'));
 
   await screen.findByText('2 certificates are ready');
   expect((await phone.listUnsentWrites()).map(({ request }) => request.path)).toEqual(expectedPaths);

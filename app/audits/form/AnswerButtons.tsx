@@ -48,7 +48,9 @@ export function AnswerButtons({ label, value, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '23%',
     paddingHorizontal: SPACING.xs,
     alignSelf: 'stretch',
     minHeight: CONTROL_HEIGHT.input,

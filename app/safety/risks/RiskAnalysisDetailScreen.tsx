@@ -82,7 +82,7 @@ function AnalysisDetail({ analysis }: { analysis: RiskAnalysisDetail }): ReactEl
 
   return (
     <Screen
-      title={analysis.name}
+      title={analysis.subject}
       subtitle={joinParts(
         t(`risks.statuses.${getDisplayStatus(analysis)}`),
         t('risks.revision', { number: analysis.revision }),

@@ -19,6 +19,7 @@ import { STATE_APPEARANCE } from '../appearance';
 
 const COLUMN_COUNT = 3;
 const MAX_FONT_SCALE = 1.2;
+const MISSING_APPEARANCE = { icon: 'alert-circle-outline', tone: 'warning' } as const;
 
 interface ColumnProps {
   topics: TrainingTopic[];
@@ -99,7 +100,7 @@ export function MatrixRowCard({ row, ...columnProps }: ColumnProps & { row: Matr
   function renderCell(topic: TrainingTopic): ReactElement {
     const cell = row.cells.find(({ topicId }) => topicId === topic.id);
     const state = cell?.state ?? 'never';
-    const { icon, tone } = STATE_APPEARANCE[state];
+    const { icon, tone } = !cell && topic.isRequiredForAll ? MISSING_APPEARANCE : STATE_APPEARANCE[state];
     const validUntil = cell?.validUntil;
     return (
       <Touchable
