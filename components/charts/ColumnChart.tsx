@@ -83,14 +83,20 @@ export function ColumnChart({ columns, series }: Props): ReactElement {
   const columnWidth = chartWidth / Math.max(1, Math.floor(chartWidth / MIN_COLUMN_WIDTH));
   const scale = MAX_BAR_HEIGHT / Math.max(1, ...columns.map((column) => sumValues(column.values)));
 
+  function showLastColumn(): void {
+    scrollView.current?.scrollToEnd({ animated: false });
+    scrollView.current?.flashScrollIndicators();
+  }
+
   return (
     <>
       <ScrollView
         ref={scrollView}
         horizontal
+        persistentScrollbar
         contentContainerStyle={styles.columns}
         onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
-        onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={showLastColumn}
       >
         {columns.map(({ label, description, values, onPress }) => (
           <Touchable
