@@ -31,6 +31,9 @@ for (const [fileName, { operations }] of CASE_FILES.filter(([, cases]) => cases.
       otherOrganization = await createMatrixOrganization();
     });
 
+    // A refused member changes nothing, so the operations share one of each kind and role.
+    const refusedClients: Record<string, Promise<TestClient>> = {};
+
     function sendAs(client: TestClient | undefined, { method, path, body, file }: MatrixRequest): Promise<Response> {
       const request = sendRequest(method, `/organizations/${organization.clients.admin.orgId}${path}`, client?.token);
       if (file) return request.attach('file', file.bytes, file.name);
@@ -76,8 +79,9 @@ for (const [fileName, { operations }] of CASE_FILES.filter(([, cases]) => cases.
             'a consultant of an unlinked firm',
             () => createUnlinkedConsultantClient(organization.clients.admin, restrictableRole ?? 'safety'),
           ],
-        ])('returns 404 for %s', async (_name, createClient) => {
-          expect((await sendAs(await createClient(), await getRefusedRequest())).status).toBe(404);
+        ])('returns 404 for %s', async (name, createClient) => {
+          const client = await (refusedClients[`${name} ${firstRole} ${restrictableRole}`] ??= createClient());
+          expect((await sendAs(client, await getRefusedRequest())).status).toBe(404);
         });
 
         if (isUnitScoped && restrictableRole) {
