@@ -18,6 +18,9 @@ const screenshotVariants = [
   { language: 'en', colorScheme: 'dark', width: 360 },
 ] as const;
 
+// Only the screenshots need the demo data.
+const serverOption = process.argv.includes('--project=e2e') ? '--no-demo-data' : '';
+
 export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -45,7 +48,7 @@ export default defineConfig({
     })),
   ],
   webServer: {
-    command: 'node --import tsx test/e2e-server.ts',
+    command: `node --import tsx test/e2e-server.ts ${serverOption}`,
     cwd: 'server',
     env: { PORT: String(PORT) },
     url: `http://127.0.0.1:${PORT}/health`,

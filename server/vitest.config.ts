@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,7 +9,7 @@ export default defineConfig({
     // Each file has its own database and server, so a worker can reuse its loaded modules.
     isolate: false,
     // Bounded by PostgreSQL's default of 100 connections.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -49,6 +49,6 @@ const server = await createScratchServer(
   { mailer },
   { port: Number(process.env.PORT), middleware: [testRouter, express.static('../dev/dist')] },
 );
-await seedDemoData(server.runtime);
+if (!process.argv.includes('--no-demo-data')) await seedDemoData(server.runtime);
 // A parent process that passed port 0 learns the bound one.
 await serveUntilSignal(server, (port) => process.send?.(port));

@@ -22,7 +22,7 @@ export interface ServerHistory {
 
 /** The real server on a scratch database, reached without faults. */
 export async function startServer() {
-  const child = fork('test/e2e-server.ts', {
+  const child = fork('test/e2e-server.ts', ['--no-demo-data'], {
     cwd: 'server',
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, PORT: '0' },
