@@ -1,19 +1,22 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { type ComponentType, useState } from 'react';
-import { AppState, BackHandler, Keyboard, Linking, Modal, Platform, Text } from 'react-native';
+import { AppState, BackHandler, Keyboard, Linking, Modal, Platform, StyleSheet, Text } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import AnimatedModal from 'react-native-modal';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { CodeInput } from '@/app/auth/CodeInput';
 import { incidentsFeature } from '@/app/incidents/manifest';
 import { LocationField } from '@/components/form/LocationField';
 import { NativeDatePicker } from '@/components/form/NativeDatePicker';
 import { ZoomableView } from '@/components/photos/ZoomableView';
+import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { Stack } from '@/components/screen/stack';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { SPACING } from '@/constants/layout';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { translateKey } from '@/locales/i18n';
@@ -38,6 +41,41 @@ async function renderInSession(Component: ComponentType, phone = new TestPhone()
 }
 
 beforeEach(() => jest.clearAllMocks());
+
+describe('safe areas', () => {
+  const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
+
+  function InsetScreen() {
+    return (
+      <SafeAreaInsetsContext value={INSETS}>
+        <Screen title="header" footer={<Text>footer</Text>}>
+          <BottomSheet isVisible title="sheet" onClose={() => {}}>
+            {null}
+          </BottomSheet>
+        </Screen>
+      </SafeAreaInsetsContext>
+    );
+  }
+
+  async function listAncestorStyles(text: string): Promise<object[]> {
+    const styles: object[] = [];
+    const element = await screen.findByText(text, { includeHiddenElements: true });
+    for (let ancestor = element.parent; ancestor; ancestor = ancestor.parent) {
+      styles.push(StyleSheet.flatten(ancestor.props.style) ?? {});
+    }
+    return styles;
+  }
+
+  it.each([
+    ['header', { paddingTop: INSETS.top }],
+    ['footer', { paddingBottom: INSETS.bottom + SPACING.md }],
+    ['sheet', { paddingBottom: INSETS.bottom + SPACING.lg }],
+  ])('pad the %s by its inset', async (text, expectedStyle) => {
+    await renderInSession(InsetScreen);
+
+    expect(await listAncestorStyles(text)).toContainEqual(expect.objectContaining(expectedStyle));
+  });
+});
 
 describe('sheets', () => {
   it('runs an action only after its sheet is dismissed', async () => {
