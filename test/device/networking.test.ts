@@ -1,3 +1,5 @@
+// Runs the mock's factory, which sets the globals, before any test creates a FormData.
+import 'axios';
 import { createApiClient } from '@/services/api/client';
 import { fileStore } from '@/services/device/fileStore';
 

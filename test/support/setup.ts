@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React's development build captures a stack trace for every element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 // The database and the sync engine update screens from outside React, so tests wait for results instead of using act.
 beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
 
