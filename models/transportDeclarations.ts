@@ -8,8 +8,8 @@ import { joinParts } from '@/utils/text';
 export type Declaration = LocalRecord<'transportDeclaration'>;
 export type DeclarationFields = Schemas['TransportDeclarationFields'];
 
-/** The status as users see it: a draft that the carrier declared has one of its own. */
-export type DisplayStatus = Declaration['status'] | 'carrierDeclared';
+/** The status as users see it: a draft that the carrier declared and a cancelled trip each have their own. */
+export type DisplayStatus = Declaration['status'] | 'carrierDeclared' | 'cancelled';
 
 export interface DeclarationFilter {
   status: DisplayStatus | 'all';
@@ -20,7 +20,10 @@ const DECLARATIONS: Collection<'transportDeclaration'> = {
   type: 'transportDeclaration',
   path: '/transport-declarations',
 };
-const DISPLAY_STATUS = sql`iif(body ->> 'isDeclaredByCarrier', 'carrierDeclared', body ->> 'status')`;
+const DISPLAY_STATUS = sql`
+  CASE WHEN body ->> 'isCancelled' THEN 'cancelled'
+    WHEN body ->> 'isDeclaredByCarrier' THEN 'carrierDeclared'
+    ELSE body ->> 'status' END`;
 const MAX_SUGGESTION_COUNT = 200;
 const NO_FAILURE = { error: null, failureReason: null, missingFields: [], lastAttemptAt: null };
 
@@ -28,7 +31,8 @@ function getTitle({ unNumber, vehiclePlate }: DeclarationFields): string {
   return joinParts(`UN ${unNumber}`, vehiclePlate);
 }
 
-export function getDisplayStatus({ status, isDeclaredByCarrier }: Declaration): DisplayStatus {
+export function getDisplayStatus({ status, isDeclaredByCarrier, isCancelled }: Declaration): DisplayStatus {
+  if (isCancelled) return 'cancelled';
   return isDeclaredByCarrier ? 'carrierDeclared' : status;
 }
 
@@ -77,7 +81,7 @@ export async function countDeclarations(replica: Replica): Promise<Record<Declar
   const rows = await replica.listRows<{ status: DisplayStatus; count: number }>(sql`
     SELECT ${DISPLAY_STATUS} AS status, count(*) AS count FROM ${replica.selectRecords('transportDeclaration')}
     GROUP BY status`);
-  const counts = { all: 0, draft: 0, queued: 0, sent: 0, rejected: 0, carrierDeclared: 0 };
+  const counts = { all: 0, draft: 0, queued: 0, sent: 0, rejected: 0, carrierDeclared: 0, cancelled: 0 };
   for (const { status, count } of rows) {
     counts[status] = count;
     counts.all += count;
@@ -120,6 +124,15 @@ export function buildCarrierMarkToggle(declaration: Declaration): WriteRequest {
     command: isDeclaredByCarrier ? 'mark-carrier-declared' : 'unmark-carrier-declared',
     title: getTitle(declaration),
     changes: { ...NO_FAILURE, status: 'draft', isDeclaredByCarrier },
+  });
+}
+
+export function buildCancellationToggle(declaration: Declaration): WriteRequest {
+  const isCancelled = !declaration.isCancelled;
+  return buildCommand(DECLARATIONS, declaration.id, {
+    command: isCancelled ? 'mark-cancelled' : 'unmark-cancelled',
+    title: getTitle(declaration),
+    changes: { isCancelled },
   });
 }
 

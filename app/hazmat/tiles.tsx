@@ -17,7 +17,7 @@ export function DeclarationsTile(): ReactElement {
     <MenuTile
       icon="bus-outline"
       title={t('declarations.title')}
-      subtitle={counts && t('declarations.count', { count: counts.all })}
+      subtitle={counts && t('declarations.count', { count: counts.all - counts.cancelled })}
       badge={
         counts &&
         counts.rejected > 0 && { tone: 'danger', label: t('declarations.rejectedCount', { count: counts.rejected }) }

@@ -34,6 +34,23 @@ test('declarations', async ({ openPhone }) => {
   await captureScreen(phone, 'hazmat-06-suggestions');
 });
 
+test('cancelled declaration', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'hazmat');
+  await phone.openTile('hazmat', t('declarations.title'));
+  await phone.tapText('Sodyum hidroksit');
+  // The write stays queued, so the demo data of the other tests is unchanged.
+  await phone.setOffline(true);
+  await phone.chooseAction(t('declarations.markCancelled'));
+  await expect(phone.getText(t('declarations.markCancelledTitle'))).toBeVisible();
+  await captureScreen(phone, 'hazmat-20-cancellation');
+  await phone.chooseInSheet(t('declarations.markCancelled'));
+  await expect(phone.getText(t('declarations.cancelledMessage'))).toBeVisible();
+  await captureScreen(phone, 'hazmat-21-cancelled');
+  await phone.goBack();
+  await phone.page.getByRole('radio', { name: t('declarations.statuses.cancelled') }).click();
+  await captureScreen(phone, 'hazmat-22-cancelled-list');
+});
+
 test('materials offline', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'hazmat');
   await phone.openTile('hazmat', t('materials.title'));

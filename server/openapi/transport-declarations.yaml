@@ -60,6 +60,32 @@ paths:
         '200': { $ref: '#/components/responses/TransportDeclaration' }
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+  /organizations/{orgId}/transport-declarations/{id}/mark-cancelled:
+    parameters:
+      - $ref: '#/components/parameters/OrgId'
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/IdempotencyKey'
+      - $ref: '#/components/parameters/DeviceId'
+    post:
+      operationId: markDeclarationCancelled
+      summary: Record that the trip of a sent declaration was cancelled in the transport system
+      responses:
+        '200': { $ref: '#/components/responses/TransportDeclaration' }
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
+  /organizations/{orgId}/transport-declarations/{id}/unmark-cancelled:
+    parameters:
+      - $ref: '#/components/parameters/OrgId'
+      - $ref: '#/components/parameters/Id'
+      - $ref: '#/components/parameters/IdempotencyKey'
+      - $ref: '#/components/parameters/DeviceId'
+    post:
+      operationId: unmarkDeclarationCancelled
+      summary: Withdraw the record that the trip was cancelled
+      responses:
+        '200': { $ref: '#/components/responses/TransportDeclaration' }
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   responses:
     TransportDeclaration:
@@ -68,7 +94,7 @@ components:
   schemas:
     Permission: { enum: ['transportDeclaration:read', 'transportDeclaration:write'] }
     NotificationCategory: { enum: [transport] }
-    ErrorCode: { enum: [declaration_locked, declared_by_carrier, arrival_before_departure] }
+    ErrorCode: { enum: [declaration_locked, declaration_not_sent, declared_by_carrier, arrival_before_departure] }
     FeedRecords:
       properties:
         transportDeclaration:
@@ -103,6 +129,7 @@ components:
       properties:
         status: { type: string, enum: [draft, queued, sent, rejected] }
         isDeclaredByCarrier: { type: boolean, description: Such a declaration keeps the status `draft`. }
+        isCancelled: { type: boolean, description: Such a declaration keeps the status `sent`. }
         remoteRef: { type: [string, 'null'], description: Set once the trip and every load are accepted. }
         remoteTripId:
           { type: [string, 'null'], description: 'Set once the trip is accepted, with or without its loads.' }

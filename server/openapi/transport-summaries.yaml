@@ -33,8 +33,9 @@ components:
         totalKg: { type: number }
     TransportSummary:
       type: object
+      description: A cancelled declaration is in no count and no total.
       required: [declaredCount, undeclaredCount, classes]
       properties:
         declaredCount: { type: integer, description: 'Declarations that were sent, or declared by the carrier.' }
-        undeclaredCount: { type: integer, description: "The year's other declarations, which `classes` leaves out." }
+        undeclaredCount: { type: integer, description: 'Other drafts, and queued or rejected declarations.' }
         classes: { type: array, items: { $ref: '#/components/schemas/ClassTonnage' } }

@@ -1,4 +1,9 @@
-import { listDeclarations, listNewestByConsignee, listNewestByDriver } from '@/models/transportDeclarations';
+import {
+  countDeclarations,
+  listDeclarations,
+  listNewestByConsignee,
+  listNewestByDriver,
+} from '@/models/transportDeclarations';
 import type { Replica } from '@/services/database/replica';
 import type { Schemas } from '@/types/api';
 import { TestPhone } from '../support/testPhone';
@@ -37,4 +42,10 @@ it("suggests each of a consignee's unloading addresses", async () => {
   );
 
   expect(await listNewestByConsignee(replica)).toHaveLength(2);
+});
+
+it('counts a cancelled declaration apart from the sent ones', async () => {
+  const replica = await createReplica({ status: 'sent' }, { status: 'sent', isCancelled: true });
+
+  expect(await countDeclarations(replica)).toMatchObject({ sent: 1, cancelled: 1 });
 });

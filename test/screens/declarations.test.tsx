@@ -77,6 +77,26 @@ it('offers no edit or deletion of a sent declaration', async () => {
   expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
 });
 
+it('marks a sent declaration as cancelled after a confirmation', async () => {
+  const { server } = await openDeclaration({ status: 'sent', remoteRef: '4711' });
+  await pressButton(/^More actions/);
+  await pressButton('Mark as cancelled');
+  await screen.findByText(/Cancel trip 4711 in U-ETDS first/);
+
+  await pressButton('Mark as cancelled');
+
+  await waitFor(() => expect(server.writes).toMatchObject([{ path: expect.stringMatching(/\/mark-cancelled$/) }]));
+});
+
+it('offers no transport document for a cancelled declaration', async () => {
+  await openDeclaration({ status: 'sent', remoteRef: '4711', isCancelled: true });
+
+  await pressButton(/^More actions/);
+
+  await screen.findByRole('button', { name: 'Remove the cancellation mark' });
+  expect(screen.queryByText('Transport document (PDF)', { includeHiddenElements: true })).toBeNull();
+});
+
 it('copies a sent declaration without its reference and departure', async () => {
   const { server } = await openDeclaration({ status: 'sent', remoteRef: '4711' });
   await pressButton(/^More actions/);

@@ -21,6 +21,7 @@ import { DeclarationFacts } from './DeclarationFacts';
 import { DeclarationNotice } from './DeclarationNotice';
 import { DeclarationStatusBadge } from './DeclarationStatusBadge';
 import { buildTransportDocument } from './transportDocument';
+import { useCancellationAction } from './useCancellationAction';
 import { useWithdrawalActions } from './useWithdrawalActions';
 
 function DeclarationDetail({ declaration }: { declaration: Declaration }): ReactElement {
@@ -28,20 +29,27 @@ function DeclarationDetail({ declaration }: { declaration: Declaration }): React
   const navigation = useAppNavigation();
   const { queueWrite } = useWrites();
   const { sharePdf } = useReports();
-  const { id, status, syncState, isDeclaredByCarrier, failureReason } = declaration;
+  const { id, status, syncState, isDeclaredByCarrier, isCancelled, failureReason } = declaration;
   const canCreate = usePermission('transportDeclaration:write');
-  const canEdit =
-    useCanEdit('transportDeclaration:write', declaration) && (status === 'draft' || status === 'rejected');
+  const canWrite = useCanEdit('transportDeclaration:write', declaration);
+  const canEdit = canWrite && (status === 'draft' || status === 'rejected');
   const sending = useOperation(() => queueWrite(buildDeclarationSend(id, declaration)));
   const sharing = useOperation(() => sharePdf(({ replica }) => buildTransportDocument(replica, declaration)));
   const withdrawalActions = useWithdrawalActions(declaration);
+  const cancellationAction = useCancellationAction(declaration);
   const documentAction: SheetAction = {
     label: t('declarations.shareDocument'),
     icon: 'document-text-outline',
     onPress: sharing.run,
   };
+  const copyAction: SheetAction = {
+    label: t('declarations.copy'),
+    icon: 'copy-outline',
+    onPress: () => navigation.navigate('DeclarationForm', { sourceId: id }),
+  };
 
-  function renderNextStep(): ReactElement {
+  function renderNextStep(): ReactElement | false {
+    if (isCancelled) return canCreate && <Button {...copyAction} variant="secondary" />;
     if (!canEdit || isDeclaredByCarrier)
       return <Button {...documentAction} variant="secondary" isBusy={sharing.isRunning} />;
     // The other failure reasons concern the set-up, which no edit of the declaration resolves.
@@ -73,12 +81,9 @@ function DeclarationDetail({ declaration }: { declaration: Declaration }): React
           icon: 'create-outline',
           onPress: () => navigation.navigate('DeclarationForm', { id }),
         },
-        documentAction,
-        canCreate && {
-          label: t('declarations.copy'),
-          icon: 'copy-outline',
-          onPress: () => navigation.navigate('DeclarationForm', { sourceId: id }),
-        },
+        !isCancelled && documentAction,
+        canCreate && copyAction,
+        canWrite && status === 'sent' && cancellationAction,
         ...(canEdit ? withdrawalActions : []),
       ]}
     >

@@ -9,7 +9,7 @@ import { countDeclarations, type DeclarationFilter, listDeclarations } from '@/m
 import type { ScreenProps } from '@/types/navigation';
 import { DeclarationCard } from './DeclarationCard';
 
-const VIEWS = ['all', 'draft', 'rejected', 'queued', 'sent', 'carrierDeclared'] as const;
+const VIEWS = ['all', 'draft', 'rejected', 'queued', 'sent', 'carrierDeclared', 'cancelled'] as const;
 
 export function DeclarationListScreen({ navigation, route }: ScreenProps<'DeclarationList'>): ReactElement {
   const t = useTranslate();
@@ -36,7 +36,7 @@ export function DeclarationListScreen({ navigation, route }: ScreenProps<'Declar
   return (
     <Screen
       title={t('declarations.title')}
-      subtitle={counts && t('declarations.count', { count: counts.all })}
+      subtitle={counts && t('declarations.count', { count: counts.all - counts.cancelled })}
       addAction={hasDeclarations && addAction}
     >
       <RecordList

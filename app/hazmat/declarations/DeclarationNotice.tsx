@@ -39,12 +39,13 @@ function RejectionBanner({ declaration }: Props): ReactElement {
   );
 }
 
-/** Explains a queued or rejected status. */
+/** Explains a queued, rejected or cancelled status. */
 export function DeclarationNotice({ declaration }: Props): ReactElement | null {
   const t = useTranslate();
   const { isOnline } = useConnectivity();
-  const { status, syncState, lastAttemptAt, remoteTripId } = declaration;
+  const { status, syncState, lastAttemptAt, remoteTripId, isCancelled } = declaration;
 
+  if (isCancelled) return <Banner tone="neutral" message={t('declarations.cancelledMessage')} />;
   if (status === 'sent') return null;
   if (status !== 'queued') {
     return (

@@ -9,6 +9,7 @@ const STATUS_APPEARANCE: Record<DisplayStatus, Omit<BadgeProps, 'label'>> = {
   sent: { tone: 'success', icon: 'checkmark-circle' },
   rejected: { tone: 'danger', icon: 'close-circle' },
   carrierDeclared: { tone: 'success', icon: 'bus-outline' },
+  cancelled: { tone: 'neutral', icon: 'ban-outline' },
 };
 
 export function DeclarationStatusBadge({ declaration }: { declaration: Declaration }): ReactElement {

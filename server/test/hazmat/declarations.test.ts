@@ -159,6 +159,33 @@ describe('sending a declaration', () => {
   });
 });
 
+describe('marking a declaration as cancelled', () => {
+  it('keeps its reference', async () => {
+    const { id, remoteRef } = await sendDeclaration(admin, (await createDeclaration(admin)).id);
+
+    const response = await admin.post(`/transport-declarations/${id}/mark-cancelled`);
+
+    expect(response.body).toMatchObject({ status: 'sent', isCancelled: true, remoteRef });
+  });
+
+  it('is audited once when it is repeated', async () => {
+    const { id } = await sendDeclaration(admin, (await createDeclaration(admin)).id);
+    await admin.post(`/transport-declarations/${id}/mark-cancelled`).expect(200);
+
+    await admin.post(`/transport-declarations/${id}/mark-cancelled`).expect(200);
+
+    expect((await admin.get('/audit-events?action=markCancelled')).body.events).toHaveLength(1);
+  });
+
+  it('returns 409 before it is sent', async () => {
+    const id = await createQueuedDeclaration();
+
+    const response = await admin.post(`/transport-declarations/${id}/mark-cancelled`);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'declaration_not_sent' });
+  });
+});
+
 describe('a gateway timeout', () => {
   it('leaves the declaration queued', async () => {
     const id = await createQueuedDeclaration();

@@ -47,6 +47,23 @@ it('leaves out draft and rejected declarations', async () => {
   expect(await fetchSummary()).toEqual({ declaredCount: 0, undeclaredCount: 2, classes: [] });
 });
 
+it('leaves a cancelled shipment out of the tonnage and both counts', async () => {
+  const { id } = await sendDeclaration(admin, (await createDeclaration(admin)).id);
+
+  await admin.post(`/transport-declarations/${id}/mark-cancelled`);
+
+  expect(await fetchSummary()).toEqual({ declaredCount: 0, undeclaredCount: 0, classes: [] });
+});
+
+it('counts a shipment again after its cancellation mark is withdrawn', async () => {
+  const { id } = await sendDeclaration(admin, (await createDeclaration(admin)).id);
+  await admin.post(`/transport-declarations/${id}/mark-cancelled`).expect(200);
+
+  await admin.post(`/transport-declarations/${id}/unmark-cancelled`);
+
+  expect(await fetchSummary()).toMatchObject({ declaredCount: 1, classes: [{ totalKg: 300 }] });
+});
+
 it("starts the year in the organization's time zone", async () => {
   await createSentDeclaration({ departAt: '2026-12-31T21:00:00.000Z' });
 

@@ -6,6 +6,7 @@ import {
   CREDENTIALS,
   DECLARATION_FIELDS,
   MATERIAL_FIELDS,
+  runSendJob,
   WORK_PLAN_ITEM_FIELDS,
 } from '../../hazmat/factories.js';
 import type { HttpMethod } from '../../support/client.js';
@@ -114,6 +115,17 @@ export default {
     buildRecordCase('sendTransportDeclaration', 'post', 'transport-declarations', '/send'),
     buildRecordCase('markCarrierDeclared', 'post', 'transport-declarations', '/mark-carrier-declared'),
     buildRecordCase('unmarkCarrierDeclared', 'post', 'transport-declarations', '/unmark-carrier-declared'),
+    {
+      ...RECORD_WRITE,
+      operationId: 'markDeclarationCancelled',
+      prepareRequest: async ({ owner, unitId }) => {
+        const { id } = await createDeclaration(owner, { unitId });
+        await owner.post(`/transport-declarations/${id}/send`).expect(200);
+        await runSendJob(owner, id);
+        return { method: 'post', path: `/transport-declarations/${id}/mark-cancelled` };
+      },
+    },
+    buildRecordCase('unmarkDeclarationCancelled', 'post', 'transport-declarations', '/unmark-cancelled'),
     {
       ...RECORD_WRITE,
       isUnitScoped: false,

@@ -34,7 +34,7 @@ export const declarationType: RecordType<Schemas['TransportDeclaration']> = {
       origin_district AS "originDistrict", origin_province_code AS "originProvinceCode",
       consignee_name AS "consigneeName", consignee_tax_no AS "consigneeTaxNo", destination_address AS "destinationAddress",
       destination_district AS "destinationDistrict", destination_province_code AS "destinationProvinceCode",
-      status, is_declared_by_carrier AS "isDeclaredByCarrier", remote_ref AS "remoteRef",
+      status, is_declared_by_carrier AS "isDeclaredByCarrier", is_cancelled AS "isCancelled", remote_ref AS "remoteRef",
       trip_checkpoint ->> 'tripId' AS "remoteTripId", error, failure_reason AS "failureReason",
       missing_fields AS "missingFields", format_instant(last_attempt_at) AS "lastAttemptAt"
     FROM transport_declarations AS declaration

@@ -3,9 +3,11 @@ import { handleRecordWrite } from '../../../http/handlers.js';
 import { declarationType } from './queries.js';
 import {
   deleteDeclaration,
+  markCancelled,
   markCarrierDeclared,
   queueDeclaration,
   saveDeclaration,
+  unmarkCancelled,
   unmarkCarrierDeclared,
 } from './service.js';
 
@@ -18,3 +20,5 @@ declarationRouter.delete(PATH, handleRecordWrite(declarationType, deleteDeclarat
 declarationRouter.post(`${PATH}/send`, handleRecordWrite(declarationType, queueDeclaration));
 declarationRouter.post(`${PATH}/mark-carrier-declared`, handleRecordWrite(declarationType, markCarrierDeclared));
 declarationRouter.post(`${PATH}/unmark-carrier-declared`, handleRecordWrite(declarationType, unmarkCarrierDeclared));
+declarationRouter.post(`${PATH}/mark-cancelled`, handleRecordWrite(declarationType, markCancelled));
+declarationRouter.post(`${PATH}/unmark-cancelled`, handleRecordWrite(declarationType, unmarkCancelled));

@@ -8,7 +8,7 @@ import { applyCommand, deleteRecord, getEditableRecord, type Saved, saveRecord }
 import { listLoads } from './loads.js';
 import { declarationType, replaceLoads, upsertDeclaration } from './queries.js';
 import { sendDeclarationJob } from './send-job.js';
-import { updateToDraft, updateToQueued } from './status-queries.js';
+import { updateCancellation, updateToDraft, updateToQueued } from './status-queries.js';
 
 type Declaration = Schemas['TransportDeclaration'];
 
@@ -26,9 +26,13 @@ function requireUnlocked({ id, status }: Declaration): void {
   throw new ConflictError('declaration_locked', `Declaration ${id} has status ${status}; expected draft or rejected.`);
 }
 
-async function getUnlockedDeclaration(context: WriteContext, id: string): Promise<Declaration> {
+function getWritableDeclaration(context: WriteContext, id: string): Promise<Declaration> {
   requirePermission(context.member, 'transportDeclaration:write');
-  const declaration = await getEditableRecord(context, declarationType, id);
+  return getEditableRecord(context, declarationType, id);
+}
+
+async function getUnlockedDeclaration(context: WriteContext, id: string): Promise<Declaration> {
+  const declaration = await getWritableDeclaration(context, id);
   requireUnlocked(declaration);
   return declaration;
 }
@@ -83,5 +87,26 @@ export async function unmarkCarrierDeclared(context: WriteContext, id: string): 
   if (!declaration.isDeclaredByCarrier) return declaration;
   return applyCommand(context, declarationType, declaration, 'unmarkCarrierDeclared', () =>
     updateToDraft(context, id, { isDeclaredByCarrier: false }),
+  );
+}
+
+/** Records a cancellation that was made in the transport system. The gateway is not called. */
+export async function markCancelled(context: WriteContext, id: string): Promise<Declaration> {
+  const declaration = await getWritableDeclaration(context, id);
+  const { status, isCancelled } = declaration;
+  if (status !== 'sent') {
+    throw new ConflictError('declaration_not_sent', `Declaration ${id} has status ${status}; expected sent.`);
+  }
+  if (isCancelled) return declaration;
+  return applyCommand(context, declarationType, declaration, 'markCancelled', () =>
+    updateCancellation(context, id, true),
+  );
+}
+
+export async function unmarkCancelled(context: WriteContext, id: string): Promise<Declaration> {
+  const declaration = await getWritableDeclaration(context, id);
+  if (!declaration.isCancelled) return declaration;
+  return applyCommand(context, declarationType, declaration, 'unmarkCancelled', () =>
+    updateCancellation(context, id, false),
   );
 }

@@ -53,6 +53,10 @@ export function updateResult(context: WriteContext, id: string, result: Transpor
   return updateDeclaration(context, id, sql`${assignments}, last_attempt_at = NULL`);
 }
 
+export function updateCancellation(context: WriteContext, id: string, isCancelled: boolean): Promise<void> {
+  return updateDeclaration(context, id, sql`is_cancelled = ${isCancelled}`);
+}
+
 export function updateLastAttempt(context: WriteContext, id: string): Promise<void> {
   return updateDeclaration(context, id, sql`last_attempt_at = ${context.now}`);
 }

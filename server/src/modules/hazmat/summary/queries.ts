@@ -4,12 +4,12 @@ import { isInScope } from '../../../access/queries.js';
 import type { Schemas } from '../../../api.js';
 import type { ReadContext } from '../../../sync/context.js';
 
-/** The declarations in the member's scope that depart in `year` of the organization's time zone. */
+/** The uncancelled declarations in the member's scope that depart in `year` of the organization's time zone. */
 function selectDeclarationsOfYear(member: Member, year: number): Sql {
   return sql`
     SELECT org_id, id, transport_mode, status = 'sent' OR is_declared_by_carrier AS is_declared
     FROM transport_declarations
-    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)}
+    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND NOT is_cancelled
       AND depart_at >= make_timestamptz(${year}, 1, 1, 0, 0, 0, ${member.timeZone})
       AND depart_at < make_timestamptz(${year + 1}, 1, 1, 0, 0, 0, ${member.timeZone})`;
 }
