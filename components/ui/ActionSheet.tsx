@@ -10,7 +10,7 @@ import { useDeferredAction } from './useDeferredAction';
 export interface SheetAction extends Required<ButtonAction> {
   tone?: 'danger';
   /** Asked before `onPress` runs. It names what will be changed or deleted. */
-  confirmation?: { title: string; message: string };
+  confirmation?: { title: string; message: string; cancelLabel?: string };
 }
 
 interface Props extends SheetProps {

@@ -42,7 +42,7 @@ export const declarations: typeof english = {
   markCarrier: 'Taşımacı bildirdi olarak işaretle',
   unmarkCarrier: 'Taşımacı bildirmedi',
   markCancelled: 'İptal edildi olarak işaretle',
-  markCancelledTitle: 'Bu sefer U-ETDS’de iptal edildi mi?',
+  markCancelledTitle: 'Sefer U-ETDS’de iptal edildi mi?',
   markCancelledMessage:
     '{{remoteRef}} numaralı seferi önce U-ETDS’den iptal edin; Baret seferi orada iptal etmez. Burada işaretlediğinizde sevkiyat yıllık özetten çıkarılır.',
   unmarkCancelled: 'İptal işaretini kaldır',

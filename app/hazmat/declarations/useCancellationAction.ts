@@ -18,7 +18,8 @@ export function useCancellationAction(declaration: Declaration): SheetAction {
     onPress: toggle.run,
     confirmation: {
       title: t('declarations.markCancelledTitle'),
-      message: t('declarations.markCancelledMessage', { remoteRef }),
+      message: t('declarations.markCancelledMessage', { remoteRef: remoteRef ?? '' }),
+      cancelLabel: t('common.close'),
     },
   };
 }
