@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../access/queries.js';
 import type { Schemas } from '../../api.js';
-import type { WriteContext } from '../../sync/context.js';
+import type { ReadContext, WriteContext } from '../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -51,4 +51,14 @@ export async function upsertDocument(
     VALUES (${listEditValues(edit)}, ${fields.ownerType}, ${fields.ownerId}, ${fields.name}, ${fields.url}, ${fields.expiresAt})
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, owner_type = excluded.owner_type,
       owner_id = excluded.owner_id, name = excluded.name, url = excluded.url, expires_at = excluded.expires_at`);
+}
+
+export async function hasPersonDocument(
+  { database, member }: ReadContext,
+  personId: string,
+  url: string,
+): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    SELECT 1 FROM documents WHERE org_id = ${member.orgId} AND person_id = ${personId} AND url = ${url}`);
+  return rowCount > 0;
 }

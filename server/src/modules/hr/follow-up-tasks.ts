@@ -7,13 +7,15 @@ import { getRecord } from '../../sync/records.js';
 import { addToCalendarDate, getCalendarDate, getLocalInstant } from '../../utils/dates.js';
 import { getFirstAdmin } from '../approvals/approvers.js';
 import type { RequestedChange } from '../approvals/requests/submission.js';
+import { findUserIdOfPerson } from '../organization/members/queries.js';
 import { organizationType } from '../organization/profile/queries.js';
-import { createTask, deleteTask } from '../tasks/service.js';
-import { listOpenTasksOfPerson } from './terminations/queries.js';
+import { type FollowUpKey, listOpenFollowUpTasks, updateFollowUpKey } from '../tasks/queries.js';
+import { createTask, deleteFollowUpTask } from '../tasks/service.js';
+import { getTerminationRequestTime } from './terminations/queries.js';
 
 const DUE_TIME = '17:00';
 
-const TITLES = {
+const TITLES: Record<FollowUpKey['kind'], Record<Language, string>> = {
   sgkEntry: { en: 'File the SGK entry notice', tr: 'SGK işe giriş bildirgesini ver' },
   examination: { en: 'Pre-employment examination', tr: 'İşe giriş muayenesi' },
   induction: { en: 'Induction training', tr: 'İşbaşı eğitimi' },
@@ -23,18 +25,18 @@ const TITLES = {
     en: 'Appoint another administrator, then deactivate',
     tr: 'Yeni bir yönetici ata, ardından hesabı kapat',
   },
-} satisfies Record<string, Record<Language, string>>;
+};
 
 interface FollowUp {
-  name: keyof typeof TITLES;
+  kind: FollowUpKey['kind'];
   dueDate: string;
   /** In order of preference. The first admin gets the task if none of them is active with the unit in scope. */
   assigneeIds: (string | null)[];
 }
 
-type FollowUpSubject = Pick<Schemas['Task'], 'unitId' | 'linkType' | 'linkId'> & { subjectName: string };
+type FollowUpSubject = Pick<Schemas['Task'], 'unitId' | 'linkType'> & { linkId: string; subjectName: string };
 
-function getPersonSubject({ subjectName, unitId, personId }: RequestedChange): FollowUpSubject {
+function getPersonSubject(personId: string, { subjectName, unitId }: RequestedChange): FollowUpSubject {
   return { subjectName, unitId, linkType: 'person', linkId: personId };
 }
 
@@ -52,41 +54,52 @@ async function chooseAssignee(
 
 async function createFollowUpTask(context: WriteContext, subject: FollowUpSubject, followUp: FollowUp): Promise<void> {
   const assignee = await chooseAssignee(context, followUp.assigneeIds, subject.unitId);
-  await createTask(context, {
-    title: `${TITLES[followUp.name][assignee.language]}: ${subject.subjectName}`,
+  const taskId = await createTask(context, {
+    title: `${TITLES[followUp.kind][assignee.language]}: ${subject.subjectName}`,
     assigneeId: assignee.userId,
     dueAt: getLocalInstant(followUp.dueDate, DUE_TIME, context.member.timeZone).toISOString(),
     unitId: subject.unitId,
     linkType: subject.linkType,
     linkId: subject.linkId,
   });
+  await updateFollowUpKey(context, taskId, { kind: followUp.kind, subjectId: subject.linkId });
 }
 
-export async function createHireTasks(context: WriteContext, hire: RequestedChange): Promise<void> {
+export async function createHireTasks(context: WriteContext, personId: string, hire: RequestedChange): Promise<void> {
   const { requesterId, effectiveDate } = hire;
   const { physicianUserId, specialistUserId } = await getRecord(context, organizationType, context.member.orgId);
   const dayBeforeStart = addToCalendarDate(effectiveDate, -1, 'day');
   const followUps: FollowUp[] = [
-    { name: 'sgkEntry', dueDate: dayBeforeStart, assigneeIds: [requesterId] },
-    { name: 'examination', dueDate: dayBeforeStart, assigneeIds: [physicianUserId, requesterId] },
-    { name: 'induction', dueDate: effectiveDate, assigneeIds: [specialistUserId, requesterId] },
+    { kind: 'sgkEntry', dueDate: dayBeforeStart, assigneeIds: [requesterId] },
+    { kind: 'examination', dueDate: dayBeforeStart, assigneeIds: [physicianUserId, requesterId] },
+    { kind: 'induction', dueDate: effectiveDate, assigneeIds: [specialistUserId, requesterId] },
   ];
-  for (const followUp of followUps) await createFollowUpTask(context, getPersonSubject(hire), followUp);
+  for (const followUp of followUps) await createFollowUpTask(context, getPersonSubject(personId, hire), followUp);
 }
 
-export function createExitNoticeTask(context: WriteContext, termination: RequestedChange): Promise<void> {
-  return createFollowUpTask(context, getPersonSubject(termination), {
-    name: 'sgkExit',
-    dueDate: addToCalendarDate(termination.effectiveDate, REGULATIONS.employment.exitNoticeDays, 'day'),
-    assigneeIds: [termination.requesterId],
+/** The SGK entry notice stays, because it is owed also for a person who has left. */
+export async function deleteOnboardingTasks(context: WriteContext, personId: string): Promise<void> {
+  for (const kind of ['examination', 'induction'] as const) {
+    const tasks = await listOpenFollowUpTasks(context, { kind, subjectId: personId });
+    for (const task of tasks) await deleteFollowUpTask(context, task);
+  }
+}
+
+export async function createExitNoticeTask(context: WriteContext, termination: RequestedChange): Promise<void> {
+  const { subjectId: personId, requesterId, effectiveDate } = termination;
+  const isRequesterLeaving = requesterId === (await findUserIdOfPerson(context, personId));
+  await createFollowUpTask(context, getPersonSubject(personId, termination), {
+    kind: 'sgkExit',
+    dueDate: addToCalendarDate(effectiveDate, REGULATIONS.employment.exitNoticeDays, 'day'),
+    assigneeIds: isRequesterLeaving ? [] : [requesterId],
   });
 }
 
-/** A task has no kind, so the exit notice is matched by its generated title in either language. */
+/** Keeps the notice of an earlier employment, which predates the newest termination request. */
 export async function deleteExitNoticeTask(context: WriteContext, personId: string): Promise<void> {
-  const titlePrefixes = Object.values(TITLES.sgkExit);
-  for (const { id, title } of await listOpenTasksOfPerson(context, personId)) {
-    if (titlePrefixes.some((prefix) => title.startsWith(prefix))) await deleteTask(context, id);
+  const requestedAt = await getTerminationRequestTime(context, personId);
+  for (const task of await listOpenFollowUpTasks(context, { kind: 'sgkExit', subjectId: personId })) {
+    if (task.createdAt >= requestedAt) await deleteFollowUpTask(context, task);
   }
 }
 
@@ -94,9 +107,9 @@ export async function deleteExitNoticeTask(context: WriteContext, personId: stri
 export function createAccountTask(
   context: WriteContext,
   terminatedMember: Schemas['Member'],
-  name: 'reassignment' | 'adminHandover',
+  kind: 'reassignment' | 'adminHandover',
 ): Promise<void> {
   const dueDate = addToCalendarDate(getCalendarDate(context.now, context.member.timeZone), 1, 'day');
   const subject = { subjectName: terminatedMember.name, unitId: null, linkType: 'member', linkId: terminatedMember.id };
-  return createFollowUpTask(context, subject, { name, dueDate, assigneeIds: [] });
+  return createFollowUpTask(context, subject, { kind, dueDate, assigneeIds: [] });
 }

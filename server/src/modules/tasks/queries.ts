@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../access/queries.js';
 import type { Schemas } from '../../api.js';
-import type { WriteContext } from '../../sync/context.js';
+import type { ReadContext, WriteContext } from '../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -11,6 +11,13 @@ import {
 } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
 import type { DeadlineSource } from '../manifest.js';
+
+/** Identifies a task that the server created, whatever a user later does to its title and link. */
+export interface FollowUpKey {
+  kind: 'sgkEntry' | 'examination' | 'induction' | 'sgkExit' | 'reassignment' | 'adminHandover';
+  /** A person or a member. */
+  subjectId: string;
+}
 
 export const taskType: RecordType<Schemas['Task']> = {
   name: 'task',
@@ -46,6 +53,27 @@ export async function upsertTask(
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, unit_id = excluded.unit_id, title = excluded.title,
       notes = excluded.notes, assignee_id = excluded.assignee_id, due_at = excluded.due_at,
       link_type = excluded.link_type, link_id = excluded.link_id`);
+}
+
+export async function updateFollowUpKey(
+  { database, member }: WriteContext,
+  id: string,
+  key: FollowUpKey,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE tasks SET follow_up_kind = ${key.kind}, follow_up_subject_id = ${key.subjectId}
+    WHERE org_id = ${member.orgId} AND id = ${id}`);
+}
+
+/** Over the whole organization, whatever the member may read. */
+export function listOpenFollowUpTasks(
+  { database, member }: ReadContext,
+  key: FollowUpKey,
+): Promise<Pick<Schemas['Task'], 'id' | 'title' | 'createdAt'>[]> {
+  return database.listRows(sql`
+    SELECT id, title, created_at AS "createdAt" FROM tasks
+    WHERE org_id = ${member.orgId} AND follow_up_kind = ${key.kind} AND follow_up_subject_id = ${key.subjectId}
+      AND status = 'open'`);
 }
 
 export async function updateTaskStatus(

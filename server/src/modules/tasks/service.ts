@@ -4,7 +4,7 @@ import type { Schemas } from '../../api.js';
 import { ValidationError } from '../../http/errors.js';
 import { calculateFieldChanges } from '../../sync/audit.js';
 import type { WriteContext } from '../../sync/context.js';
-import { findEditState, findRecord } from '../../sync/queries.js';
+import { deleteRecordRow, findEditState, findRecord } from '../../sync/queries.js';
 import {
   applyCommand,
   createRecordEdit,
@@ -64,7 +64,7 @@ export async function saveTask(context: WriteContext, id: string, input: Schemas
   });
 }
 
-/** Creates a follow-up task inside another write, and resolves to its id. The caller has checked the unit and link. */
+/** Creates a follow-up task inside another write. The caller has checked the unit and link. */
 export async function createTask(context: WriteContext, fields: Schemas['TaskFields']): Promise<string> {
   await requireAssignee(context, 'assigneeId', fields.assigneeId, fields.unitId);
   const edit = createRecordEdit(context);
@@ -80,6 +80,22 @@ export async function createTask(context: WriteContext, fields: Schemas['TaskFie
     fieldChanges: calculateFieldChanges(undefined, task),
   });
   return edit.id;
+}
+
+/** Deletes a follow-up task inside another write. The writer need not be able to read it. */
+export async function deleteFollowUpTask(
+  context: WriteContext,
+  { id, title }: Pick<Task, 'id' | 'title'>,
+): Promise<void> {
+  await deleteRecordRow(context, taskType, id);
+  context.auditEvents.push({
+    action: 'delete',
+    recordType: 'task',
+    recordId: id,
+    recordTitle: title,
+    fieldChanges: {},
+    wasVisibleToAdmins: true,
+  });
 }
 
 /** Two phones can complete one task offline, so reaching the current status again succeeds. */

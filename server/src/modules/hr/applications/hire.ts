@@ -5,13 +5,15 @@ import type { ReadContext, WriteContext } from '../../../sync/context.js';
 import { applyCommand, getRecord } from '../../../sync/records.js';
 import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
 import { type ApprovalOutcomes, type RequestedChange, submitForApproval } from '../../approvals/requests/submission.js';
+import { hasPersonDocument } from '../../documents/queries.js';
 import { createDocument } from '../../documents/service.js';
 import { personType } from '../../personnel/people/queries.js';
 import { changeEmployment, findOrCreateCandidatePerson } from '../../personnel/people/service.js';
 import { candidateType } from '../candidates/queries.js';
 import { createHireTasks } from '../follow-up-tasks.js';
-import { findCurrentOffer } from '../offers/queries.js';
+import { findCurrentOffer, offerType, updateOfferStatus } from '../offers/queries.js';
 import { postingType } from '../postings/queries.js';
+import { getNewestDetails, savePersonalDetails } from './personal-details.js';
 import { applicationType, updateApplicationPerson, updateApplicationStage } from './queries.js';
 import { getChangeableApplication } from './service.js';
 
@@ -22,6 +24,19 @@ const CV_DOCUMENT_NAMES = { en: 'CV', tr: 'Özgeçmiş' };
 function getHiredPerson(context: ReadContext, { personId, subjectId }: RequestedChange): Promise<Schemas['Person']> {
   if (!personId) throw new Error(`The hire request of application ${subjectId} has no personId.`);
   return getRecord(context, personType, personId);
+}
+
+/** A hired application is read-only, so no user could record the reply afterwards. */
+async function acceptSentOffer(context: WriteContext, applicationId: string): Promise<void> {
+  const offer = await findCurrentOffer(context, applicationId);
+  if (offer?.status !== 'sent') return;
+  await applyCommand(context, offerType, offer, 'accept', () => updateOfferStatus(context, offer.id, 'accepted'));
+}
+
+async function addCvDocument(context: WriteContext, personId: string, url: string): Promise<void> {
+  if (await hasPersonDocument(context, personId, url)) return;
+  const name = CV_DOCUMENT_NAMES[context.member.language];
+  await createDocument(context, { ownerType: 'person', ownerId: personId, name, url });
 }
 
 export const hireOutcomes: ApprovalOutcomes = {
@@ -40,11 +55,14 @@ export const hireOutcomes: ApprovalOutcomes = {
     await applyCommand(context, applicationType, application, 'hire', () =>
       updateApplicationStage(context, subjectId, 'hired'),
     );
+    await acceptSentOffer(context, subjectId);
 
-    const { cvUrl } = await getRecord(context, candidateType, application.candidateId);
-    const name = CV_DOCUMENT_NAMES[context.member.language];
-    if (cvUrl) await createDocument(context, { ownerType: 'person', ownerId: person.id, name, url: cvUrl });
-    await createHireTasks(context, change);
+    const candidate = await getRecord(context, candidateType, application.candidateId);
+    const details = await getNewestDetails(context, candidate, person.id);
+    // The approvers signed subjectName, and the candidate can have been renamed since.
+    await savePersonalDetails(context, person.id, { ...details, fullName: change.subjectName });
+    if (candidate.cvUrl) await addCvDocument(context, person.id, candidate.cvUrl);
+    await createHireTasks(context, person.id, change);
   },
 
   async restoreSubject(context, change) {
@@ -100,10 +118,12 @@ export async function requestHire(
   await applyCommand(context, applicationType, application, 'requestHire', () =>
     updateApplicationPerson(context, id, person.id),
   );
+  const candidate = await getRecord(context, candidateType, application.candidateId);
+  const { fullName } = await getNewestDetails(context, candidate, person.id);
   await submitForApproval(context, hireOutcomes, {
     kind: 'hire',
     subjectId: id,
-    subjectName: person.fullName,
+    subjectName: fullName,
     applicationId: id,
     personId: person.id,
     unitId,

@@ -1,7 +1,7 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
-import type { Schemas } from '../../../api.js';
-import type { WriteContext } from '../../../sync/context.js';
+import type { RecordTypeName, Schemas } from '../../../api.js';
+import type { ReadContext, WriteContext } from '../../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -33,4 +33,20 @@ export async function upsertCandidate(
       ${fields.cvUrl}, ${fields.notes})
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, unit_id = excluded.unit_id, full_name = excluded.full_name,
       email = excluded.email, phone = excluded.phone, cv_url = excluded.cv_url, notes = excluded.notes`);
+}
+
+/** Those of `fields` that, by the audit log, were set on the candidate later than on the personnel file. */
+export async function filterNewerCandidateFields<Field extends string>(
+  { database, member }: ReadContext,
+  fields: readonly Field[],
+  { candidateId, personId }: { candidateId: string; personId: string },
+): Promise<Field[]> {
+  const selectLastEventId = (recordTypes: RecordTypeName[], recordId: string): Sql => sql`
+    SELECT coalesce(max(id), 0) FROM audit_events
+    WHERE org_id = ${member.orgId} AND record_type = ANY (${recordTypes}) AND record_id = ${recordId}
+      AND (action = 'create' OR (action = 'update' AND field_changes ? field))`;
+  const rows = await database.listRows<{ field: Field }>(sql`
+    SELECT field FROM unnest(${fields}::text[]) AS field
+    WHERE (${selectLastEventId(['candidate'], candidateId)}) > (${selectLastEventId(['person', 'personIdentity'], personId)})`);
+  return rows.map(({ field }) => field);
 }

@@ -9,7 +9,7 @@ import { findUserIdOfPerson, hasOtherActiveAdmin, memberType } from '../../organ
 import { endMembership } from '../../organization/members/service.js';
 import { personType } from '../../personnel/people/queries.js';
 import { changeEmployment } from '../../personnel/people/service.js';
-import { createAccountTask } from '../follow-up-tasks.js';
+import { createAccountTask, deleteOnboardingTasks } from '../follow-up-tasks.js';
 import { listDueTerminations } from './queries.js';
 
 async function deactivateLinkedMember(context: WriteContext, person: Schemas['Person']): Promise<void> {
@@ -30,6 +30,7 @@ export async function completeDueTermination(context: WriteContext, personId: st
   const { status, terminationDate } = await getRecord(context, personType, personId);
   const today = getCalendarDate(context.now, context.member.timeZone);
   if (status !== 'terminationPending' || !terminationDate || terminationDate > today) return;
+  await deleteOnboardingTasks(context, personId);
   await deactivateLinkedMember(context, await changeEmployment(context, personId, { status: 'terminated' }));
 }
 

@@ -34,17 +34,13 @@ export async function canReadTerminationRequest({ database, member }: ReadContex
   return rowCount > 0;
 }
 
-/** Those created since the person's newest termination request, which excludes an earlier employment's. */
-export function listOpenTasksOfPerson(
-  { database, member }: ReadContext,
-  personId: string,
-): Promise<Pick<Schemas['Task'], 'id' | 'title'>[]> {
-  return database.listRows(sql`
-    SELECT id, title FROM tasks
-    WHERE org_id = ${member.orgId} AND link_type = 'person' AND link_id = ${personId} AND status = 'open'
-      AND created_at >= (
-        SELECT max(created_at) FROM approval_requests
-        WHERE org_id = ${member.orgId} AND kind = 'termination' AND person_id = ${personId})`);
+/** The instant of the person's newest termination request, which must exist. */
+export async function getTerminationRequestTime({ database, member }: ReadContext, personId: string): Promise<string> {
+  const { requestedAt } = await database.getRow<{ requestedAt: string }>(sql`
+    SELECT created_at AS "requestedAt" FROM approval_requests
+    WHERE org_id = ${member.orgId} AND kind = 'termination' AND person_id = ${personId}
+    ORDER BY created_at DESC LIMIT 1`);
+  return requestedAt;
 }
 
 /** Over all organizations, each in its own time zone. Only an approved termination has a termination_date. */

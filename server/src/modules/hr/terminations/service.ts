@@ -23,7 +23,7 @@ function getNoticeWeeks({ now, member }: ReadContext, person: Person): number | 
 export const terminationOutcomes: ApprovalOutcomes = {
   async applyChange(context, change) {
     await changeEmployment(context, change.subjectId, { terminationDate: change.effectiveDate });
-    // First, so that a requester who is the terminated person is not assigned the task.
+    // First, so that a first admin who is the terminated person is not assigned the task.
     await completeDueTermination(context, change.subjectId);
     await createExitNoticeTask(context, change);
   },
