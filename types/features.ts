@@ -108,6 +108,8 @@ export interface FeatureManifest {
   personTabs?: (ComponentContribution<{ personId: string }> & { titleKey: TranslationKey })[];
   /** Sections of the personnel file's Job tab. */
   personJobSections?: ComponentContribution<{ personId: string }>[];
+  /** Sections below the calendar's agenda, for records that have a month (1 to 12) and no day. */
+  calendarSections?: ComponentContribution<{ year: number; month: number }>[];
   /** Mounted beside the tabs for as long as an organization is open. */
   effects?: ComponentContribution[];
   recordLinks?: RecordLink[];

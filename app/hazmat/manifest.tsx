@@ -14,6 +14,7 @@ import { SafetyDataSheetDownloader } from './materials/SafetyDataSheetDownloader
 import { TransportSetupScreen } from './setup/TransportSetupScreen';
 import { DeclarationsTile, MaterialsTile, TransportSetupTile, TransportSummaryTile, WorkPlanTile } from './tiles';
 import { TransportSummaryScreen } from './TransportSummaryScreen';
+import { WorkPlanCalendarSection } from './workPlan/WorkPlanCalendarSection';
 import { WorkPlanItemFormScreen } from './workPlan/WorkPlanItemFormScreen';
 import { WorkPlanScreen } from './workPlan/WorkPlanScreen';
 
@@ -63,6 +64,7 @@ export const hazmatFeature: FeatureManifest = {
     { menu: 'hazmat', order: 100, permissions: ['transportCredentials:write'], Component: TransportSetupTile },
   ],
   dashboardCards: [{ order: 53, permissions: ['transportDeclaration:write'], Component: HazmatDashboardCard }],
+  calendarSections: [{ order: 10, permissions: ['workPlanItem:read'], Component: WorkPlanCalendarSection }],
   effects: [{ order: 90, permissions: ['material:read'], Component: SafetyDataSheetDownloader }],
   recordLinks: [
     {

@@ -1,7 +1,9 @@
+import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenContent } from '@/components/screen/ScreenContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useContributions } from '@/hooks/useContributions';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countTasksByView, hasTasks } from '@/models/tasks';
@@ -12,6 +14,12 @@ import { MonthCalendar } from './MonthCalendar';
 import { TaskList } from './TaskList';
 
 const LAYOUTS = ['list', 'month'] as const;
+
+function MonthSections({ date }: { date: string }): ReactElement[] {
+  const sections = useContributions((feature) => feature.calendarSections);
+  const day = dayjs(date);
+  return sections.map(({ order, Component }) => <Component key={order} year={day.year()} month={day.month() + 1} />);
+}
 
 export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement {
   const t = useTranslate();
@@ -45,6 +53,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
           {layoutControl}
           <MonthCalendar selectedDate={selectedDate} onSelect={setSelectedDate} />
           <DayAgenda date={selectedDate} />
+          <MonthSections date={selectedDate} />
         </ScreenContent>
       )}
     </Screen>

@@ -76,6 +76,14 @@ test('work plan and annual summary', async ({ openPhone }) => {
   expect(download.suggestedFilename()).toMatch(/\.xlsx$/);
 });
 
+test('work plan in the calendar', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'hazmat');
+  await phone.openTab(t('tasks.title'));
+  await phone.tap(t('tasks.layouts.month'));
+  await phone.page.mouse.wheel(0, 2000);
+  await captureScreen(phone, 'hazmat-23-calendar-work-plan');
+});
+
 test('first material and declaration', async ({ api, openPhone }) => {
   const phone = await openPhone(await api.createOrganization());
   await phone.openTile('hazmat', t('materials.title'));

@@ -3,6 +3,7 @@ const fields = { title: 'Activity', year: 'Year', month: 'Month', unitId: 'Unit'
 export const workPlan = {
   title: 'Annual work plan',
   reportTitle: 'Hazardous-goods work plan {{year}}',
+  monthTitle: '{{month}} work plan',
   add: 'Add activity',
   edit: 'Edit activity',
   progress: '{{done}} of {{total}} done',

@@ -5,6 +5,7 @@ const fields = { title: 'Faaliyet', year: 'Yıl', month: 'Ay', unitId: 'Birim', 
 export const workPlan: typeof english = {
   title: 'Yıllık çalışma planı',
   reportTitle: '{{year}} TMGD çalışma planı',
+  monthTitle: '{{month}} çalışma planı',
   add: 'Faaliyet ekle',
   edit: 'Faaliyeti düzenle',
   progress: '{{done}}/{{total}} tamamlandı',

@@ -11,7 +11,13 @@ import { useWrites } from '@/hooks/useWrites';
 import { buildWorkPlanItemToggle, isItemOverdue, type WorkPlanItem } from '@/models/workPlanItems';
 import { joinParts } from '@/utils/text';
 
-export function WorkPlanItemRow({ item }: { item: WorkPlanItem }): ReactElement {
+interface Props {
+  item: WorkPlanItem;
+  /** For a member who may not edit the item. An editor's press opens its form. */
+  onReadOnlyPress?(): void;
+}
+
+export function WorkPlanItemRow({ item, onReadOnlyPress }: Props): ReactElement {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const getUnitName = useUnitNames();
@@ -36,7 +42,7 @@ export function WorkPlanItemRow({ item }: { item: WorkPlanItem }): ReactElement 
       checkboxLabel={t('workPlan.doneLabel', { title: item.title })}
       canToggle={canEdit}
       onToggle={toggle.run}
-      onPress={canEdit ? () => navigation.navigate('WorkPlanItemForm', { id: item.id }) : undefined}
+      onPress={canEdit ? () => navigation.navigate('WorkPlanItemForm', { id: item.id }) : onReadOnlyPress}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 import { hazmatFeature } from '@/app/hazmat/manifest';
-import type { Schemas } from '@/types/api';
+import { tasksFeature } from '@/app/tasks/manifest';
+import type { Permission, Schemas } from '@/types/api';
 import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { TestPhone } from '../support/testPhone';
@@ -117,4 +119,50 @@ it("files a scoped adviser's copy of an organization-wide declaration under thei
   await pressButton('Save declaration');
 
   await waitFor(() => expect(server.writes).toMatchObject([{ body: { unitId } }]));
+});
+
+describe('the work plan in the calendar', () => {
+  /** Opens the current month. Its activity is "Vehicle audit", and that of the next month is "Spill drill". */
+  async function openCalendar(permissions: Permission[]): Promise<void> {
+    const server = new FakeServer({ permissions });
+    for (const [monthOffset, title] of ['Vehicle audit', 'Spill drill'].entries()) {
+      const date = dayjs().add(monthOffset, 'month');
+      server.putRecord('workPlanItem', { title, year: date.year(), month: date.month() + 1, status: 'planned' });
+    }
+    const phone = await new TestPhone(server).signIn();
+    renderScreen(phone, { ...hazmatFeature, listScreens: tasksFeature.listScreens }, 'Tasks');
+    fireEvent.press(await screen.findByText('Month'));
+    await screen.findByText('Nothing is due on this day');
+  }
+
+  it('lists only the activities of the month that is shown', async () => {
+    await openCalendar(['workPlanItem:read']);
+
+    await pressButton('Next month');
+
+    await screen.findByText('Spill drill');
+    expect(screen.queryByText('Vehicle audit')).toBeNull();
+  });
+
+  it("opens an activity's form for an adviser", async () => {
+    await openCalendar(['workPlanItem:read', 'workPlanItem:write']);
+
+    await pressButton(/Vehicle audit/);
+
+    expect(await screen.findByDisplayValue('Vehicle audit')).toBeOnTheScreen();
+  });
+
+  it("opens the plan at an activity's month for a member who only reads it", async () => {
+    await openCalendar(['workPlanItem:read']);
+
+    await pressButton(/Vehicle audit/);
+
+    expect(await screen.findByText('Show the whole year')).toBeOnTheScreen();
+  });
+
+  it('is hidden without the permission to read it', async () => {
+    await openCalendar([]);
+
+    expect(screen.queryByText('Vehicle audit')).toBeNull();
+  });
 });
