@@ -34,6 +34,23 @@ test('declarations', async ({ openPhone }) => {
   await captureScreen(phone, 'hazmat-06-suggestions');
 });
 
+test('cancelled declaration', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'hazmat');
+  await phone.openTile('hazmat', t('declarations.title'));
+  await phone.tapText('Sodyum hidroksit');
+  // The write stays queued, so the demo data of the other tests is unchanged.
+  await phone.setOffline(true);
+  await phone.chooseAction(t('declarations.markCancelled'));
+  await expect(phone.getText(t('declarations.markCancelledTitle'))).toBeVisible();
+  await captureScreen(phone, 'hazmat-20-cancellation');
+  await phone.chooseInSheet(t('declarations.markCancelled'));
+  await expect(phone.getText(t('declarations.cancelledMessage'))).toBeVisible();
+  await captureScreen(phone, 'hazmat-21-cancelled');
+  await phone.goBack();
+  await phone.page.getByRole('radio', { name: t('declarations.statuses.cancelled') }).click();
+  await captureScreen(phone, 'hazmat-22-cancelled-list');
+});
+
 test('materials offline', async ({ openPhone }) => {
   const phone = await signInToDemo(await openPhone(), 'hazmat');
   await phone.openTile('hazmat', t('materials.title'));
@@ -57,6 +74,14 @@ test('work plan and annual summary', async ({ openPhone }) => {
   await captureScreen(phone, 'hazmat-11-summary');
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(t('hazmat.summary.export'))]);
   expect(download.suggestedFilename()).toMatch(/\.xlsx$/);
+});
+
+test('work plan in the calendar', async ({ openPhone }) => {
+  const phone = await signInToDemo(await openPhone(), 'hazmat');
+  await phone.openTab(t('tasks.title'));
+  await phone.tap(t('tasks.layouts.month'));
+  await phone.page.mouse.wheel(0, 2000);
+  await captureScreen(phone, 'hazmat-23-calendar-work-plan');
 });
 
 test('first material and declaration', async ({ api, openPhone }) => {
