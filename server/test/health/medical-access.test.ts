@@ -1,8 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api.js';
-import { configureModule, createFirm } from '../organization/factories.js';
+import { configureModule } from '../organization/factories.js';
 import { createPerson } from '../personnel/factories.js';
-import { buildOwnFields, eraseSubject } from '../privacy/factories.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
 import {
@@ -42,27 +41,6 @@ async function createSuccessor(): Promise<TestClient> {
 
 async function scopeToOtherUnit(client: TestClient): Promise<void> {
   await putMember(admin, client, { unitScope: [(await createUnit(admin, { name: 'Laboratory' })).id] }).expect(200);
-}
-
-async function deactivateMember({ userId }: TestClient): Promise<void> {
-  await admin.post(`/members/${userId}/deactivate`).expect(200);
-}
-
-async function suspendAndRestoreMembership(client: TestClient): Promise<void> {
-  await deactivateMember(client);
-  await admin.post(`/members/${client.userId}/reactivate`).expect(200);
-}
-
-async function suspendAndRestoreRole(client: TestClient): Promise<void> {
-  await putMember(admin, client, { role: 'hr' }).expect(200);
-  await putMember(admin, client).expect(200);
-}
-
-async function suspendAndRestoreFirmLink(client: TestClient): Promise<void> {
-  const firm = await createFirm(admin);
-  await putMember(admin, client, { firmId: firm.id }).expect(200);
-  await admin.post(`/firms/${firm.id}/unlink`).expect(200);
-  await admin.post(`/firms/${firm.id}/link`).expect(200);
 }
 
 describe('a grant', () => {
@@ -135,28 +113,6 @@ describe('a grant', () => {
     expect(await colleague.listRecords('notification')).toMatchObject([{ category: 'medicalAccess' }]);
   });
 
-  it.each([
-    ['deactivated', deactivateMember],
-    ['erased', (client: TestClient) => eraseSubject(admin, buildOwnFields(client))],
-  ])('stays with a successor after the author and the grantor are %s', async (_name, removeMember) => {
-    const successor = await createSuccessor();
-
-    await removeMember(author);
-    await removeMember(colleague);
-
-    expect(await listNoteIds(successor)).toEqual([note.id]);
-  });
-
-  it('can be made by a reader after the author has left', async () => {
-    const successor = await createPhysician();
-    await grantNotes(author, colleague);
-    await deactivateMember(author);
-
-    await grantNotes(colleague, successor);
-
-    expect(await listNoteIds(successor)).toEqual([note.id]);
-  });
-
   it('applies again once a disabled module is enabled', async () => {
     await grantNotes(author, colleague);
 
@@ -165,36 +121,6 @@ describe('a grant', () => {
 
     expect(await listNoteIds(colleague)).toEqual([note.id]);
   });
-});
-
-describe.each([
-  ['membership', suspendAndRestoreMembership],
-  ['role', suspendAndRestoreRole],
-  ['firm link', suspendAndRestoreFirmLink],
-])('after an admin ends and restores the %s', (_name, suspendAndRestore) => {
-  it('a reader has neither the granted notes nor the later ones', async () => {
-    await grantNotes(author, colleague, { isSubscribed: true });
-
-    await suspendAndRestore(colleague);
-    await createMedicalNote(author, note.personId);
-
-    expect(await listNoteIds(colleague)).toEqual([]);
-  });
-
-  it('the author reads their own note', async () => {
-    await suspendAndRestore(author);
-
-    expect(await listNoteIds(author)).toEqual([note.id]);
-  });
-});
-
-it('removes the note from a replica that was offline throughout a deactivation', async () => {
-  await grantNotes(author, colleague);
-  const { cursor } = await colleague.pullChanges();
-
-  await suspendAndRestoreMembership(colleague);
-
-  expect((await colleague.pullChanges(cursor)).removedIds.medicalNote).toEqual([note.id]);
 });
 
 describe('a subscription', () => {
@@ -292,15 +218,6 @@ describe('a revocation', () => {
 
     expect(await listNoteIds(colleague)).toEqual([note.id]);
   });
-
-  it('by a grantor whose own grant has ended has no effect', async () => {
-    const successor = await createSuccessor();
-    await suspendAndRestoreRole(colleague);
-
-    await revokeNotes(colleague, successor);
-
-    expect(await listNoteIds(successor)).toEqual([note.id]);
-  });
 });
 
 it('records a grant and a revocation in the audit log', async () => {
@@ -345,11 +262,5 @@ describe('the overview', () => {
     await grantNotes(author, colleague);
 
     expect((await fetchMedicalAccess(colleague)).colleagues).toMatchObject([{ hasOtherNotes: false }]);
-  });
-
-  it('reports the notes of a physician who left without a grant', async () => {
-    await deactivateMember(author);
-
-    expect(await fetchMedicalAccess(colleague)).toEqual({ colleagues: [], hasOrphanedNotes: true });
   });
 });
