@@ -34,8 +34,9 @@ components:
         records: { $ref: '#/components/schemas/FeedRecords' }
         removedIds:
           type: object
+          description: An empty list names a changed source type of the dashboard that the member cannot read.
           additionalProperties: { type: array, items: { $ref: '#/components/schemas/Id' } }
-        cursor: { type: string }
+        cursor: { type: string, description: Opaque. }
         hasNextPage: { type: boolean }
         isReset:
           type: boolean

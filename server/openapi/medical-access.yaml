@@ -60,7 +60,10 @@ components:
     MedicalAccess:
       type: object
       description: Of the notes that the member does not hold, it gives neither the number nor the employees.
-      required: [colleagues, hasOrphanedNotes]
+      required: [colleagues, hasOrphanedNotes, hasLockedOwnNotes]
       properties:
         colleagues: { type: array, items: { $ref: '#/components/schemas/MedicalColleague' } }
         hasOrphanedNotes: { type: boolean, description: A note exists that no active physician holds. }
+        hasLockedOwnNotes:
+          type: boolean
+          description: The member wrote a note, and lost it when they ceased to be an active physician.

@@ -1,10 +1,12 @@
 import type { Sql } from 'sql-template-tag';
 import type { Member } from '../access/members.js';
-import type { ApiRecord, RecordTypeName } from '../api.js';
+import type { ApiRecord, Permission, RecordTypeName } from '../api.js';
 
 export interface RecordType<Entity extends ApiRecord = ApiRecord> {
   name: RecordTypeName;
   table: string;
+  /** `selectVisible` is empty for a member who has none of these, so their feed holds no removed ids of this type. */
+  readPermissions?: Permission[];
   /** The records that `selectVisible` depends on, each with the column of `table` that holds its id. */
   parents?: { type: RecordTypeName; column: string }[];
   /** A file that is attached to a record of this type cannot be attached to a record of another type. */

@@ -91,10 +91,74 @@ describe.each([
     expect(await listNoteIds(colleague)).toEqual([]);
   });
 
-  it('the author reads their own note', async () => {
+  it('the author does not read their own note', async () => {
     await suspendAndRestore(author);
 
-    expect(await listNoteIds(author)).toEqual([note.id]);
+    expect(await listNoteIds(author)).toEqual([]);
+  });
+});
+
+describe('a reactivated author', () => {
+  it.each([
+    ['the file', () => author.downloadFile(note.fileUrls[0]!)],
+    ['the history', () => author.get(`/audit-events/medicalNote/${note.id}`)],
+    ['a DELETE', () => author.delete(`/medical-notes/${note.id}`)],
+  ])('gets 404 for %s of their earlier note', async (_name, send) => {
+    await suspendAndRestoreMembership(author);
+
+    expect((await send()).status).toBe(404);
+  });
+
+  it('cannot grant their earlier note', async () => {
+    await suspendAndRestoreMembership(author);
+
+    await grantNotes(author, colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
+  it('cannot revoke their earlier note', async () => {
+    await grantNotes(author, colleague);
+    await suspendAndRestoreMembership(author);
+
+    await revokeNotes(author, colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([note.id]);
+  });
+
+  it('loses the note from a replica that was offline throughout', async () => {
+    const { cursor } = await author.pullChanges();
+
+    await suspendAndRestoreMembership(author);
+
+    expect((await author.pullChanges(cursor)).removedIds.medicalNote).toEqual([note.id]);
+  });
+
+  it('reads a note that they write afterwards', async () => {
+    await suspendAndRestoreMembership(author);
+
+    const laterNote = await createMedicalNote(author, note.personId);
+
+    expect(await listNoteIds(author)).toEqual([laterNote.id]);
+  });
+
+  it("gets the unchanged note back through a reader's grant", async () => {
+    await grantNotes(author, colleague);
+    await suspendAndRestoreMembership(author);
+
+    await grantNotes(colleague, author);
+
+    expect(await author.listRecords('medicalNote')).toEqual([note]);
+  });
+
+  it('has hasLockedOwnNotes until the note is granted back', async () => {
+    await grantNotes(author, colleague);
+    await suspendAndRestoreMembership(author);
+    expect((await fetchMedicalAccess(author)).hasLockedOwnNotes).toBe(true);
+
+    await grantNotes(colleague, author);
+
+    expect((await fetchMedicalAccess(author)).hasLockedOwnNotes).toBe(false);
   });
 });
 
@@ -119,5 +183,9 @@ it('ignores a revocation by a grantor whose own grant has ended', async () => {
 it('reports the notes of a physician who left without a grant', async () => {
   await deactivateMember(author);
 
-  expect(await fetchMedicalAccess(colleague)).toEqual({ colleagues: [], hasOrphanedNotes: true });
+  expect(await fetchMedicalAccess(colleague)).toEqual({
+    colleagues: [],
+    hasOrphanedNotes: true,
+    hasLockedOwnNotes: false,
+  });
 });

@@ -149,6 +149,14 @@ describe('a subscription', () => {
     expect(await listNoteIds(colleague)).toEqual([note.id]);
   });
 
+  it('gives notes that the author can revoke', async () => {
+    await createMedicalNote(author, note.personId);
+
+    await revokeNotes(author, colleague);
+
+    expect(await listNoteIds(colleague)).toEqual([]);
+  });
+
   it('ends with a revocation', async () => {
     await revokeNotes(author, colleague);
 

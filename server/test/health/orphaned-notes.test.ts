@@ -10,6 +10,7 @@ import { getRuntime } from '../support/test-server.js';
 import { createMedicalNote, listNoteIds } from './factories.js';
 
 let admin: TestClient;
+let author: TestClient;
 let successor: TestClient;
 let personId: string;
 let orphanedNoteId: string;
@@ -18,7 +19,7 @@ beforeEach(async () => {
   admin = await createAdminClient();
   successor = await createMemberClient(admin, 'physician');
   personId = (await createPerson(admin)).id;
-  const author = await createMemberClient(admin, 'physician');
+  author = await createMemberClient(admin, 'physician');
   orphanedNoteId = (await createMedicalNote(author, personId)).id;
   await admin.post(`/members/${author.userId}/deactivate`).expect(200);
 });
@@ -27,9 +28,9 @@ async function runCommand(...options: string[]) {
   return waitForExit(await spawnProductionScript(['src/cli/grant-medical-notes.ts', ...options]));
 }
 
-function grantToSuccessor(): Promise<number> {
+function grantAsOperator({ userId }: TestClient): Promise<number> {
   const actor = { orgId: admin.orgId, userId: SYSTEM_USER_ID };
-  return executeWrite(getRuntime(), actor, (context) => grantOrphanedNotes(context, successor.userId));
+  return executeWrite(getRuntime(), actor, (context) => grantOrphanedNotes(context, userId));
 }
 
 it("grants an orphaned note through the operator's command", async () => {
@@ -49,13 +50,22 @@ it("lists the physician's organizations, and grants nothing, without --organizat
 it('grants no note that an active physician holds', async () => {
   await createMedicalNote(await createMemberClient(admin, 'physician'), personId);
 
-  await grantToSuccessor();
+  await grantAsOperator(successor);
 
   expect(await listNoteIds(successor)).toEqual([orphanedNoteId]);
 });
 
+it('returns a note and its file to an author who was deactivated by accident', async () => {
+  await admin.post(`/members/${author.userId}/reactivate`).expect(200);
+
+  expect(await grantAsOperator(author)).toBe(1);
+
+  const [note] = await author.listRecords('medicalNote');
+  expect((await author.downloadFile(note!.fileUrls[0]!)).status).toBe(200);
+});
+
 it('records the grant in the audit log', async () => {
-  await grantToSuccessor();
+  await grantAsOperator(successor);
 
   const { events } = (await admin.get('/audit-events').expect(200)).body;
 

@@ -5,7 +5,7 @@ import type { WriteContext } from '../../sync/context.js';
 import { notifyMembers } from '../notifications/service.js';
 import { memberType } from '../organization/members/queries.js';
 
-/** An admin who was once a physician could otherwise take back the notes that they wrote. */
+/** An admin could otherwise make their own account eligible for a grant. */
 export function requireOtherAppointee({ member }: WriteContext, appointee: Schemas['Member']): void {
   if (appointee.id !== member.userId) return;
   throw new ValidationError({

@@ -29,10 +29,8 @@ function selectGrantableNoteIds(grantor: Member, reader: Member): Sql {
 /** Ignores unit scopes, so that an admin cannot prevent a revocation. */
 function selectRevocableNoteIds(grantor: Member, reader: Member): Sql {
   return sql`
-    SELECT note_id FROM medical_note_readers AS readers
-    JOIN medical_notes ON medical_notes.org_id = readers.org_id AND medical_notes.id = note_id
-    WHERE readers.org_id = ${reader.orgId} AND reader_id = ${reader.userId}
-      AND ${grantor.userId} = ANY (created_by || grantor_ids)`;
+    SELECT note_id FROM medical_note_readers
+    WHERE org_id = ${reader.orgId} AND reader_id = ${reader.userId} AND ${grantor.userId} = ANY (grantor_ids)`;
 }
 
 function isSubscription(author: Member, reader: Member): Sql {
@@ -58,6 +56,13 @@ export async function hasOrphanedNotes({ database, member }: ReadContext): Promi
   return rowCount > 0;
 }
 
+export async function hasLockedOwnNotes({ database, member }: ReadContext): Promise<boolean> {
+  const rowCount = await database.execute(sql`
+    SELECT FROM medical_notes
+    WHERE org_id = ${member.orgId} AND created_by = ${member.userId} AND NOT ${isHeldBy(member.userId)} LIMIT 1`);
+  return rowCount > 0;
+}
+
 /** Resolves to the number of granted notes. */
 export function insertReaderOfGrantableNotes({ database, member }: WriteContext, reader: Member): Promise<number> {
   return database.execute(sql`
@@ -68,20 +73,28 @@ export function insertReaderOfGrantableNotes({ database, member }: WriteContext,
       ON grantor.org_id = ${member.orgId} AND grantor.note_id = notes.id AND grantor.reader_id = ${member.userId}`);
 }
 
-function insertReader({ database }: WriteContext, reader: Member, noteCondition: Sql): Promise<number> {
+/** Resolves to the number of granted notes. */
+export function insertReaderOfOrphanedNotes({ database }: WriteContext, reader: Member): Promise<number> {
   return database.execute(sql`
     INSERT INTO medical_note_readers (org_id, note_id, reader_id)
-    SELECT ${reader.orgId}, id, ${reader.userId} FROM (${selectNoteIds(reader, noteCondition)}) AS notes`);
+    SELECT ${reader.orgId}, id, ${reader.userId} FROM (${selectNoteIds(reader, IS_ORPHANED)}) AS notes`);
 }
 
-/** Resolves to the number of granted notes. */
-export function insertReaderOfOrphanedNotes(context: WriteContext, reader: Member): Promise<number> {
-  return insertReader(context, reader, IS_ORPHANED);
+export async function insertAuthorAsReader({ database, member }: WriteContext, noteId: string): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO medical_note_readers (org_id, note_id, reader_id) VALUES (${member.orgId}, ${noteId}, ${member.userId})`);
 }
 
 /** Does nothing if the note is outside the unit scope of `reader`. */
-export async function insertReaderOfNote(context: WriteContext, reader: Member, noteId: string): Promise<void> {
-  await insertReader(context, reader, sql`medical_notes.id = ${noteId}`);
+export async function insertReaderOfNote(
+  { database, member }: WriteContext,
+  reader: Member,
+  noteId: string,
+): Promise<void> {
+  await database.execute(sql`
+    INSERT INTO medical_note_readers (org_id, note_id, reader_id, grantor_ids)
+    SELECT ${reader.orgId}, id, ${reader.userId}, ARRAY[${member.userId}::uuid]
+    FROM (${selectNoteIds(reader, sql`medical_notes.id = ${noteId}`)}) AS notes`);
 }
 
 /** Also deletes the rows of those who received the notes through `reader`. Resolves to the deleted row count. */

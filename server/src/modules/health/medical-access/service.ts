@@ -10,7 +10,9 @@ import { notifyReaderOfGrant, notifyReaderOfRevocation } from './notifications.j
 import {
   deleteReaderOfRevocableNotes,
   getColleagueAccess,
+  hasLockedOwnNotes,
   hasOrphanedNotes,
+  insertAuthorAsReader,
   insertReaderOfGrantableNotes,
   insertReaderOfNote,
   insertReaderOfOrphanedNotes,
@@ -39,7 +41,11 @@ export async function getMedicalAccess(context: ReadContext): Promise<Schemas['M
     colleagues.push({ id, name, email, firmName, ...(await getColleagueAccess(context, physician)) });
   }
   colleagues.sort((first, second) => (first.name + first.email).localeCompare(second.name + second.email, 'tr'));
-  return { colleagues, hasOrphanedNotes: await hasOrphanedNotes(context) };
+  return {
+    colleagues,
+    hasOrphanedNotes: await hasOrphanedNotes(context),
+    hasLockedOwnNotes: await hasLockedOwnNotes(context),
+  };
 }
 
 export async function grantMedicalAccess(
@@ -72,8 +78,9 @@ export async function revokeMedicalAccess(context: WriteContext, readerId: strin
   notifyReaderOfRevocation(context, readerId);
 }
 
-/** `noteId` is a note that the member has just created. */
-export async function grantNoteToSubscribers(context: WriteContext, noteId: string): Promise<void> {
+/** Grants a note that the member has just created to the member and their subscribers. */
+export async function grantNewNote(context: WriteContext, noteId: string): Promise<void> {
+  await insertAuthorAsReader(context, noteId);
   const subscribers = await listMembers(context, { userIds: await listSubscriberIds(context) });
   for (const subscriber of subscribers) await insertReaderOfNote(context, subscriber, noteId);
 }

@@ -14,16 +14,17 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const NOTES_WITH_PEOPLE = sql`
   medical_notes JOIN people ON people.org_id = medical_notes.org_id AND people.id = person_id`;
 
-/** SQL condition: `userId` wrote the row of `medical_notes`, or was granted it. Role and unit scope apply in addition. */
+/** SQL condition: `userId` is a reader of the row of `medical_notes`. Role and unit scope apply in addition. */
 export function isHeldBy(userId: string | Sql): Sql {
-  return sql`(medical_notes.created_by = ${userId} OR EXISTS (
+  return sql`EXISTS (
     SELECT FROM medical_note_readers
-    WHERE org_id = medical_notes.org_id AND note_id = medical_notes.id AND reader_id = ${userId}))`;
+    WHERE org_id = medical_notes.org_id AND note_id = medical_notes.id AND reader_id = ${userId})`;
 }
 
 export const medicalNoteType: RecordType<Schemas['MedicalNote']> = {
   name: 'medicalNote',
   table: 'medical_notes',
+  readPermissions: ['medicalNote:read'],
   parents: [{ type: 'person', column: 'person_id' }],
   hasExclusiveFiles: true,
   getTitle: () => '',

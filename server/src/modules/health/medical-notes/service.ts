@@ -4,7 +4,7 @@ import type { WriteContext } from '../../../sync/context.js';
 import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { attachFiles } from '../../files/service.js';
 import { requireEditablePeople } from '../../personnel/people/service.js';
-import { grantNoteToSubscribers } from '../medical-access/service.js';
+import { grantNewNote } from '../medical-access/service.js';
 import { medicalNoteType, upsertMedicalNote } from './queries.js';
 
 export async function saveMedicalNote(
@@ -17,7 +17,7 @@ export async function saveMedicalNote(
     await requireEditablePeople(context, existing ? [existing.personId, input.personId] : [input.personId]);
     await upsertMedicalNote(context, edit, input);
     await attachFiles(context, medicalNoteType, id, input.fileUrls ?? []);
-    if (!existing) await grantNoteToSubscribers(context, id);
+    if (!existing) await grantNewNote(context, id);
   });
 }
 
