@@ -118,7 +118,9 @@ describe('an admin', () => {
       const { cursor } = await admin.pullChanges();
       await eraseSubject(admin, { subjectType: 'other', subjectName });
       const page = await admin.pullChanges(cursor);
-      return { removedIds: page.removedIds.medicalNote, sequenceCount: parseInt(page.cursor) - parseInt(cursor) };
+      return [page.records, page.removedIds].map((lists) =>
+        Object.fromEntries(Object.entries(lists).map(([type, list]) => [type, list.length])),
+      );
     }
 
     expect(await observeErasure('hearing loss')).toEqual(await observeErasure('back pain'));

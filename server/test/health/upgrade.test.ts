@@ -8,8 +8,10 @@ import { createDatabase, createPool } from '../../src/database/database.js';
 import { migrateDatabase } from '../../src/database/migrations.js';
 import { createLogger } from '../../src/logger.js';
 import { getFileUrl, getReadableFile } from '../../src/modules/files/service.js';
+import { getColleagueAccess } from '../../src/modules/health/medical-access/queries.js';
 import { medicalNoteType } from '../../src/modules/health/medical-notes/queries.js';
 import type { ReadContext } from '../../src/sync/context.js';
+import { listChangeGroups } from '../../src/sync/feed/queries.js';
 import { findRecord } from '../../src/sync/queries.js';
 import { getRuntime } from '../support/test-server.js';
 import { MEDICAL_NOTE_FIELDS } from './factories.js';
@@ -24,6 +26,7 @@ const orgId = randomUUID();
 const authorId = randomUUID();
 const detachedFileId = randomUUID();
 let noteId: string;
+let departedAuthorNoteId: string;
 let userIds: Record<'author' | 'unscoped' | 'inScope' | 'outOfScope' | 'deactivated' | 'otherRole', string>;
 
 async function insertRow(table: string, values: Record<string, unknown>): Promise<void> {
@@ -103,6 +106,12 @@ beforeAll(async () => {
   });
   const { text, notedAt } = MEDICAL_NOTE_FIELDS;
   noteId = await insertRecord('medical_notes', { person_id: personId, noted_at: notedAt, text });
+  departedAuthorNoteId = await insertRecord('medical_notes', {
+    person_id: personId,
+    noted_at: notedAt,
+    text,
+    created_by: userIds.deactivated,
+  });
   await insertDetachedFile();
 
   await migrateDatabase(databaseUrl);
@@ -126,6 +135,27 @@ it.each(['outOfScope', 'deactivated', 'otherRole'] as const)(
     expect(await findRecord(await createContext(userIds[name]), medicalNoteType, noteId)).toBeUndefined();
   },
 );
+
+it('hides a note from its author who is reactivated afterwards', async () => {
+  const context = await createContext(userIds.deactivated);
+
+  expect(await findRecord(context, medicalNoteType, departedAuthorNoteId)).toBeUndefined();
+});
+
+it('lets the author revoke the note', async () => {
+  const { member: reader } = await createContext(userIds.unscoped);
+
+  expect(await getColleagueAccess(await createContext(authorId), reader)).toMatchObject({ revocableNoteCount: 1 });
+});
+
+it.each([
+  { name: 'unscoped', expectedGroups: [{ changeCount: 2 }] },
+  { name: 'outOfScope', expectedGroups: [] },
+] as const)('keeps the notes only in the feeds of their readers: $name', async ({ name, expectedGroups }) => {
+  const context = await createContext(userIds[name]);
+
+  expect(await listChangeGroups(context, 0, 10, ['medicalNote'], [])).toMatchObject(expectedGroups);
+});
 
 it('hides a file that was detached from a note from its uploader', async () => {
   await expect(getReadableFile(await createContext(authorId), detachedFileId)).rejects.toMatchObject({ status: 404 });

@@ -89,6 +89,31 @@ it('resets after a new restore epoch', async () => {
   expect((await admin.pullChanges(cursor)).isReset).toBe(true);
 });
 
+it('resets for an unencrypted cursor of version 0.2', async () => {
+  const admin = await createAdminClient();
+
+  expect((await admin.pullChanges('1.1.0123456789abcdef')).isReset).toBe(true);
+});
+
+it('resets for an altered cursor', async () => {
+  const admin = await createAdminClient();
+  const { cursor } = await admin.pullChanges();
+
+  const page = await admin.pullChanges((cursor.startsWith('0') ? '1' : '0') + cursor.slice(1));
+
+  expect(page.isReset).toBe(true);
+});
+
+it('resets when a role change makes a type unreadable', async () => {
+  const admin = await createAdminClient();
+  const hr = await createMemberClient(admin, 'hr');
+  const { cursor } = await hr.pullChanges();
+
+  await admin.put(`/members/${hr.userId}`, { role: 'ops', unitScope: [] }).expect(200);
+
+  expect((await hr.pullChanges(cursor)).isReset).toBe(true);
+});
+
 it('returns 422 for a malformed cursor', async () => {
   const admin = await createAdminClient();
 

@@ -15,6 +15,7 @@ import type { DeadlineSource } from '../manifest.js';
 export const brandType: RecordType<Schemas['Brand']> = {
   name: 'brand',
   table: 'brands',
+  readPermissions: ['brand:read'],
   getTitle: (brand) => brand.displayName ?? '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('brands')}, logo_url AS "logoUrl", accent_color AS "accentColor",
@@ -26,6 +27,7 @@ export const brandType: RecordType<Schemas['Brand']> = {
 export const trademarkType: RecordType<Schemas['Trademark']> = {
   name: 'trademark',
   table: 'trademarks',
+  readPermissions: ['trademark:write'],
   getTitle: (trademark) => trademark.name,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('trademarks')}, name, registration_no AS "registrationNo", classes,

@@ -23,6 +23,7 @@ export type RegisterRow = Schemas['Incident'] & {
 export const incidentType: RecordType<Schemas['Incident']> = {
   name: 'incident',
   table: 'incidents',
+  readPermissions: ['incident:read', 'incident:readAccidents', 'incident:readOwn'],
   hasIndependentSaves: true,
   // An accident's description can hold a health detail.
   getTitle: (incident) => (incident.type === 'nearMiss' ? incident.description : ''),

@@ -23,6 +23,7 @@ export interface CoveringContract {
 export const visitType: RecordType<Schemas['Visit']> = {
   name: 'visit',
   table: 'visits',
+  readPermissions: ['safetyVisit:read', 'safetyVisit:readOwn', 'hazmatVisit:read'],
   hasIndependentSaves: true,
   // A physician's notes can hold a health detail.
   getTitle: () => '',

@@ -30,7 +30,8 @@ interface SerializedChanges {
 /** SQL condition: the row of `changes` is in the member's feed, after sequence number `after`. */
 function isInFeed(member: Member, after: number): Sql {
   return sql`changes.org_id = ${member.orgId} AND changes.change_seq > ${after}
-    AND (changes.recipient_id IS NULL OR changes.recipient_id = ${member.userId})`;
+    AND (changes.recipient_id IS NULL OR changes.recipient_id = ${member.userId})
+    AND (changes.reader_ids IS NULL OR ${member.userId} = ANY (changes.reader_ids))`;
 }
 
 export function selectFeedHead(orgId: string | null): Sql {
@@ -46,13 +47,14 @@ export function listChangeGroups(
   after: number,
   limit: number,
   typeNames: string[] | undefined,
+  skippedTypeNames: string[],
 ): Promise<ChangeGroup[]> {
   const hasRequestedType = typeNames ? sql`record_type = ANY (${typeNames})` : sql`true`;
   return database.listRows(sql`
     SELECT record_type AS "recordType", count(*) AS "changeCount", max(change_seq) AS "lastSequence"
     FROM (
       SELECT record_type, change_seq FROM changes
-      WHERE ${isInFeed(member, after)} AND ${hasRequestedType}
+      WHERE ${isInFeed(member, after)} AND ${hasRequestedType} AND record_type <> ALL (${skippedTypeNames})
       ORDER BY change_seq LIMIT ${limit}
     ) AS page
     GROUP BY record_type`);

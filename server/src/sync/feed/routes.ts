@@ -9,7 +9,7 @@ export const feedRouter = Router();
 feedRouter.get('/changes', async (request, response) => {
   const { cursor, limit, types } = request.query;
   const { runtime, feedHead } = response.locals;
-  const page = await readFeedPage(runtime.pool, getReadContext(response), feedHead, {
+  const page = await readFeedPage(runtime, getReadContext(response), feedHead, {
     cursor: cursor?.toString(),
     limit: Number(limit ?? DEFAULT_PAGE_SIZE),
     typeNames: types?.toString().split(','),

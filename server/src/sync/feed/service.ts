@@ -2,9 +2,11 @@ import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 import { runTransaction } from '../../database/queries.js';
 import { ValidationError } from '../../http/errors.js';
+import type { Runtime } from '../../runtime.js';
 import type { ReadContext } from '../context.js';
-import { calculateAccessHash, type Cursor, formatCursor, parseCursor } from './cursor.js';
+import { type Cursor, decryptCursor, deriveCursorKey, encryptCursor } from './cursor.js';
 import { type FeedHead, listChangeGroups, listLinkTypeNames, serializeChanges } from './queries.js';
+import { canReadType, listSkippedTypeNames } from './type-access.js';
 
 // A first download's page takes megabytes. The limit bounds memory, and leaves connections to other requests.
 const limitFirstDownloads = pLimit(3);
@@ -28,7 +30,7 @@ async function readPageContent(
   cursor: Cursor,
   { limit, typeNames }: FeedRequest,
 ): Promise<PageContent> {
-  const groups = await listChangeGroups(context, cursor.sequence, limit, typeNames);
+  const groups = await listChangeGroups(context, cursor.sequence, limit, typeNames, listSkippedTypeNames(context));
   const content: PageContent = {
     records: [],
     removedIds: [],
@@ -40,6 +42,11 @@ async function readPageContent(
   for (const group of groups) {
     const type = context.registry.recordTypes.get(group.recordType);
     if (!type) throw new Error(`Record type ${group.recordType} is not in any module manifest.`);
+    if (!canReadType(context.member, type)) {
+      // The name alone makes the app fetch the dashboard.
+      if (group.lastSequence > range.removalsAfter) content.removedIds.push(`"${type.name}":[]`);
+      continue;
+    }
     const narrowedType = type.narrowToLinks ? type.narrowToLinks(await listLinkTypeNames(context, type, range)) : type;
     const { recordsJson, removedIdsJson } = await serializeChanges(context, narrowedType, range);
     if (recordsJson) content.records.push(`"${type.name}":${recordsJson}`);
@@ -61,7 +68,7 @@ function schedulePageRead(
 
 /** Resolves to a FeedPage as JSON text. PostgreSQL serializes the records, and Node never parses them. */
 export async function readFeedPage(
-  pool: Pool,
+  { pool, settings }: Runtime,
   context: ReadContext,
   head: FeedHead,
   request: FeedRequest,
@@ -70,11 +77,11 @@ export async function readFeedPage(
   if (unknownType)
     throw new ValidationError({ field: 'types', code: 'invalid', message: `${unknownType} is not a record type` });
 
-  const received = request.cursor ? parseCursor(request.cursor) : undefined;
-  const accessHash = calculateAccessHash(context.member, head.restoreEpoch, request.typeNames);
+  const key = deriveCursorKey(settings.secretKey, context.member, head.restoreEpoch, request.typeNames);
+  const received = request.cursor ? decryptCursor(request.cursor, key) : undefined;
   // A cursor beyond the last change comes from a database that was since restored.
-  const isCurrent = received?.accessHash === accessHash && received.sequence <= head.lastSequence;
-  const cursor = isCurrent ? received : { sequence: 0, startSequence: head.lastSequence, accessHash };
+  const isCurrent = received !== undefined && received.sequence <= head.lastSequence;
+  const cursor = isCurrent ? received : { sequence: 0, startSequence: head.lastSequence };
 
   const content: PageContent =
     cursor.sequence === head.lastSequence
@@ -82,10 +89,12 @@ export async function readFeedPage(
       : await schedulePageRead(pool, context, cursor, request);
   // The last page has examined every change up to the head, including those of types that were not requested.
   const sequence = content.hasNextPage ? content.sequence : Math.max(content.sequence, head.lastSequence);
+  const nextCursor =
+    isCurrent && sequence === cursor.sequence ? request.cursor : encryptCursor({ ...cursor, sequence }, key);
 
   return (
     `{"records":{${content.records.join()}},"removedIds":{${content.removedIds.join()}},` +
-    `"cursor":"${formatCursor({ ...cursor, sequence })}","hasNextPage":${content.hasNextPage},` +
-    `"isReset":${received !== undefined && !isCurrent}}`
+    `"cursor":"${nextCursor}","hasNextPage":${content.hasNextPage},` +
+    `"isReset":${Boolean(request.cursor) && !isCurrent}}`
   );
 }

@@ -14,6 +14,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const approvalPolicyType: RecordType<Schemas['ApprovalPolicy']> = {
   name: 'approvalPolicy',
   table: 'approval_policies',
+  readPermissions: ['approval:readAll'],
   getTitle: () => '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('approval_policies')}, kind, approver_ids AS "approverIds"

@@ -8,6 +8,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const approvalRequestType: RecordType<Schemas['ApprovalRequest']> = {
   name: 'approvalRequest',
   table: 'approval_requests',
+  readPermissions: ['approval:decide'],
   getTitle: (request) => request.subjectName,
   // An offer request holds a salary, so its requester and approvers lose it when their role changes.
   selectVisible: (member) => sql`

@@ -18,18 +18,18 @@ type AuditSeries = Pick<Schemas['AuditFields'], 'module' | 'unitId' | 'checklist
 export const auditType: RecordType<Schemas['Audit']> = {
   name: 'audit',
   table: 'audits',
+  readPermissions: ['safetyAudit:read', 'safetyAudit:readOwn', 'hazmatAudit:read', 'hazmatAudit:readOwn'],
   getTitle: (audit) => audit.title ?? '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('audits')}, module, unit_id AS "unitId", checklist_id AS "checklistId", title, date,
       result, findings, next_due_at AS "nextDueAt", sections, score, lat, lng, photo_urls AS "photoUrls",
       is_latest AS "isLatest"
     FROM audits
-    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND CASE module
-      WHEN 'safety' THEN ${isPermitted(member, 'safetyAudit:read')}
-        OR (${isPermitted(member, 'safetyAudit:readOwn')} AND created_by = ${member.userId})
-      WHEN 'hazmat' THEN ${isPermitted(member, 'hazmatAudit:read')}
-        OR (${isPermitted(member, 'hazmatAudit:readOwn')} AND created_by = ${member.userId})
-    END`,
+    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND (
+      (module = 'safety' AND ${isPermitted(member, 'safetyAudit:read')})
+      OR (module = 'safety' AND ${isPermitted(member, 'safetyAudit:readOwn')} AND created_by = ${member.userId})
+      OR (module = 'hazmat' AND ${isPermitted(member, 'hazmatAudit:read')})
+      OR (module = 'hazmat' AND ${isPermitted(member, 'hazmatAudit:readOwn')} AND created_by = ${member.userId}))`,
 };
 
 export const SELECT_AUDIT_DEADLINES = sql`

@@ -14,15 +14,15 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const checklistType: RecordType<Schemas['Checklist']> = {
   name: 'checklist',
   table: 'checklists',
+  readPermissions: ['safetyChecklist:read', 'hazmatChecklist:read'],
   getTitle: (checklist) => checklist.name,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('checklists')}, module, unit_id AS "unitId", name, interval_months AS "intervalMonths",
       starter_key AS "starterKey", is_archived AS "isArchived", sections
     FROM checklists
-    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND CASE module
-      WHEN 'safety' THEN ${isPermitted(member, 'safetyChecklist:read')}
-      WHEN 'hazmat' THEN ${isPermitted(member, 'hazmatChecklist:read')}
-    END`,
+    WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND (
+      (module = 'safety' AND ${isPermitted(member, 'safetyChecklist:read')})
+      OR (module = 'hazmat' AND ${isPermitted(member, 'hazmatChecklist:read')}))`,
 };
 
 export async function upsertChecklist(

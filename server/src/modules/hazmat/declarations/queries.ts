@@ -21,6 +21,7 @@ const SELECT_LOADS = sql`
 export const declarationType: RecordType<Schemas['TransportDeclaration']> = {
   name: 'transportDeclaration',
   table: 'transport_declarations',
+  readPermissions: ['transportDeclaration:read'],
   getTitle: (declaration) => `UN ${declaration.unNumber} · ${declaration.vehiclePlate}`,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('declaration')}, first_load.*,

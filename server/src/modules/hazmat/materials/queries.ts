@@ -16,6 +16,7 @@ import { CLASSIFICATION_COLUMNS, CLASSIFICATION_FIELDS, listClassificationValues
 export const materialType: RecordType<Schemas['Material']> = {
   name: 'material',
   table: 'materials',
+  readPermissions: ['material:read'],
   getTitle: (material) => `UN ${material.unNumber} ${material.shippingName}`,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('materials')}, ${CLASSIFICATION_FIELDS}, unit_id AS "unitId", trade_name AS "tradeName",

@@ -14,6 +14,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const workPlanItemType: RecordType<Schemas['WorkPlanItem']> = {
   name: 'workPlanItem',
   table: 'work_plan_items',
+  readPermissions: ['workPlanItem:read'],
   getTitle: (item) => item.title,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('work_plan_items')}, unit_id AS "unitId", year, month, title, notes, status

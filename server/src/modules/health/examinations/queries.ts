@@ -19,6 +19,7 @@ const EXAMINATIONS_WITH_PEOPLE = sql`
 export const examinationType: RecordType<Schemas['Examination']> = {
   name: 'examination',
   table: 'examinations',
+  readPermissions: ['examination:read'],
   parents: [{ type: 'person', column: 'person_id' }],
   getTitle: () => '',
   selectVisible: (member) => sql`

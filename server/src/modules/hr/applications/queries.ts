@@ -20,6 +20,7 @@ const APPLICATIONS_WITH_PARENTS = sql`
 export const applicationType: RecordType<Schemas['Application']> = {
   name: 'application',
   table: 'applications',
+  readPermissions: ['recruitment:manage'],
   parents: [
     { type: 'posting', column: 'posting_id' },
     { type: 'candidate', column: 'candidate_id' },

@@ -14,6 +14,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const candidateType: RecordType<Schemas['Candidate']> = {
   name: 'candidate',
   table: 'candidates',
+  readPermissions: ['recruitment:manage'],
   getTitle: (candidate) => candidate.fullName,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('candidates')}, unit_id AS "unitId", full_name AS "fullName", email, phone,

@@ -14,6 +14,7 @@ import { applicationType } from '../applications/queries.js';
 export const offerType: RecordType<Schemas['Offer']> = {
   name: 'offer',
   table: 'offers',
+  readPermissions: ['recruitment:manage'],
   parents: [{ type: 'application', column: 'application_id' }],
   getTitle: () => '',
   selectVisible: (member) => sql`

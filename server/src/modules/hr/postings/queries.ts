@@ -14,6 +14,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const postingType: RecordType<Schemas['Posting']> = {
   name: 'posting',
   table: 'postings',
+  readPermissions: ['posting:read'],
   getTitle: (posting) => posting.title,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('postings')}, unit_id AS "unitId", title, description, opening_count AS "openingCount", status

@@ -20,6 +20,7 @@ export interface HoursEntry extends Pick<Schemas['WorkedHours'], 'month' | 'unit
 export const workedHoursType: RecordType<Schemas['WorkedHours']> = {
   name: 'workedHours',
   table: 'worked_hours',
+  readPermissions: ['workedHours:read'],
   getTitle: () => '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('worked_hours')}, unit_id AS "unitId", month, hours

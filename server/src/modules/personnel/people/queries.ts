@@ -37,6 +37,7 @@ export const personType: RecordType<Schemas['Person']> = {
 export const personIdentityType: RecordType<Schemas['PersonIdentity']> = {
   name: 'personIdentity',
   table: 'people',
+  readPermissions: ['personIdentity:read'],
   getTitle: () => '',
   selectVisible: (member) => selectPeople(member, IDENTITY_COLUMNS, isPermitted(member, 'personIdentity:read')),
 };

@@ -21,6 +21,7 @@ const ISSUE_COLUMNS = sql`
 export const ppeIssueType: RecordType<Schemas['PpeIssue']> = {
   name: 'ppeIssue',
   table: 'ppe_issues',
+  readPermissions: ['ppeIssue:read'],
   parents: [{ type: 'person', column: 'person_id' }],
   getTitle: (issue) => issue.item,
   selectVisible: (member) => sql`

@@ -19,6 +19,7 @@ const QUALIFICATIONS_WITH_PEOPLE = sql`
 export const qualificationType: RecordType<Schemas['Qualification']> = {
   name: 'qualification',
   table: 'qualifications',
+  readPermissions: ['qualification:read'],
   parents: [{ type: 'person', column: 'person_id' }],
   getTitle: (qualification) => qualification.kind,
   selectVisible: (member) => sql`

@@ -14,6 +14,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const riskAnalysisType: RecordType<Schemas['RiskAnalysis']> = {
   name: 'riskAnalysis',
   table: 'risk_analyses',
+  readPermissions: ['risk:read'],
   getTitle: (analysis) => analysis.title ?? '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('risk_analyses')}, unit_id AS "unitId", title, team, method, date,

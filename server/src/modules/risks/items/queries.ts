@@ -24,6 +24,7 @@ const SELECT_ITEM_ACTIONS = sql`
 export const riskItemType: RecordType<Schemas['RiskItem']> = {
   name: 'riskItem',
   table: 'risk_items',
+  readPermissions: ['risk:read'],
   parents: [{ type: 'riskAnalysis', column: 'analysis_id' }],
   getTitle: (item) => item.hazard,
   selectVisible: (member) => sql`

@@ -16,6 +16,7 @@ import { isNewestInSeries, type Series } from '../series/queries.js';
 export const workplaceAnalysisType: RecordType<Schemas['WorkplaceAnalysis']> = {
   name: 'workplaceAnalysis',
   table: 'workplace_analyses',
+  readPermissions: ['workplaceAnalysis:read'],
   getTitle: (analysis) => analysis.title,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('workplace_analyses')}, unit_id AS "unitId", kind, title, result,

@@ -26,6 +26,7 @@ const STANDARD_KIND_LABELS = {
 export const measurementType: RecordType<Schemas['Measurement']> = {
   name: 'measurement',
   table: 'measurements',
+  readPermissions: ['measurement:read'],
   getTitle: (measurement) => `${measurement.value} ${measurement.unit}`,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('measurements')}, unit_id AS "unitId", kind, value, unit, limit_value AS "limit",

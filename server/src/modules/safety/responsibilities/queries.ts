@@ -14,6 +14,7 @@ import type { RecordType } from '../../../sync/record-type.js';
 export const responsibilityType: RecordType<Schemas['Responsibility']> = {
   name: 'responsibility',
   table: 'responsibilities',
+  readPermissions: ['responsibility:read'],
   parents: [{ type: 'person', column: 'person_id' }],
   getTitle: (responsibility) => responsibility.duty,
   selectVisible: (member) => sql`

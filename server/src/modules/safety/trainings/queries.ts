@@ -19,6 +19,7 @@ export const JOIN_TOPICS = sql`
 export const trainingType: RecordType<Schemas['Training']> = {
   name: 'training',
   table: 'trainings',
+  readPermissions: ['training:read'],
   parents: [{ type: 'trainingTopic', column: 'topic_id' }],
   getTitle: (training) => training.topic,
   selectVisible: (member) => sql`

@@ -27,6 +27,7 @@ export function selectOwedMinutes(date: Sql): Sql {
 export const contractType: RecordType<Schemas['Contract']> = {
   name: 'contract',
   table: 'contracts',
+  readPermissions: ['safetyContract:read', 'hazmatContract:read'],
   getTitle: () => '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('contracts')}, module, unit_id AS "unitId", firm_id AS "firmId", kind,

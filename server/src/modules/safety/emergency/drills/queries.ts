@@ -16,6 +16,7 @@ import { isNewestInSeries, type Series } from '../../series/queries.js';
 export const drillType: RecordType<Schemas['Drill']> = {
   name: 'drill',
   table: 'drills',
+  readPermissions: ['drill:read'],
   getTitle: (drill) => drill.scenario,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('drills')}, unit_id AS "unitId", kind, scenario, held_at AS "heldAt",

@@ -15,6 +15,7 @@ import type { DeadlineSource } from '../../../manifest.js';
 export const emergencyPlanType: RecordType<Schemas['EmergencyPlan']> = {
   name: 'emergencyPlan',
   table: 'emergency_plans',
+  readPermissions: ['emergency:read'],
   getTitle: (plan) => plan.title,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('emergency_plans')}, unit_id AS "unitId", title, prepared_at AS "preparedAt",

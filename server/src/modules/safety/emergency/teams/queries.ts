@@ -14,6 +14,7 @@ import type { RecordType } from '../../../../sync/record-type.js';
 export const emergencyTeamType: RecordType<Schemas['EmergencyTeam']> = {
   name: 'emergencyTeam',
   table: 'emergency_teams',
+  readPermissions: ['emergency:read'],
   getTitle: () => '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('emergency_teams')}, unit_id AS "unitId", kind, plan_url AS "planUrl",

@@ -17,6 +17,7 @@ const JOIN_TRAININGS = sql`JOIN trainings ON trainings.org_id = attendances.org_
 export const attendanceType: RecordType<Schemas['Attendance']> = {
   name: 'attendance',
   table: 'attendances',
+  readPermissions: ['training:read'],
   parents: [
     { type: 'person', column: 'person_id' },
     { type: 'training', column: 'training_id' },

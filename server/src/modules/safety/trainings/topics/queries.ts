@@ -16,6 +16,7 @@ type TrainingTopic = Schemas['TrainingTopic'];
 export const trainingTopicType: RecordType<TrainingTopic> = {
   name: 'trainingTopic',
   table: 'training_topics',
+  readPermissions: ['training:read'],
   getTitle: (topic) => topic.name,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('training_topics')}, name, statutory_kind AS "statutoryKind",
