@@ -3,7 +3,7 @@ import type { Schemas } from '@/types/api';
 
 export type MedicalColleague = Schemas['MedicalColleague'];
 
-/** Whether the organization has a medical note that the member has neither written nor been granted. */
+/** Whether the organization has a medical note that the member does not hold. */
 export function hasUngrantedNotes({ colleagues, hasOrphanedNotes }: Schemas['MedicalAccess']): boolean {
   return hasOrphanedNotes || colleagues.some((colleague) => colleague.hasOtherNotes);
 }

@@ -7,8 +7,9 @@ import { ExaminationFormScreen } from './ExaminationFormScreen';
 import { ExaminationListScreen } from './ExaminationListScreen';
 import { MedicalNoteDetailScreen } from './notes/MedicalNoteDetailScreen';
 import { MedicalNoteFormScreen } from './notes/MedicalNoteFormScreen';
+import { MedicalReviewListScreen } from './notes/MedicalReviewListScreen';
 import { PersonHealth } from './PersonHealth';
-import { FitnessTile, MedicalAccessTile, NewExaminationTile } from './tiles';
+import { FitnessTile, MedicalAccessTile, MedicalReviewTile, NewExaminationTile } from './tiles';
 
 declare module '@/types/navigation' {
   interface RouteParameters {
@@ -19,11 +20,17 @@ declare module '@/types/navigation' {
     MedicalNoteDetail: { id: string };
     /** `id` to edit a note, or `personId` to add one. */
     MedicalNoteForm: { id?: string; personId?: string };
+    MedicalReviewList: undefined;
   }
 }
 
 export const healthFeature: FeatureManifest = {
-  listScreens: <Stack.Screen name="ExaminationList" component={ExaminationListScreen} />,
+  listScreens: (
+    <>
+      <Stack.Screen name="ExaminationList" component={ExaminationListScreen} />
+      <Stack.Screen name="MedicalReviewList" component={MedicalReviewListScreen} />
+    </>
+  ),
   detailScreens: (
     <>
       <Stack.Screen name="ExaminationDetail" component={ExaminationDetailScreen} />
@@ -58,6 +65,7 @@ export const healthFeature: FeatureManifest = {
     },
     { menu: 'health', order: 40, permissions: ['examination:write'], Component: NewExaminationTile },
     { menu: 'health', order: 50, permissions: ['medicalNote:read'], Component: MedicalAccessTile },
+    { menu: 'health', order: 60, permissions: ['medicalNote:write'], Component: MedicalReviewTile },
   ],
   personTabs: [{ order: 80, titleKey: 'health.tab', permissions: ['examination:read'], Component: PersonHealth }],
   recordLinks: [

@@ -5,6 +5,7 @@ import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { countFitness, type FitnessCategory } from '@/models/examinations';
 import { hasUngrantedNotes } from '@/models/medicalAccess';
+import { countNotesToReview } from '@/models/medicalNotes';
 import type { GlyphName } from '@/types/icons';
 import { useMedicalAccess } from './access/useMedicalAccess';
 
@@ -46,13 +47,30 @@ export function MedicalAccessTile(): ReactElement {
   const navigation = useAppNavigation();
   const access = useMedicalAccess().data;
   const isIncomplete = access && hasUngrantedNotes(access);
+  const warningKey = access?.hasLockedOwnNotes ? 'health.access.lockedTitle' : 'health.access.neededTitle';
   return (
     <MenuTile
       icon="key-outline"
       tone={isIncomplete ? 'warning' : 'info'}
       title={t('health.access.title')}
-      subtitle={t(isIncomplete ? 'health.access.neededTitle' : 'health.access.summary')}
+      subtitle={t(isIncomplete ? warningKey : 'health.access.summary')}
       onPress={() => navigation.navigate('MedicalAccess')}
+    />
+  );
+}
+
+export function MedicalReviewTile(): ReactElement | null {
+  const t = useTranslate();
+  const navigation = useAppNavigation();
+  const count = useReplicaQuery(countNotesToReview).data;
+  if (!count) return null;
+  return (
+    <MenuTile
+      icon="person-remove-outline"
+      tone="warning"
+      title={t('health.review.title')}
+      subtitle={t('health.review.count', { count })}
+      onPress={() => navigation.navigate('MedicalReviewList')}
     />
   );
 }

@@ -21,6 +21,7 @@ const CATEGORY_PERMISSIONS: Record<string, Permission> = {
   approval: 'approval:decide',
   incident: 'incident:recordSgkNotice',
   medicalAccess: 'medicalNote:read',
+  medicalReview: 'medicalNote:read',
   transport: 'transportDeclaration:write',
 };
 

@@ -19,6 +19,7 @@ export function useOpenNotification(): (link: NotificationLink) => void {
   return useOperation(async ({ id, category, linkType, linkId }: NotificationLink) => {
     if (category === 'overwrittenEdit') navigation.navigate('ReplacedEdit', { id });
     else if (category === 'medicalAccess' && canReadNotes) navigation.navigate('MedicalAccess');
+    else if (category === 'medicalReview' && canReadNotes) navigation.navigate('MedicalReviewList');
     else findRecordLink(linkType)?.open(navigation, linkId);
     // A locally scheduled reminder can be tapped before the server's copy is synced.
     const notification = await createReplica().findRecord('notification', id);

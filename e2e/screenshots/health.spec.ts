@@ -1,5 +1,6 @@
 import { translateKey as t } from '@/locales/i18n';
 import { SECOND_PHYSICIAN_LOGIN } from '@/server/dev/logins';
+import type { Schemas } from '@/types/api';
 import { expect, test } from '../support/fixtures';
 import { captureReport, captureScreen, signInToDemo } from '../support/screenshots';
 
@@ -86,4 +87,68 @@ test('the only physician, whose predecessor granted nothing', async ({ api, open
   await phone.openTile('health', t('health.access.title'));
   await expect(phone.getText(t('health.access.orphanedTitle'))).toBeVisible();
   await captureScreen(phone, 'health-17-orphaned-notes');
+});
+
+test('a returning physician', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const firmId = await api.createRecord(admin, 'firms', { name: 'Körfez OSGB', kind: 'safety', taxNo: '1234567890' });
+  const physician = await api.createMember(admin, 'physician', { name: 'Dr. Can Aksu', firmId });
+  const personId = await api.createRecord(admin, 'people', { fullName: 'Murat Kaya', nationalId: '10000000146' });
+  await api.createRecord(physician, 'medical-notes', { personId, notedAt: '2026-01-05', text: 'Astım öyküsü var.' });
+  await api.send(admin, 'POST', `/members/${physician.userId}/deactivate`);
+  await api.send(admin, 'POST', `/members/${physician.userId}/reactivate`);
+  const phone = await openPhone(physician);
+  await phone.openTile('health', t('health.tiles.due'));
+  await phone.tapText('Murat Kaya');
+  await phone.getText(t('health.access.lockedHint')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'health-18-person-locked-notes');
+  await phone.tapText(t('health.access.lockedHint'));
+  await captureScreen(phone, 'health-19-locked-notes');
+
+  const adminPhone = await openPhone(admin);
+  await adminPhone.openTile('organization', t('firms.title'));
+  await adminPhone.tap('Körfez OSGB');
+  await adminPhone.chooseAction(t('firms.unlink'));
+  await captureScreen(adminPhone, 'health-20-unlink-warning');
+  await adminPhone.chooseInSheet(t('common.cancel'));
+  await adminPhone.tap('Dr. Can Aksu');
+  await adminPhone.tap(t('members.edit'));
+  await adminPhone.selectOption(t('members.fields.role'), t('common.roles.safety'));
+  await captureScreen(adminPhone, 'health-21-role-warning');
+});
+
+test('a note is reviewed after a deletion request', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const physician = await api.createMember(admin, 'physician');
+  const personId = await api.createRecord(admin, 'people', { fullName: 'Murat Kaya', nationalId: '10000000146' });
+  const text = 'Baş dönmesi nedeniyle revire Cemal Bulut getirdi. C. Bulut, bayılma olmadığını söyledi.';
+  await api.createRecord(physician, 'medical-notes', { personId, notedAt: '2026-01-05', text });
+  const requestId = await api.createRecord(admin, 'deletion-requests', {
+    subjectType: 'other',
+    subjectName: 'Cemal Bulut',
+  });
+  const { hash } = await api.send<Schemas['ErasurePreview']>(admin, 'GET', `/deletion-requests/${requestId}/preview`);
+  await api.send(admin, 'POST', `/deletion-requests/${requestId}/complete`, {
+    previewHash: hash,
+    includedIds: [],
+    keptKeys: [],
+  });
+  const phone = await openPhone(physician);
+  await phone.openTile('health', t('health.review.title'));
+  await captureScreen(phone, 'health-23-review-list');
+  await phone.goBack();
+  await captureScreen(phone, 'health-22-review-tile');
+  await phone.openTab(t('inbox.tab'));
+  await phone.tapText((await api.listRecords(physician, 'notification'))[0]!.title);
+  await phone.tapText('Murat Kaya');
+  await phone.page.getByRole('checkbox', { name: 'Cemal Bulut' }).click();
+  await phone.page.getByRole('checkbox', { name: 'C. Bulut' }).click();
+  await captureScreen(phone, 'health-24-review');
+  await phone.tap(t('health.review.redact'));
+  await captureScreen(phone, 'health-25-review-confirmation');
+  await phone.chooseInSheet(t('health.review.redact'));
+  await expect(phone.getText('Bulut')).toBeHidden();
+  await captureScreen(phone, 'health-26-reviewed');
+  await phone.goBack();
+  await expect(phone.getText(t('health.review.emptyTitle'))).toBeVisible();
 });

@@ -73,8 +73,12 @@ export const health = {
     orphanedTitle: 'Some notes were never handed over',
     orphanedMessage: 'Their physician has left. Whoever runs your Baret server can hand them over to you.',
     otherNotes: 'This colleague has notes that you cannot read. Ask them for a handover.',
-    deactivationWarning:
-      'Ask them to hand over their medical notes first. You cannot do it for them, and the notes that others handed over to them do not return with a reactivation.',
+    lockedTitle: 'Your earlier notes are locked',
+    lockedHint: 'They are still stored. See how to get them back.',
+    lockedMessage:
+      'Your access as a physician was ended, and restoring it does not reopen your notes. They are still stored.\n\nIf a colleague has them, ask them for a handover. Otherwise ask whoever runs your Baret server to hand them back to you. An administrator cannot do it.',
+    departureWarning:
+      'Ask the physician to hand over their medical notes first. They lose access to all of them, including their own, and you cannot give it back.',
     notJoined: 'Has not signed in yet',
     grantedNotes: 'Notes you handed over',
     grantableNotes: 'Notes not handed over',
@@ -101,6 +105,24 @@ export const health = {
       '{{name}} ({{email}}) loses the notes that you wrote or handed over, and gets no future ones. So does anyone they handed them on to. They keep their own notes.',
     revoked: 'Access revoked',
   },
+  review: {
+    title: 'Notes to review',
+    count_one: '{{count}} note',
+    count_other: '{{count, number}} notes',
+    explanation:
+      'These notes may name someone whose data was deleted at their request. Only a physician can change them.',
+    emptyTitle: 'No notes to review',
+    emptyMessage: 'A note appears here if it may name someone whose data was deleted.',
+    cardTitle: 'Deletion request',
+    cardMessage:
+      'A deletion request matched this text in the note, its history or its file names. Tick what identifies the person. Keep it if it means someone else or is medically necessary.',
+    redact: 'Remove ticked text',
+    redactTitle: 'Remove from this note?',
+    redactMessage: '{{texts}} will be removed from the note, its history and its file names. This can’t be undone.',
+    keep: 'Keep note unchanged',
+    keepTitle: 'Keep the note unchanged?',
+    keepMessage: '{{texts}} will stay, and the note leaves the review list.',
+  },
   report: {
     share: 'Share fitness report',
     title: 'Fitness for work report',
@@ -117,9 +139,13 @@ export const health = {
     examination_in_future: 'An examination can’t be dated in the future.',
     grant_outdated: 'The number of notes changed meanwhile, so none was handed over. Check it and try again.',
     next_examination_too_early: 'The next examination can’t be before this one.',
+    review_outdated: 'This note has already been reviewed. Check it again.',
     physician_self_appointed: 'You can’t make yourself a physician, because that role reads medical notes.',
   },
-  notificationCategories: { medicalAccess: 'New physicians and note handovers' },
+  notificationCategories: {
+    medicalAccess: 'New physicians and note handovers',
+    medicalReview: 'Medical notes to review',
+  },
   records: {
     examination: { name: 'Health examination', fields, values: { ...kinds, ...results } },
     medicalNote: { name: 'Medical note', fields: noteFields },

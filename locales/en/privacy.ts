@@ -93,7 +93,8 @@ export const privacy = {
     mentionsHint:
       'In each ticked record, the name and contact details are replaced by “[deleted]”. Untick a record that means someone else.',
     noMentions: 'No other record names this person.',
-    medicalMentions: 'Medical notes are not listed. The name is removed from them unless it could mean someone else.',
+    medicalMentions:
+      'Medical notes are not listed. If other employees’ notes hold the name, their physician is asked to review them.',
     showMore: 'Show more ({{count, number}} left)',
     selectAll: 'Tick all',
     hiddenExcerpt: 'You may not read this record.',

@@ -78,8 +78,12 @@ export const health: typeof english = {
     orphanedTitle: 'Devredilmemiş notlar var',
     orphanedMessage: 'Bu notların hekimi ayrılmış. Baret sunucunuzu işleten kişi notları size devredebilir.',
     otherNotes: 'Bu hekimde okuyamadığınız notlar var. Kendisinden devir isteyin.',
-    deactivationWarning:
-      'Önce tıbbi notlarını devretmesini isteyin; devri siz yapamazsınız. Kendisine devredilmiş notlar, yeniden etkinleştirseniz de geri gelmez.',
+    lockedTitle: 'Önceki notlarınız kilitli',
+    lockedHint: 'Notlar silinmedi. Yeniden erişmek için dokunun.',
+    lockedMessage:
+      'Hekim erişiminiz bir ara kapatıldığı için notlarınız kilitlendi. Notlar silinmedi.\n\nNotlar bir meslektaşınızdaysa ondan devir isteyin. Değilse Baret sunucunuzu işleten kişiden notları size devretmesini isteyin. Yönetici bunu yapamaz.',
+    departureWarning:
+      'Önce hekimden tıbbi notlarını devretmesini isteyin. Kendi yazdıkları dahil tüm notlara erişimi kapanır ve bu erişimi siz geri veremezsiniz.',
     notJoined: 'Henüz giriş yapmadı',
     grantedNotes: 'Devrettiğiniz notlar',
     grantableNotes: 'Devretmediğiniz notlar',
@@ -106,6 +110,24 @@ export const health: typeof english = {
       '{{name}} ({{email}}) ve notları ondan devralanlar, yazdığınız ya da devrettiğiniz notları artık okuyamaz. Yeni notlarınız da paylaşılmaz. Kendi notları onlarda kalır.',
     revoked: 'Erişim kaldırıldı',
   },
+  review: {
+    title: 'İncelenecek notlar',
+    count_one: '{{count}} not',
+    count_other: '{{count, number}} not',
+    explanation:
+      'Bu notlarda, talebi üzerine verileri silinen bir kişi geçiyor olabilir. Notları yalnızca hekim değiştirebilir.',
+    emptyTitle: 'İncelenecek not yok',
+    emptyMessage: 'Verileri silinen bir kişinin geçtiği notlar burada görünür.',
+    cardTitle: 'Veri silme talebi',
+    cardMessage:
+      'Notta, geçmişinde ya da dosya adlarında geçen şu ifadeler bir silme talebiyle eşleşti. Kişiyi tanımlayanları işaretleyin. Başkasına ait ya da tıbben gerekli olanları bırakın.',
+    redact: 'İşaretlenenleri sil',
+    redactTitle: 'Bu nottan silinsin mi?',
+    redactMessage: '{{texts}} nottan, notun geçmişinden ve dosya adlarından silinecek. Bu işlem geri alınamaz.',
+    keep: 'Notu olduğu gibi bırak',
+    keepTitle: 'Not olduğu gibi kalsın mı?',
+    keepMessage: '{{texts}} silinmeyecek ve not inceleme listesinden çıkacak.',
+  },
   report: {
     share: 'Uygunluk raporunu paylaş',
     title: 'İşe uygunluk raporu',
@@ -122,9 +144,13 @@ export const health: typeof english = {
     examination_in_future: 'Muayene tarihi ileri bir tarih olamaz.',
     grant_outdated: 'Not sayısı bu arada değiştiği için devir yapılmadı. Kontrol edip yeniden deneyin.',
     next_examination_too_early: 'Sonraki muayene bu muayeneden önce olamaz.',
+    review_outdated: 'Bu not zaten incelenmiş. Notu yeniden kontrol edin.',
     physician_self_appointed: 'Bu rol tıbbi notları okuduğu için kendinizi işyeri hekimi yapamazsınız.',
   },
-  notificationCategories: { medicalAccess: 'Yeni hekimler ve not devirleri' },
+  notificationCategories: {
+    medicalAccess: 'Yeni hekimler ve not devirleri',
+    medicalReview: 'İncelenecek tıbbi notlar',
+  },
   records: {
     examination: { name: 'Sağlık muayenesi', fields, values: { ...kinds, ...results } },
     medicalNote: { name: 'Tıbbi not', fields: noteFields },

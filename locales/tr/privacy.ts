@@ -96,7 +96,8 @@ export const privacy: typeof english = {
     mentionsHint:
       'İşaretli kayıtlarda ad ve iletişim bilgilerinin yerine “[silindi]” yazılır. Başka birinden söz eden kaydın işaretini kaldırın.',
     noMentions: 'Başka hiçbir kayıtta bu kişinin adı geçmiyor.',
-    medicalMentions: 'Tıbbi notlar listelenmez. Aynı adı taşıyan başka biri yoksa ad, notlardan da silinir.',
+    medicalMentions:
+      'Tıbbi notlar listelenmez. Ad başka çalışanların notlarında geçiyorsa hekimden bu notları incelemesi istenir.',
     showMore: 'Daha fazla göster ({{count, number}} kaldı)',
     selectAll: 'Tümünü işaretle',
     hiddenExcerpt: 'Bu kaydı okuma yetkiniz yok.',

@@ -1,6 +1,6 @@
 paths:
   /organizations/{orgId}/medical-notes/{id}:
-    parameters:
+    parameters: &noteParameters
       - $ref: '#/components/parameters/OrgId'
       - $ref: '#/components/parameters/Id'
       - $ref: '#/components/parameters/IdempotencyKey'
@@ -23,8 +23,24 @@ paths:
       responses:
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+  /organizations/{orgId}/medical-notes/{id}/review:
+    parameters: *noteParameters
+    post:
+      operationId: reviewMedicalNote
+      summary: Redact or keep texts of a medical note that a completed deletion request matched
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MedicalReviewInput' } } }
+      responses:
+        '200':
+          description: The reviewed note.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MedicalNote' } } }
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
+    ErrorCode: { enum: [review_outdated] }
+    NotificationCategory: { enum: [medicalReview] }
     Permission: { enum: ['medicalNote:read', 'medicalNote:write'] }
     FeedRecords:
       properties:
@@ -35,7 +51,7 @@ components:
           x-indexed-fields: [personId]
     MedicalNoteFields:
       type: object
-      description: Only its author, and the physicians who were granted it, read a note and its files.
+      description: A note and its files are read by its author and its grantees, until they cease to be active physicians.
       required: [personId, notedAt, text]
       properties:
         personId: { $ref: '#/components/schemas/Id' }
@@ -52,3 +68,17 @@ components:
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
         - $ref: '#/components/schemas/MedicalNoteFields'
+        - type: object
+          properties:
+            pendingRedactions:
+              type: [array, 'null']
+              items: { type: string }
+              description: Texts in the note, its history or its file names that a deletion request matched, until reviewed.
+    MedicalReviewInput:
+      type: object
+      description: Each text is one of the note's `pendingRedactions`. Those that neither list holds stay pending.
+      additionalProperties: false
+      required: [redactedTexts, keptTexts]
+      properties:
+        redactedTexts: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/LongText' } }
+        keptTexts: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/LongText' } }

@@ -15,13 +15,21 @@ export function MedicalAccessScreen(): ReactElement {
   const query = useMedicalAccess();
   const title = t('health.access.title');
   if (!query.data) return <FallbackScreen title={title} query={query} />;
-  const { colleagues, hasOrphanedNotes } = query.data;
+  const { colleagues, hasOrphanedNotes, hasLockedOwnNotes } = query.data;
 
   return (
     <Screen title={title} subtitle={t('health.access.summary')}>
       <ScreenContent>
         <OfflineNotice behavior="onlineOnly" />
-        {hasOrphanedNotes && (
+        {hasLockedOwnNotes && (
+          <Banner
+            tone="warning"
+            icon="lock-closed-outline"
+            title={t('health.access.lockedTitle')}
+            message={t('health.access.lockedMessage')}
+          />
+        )}
+        {hasOrphanedNotes && !hasLockedOwnNotes && (
           <Banner
             tone="warning"
             title={t('health.access.orphanedTitle')}

@@ -16,6 +16,7 @@ import { buildMedicalNoteDeletion, type MedicalNote } from '@/models/medicalNote
 import type { ScreenProps } from '@/types/navigation';
 import { formatDate } from '@/utils/format';
 import { joinParts } from '@/utils/text';
+import { MedicalReviewCard } from './MedicalReviewCard';
 
 function MedicalNoteDetail({ note }: { note: MedicalNote }): ReactElement {
   const t = useTranslate();
@@ -41,6 +42,7 @@ function MedicalNoteDetail({ note }: { note: MedicalNote }): ReactElement {
         </Typography>
         <Typography selectable>{note.text}</Typography>
       </Card>
+      {note.pendingRedactions && <MedicalReviewCard noteId={note.id} texts={note.pendingRedactions} />}
       <RowGroup>
         {note.fileUrls.map((url, index) => (
           <FileRow key={url} url={url} title={t('health.note.file', { number: index + 1 })} />

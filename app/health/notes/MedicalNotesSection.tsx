@@ -25,6 +25,7 @@ function MedicalNotes({ personId }: { personId: string }): ReactElement {
   const access = useMedicalAccess();
   // A phone that could not fetch the access must not claim that no notes exist.
   const isIncomplete = access.data ? hasUngrantedNotes(access.data) : Boolean(access.error);
+  const hasLockedOwnNotes = access.data?.hasLockedOwnNotes;
   if (!query.data) return <QueryFallback query={query} cardCount={1} />;
 
   return (
@@ -65,8 +66,8 @@ function MedicalNotes({ personId }: { personId: string }): ReactElement {
           <ListRow
             icon="key-outline"
             iconTone="warning"
-            title={t('health.access.neededTitle')}
-            subtitle={t('health.access.neededMessage')}
+            title={t(hasLockedOwnNotes ? 'health.access.lockedTitle' : 'health.access.neededTitle')}
+            subtitle={t(hasLockedOwnNotes ? 'health.access.lockedHint' : 'health.access.neededMessage')}
             onPress={() => navigation.navigate('MedicalAccess')}
           />
         )}

@@ -19,12 +19,12 @@ import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildFirmCommand, buildFirmDeletion, type Firm } from '@/models/firms';
-import { listConsultants } from '@/models/members';
+import { listConsultants, type Member } from '@/models/members';
 import type { ScreenProps } from '@/types/navigation';
 import { MemberRow } from '../members/MemberRow';
 import { FirmRow } from './FirmRow';
 
-function useFirmActions({ id, name, isLinked }: Firm, canDelete: boolean): (SheetAction | false)[] {
+function useFirmActions({ id, name, isLinked }: Firm, consultants: Member[] | undefined): (SheetAction | false)[] {
   const t = useTranslate();
   const navigation = useAppNavigation();
   const { sendOnline } = useWrites();
@@ -33,6 +33,9 @@ function useFirmActions({ id, name, isLinked }: Firm, canDelete: boolean): (Shee
     await sendOnline(buildFirmDeletion(id));
     navigation.goBack();
   }, t('common.deleted'));
+  const canDelete = consultants?.length === 0;
+  const hasPhysician = consultants?.some(({ role, hasAccess }) => role === 'physician' && hasAccess);
+  const noteWarning = hasPhysician ? `\n\n${t('health.access.departureWarning')}` : '';
 
   return [
     { label: t('firms.edit'), icon: 'create-outline', onPress: () => navigation.navigate('FirmForm', { id }) },
@@ -40,7 +43,7 @@ function useFirmActions({ id, name, isLinked }: Firm, canDelete: boolean): (Shee
       label: t('firms.unlink'),
       icon: 'unlink-outline',
       tone: 'danger',
-      confirmation: { title: t('firms.unlinkTitle', { name }), message: t('firms.unlinkMessage') },
+      confirmation: { title: t('firms.unlinkTitle', { name }), message: t('firms.unlinkMessage') + noteWarning },
       onPress: unlinking.run,
     },
     canDelete && {
@@ -74,7 +77,7 @@ function FirmDetail({ firm }: { firm: Firm }): ReactElement {
   const canEdit = usePermission('firm:write');
   const consultants = useReplicaQuery(listConsultants, firm.id).data;
   const hasNoConsultants = consultants?.length === 0;
-  const actions = useFirmActions(firm, hasNoConsultants);
+  const actions = useFirmActions(firm, consultants);
 
   return (
     <Screen

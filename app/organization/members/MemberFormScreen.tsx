@@ -6,6 +6,7 @@ import { MoreDetails } from '@/components/form/MoreDetails';
 import { PersonField } from '@/components/form/PersonField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
+import { Banner } from '@/components/ui/Banner';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
@@ -58,6 +59,9 @@ function MemberForm({ title, target, defaults }: Props): ReactElement {
           description: t(`members.roleDescriptions.${value}`),
         }))}
       />
+      {target.existing?.role === 'physician' && role !== 'physician' && (
+        <Banner tone="warning" message={t('health.access.departureWarning')} />
+      )}
       {role !== 'admin' && <RestrictionFields form={form} />}
       <MoreDetails control={control} names={['phone', 'personId']} isInitiallyOpen={!isInvitation}>
         <TextField

@@ -19,7 +19,7 @@ export function useRemovalActions(
     navigation.goBack();
   }, t('members.withdrawn'));
   const workWarning = openWorkCount > 0 ? `\n\n${t('members.openWork.warning', { count: openWorkCount })}` : '';
-  const noteWarning = role === 'physician' ? `\n\n${t('health.access.deactivationWarning')}` : '';
+  const noteWarning = role === 'physician' ? `\n\n${t('health.access.departureWarning')}` : '';
 
   return [
     status === 'invited' && {

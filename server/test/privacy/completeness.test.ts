@@ -189,7 +189,7 @@ async function createSubjectMember(admin: TestClient, personId: string): Promise
   return member;
 }
 
-describe('after a deletion', () => {
+describe("after a deletion and the physician's review", () => {
   type Snapshot = Record<'database' | 'fileStore' | 'replicas', string[]> & { figures: object };
   let admin: TestClient;
   let member: TestClient;
@@ -229,6 +229,11 @@ describe('after a deletion', () => {
 
     before = await takeSnapshot();
     await eraseSubject(admin, { ...buildOwnFields(member), note: `From ${email}` });
+    for (const { id, pendingRedactions } of await physician.listRecords('medicalNote')) {
+      await physician
+        .post(`/medical-notes/${id}/review`, { redactedTexts: pendingRedactions, keptTexts: [] })
+        .expect(200);
+    }
     after = await takeSnapshot();
   }, 60_000);
 

@@ -2,7 +2,9 @@ import { Router } from 'express';
 import { getReadContext, handleRecordWrite } from '../../http/handlers.js';
 import { respondFromSnapshot } from '../../http/snapshot-response.js';
 import { sendSheets } from '../../spreadsheets/write.js';
+import { medicalNoteType } from '../health/medical-notes/queries.js';
 import { exportOrganization } from './export/service.js';
+import { reviewMedicalNote } from './medical-review/service.js';
 import { deletionRequestType } from './requests/queries.js';
 import {
   completeDeletionRequest,
@@ -18,6 +20,7 @@ privacyRouter.put('/deletion-requests/:id', handleRecordWrite(deletionRequestTyp
 privacyRouter.post('/deletion-requests/:id/withdraw', handleRecordWrite(deletionRequestType, withdrawDeletionRequest));
 privacyRouter.post('/deletion-requests/:id/decline', handleRecordWrite(deletionRequestType, declineDeletionRequest));
 privacyRouter.post('/deletion-requests/:id/complete', handleRecordWrite(deletionRequestType, completeDeletionRequest));
+privacyRouter.post('/medical-notes/:id/review', handleRecordWrite(medicalNoteType, reviewMedicalNote));
 
 privacyRouter.get('/deletion-requests/:id/preview', async ({ params, query }, response) => {
   const includedIds = typeof query.includedIds === 'string' ? query.includedIds.split(',') : [];

@@ -89,6 +89,15 @@ export default {
     },
     {
       ...PHYSICIAN_ONLY,
+      operationId: 'reviewMedicalNote',
+      prepareRequest: async (scenario) => ({
+        method: 'post',
+        path: `/medical-notes/${(await createUnitNote(scenario)).id}/review`,
+        body: { redactedTexts: [], keptTexts: [] },
+      }),
+    },
+    {
+      ...PHYSICIAN_ONLY,
       operationId: 'getMedicalAccess',
       isUnitScoped: false,
       prepareRequest: async () => ({ method: 'get', path: '/medical-access' }),

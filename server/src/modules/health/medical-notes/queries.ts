@@ -30,7 +30,7 @@ export const medicalNoteType: RecordType<Schemas['MedicalNote']> = {
   getTitle: () => '',
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('medical_notes')}, person_id AS "personId", noted_at AS "notedAt", text,
-      file_urls AS "fileUrls"
+      file_urls AS "fileUrls", pending_redactions AS "pendingRedactions"
     FROM ${NOTES_WITH_PEOPLE}
     WHERE medical_notes.org_id = ${member.orgId} AND ${isInScope(member, sql`people.unit_id`)}
       AND ${isPermitted(member, 'medicalNote:read')} AND ${isHeldBy(member.userId)}`,

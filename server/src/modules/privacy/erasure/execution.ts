@@ -1,8 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { WriteContext } from '../../../sync/context.js';
 import { markRecordsChanged } from '../../../sync/queries.js';
+import { requestMedicalReview } from '../medical-review/request.js';
 import { deleteUnattachedFiles, detachRecordFiles, detachSignatures, listSignatureFileIds } from './file-queries.js';
-import { rewriteMedicalNotes } from './medical-note-queries.js';
 import { buildSearchSource } from './patterns.js';
 import type { ErasurePlan, OwnedRecord, TextMatch } from './plan.js';
 import { hasMatch, redactValue } from './redaction.js';
@@ -42,19 +42,11 @@ function redactRow({ member }: WriteContext, columns: TableColumn[], match: Text
   return Object.fromEntries(entries);
 }
 
-async function redactMedicalNotes(context: WriteContext, { columns, medicalMatches }: ErasurePlan): Promise<void> {
-  const valuesByKey: Record<string, Record<string, unknown>> = {};
-  for (const match of medicalMatches) {
-    const { table, rowKey } = match;
-    const values = redactRow(context, columns, match);
-    const isInFeed = table === 'medical_notes' || table === 'notifications';
-    if (isInFeed) valuesByKey[`${table}:${String(rowKey.id)}`] = values;
-    else await updateRowValues(context, match, values);
-  }
-  await rewriteMedicalNotes(context, { noteIds: medicalMatches.map(({ recordId }) => recordId), valuesByKey });
-}
-
-async function redactMatches(context: WriteContext, columns: TableColumn[], matches: TextMatch[]): Promise<void> {
+export async function redactMatches(
+  context: WriteContext,
+  columns: TableColumn[],
+  matches: TextMatch[],
+): Promise<void> {
   const storedMatches = matches.filter(({ table }) => table !== 'deadlines');
   for (const match of storedMatches) await updateRowValues(context, match, redactRow(context, columns, match));
   await shortenTruncatedTitles(
@@ -128,8 +120,9 @@ export async function executeErasure(context: WriteContext, plan: ErasurePlan, k
   const chosenMatches = plan.mentions.filter(({ key }) => !keptKeySet.has(key)).flatMap(({ matches }) => matches);
   const userIds = plan.subject.profiles.filter(({ type }) => type === 'member').map(({ id }) => id);
 
-  await redactMatches(context, plan.columns, [...plan.certainMatches, ...chosenMatches]);
-  await redactMedicalNotes(context, plan);
+  // Nobody can read the history of a deleted note, so it is redacted without a review.
+  const deletedNoteMatches = await requestMedicalReview(context, plan.medicalMatches);
+  await redactMatches(context, plan.columns, [...plan.certainMatches, ...chosenMatches, ...deletedNoteMatches]);
   // Before the records, since it finds replaced files through their audit events.
   await eraseFiles(context, plan, userIds);
   await eraseRecords(context, plan.records);

@@ -24,10 +24,14 @@ function isLetter(character: string): boolean {
   return /\p{L}/u.test(character);
 }
 
+function escapeMetacharacters(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+}
+
 /** Matches `text` in any case, with or without diacritics. */
 function buildTextSource(text: string): string {
   const sources = [...text].map((character) => {
-    if (!isLetter(character)) return character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&');
+    if (!isLetter(character)) return escapeMetacharacters(character);
     const folded = foldText(character);
     const variants = LATIN_LETTERS.filter((letter) => foldText(letter) === folded).join('');
     return `[${variants}${character.toLowerCase()}${character.toUpperCase()}]${COMBINING_MARKS}`;
@@ -58,6 +62,11 @@ export function getSignificantDigits(phone: string): string {
   return phone.replace(/\D/g, '').slice(-SIGNIFICANT_PHONE_DIGIT_COUNT);
 }
 
+/** The longest first, so that an address or a full name is replaced whole, and not only a shorter form within it. */
+function joinSources(sources: string[]): string {
+  return [...new Set(sources)].sort((first, second) => second.length - first.length).join('|') || NEVER_MATCHING_SOURCE;
+}
+
 /** A regular expression without word boundaries, in the syntax that PostgreSQL and JavaScript share. */
 export function buildSearchSource({
   names = [],
@@ -72,8 +81,12 @@ export function buildSearchSource({
     ...nationalIds.map((digits) => [...digits].join(DIGIT_SEPARATOR)),
     ...phoneNumbers.map((digits) => PHONE_PREFIX + [...digits].join(DIGIT_SEPARATOR)),
   ];
-  // The longest first, so that an address or a full name is replaced whole, and not only a shorter form within it.
-  return [...new Set(sources)].sort((first, second) => second.length - first.length).join('|') || NEVER_MATCHING_SOURCE;
+  return joinSources(sources);
+}
+
+/** Matches each of `texts` as it is written. */
+export function buildExactSource(texts: string[]): string {
+  return joinSources(texts.map(escapeMetacharacters));
 }
 
 /** Matches each given name and surname alone, but only if capitalized, since many are also dictionary words. */

@@ -54,7 +54,7 @@ export interface ErasurePlan {
   /** Matches that need no decision. */
   certainMatches: TextMatch[];
   mentions: Mention[];
-  /** Redacted with no decision, and absent from the preview, where any word entered as a name would search the notes. */
+  /** In other people's medical notes. Absent from the preview, where any word entered as a name would search them. */
   medicalMatches: TextMatch[];
   hash: string;
 }
@@ -141,8 +141,8 @@ function groupByRecord(matches: TextMatch[], { namesakes }: Subject): Mention[] 
   return [...mentionsByKey.values()].sort((first, second) => (first.key < second.key ? -1 : 1));
 }
 
-function isMedicalMatch({ recordType }: TextMatch): boolean {
-  return recordType === 'medicalNote';
+function isMedicalMatch({ recordType, isOwned }: TextMatch): boolean {
+  return recordType === 'medicalNote' && !isOwned;
 }
 
 export async function planErasure(
@@ -158,9 +158,7 @@ export async function planErasure(
   const columns = await listColumns(context);
   const allMatches = await listMatches(context, columns, subject, records);
   const matches = allMatches.filter((match) => !isMedicalMatch(match));
-  const medicalMatches = groupByRecord(allMatches.filter(isMedicalMatch), subject)
-    .filter((mention) => mention.isUnambiguous)
-    .flatMap((mention) => mention.matches);
+  const medicalMatches = allMatches.filter(isMedicalMatch);
 
   // A notification names the member whose write caused it, and a deadline is recomputed from its record.
   const causedNotificationIds = new Set<unknown>(

@@ -78,24 +78,25 @@ function buildJsonObject(columns: TableColumn[]): Sql {
   return sql`json_build_object(${join(columns.map(({ name }) => sql`${name}::text, ${quoteIdentifier(name)}`))})`;
 }
 
-/** The rows of `table` that match the regular expression `source`, or belong to one of the subject's `records`. */
+/** The rows of `table` that match the regular expression `source`, or belong to one of `records`. */
 export async function searchTable(
   context: ReadContext,
   table: string,
   columns: TableColumn[],
-  { source, records }: { source: string; records: RecordReference[] },
+  { source, records }: { source?: string; records: RecordReference[] },
 ): Promise<TextRow[]> {
   const textColumns = columns.filter(({ type }) => TEXT_TYPES.includes(type));
   const rows =
     ROWS_WITH_RECORD[table] ??
     sql`SELECT *, ${getTableType(context, table).name}::text AS record_type, id AS record_id FROM ${quoteIdentifier(table)}`;
+  const rowText = sql`concat_ws('|', ${join(textColumns.map(({ name }) => quoteIdentifier(name)))})`;
+  const matchesSource = source ? sql`${rowText} ~ ${source}` : sql`false`;
   return context.database.listRows(sql`
     SELECT ${table}::text AS table, ${buildJsonObject(columns.filter(({ isKey }) => isKey))} AS "rowKey",
       ${buildJsonObject(textColumns)} AS values, record_type AS "recordType", record_id AS "recordId",
       ${refersToAny(records)} AS "isOwned"
     FROM (${rows}) AS searched
-    WHERE org_id = ${context.member.orgId}
-      AND (${refersToAny(records)} OR concat_ws('|', ${join(textColumns.map(({ name }) => quoteIdentifier(name)))}) ~ ${source})`);
+    WHERE org_id = ${context.member.orgId} AND (${refersToAny(records)} OR ${matchesSource})`);
 }
 
 /** Those of `ids` whose record is deleted, and was readable by every admin. */

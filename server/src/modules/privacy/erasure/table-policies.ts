@@ -79,7 +79,7 @@ const FREE_TEXT_TABLES = [
 ];
 
 /** Rows that copy or accompany a record's text, and follow the decision about that record. */
-const DERIVED_TEXT_TABLES = ['audit_events', 'notifications', 'deadlines', 'files'];
+export const DERIVED_TEXT_TABLES = ['audit_events', 'notifications', 'deadlines', 'files'];
 
 /** Every text, text array and JSON column of these is searched, so a new column needs no entry here. */
 export const SEARCHED_TABLES = [
