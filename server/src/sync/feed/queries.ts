@@ -29,9 +29,9 @@ interface SerializedChanges {
 
 /** SQL condition: the row of `changes` is in the member's feed, after sequence number `after`. */
 function isInFeed(member: Member, after: number): Sql {
+  // With IS NULL instead of coalesce, the planner can expect so few rows that it sorts the whole feed for each page.
   return sql`changes.org_id = ${member.orgId} AND changes.change_seq > ${after}
-    AND (changes.recipient_id IS NULL OR changes.recipient_id = ${member.userId})
-    AND (changes.reader_ids IS NULL OR ${member.userId} = ANY (changes.reader_ids))`;
+    AND coalesce(changes.recipient_id = ${member.userId}, ${member.userId} = ANY (changes.reader_ids), true)`;
 }
 
 export function selectFeedHead(orgId: string | null): Sql {
@@ -50,11 +50,13 @@ export function listChangeGroups(
   skippedTypeNames: string[],
 ): Promise<ChangeGroup[]> {
   const hasRequestedType = typeNames ? sql`record_type = ANY (${typeNames})` : sql`true`;
+  // The row estimate for <> ALL is too low, which also makes the planner sort the whole feed.
+  const hasSkippedType = sql`ARRAY[record_type] <@ ${skippedTypeNames}`;
   return database.listRows(sql`
     SELECT record_type AS "recordType", count(*) AS "changeCount", max(change_seq) AS "lastSequence"
     FROM (
       SELECT record_type, change_seq FROM changes
-      WHERE ${isInFeed(member, after)} AND ${hasRequestedType} AND record_type <> ALL (${skippedTypeNames})
+      WHERE ${isInFeed(member, after)} AND ${hasRequestedType} AND NOT ${hasSkippedType}
       ORDER BY change_seq LIMIT ${limit}
     ) AS page
     GROUP BY record_type`);
