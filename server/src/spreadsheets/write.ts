@@ -1,5 +1,5 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { Style, Worksheet } from 'exceljs';
 import type { Request, Response } from 'express';
@@ -60,14 +60,20 @@ async function writeRows<Row>(worksheet: Worksheet, { columns, rows }: Workbook<
 export async function sendSheets<Row>(response: Response, fileName: string, sheets: Workbook<Row>[]): Promise<void> {
   // Loaded on first use, because it takes over 20 MB.
   const { default: excel } = await import('exceljs');
-  const stream = new PassThrough();
-  const bytes = buffer(stream);
+  const chunks: Buffer[] = [];
+  const stream = new PassThrough().on('data', (chunk) => chunks.push(chunk));
   const writer = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   for (const sheet of sheets) {
     await writeRows(writer.addWorksheet(sheet.sheetName, { views: [{ state: 'frozen', ySplit: 1 }] }), sheet);
   }
   await writer.commit();
-  response.attachment(`${fileName}.xlsx`).send(await bytes);
+  await finished(stream);
+
+  // Concatenating the chunks would hold a second copy of the file.
+  const byteCount = chunks.reduce((count, chunk) => count + chunk.length, 0);
+  response.attachment(`${fileName}.xlsx`).set('Content-Length', String(byteCount));
+  for (const chunk of chunks) response.write(chunk);
+  response.end();
 }
 
 export function sendWorkbook<Row>(response: Response, workbook: Workbook<Row>): Promise<void> {
