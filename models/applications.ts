@@ -10,6 +10,7 @@ import { buildCommand, buildDeletion, buildSave, type Collection } from './write
 
 type Application = LocalRecord<'application'>;
 export type Stage = Application['stage'];
+export type OpenStage = Schemas['ApplicationMove']['stage'];
 export type StageCounts = Record<Stage | 'all', number>;
 
 export interface ApplicationDetails extends Application {
@@ -27,7 +28,8 @@ export interface HireTarget {
   hasCandidateFile: boolean;
 }
 
-export const STAGES: Stage[] = ['applied', 'screening', 'interview', 'offer', 'hired', 'rejected'];
+export const OPEN_STAGES: OpenStage[] = ['applied', 'screening', 'interview', 'offer'];
+export const STAGES: Stage[] = [...OPEN_STAGES, 'hired', 'rejected'];
 
 const APPLICATIONS: Collection<'application'> = { type: 'application', path: '/applications' };
 
@@ -169,10 +171,7 @@ export function buildApplicationCreation(fields: Schemas['ApplicationFields'], c
   });
 }
 
-export function buildApplicationMove(
-  application: ApplicationDetails,
-  stage: Schemas['ApplicationMove']['stage'],
-): WriteRequest {
+export function buildApplicationMove(application: ApplicationDetails, stage: OpenStage): WriteRequest {
   return buildCommand(APPLICATIONS, application.id, {
     command: 'move',
     body: { stage },

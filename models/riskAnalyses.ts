@@ -109,6 +109,12 @@ export async function findNextRevision(replica: Replica, id: string): Promise<Ri
   return (await replica.listRecords('riskAnalysis', { where: sql`body ->> 'previousId' = ${id}` }))[0] ?? null;
 }
 
+/** The last approved successor of the analysis `id`, or that analysis itself. */
+export async function findLatestApprovedRevision(replica: Replica, id: string): Promise<RiskAnalysisDetail | null> {
+  const next = await findNextRevision(replica, id);
+  return next?.status === 'approved' ? findLatestApprovedRevision(replica, next.id) : findRiskAnalysis(replica, id);
+}
+
 export async function hasUnsentChanges(replica: Replica, id: string): Promise<boolean> {
   return (await listQueueEntries(replica)).some(({ state, request: { method, path, body, recordType } }) => {
     // The deletion of an item does not name its analysis.

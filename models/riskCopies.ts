@@ -35,16 +35,26 @@ function buildDraftCommand(
   };
 }
 
+function getItemIdsByOriginId(overlays: Overlay[]): Map<unknown, string> {
+  return new Map(overlays.flatMap(({ id, fields }) => ('originId' in fields ? [[fields.originId, id]] : [])));
+}
+
+/**
+ * A correction reuses the ids of `refusedRequest`, which later writes may name. Items are matched by `originId`,
+ * because `previous` can be a later revision than the one that `refusedRequest` started from.
+ */
 export function buildRiskAnalysisRevision(
   previous: RiskAnalysisDetail,
   sourceItems: RiskItem[],
   dates: Schemas['RiskAnalysisDates'],
+  refusedRequest?: WriteRequest,
 ): WriteRequest {
-  const analysisId = createId();
+  const analysisId = refusedRequest?.recordId ?? createId();
+  const refusedItemIds = getItemIdsByOriginId(refusedRequest?.overlays ?? []);
   const items: Schemas['RiskItemCopy'][] = [];
   const overlays: Overlay[] = [];
   for (const item of sourceItems) {
-    const id = createId();
+    const id = refusedItemIds.get(item.originId) ?? createId();
     items.push({ sourceId: item.id, id });
     overlays.push(buildItemOverlay(item, { id, analysisId, originId: item.originId }));
   }

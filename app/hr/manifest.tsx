@@ -1,5 +1,7 @@
 import { Stack } from '@/components/screen/stack';
+import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { FeatureManifest } from '@/types/features';
+import { ApplicationCorrectionFormScreen } from './applications/ApplicationCorrectionFormScreen';
 import { ApplicationDetailScreen } from './applications/ApplicationDetailScreen';
 import { HireFormScreen } from './applications/HireFormScreen';
 import { InterviewListScreen } from './applications/InterviewListScreen';
@@ -26,6 +28,7 @@ declare module '@/types/navigation' {
     /** With `postingId`, the new candidate is also added to that posting. */
     CandidateForm: { id?: string; postingId?: string };
     ApplicationDetail: { id: string };
+    ApplicationCorrectionForm: { kind: 'move' | 'interview' | 'rejection'; refusedCommand: QueuedWrite };
     InterviewList: undefined;
     HireForm: { applicationId: string };
     OfferList: undefined;
@@ -58,6 +61,7 @@ export const hrFeature: FeatureManifest = {
       <Stack.Screen name="PostingForm" component={PostingFormScreen} />
       <Stack.Screen name="CandidateForm" component={CandidateFormScreen} />
       <Stack.Screen name="OfferForm" component={OfferFormScreen} />
+      <Stack.Screen name="ApplicationCorrectionForm" component={ApplicationCorrectionFormScreen} />
       <Stack.Screen name="HireForm" component={HireFormScreen} />
     </>
   ),
@@ -84,6 +88,14 @@ export const hrFeature: FeatureManifest = {
       type: 'application',
       icon: 'chatbubbles-outline',
       open: (navigation, id) => navigation.navigate('ApplicationDetail', { id }),
+      commandForms: {
+        move: (navigation, refusedCommand) =>
+          navigation.navigate('ApplicationCorrectionForm', { kind: 'move', refusedCommand }),
+        'schedule-interview': (navigation, refusedCommand) =>
+          navigation.navigate('ApplicationCorrectionForm', { kind: 'interview', refusedCommand }),
+        reject: (navigation, refusedCommand) =>
+          navigation.navigate('ApplicationCorrectionForm', { kind: 'rejection', refusedCommand }),
+      },
     },
     {
       type: 'offer',

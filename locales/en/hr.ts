@@ -52,6 +52,7 @@ const candidates = {
 const applications = {
   title: 'Applications',
   add: 'Add a candidate',
+  move: 'Move application',
   reject: 'Reject application',
   appliedOn: 'Applied on',
   count_one: '{{count}} application',

@@ -101,6 +101,10 @@ export const risks = {
       'The hazards are copied into a new draft. This revision stays in force until the draft is approved.',
     inProgress: 'Revision {{number}} is being prepared.',
     superseded: 'Revision {{number}} has replaced this one.',
+    blocked:
+      'Revision {{number}} is already being prepared. You can send yours once that draft is approved or deleted.',
+    basedOn:
+      'The hazards of revision {{number}} are copied into a new draft, and your waiting changes are applied to it.',
     open: 'Open',
     previous: 'Previous revision',
   },

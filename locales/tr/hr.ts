@@ -61,6 +61,7 @@ const candidates = {
 const applications = {
   title: 'Başvurular',
   add: 'Aday ekle',
+  move: 'Başvuruyu taşı',
   reject: 'Başvuruyu reddet',
   appliedOn: 'Başvuru tarihi',
   count_one: '{{count}} başvuru',

@@ -102,6 +102,10 @@ export const risks: typeof english = {
     confirmMessage: 'Tehlikeler yeni bir taslağa kopyalanır. Taslak onaylanana kadar bu revizyon yürürlükte kalır.',
     inProgress: '{{number}}. revizyon hazırlanıyor.',
     superseded: 'Bunun yerini {{number}}. revizyon aldı.',
+    blocked:
+      '{{number}}. revizyon zaten hazırlanıyor. O taslak onaylanınca ya da silinince kendi revizyonunuzu gönderebilirsiniz.',
+    basedOn:
+      '{{number}}. revizyondaki tehlikeler yeni bir taslağa kopyalanır, bekleyen değişiklikleriniz bu taslağa işlenir.',
     open: 'Aç',
     previous: 'Önceki revizyon',
   },

@@ -1,6 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { hrFeature } from '@/app/hr/manifest';
 import { personnelFeature } from '@/app/personnel/manifest';
 import { syncFeature } from '@/app/sync/manifest';
+import {
+  type ApplicationDetails,
+  buildApplicationMove,
+  buildApplicationRejection,
+  buildInterviewScheduling,
+  findApplication,
+} from '@/models/applications';
 import { buildAcknowledgement } from '@/models/instructions';
 import { buildPpeDistribution } from '@/models/ppeIssues';
 import { describeErrorCode } from '@/services/api/errorText';
@@ -28,12 +36,17 @@ function buildDistribution(personIds: string[]): WriteRequest {
   return buildPpeDistribution({ personIds, item: 'Welding mask', issuedAt: '2026-03-02' });
 }
 
-async function renderRefusedCommand(phone: TestPhone, request: WriteRequest, failure: Failure): Promise<void> {
+async function renderRefusedCommand(
+  phone: TestPhone,
+  request: WriteRequest,
+  failure: Failure,
+  feature = personnelFeature,
+): Promise<void> {
   await phone.setOnline(false);
   await phone.queueWrite(request);
   phone.server.failOnce(/^POST/, failure);
   await phone.setOnline(true);
-  renderScreen(phone, { ...personnelFeature, ...syncFeature }, 'Sync');
+  renderScreen(phone, { ...feature, ...syncFeature }, 'Sync');
 }
 
 async function pressButton(name: string): Promise<void> {
@@ -96,4 +109,57 @@ it('offers no form for a command that was refused with 403', async () => {
   await renderRefusedCommand(phone, buildDistribution(personIds), { status: 403, code: 'forbidden' });
 
   expect(await screen.findByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+});
+
+describe('application commands', () => {
+  async function openCorrection(buildRequest: (application: ApplicationDetails) => WriteRequest): Promise<FakeServer> {
+    const server = new FakeServer();
+    const { id } = server.putRecord('application', {
+      candidateId: server.putRecord('candidate', { fullName: 'Zeynep Arslan' }).id,
+      postingId: server.putRecord('posting', { title: 'Technician' }).id,
+      stage: 'interview',
+      interviewAt: '2026-03-01T07:00:00.000Z',
+    });
+    const phone = await new TestPhone(server).signIn();
+    const request = buildRequest((await findApplication(phone.replica, id))!);
+    await renderRefusedCommand(phone, request, { status: 409, code: 'application_closed' }, hrFeature);
+    await pressButton('Correct and send');
+    return server;
+  }
+
+  it("opens a refused rejection with its reason and the server's error", async () => {
+    await openCorrection((application) => buildApplicationRejection(application, 'No forklift licence'));
+
+    expect(await screen.findByLabelText('Reason for rejection')).toHaveDisplayValue('No forklift licence');
+    expect(screen.getByText(describeErrorCode('application_closed'))).toBeOnTheScreen();
+  });
+
+  it('replaces a refused rejection with one that has the edited reason', async () => {
+    const server = await openCorrection((application) => buildApplicationRejection(application, 'No forklift licence'));
+
+    fireEvent.changeText(await screen.findByLabelText('Reason for rejection'), 'Position filled');
+    await pressButton('Reject application');
+
+    await screen.findByText('Nothing is waiting');
+    expect(server.writes).toMatchObject([{ body: { reason: 'Position filled' } }]);
+  });
+
+  it("sends the refused interview time again, not the application's stored time", async () => {
+    const interviewAt = '2026-03-02T08:00:00.000Z';
+    const server = await openCorrection((application) => buildInterviewScheduling(application, interviewAt));
+
+    await pressButton('Save');
+
+    await screen.findByText('Nothing is waiting');
+    expect(server.writes).toMatchObject([{ body: { interviewAt } }]);
+  });
+
+  it("sends the refused stage again, not the application's stored stage", async () => {
+    const server = await openCorrection((application) => buildApplicationMove(application, 'offer'));
+
+    await pressButton('Save');
+
+    await screen.findByText('Nothing is waiting');
+    expect(server.writes).toMatchObject([{ body: { stage: 'offer' } }]);
+  });
 });

@@ -10,10 +10,12 @@ import { type Action, buildActionCompletion, buildActionReturn } from '@/models/
 import { buildAttendanceMarks } from '@/models/attendances';
 import { buildInvestigation } from '@/models/incidents';
 import { findRiskAnalysis } from '@/models/riskAnalyses';
-import { buildRiskAnalysisCopy } from '@/models/riskCopies';
+import { buildRiskAnalysisCopy, buildRiskAnalysisRevision } from '@/models/riskCopies';
+import { listRiskItems } from '@/models/riskItems';
 import { buildRecommendationAction } from '@/models/visits';
 import { saveDraft } from '@/services/database/drafts';
 import type { WriteRequest } from '@/services/database/writeQueue';
+import type { Schemas } from '@/types/api';
 import type { FeatureManifest } from '@/types/features';
 import { putPerson, putTraining } from '../models/safetyRecords';
 import { FakeServer } from '../support/fakeServer';
@@ -22,6 +24,16 @@ import { TestPhone } from '../support/testPhone';
 
 const SYNCED = { syncState: 'synced' } as const;
 
+/** Has the server refuse `request`, then opens its correction form. */
+async function openCorrection(phone: TestPhone, feature: FeatureManifest, request: WriteRequest): Promise<void> {
+  await phone.setOnline(false);
+  await phone.queueWrite(request);
+  phone.server.failOnce(/^POST/, { status: 404, code: 'not_found' });
+  await phone.setOnline(true);
+  renderScreen(phone, { ...feature, ...syncFeature }, 'Sync');
+  fireEvent.press(await screen.findByText('Correct and send'));
+}
+
 /** Has the server refuse `request`, then submits its correction form unchanged. */
 async function submitCorrection(
   phone: TestPhone,
@@ -29,12 +41,7 @@ async function submitCorrection(
   request: WriteRequest,
   submitLabel: string,
 ): Promise<void> {
-  await phone.setOnline(false);
-  await phone.queueWrite(request);
-  phone.server.failOnce(/^POST/, { status: 404, code: 'not_found' });
-  await phone.setOnline(true);
-  renderScreen(phone, { ...feature, ...syncFeature }, 'Sync');
-  fireEvent.press(await screen.findByText('Correct and send'));
+  await openCorrection(phone, feature, request);
   fireEvent.press(await screen.findByText(submitLabel));
   await screen.findByText('Nothing is waiting');
 }
@@ -112,4 +119,54 @@ it("sends a recommendation's action again with its id and plan", async () => {
   await submitCorrection(phone, visitsFeature, request, 'Save action');
 
   expect(server.writes).toMatchObject([{ body: request.body }]);
+});
+
+describe('revision of a risk analysis', () => {
+  const DATES = { date: '2026-03-02', nextReviewAt: '2026-09-15' };
+  const ORIGIN_ID = randomUUID();
+
+  function putRevision(server: FakeServer, fields: Partial<Schemas['RiskAnalysis']>): { id: string; itemId: string } {
+    const { id } = server.putRecord('riskAnalysis', { title: 'Paint shop', method: 'matrix', unitId: null, ...fields });
+    const item = server.putRecord('riskItem', { analysisId: id, originId: ORIGIN_ID, hazard: 'Solvent vapour' });
+    return { id, itemId: item.id };
+  }
+
+  async function createRevisionRequest(): Promise<{ phone: TestPhone; previousId: string; request: WriteRequest }> {
+    const server = new FakeServer();
+    const { id } = putRevision(server, { status: 'approved', revision: 1 });
+    const phone = await new TestPhone(server).signIn();
+    const previous = (await findRiskAnalysis(phone.replica, id))!;
+    const items = await listRiskItems(phone.replica, { analysisId: id });
+    return { phone, previousId: id, request: buildRiskAnalysisRevision(previous, items, DATES) };
+  }
+
+  it('is sent again with its dates and ids', async () => {
+    const { phone, request } = await createRevisionRequest();
+
+    await submitCorrection(phone, risksFeature, request, 'Start a revision');
+
+    expect(phone.server.writes).toMatchObject([{ path: request.path, body: request.body }]);
+  });
+
+  it('starts from the revision that was approved meanwhile, and keeps its ids', async () => {
+    const { phone, previousId, request } = await createRevisionRequest();
+    const latest = putRevision(phone.server, { status: 'approved', revision: 2, previousId });
+
+    await submitCorrection(phone, risksFeature, request, 'Start a revision');
+
+    const items = [{ sourceId: latest.itemId, id: request.overlays[1]?.id }];
+    expect(phone.server.writes).toMatchObject([
+      { path: `/risk-analyses/${latest.id}/revise`, body: { id: request.recordId, items } },
+    ]);
+  });
+
+  it('cannot be sent while another draft revision exists', async () => {
+    const { phone, previousId, request } = await createRevisionRequest();
+    putRevision(phone.server, { status: 'draft', revision: 2, previousId });
+
+    await openCorrection(phone, risksFeature, request);
+
+    expect(await screen.findByText(/Revision 2 is already being prepared/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start a revision' })).toBeDisabled();
+  });
 });

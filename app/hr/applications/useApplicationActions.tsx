@@ -14,12 +14,10 @@ import {
   buildApplicationRejection,
   buildInterviewScheduling,
   findCurrentOffer,
+  OPEN_STAGES,
+  type OpenStage,
 } from '@/models/applications';
-import type { Schemas } from '@/types/api';
 
-type OpenStage = Schemas['ApplicationMove']['stage'];
-
-const OPEN_STAGES: OpenStage[] = ['applied', 'screening', 'interview', 'offer'];
 const STAGE_ICONS = {
   applied: 'file-tray-outline',
   screening: 'funnel-outline',

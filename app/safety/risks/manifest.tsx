@@ -2,6 +2,7 @@ import { Stack } from '@/components/screen/stack';
 import { getSourceAnalysisId } from '@/models/riskCopies';
 import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { FeatureManifest } from '@/types/features';
+import { RevisionCorrectionFormScreen } from './RevisionCorrectionFormScreen';
 import { RiskAnalysisApprovalScreen } from './RiskAnalysisApprovalScreen';
 import { RiskAnalysisCopyFormScreen } from './RiskAnalysisCopyFormScreen';
 import { RiskAnalysisDetailScreen } from './RiskAnalysisDetailScreen';
@@ -17,6 +18,7 @@ declare module '@/types/navigation' {
     RiskAnalysisDetail: { id: string };
     RiskAnalysisForm: { id?: string; unitId?: string };
     RiskAnalysisCopyForm: { id: string; refusedCommand?: QueuedWrite };
+    RevisionCorrectionForm: { refusedCommand: QueuedWrite };
     RiskAnalysisApproval: { id: string };
     RiskItemDetail: { id: string };
     /** `id` to edit a hazard, or `analysisId` to add one. */
@@ -36,6 +38,7 @@ export const risksFeature: FeatureManifest = {
     <>
       <Stack.Screen name="RiskAnalysisForm" component={RiskAnalysisFormScreen} />
       <Stack.Screen name="RiskAnalysisCopyForm" component={RiskAnalysisCopyFormScreen} />
+      <Stack.Screen name="RevisionCorrectionForm" component={RevisionCorrectionFormScreen} />
       <Stack.Screen name="RiskAnalysisApproval" component={RiskAnalysisApprovalScreen} />
       <Stack.Screen name="RiskItemForm" component={RiskItemFormScreen} />
     </>
@@ -48,6 +51,7 @@ export const risksFeature: FeatureManifest = {
       open: (navigation, id) => navigation.navigate('RiskAnalysisDetail', { id }),
       edit: (navigation, id) => navigation.navigate('RiskAnalysisForm', { id }),
       commandForms: {
+        revise: (navigation, refusedCommand) => navigation.navigate('RevisionCorrectionForm', { refusedCommand }),
         copy: (navigation, refusedCommand) =>
           navigation.navigate('RiskAnalysisCopyForm', {
             id: getSourceAnalysisId(refusedCommand.request),
