@@ -2,14 +2,21 @@ import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/tr';
 import { getLanguage, translateKey } from '@/locales/i18n';
 import { countDaysUntil } from './dates';
+import { NO_BREAK_SPACE } from './text';
+
+const DAY_MONTH_YEAR_TOKENS = /D MMMM?( YYYY)?/;
 
 function toLocalizedDay(dateOrInstant: string): Dayjs {
   return dayjs(dateOrInstant).locale(getLanguage());
 }
 
-/** 9 Jan 2027, or by the dayjs `pattern`. */
+/**
+ * 9 Jan 2027, or by the dayjs `pattern`. No-break spaces join a day to its month and year. A weekday or time can still
+ * wrap, which large text needs.
+ */
 export function formatDate(dateOrInstant: string, pattern = 'D MMM YYYY'): string {
-  return toLocalizedDay(dateOrInstant).format(pattern);
+  const noBreakPattern = pattern.replace(DAY_MONTH_YEAR_TOKENS, (tokens) => tokens.replaceAll(' ', NO_BREAK_SPACE));
+  return toLocalizedDay(dateOrInstant).format(noBreakPattern);
 }
 
 /** Today, Yesterday, Tomorrow, 9 Jan, or 9 Jan 2026 in another year. */

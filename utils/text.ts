@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+const NO_BREAK_HYPHEN = '\u2011';
 const TURKISH_ALPHABET = 'abcçdefgğhıijklmnoöpqrsştuüvwxyz';
 const PLAIN_LETTERS = new Map(
   Object.entries({ ç: 'c', ğ: 'g', ı: 'i', ö: 'o', ş: 's', ü: 'u', â: 'a', î: 'i', û: 'u' }),
@@ -25,6 +27,11 @@ export function foldText(text: string): string {
   let foldedText = toTurkishLowerCase(text);
   PLAIN_LETTERS.forEach((plainLetter, letter) => (foldedText = foldedText.replaceAll(letter, plainLetter)));
   return foldedText;
+}
+
+/** Restores the space and hyphen that a keyboard types, for displayed text that is searched or leaves the app. */
+export function replaceNoBreakCharacters(text: string): string {
+  return text.replaceAll(NO_BREAK_SPACE, ' ').replaceAll(NO_BREAK_HYPHEN, '-');
 }
 
 export function splitSearchTerms(search: string): string[] {

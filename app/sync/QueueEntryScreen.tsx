@@ -19,6 +19,7 @@ import { describeProblem } from '@/services/api/errorText';
 import { listFileUrls } from '@/services/database/files';
 import type { QueuedWrite } from '@/services/database/writeQueue';
 import type { ScreenProps } from '@/types/navigation';
+import { replaceNoBreakCharacters } from '@/utils/text';
 import { useCorrectionForm } from './useCorrectionForm';
 import { useEntrySummary } from './useEntrySummary';
 
@@ -33,9 +34,8 @@ function QueueEntry({ write }: { write: QueuedWrite }): ReactElement {
     const value = formatFieldValue(recordType, rawValue, namesById);
     return label && value ? [{ field, label, value }] : [];
   });
-  const share = useOperation(() =>
-    Share.share({ message: [summary.title, ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n') }),
-  );
+  const text = [summary.title, ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n');
+  const share = useOperation(() => Share.share({ message: replaceNoBreakCharacters(text) }));
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useTranslate } from '@/hooks/useTranslate';
-import { foldText } from '@/utils/text';
+import { foldText, replaceNoBreakCharacters } from '@/utils/text';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Button } from './Button';
 import { PickerRow } from './PickerRow';
@@ -26,6 +26,10 @@ interface Props<Value> extends SheetProps {
   onSelect(value: Value): void;
 }
 
+function toSearchText(text: string): string {
+  return foldText(replaceNoBreakCharacters(text));
+}
+
 export function PickerSheet<Value>({
   options,
   selectedValues,
@@ -35,9 +39,9 @@ export function PickerSheet<Value>({
 }: Props<Value>): ReactElement {
   const t = useTranslate();
   const [search, setSearch] = useState('');
-  const term = foldText(search.trim());
+  const term = toSearchText(search.trim());
   const matches = term
-    ? options.filter((option) => foldText(`${option.label} ${option.description ?? ''}`).includes(term))
+    ? options.filter((option) => toSearchText(`${option.label} ${option.description ?? ''}`).includes(term))
     : options;
 
   function selectOption(value: Value): void {

@@ -35,7 +35,7 @@ test('an adviser lists a material, ships it offline, corrects a refusal and plan
   await phone.tap('Correct and send again');
   await phone.fillField('Vehicle plate', '41 ABC 123');
   await phone.tap('Save and send');
-  await expect(phone.getText('U-ETDS reference')).toBeVisible();
+  await expect(phone.getText('U‑ETDS reference')).toBeVisible();
 
   await phone.goBack();
   await phone.openTile('hazmat', 'Annual work plan');

@@ -147,7 +147,7 @@ test('letterhead and trademark forms', async ({ api, openPhone }) => {
   await phone.tap('Marsol');
   await phone.tap(t('brand.trademarks.renew'));
   await phone.chooseInSheet(t('brand.trademarks.renew'));
-  await expect(phone.getText(/2029 → .* 2039/)).toBeVisible();
+  await expect(phone.getText(/2029 → .*\s2039/)).toBeVisible();
   await captureScreen(phone, 'organization-32-trademark');
   await phone.chooseAction(t('common.delete'));
   await phone.chooseInSheet(t('common.delete'));

@@ -13,7 +13,7 @@ export const hazmat = {
     transportCategory: 'Transport category',
     tunnelCode: 'Tunnel code',
     physicalState: 'Physical state',
-    uetdsUnId: 'U-ETDS substance code',
+    uetdsUnId: 'U‑ETDS substance code',
   },
   classNames: {
     explosives: 'Explosives',
@@ -57,7 +57,7 @@ export const hazmat = {
     emptyMessage: 'A shipment counts once it is sent, or marked as declared by the carrier.',
   },
   setup: {
-    title: 'U-ETDS set-up',
+    title: 'U‑ETDS set-up',
     complete: 'Credentials saved',
     incomplete: 'Not set up',
     address: 'Service address',
@@ -69,17 +69,17 @@ export const hazmat = {
     password: 'Web service password',
     passwordHint: 'Both are stored encrypted, and are never shown again.',
     explanation:
-      'The Ministry issues these to the carrier. U-ETDS must also have your Baret server’s IP address on its allow-list.',
+      'The Ministry issues these to the carrier. U‑ETDS must also have your Baret server’s IP address on its allow-list.',
     replace: 'Replace credentials',
     remove: 'Remove credentials',
-    removeTitle: 'Remove the U-ETDS credentials?',
+    removeTitle: 'Remove the U‑ETDS credentials?',
     removeMessage: 'No declaration can be sent until they are entered again.',
   },
   records: {
     organization: {
       events: {
-        saveTransportCredentials: 'U-ETDS credentials saved',
-        deleteTransportCredentials: 'U-ETDS credentials removed',
+        saveTransportCredentials: 'U‑ETDS credentials saved',
+        deleteTransportCredentials: 'U‑ETDS credentials removed',
       },
     },
   },

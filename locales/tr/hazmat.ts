@@ -15,7 +15,7 @@ export const hazmat: typeof english = {
     transportCategory: 'Taşıma kategorisi',
     tunnelCode: 'Tünel kodu',
     physicalState: 'Fiziksel hâl',
-    uetdsUnId: 'U-ETDS madde kodu',
+    uetdsUnId: 'U‑ETDS madde kodu',
   },
   classNames: {
     explosives: 'Patlayıcılar',
@@ -64,7 +64,7 @@ export const hazmat: typeof english = {
     emptyMessage: 'Gönderilen veya taşımacının bildirdiği sevkiyatlar burada toplanır.',
   },
   setup: {
-    title: 'U-ETDS ayarları',
+    title: 'U‑ETDS ayarları',
     complete: 'Giriş bilgileri kayıtlı',
     incomplete: 'Kurulum eksik',
     address: 'Servis adresi',
@@ -75,17 +75,17 @@ export const hazmat: typeof english = {
     username: 'Web servis kullanıcı adı',
     password: 'Web servis şifresi',
     passwordHint: 'İkisi de şifrelenerek saklanır ve bir daha gösterilmez.',
-    explanation: 'Bu bilgileri Bakanlık taşımacıya verir. Baret sunucunuzun IP adresi de U-ETDS’de tanımlı olmalıdır.',
+    explanation: 'Bu bilgileri Bakanlık taşımacıya verir. Baret sunucunuzun IP adresi de U‑ETDS’de tanımlı olmalıdır.',
     replace: 'Giriş bilgilerini değiştir',
     remove: 'Giriş bilgilerini kaldır',
-    removeTitle: 'U-ETDS giriş bilgileri kaldırılsın mı?',
+    removeTitle: 'U‑ETDS giriş bilgileri kaldırılsın mı?',
     removeMessage: 'Yeniden girilene kadar bildirim gönderilemez.',
   },
   records: {
     organization: {
       events: {
-        saveTransportCredentials: 'U-ETDS giriş bilgileri kaydedildi',
-        deleteTransportCredentials: 'U-ETDS giriş bilgileri kaldırıldı',
+        saveTransportCredentials: 'U‑ETDS giriş bilgileri kaydedildi',
+        deleteTransportCredentials: 'U‑ETDS giriş bilgileri kaldırıldı',
       },
     },
   },

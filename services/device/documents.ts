@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { replaceNoBreakCharacters } from '@/utils/text';
 import { hasNativeErrorCode } from './errors';
 import type { Documents } from './types';
 
@@ -30,7 +31,8 @@ function prepareSharedFile(name: string): File {
   const directory = new Directory(getTemporaryDirectory(), 'outgoing');
   if (directory.exists) directory.delete();
   directory.create();
-  return new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '-').slice(-MAX_NAME_LENGTH));
+  const safeName = replaceNoBreakCharacters(name).replace(UNSAFE_NAME_CHARACTERS, '-');
+  return new File(directory, safeName.slice(-MAX_NAME_LENGTH));
 }
 
 export const documents: Documents = {

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { type ComponentType, useState } from 'react';
-import { AppState, BackHandler, Keyboard, Linking, Modal, Platform, StyleSheet, Text } from 'react-native';
+import { AppState, BackHandler, Keyboard, Linking, Modal, PixelRatio, Platform, StyleSheet, Text } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import AnimatedModal from 'react-native-modal';
@@ -16,13 +16,15 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { Stack } from '@/components/screen/stack';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { BottomSheet } from '@/components/ui/BottomSheet';
+import { PickerSheet } from '@/components/ui/PickerSheet';
+import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/constants/layout';
 import { useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { translateKey } from '@/locales/i18n';
 import { saveDraft } from '@/services/database/drafts';
 import { addToDate, getToday } from '@/utils/dates';
-import { formatDay } from '@/utils/format';
+import { formatDate, formatDay } from '@/utils/format';
 import { createId } from '@/utils/ids';
 import { TEST_PHOTO } from '../support/fakeDevice';
 import { FakeServer } from '../support/fakeServer';
@@ -41,6 +43,40 @@ async function renderInSession(Component: ComponentType, phone = new TestPhone()
 }
 
 beforeEach(() => jest.clearAllMocks());
+
+it.each([
+  ['9 jan 2027', formatDate('2027-01-09')],
+  ['u-etds', translateKey('declarations.reference')],
+])('finds a picker option with no-break characters by the typed search %s', async (search, label) => {
+  const options = [label, ...'ABCDEFGHIJKL'].map((value) => ({ value, label: value }));
+  await renderInSession(() => (
+    <PickerSheet
+      isVisible
+      title="picker"
+      options={options}
+      selectedValues={[]}
+      onSelect={() => {}}
+      onClose={() => {}}
+    />
+  ));
+
+  fireEvent.changeText(await screen.findByPlaceholderText('Search'), search);
+
+  expect(screen.queryByText('A')).toBeNull();
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+it.each([
+  [1.3, '9\u00a0Jan\u00a02027'],
+  [2, '9 Jan 2027'],
+])('renders a date with no-break spaces only up to font scale 1.3: %s', async (fontScale, expectedText) => {
+  const fontScaleStub = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+
+  await renderInSession(() => <Typography>{formatDate('2027-01-09')}</Typography>);
+
+  expect((await screen.findByText('9 Jan 2027')).children).toEqual([expectedText]);
+  fontScaleStub.mockRestore();
+});
 
 describe('safe areas', () => {
   const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };

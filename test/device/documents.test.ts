@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { documents } from '@/services/device/documents';
+import { formatDate } from '@/utils/format';
 import { fileStore } from '@/services/device/fileStore';
 import { createId } from '@/utils/ids';
 
@@ -47,6 +48,14 @@ it('shares a copy whose name keeps Turkish letters and loses path separators', a
 
   const sharedFile = new File(jest.mocked(shareAsync).mock.lastCall![0]);
   expect([sharedFile.name, await sharedFile.text()]).toEqual(['İş kazası 1-2.pdf', CONTENT]);
+});
+
+it("shares a copy whose name has a formatted date's spaces", async () => {
+  const uri = await documents.printToPdf('', 'portrait');
+
+  await documents.shareFile({ uri, name: `Visit ${formatDate('2027-01-09')}.pdf`, contentType });
+
+  expect(new File(jest.mocked(shareAsync).mock.lastCall![0]).name).toBe('Visit 9 Jan 2027.pdf');
 });
 
 it('leaves no picked, printed or shared document in the cache', async () => {

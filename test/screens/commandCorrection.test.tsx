@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { hrFeature } from '@/app/hr/manifest';
 import { personnelFeature } from '@/app/personnel/manifest';
 import { syncFeature } from '@/app/sync/manifest';
+import { translateKey } from '@/locales/i18n';
 import {
   type ApplicationDetails,
   buildApplicationMove,
@@ -109,6 +111,17 @@ it('offers no form for a command that was refused with 403', async () => {
   await renderRefusedCommand(phone, buildDistribution(personIds), { status: 403, code: 'forbidden' });
 
   expect(await screen.findByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+});
+
+it("shares a refused command's date with ordinary spaces", async () => {
+  const shareMock = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { phone, personIds } = await createPhone();
+  await renderRefusedCommand(phone, buildDistribution(personIds), NOT_FOUND);
+  fireEvent.press(await screen.findByText('Welding mask'));
+
+  await pressButton(translateKey('sync.shareText'));
+
+  await waitFor(() => expect(shareMock).toHaveBeenCalledWith({ message: expect.stringContaining('2 Mar 2026') }));
 });
 
 describe('application commands', () => {

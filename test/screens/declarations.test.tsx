@@ -41,13 +41,13 @@ async function pressButton(name: string | RegExp): Promise<void> {
 it('says that the transport system is not set up', async () => {
   await openDeclaration({ status: 'rejected', failureReason: 'addressMissing' });
 
-  expect(screen.getByText(/not connected to U-ETDS/)).toBeOnTheScreen();
+  expect(screen.getByText(/not connected to U‑ETDS/)).toBeOnTheScreen();
 });
 
 it('names a missing detail by its label', async () => {
   await openDeclaration(WITHOUT_CONSIGNEE);
 
-  expect(screen.getByText('U-ETDS also needs: Consignee’s name.')).toBeOnTheScreen();
+  expect(screen.getByText('U‑ETDS also needs: Consignee’s name.')).toBeOnTheScreen();
 });
 
 it('requires a missing detail before sending again', async () => {
@@ -56,7 +56,7 @@ it('requires a missing detail before sending again', async () => {
 
   await pressButton('Save and send');
 
-  expect(await screen.findByText('U-ETDS needs this.')).toBeOnTheScreen();
+  expect(await screen.findByText('U‑ETDS needs this.')).toBeOnTheScreen();
 });
 
 it.each(['Delete', 'Mark as declared by the carrier'])('warns of a stored trip before "%s"', async (label) => {
@@ -65,7 +65,7 @@ it.each(['Delete', 'Mark as declared by the carrier'])('warns of a stored trip b
 
   await pressButton(label);
 
-  expect(await screen.findByText(/U-ETDS still holds trip 4711/)).toBeOnTheScreen();
+  expect(await screen.findByText(/U‑ETDS still holds trip 4711/)).toBeOnTheScreen();
 });
 
 it('offers no edit or deletion of a sent declaration', async () => {

@@ -1,4 +1,5 @@
 import { moveDueDate } from '@/utils/dates';
+import { formatDate } from '@/utils/format';
 
 it.each([
   ['2027-04-09', '2027-01-09', '2026-11-20', '2027-02-20'],
@@ -10,4 +11,14 @@ it.each([
 
 it('keeps a due date that is not a whole number of months after its start', () => {
   expect(moveDueDate('2027-03-15', '2027-01-09', '2027-01-02')).toBe('2027-03-15');
+});
+
+it.each([
+  [undefined, '9\u00a0Jan\u00a02027'],
+  ['D MMMM YYYY, HH:mm', '9\u00a0January\u00a02027, 09:35'],
+  ['dddd D MMMM', 'Saturday 9\u00a0January'],
+  ['MMMM YYYY', 'January 2027'],
+  ['DD.MM.YYYY HH:mm', '09.01.2027 09:35'],
+])('puts no-break spaces only between a day, its month and its year in pattern %s', (pattern, expectedText) => {
+  expect(formatDate('2027-01-09T09:35', pattern)).toBe(expectedText);
 });

@@ -1,6 +1,6 @@
 import type { inspection } from '@/locales/en/inspection';
 import { translateKey } from '@/locales/i18n';
-import { buildHtml, type Content, type Markup } from '@/services/reports/html';
+import type { Content, Markup } from '@/services/reports/html';
 import { renderTable } from '@/services/reports/layout';
 import { formatDate } from '@/utils/format';
 
@@ -14,5 +14,5 @@ export function renderColumns(
 }
 
 export function renderDate(dateOrInstant: string | null | undefined): Content {
-  return dateOrInstant && buildHtml`<span style="white-space: nowrap">${formatDate(dateOrInstant)}</span>`;
+  return dateOrInstant && formatDate(dateOrInstant);
 }
