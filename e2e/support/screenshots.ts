@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 import { translateKey as t } from '@/locales/i18n';
 import { DEMO_LOGINS } from '@/server/dev/logins';
 import type { Schemas } from '@/types/api';
@@ -42,6 +43,19 @@ export async function captureScreen({ page }: Phone, name: string, { isLoading =
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
+/** The page heights at which the signatures or footer start a page. Columns break as pages do, and can be measured. */
+function listOrphaningPageHeights(printPage: Page): Promise<number[]> {
+  return printPage.evaluate(() =>
+    Array.from({ length: 30 }, (_, index) => 450 + index * 20).filter((heightPx) => {
+      document.documentElement.style.cssText += `width: 700px; height: ${heightPx}px; columns: 700px; column-fill: auto`;
+      return [...document.querySelectorAll('.signatures, footer')].some((element) => {
+        const previousBox = [...(element.previousElementSibling?.getClientRects() ?? [])].at(-1);
+        return !previousBox?.height || previousBox.right < element.getBoundingClientRect().left;
+      });
+    }),
+  );
+}
+
 /** Prints to a PDF file the report that `shareReport` shares, and resolves to its text. */
 export async function captureReport({ page }: Phone, name: string, shareReport: () => Promise<void>): Promise<string> {
   const [download] = await Promise.all([page.waitForEvent('download'), shareReport()]);
@@ -49,6 +63,7 @@ export async function captureReport({ page }: Phone, name: string, shareReport: 
   await printPage.setContent(await readFile(await download.path(), 'utf8'));
   await printPage.pdf({ path: getOutputPath(`${name}.pdf`), preferCSSPageSize: true, printBackground: true });
   const text = await printPage.locator('body').innerText();
+  expect(await listOrphaningPageHeights(printPage), `page breaks of ${name}`).toEqual([]);
   await printPage.close();
   return text;
 }

@@ -21,6 +21,12 @@ export interface Report {
   body: Content;
 }
 
+interface Signer {
+  role: string;
+  name?: string | null;
+  signatureDataUri?: string | null;
+}
+
 const { text, secondaryText, border, background, tones } = PALETTE.light;
 
 const STYLE_SHEET: Markup = {
@@ -42,9 +48,18 @@ const STYLE_SHEET: Markup = {
     .muted { color: ${secondaryText}; }
     .badge { padding: 1pt 6pt; border-radius: 8pt; font-weight: bold; white-space: nowrap; }
     .photos img { max-width: 100%; height: 120pt; margin: 4pt 6pt 0 0; border-radius: 4pt; object-fit: contain; }
-    .signatures { display: flex; gap: 32pt; margin-top: 48pt; }
-    .signatures > div { flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
-    footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }`,
+    .signatures { display: flex; gap: 32pt; padding-top: 48pt; }
+    .signatures > div { position: relative; flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
+    .signatures img { position: absolute; bottom: 100%; left: 0; width: 100%; height: 46pt; object-fit: contain; }
+    footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }
+    .signatures, footer { break-before: avoid; }
+    /* Matches iOS, whose WebKit ignores break-before: avoid. There the content before the signatures gets an
+       unbreakable box that covers them and the footer, and a negative margin that cancels its height. */
+    @supports (-webkit-touch-callout: none) {
+      html { --closing-height: 130pt; }
+      :is(p, .photos):has(+ .signatures) { break-inside: avoid; padding-bottom: var(--closing-height); margin-bottom: calc(-1 * var(--closing-height)); }
+      :has(+ .signatures) tbody > tr:last-child > ::before { content: ''; display: block; break-inside: avoid; height: calc(40pt + var(--closing-height)); margin-bottom: calc(-40pt - var(--closing-height)); }
+    }`,
 };
 
 /** The complete HTML document. Images are data URIs, because iOS drops local files from a PDF. */
@@ -100,7 +115,9 @@ export function renderBadge(label: string, tone: Tone): Markup {
 }
 
 /** A null entry is a photo that the phone does not have, which the report says. */
-export function renderPhotos(dataUris: (string | null)[]): Markup {
+export function renderPhotos(dataUris: (string | null)[]): Content {
+  // Signatures stay with the preceding element, so an empty one would leave them alone on a page.
+  if (dataUris.length === 0) return null;
   const missingCount = dataUris.filter((dataUri) => dataUri === null).length;
   const images = dataUris.map((dataUri) => dataUri && buildHtml`<img src="${dataUri}" alt="" />`);
   const note =
@@ -109,6 +126,12 @@ export function renderPhotos(dataUris: (string | null)[]): Markup {
   return buildHtml`<div class="photos">${images}${note}</div>`;
 }
 
-export function renderSignatureLines(signers: { role: string; name?: string | null }[]): Markup {
-  return buildHtml`<div class="signatures">${signers.map(({ role, name }) => buildHtml`<div><strong>${name}</strong><div class="muted">${role}</div></div>`)}</div>`;
+function renderSignatureLine({ role, name, signatureDataUri }: Signer): Markup {
+  const image = signatureDataUri && buildHtml`<img src="${signatureDataUri}" alt="" />`;
+  return buildHtml`<div>${image}<strong>${name}</strong><div class="muted">${role}</div></div>`;
+}
+
+/** The last entry of a report's body. It shares its page with the preceding row, paragraph or photos. */
+export function renderSignatureLines(signers: Signer[]): Markup {
+  return buildHtml`<div class="signatures">${signers.map(renderSignatureLine)}</div>`;
 }

@@ -36,8 +36,6 @@ const STYLE_SHEET = buildHtml`<style>
   .heat-map td, .heat-map th { height: 22pt; padding: 2pt; text-align: center; vertical-align: middle; font-weight: bold; }
   .heat-map caption { caption-side: bottom; padding-top: 3pt; }
   .items .photos img { height: 64pt; }
-  .approval { break-inside: avoid; }
-  .approval img { display: block; height: 48pt; margin: 12pt auto -46pt; }
 </style>`;
 
 function renderHeatMap(scale: RiskScale, cells: HeatMapCell[]): Markup {
@@ -138,14 +136,12 @@ async function renderApproval(
   { createdBy, approvedBy, signature }: RiskAnalysisDetail,
   memberNames: MemberNames,
 ): Promise<Markup> {
-  const [image] = await loadImages(signature ? [signature.url] : []);
-  // The image is centered, so the approver's line is the middle one.
-  const lines = renderSignatureLines([
+  const [signatureDataUri] = await loadImages(signature ? [signature.url] : []);
+  return renderSignatureLines([
     { role: translateKey('risks.preparedBy'), name: memberNames[createdBy] },
-    { role: translateKey('risks.approvedBy'), name: approvedBy && memberNames[approvedBy] },
+    { role: translateKey('risks.approvedBy'), name: approvedBy && memberNames[approvedBy], signatureDataUri },
     { role: translateKey('risks.employer') },
   ]);
-  return buildHtml`<div class="approval">${image && buildHtml`<img src="${image}" alt="" />`}${lines}</div>`;
 }
 
 export async function buildRiskAnalysisReport(context: ReportContext, analysis: RiskAnalysisDetail): Promise<Report> {

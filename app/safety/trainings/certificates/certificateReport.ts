@@ -13,7 +13,7 @@ const DATE_PATTERN = 'D MMMM YYYY';
 const MAX_SHORT_NAME_LENGTH = 40;
 
 const STYLE = buildHtml`<style>
-  body { display: flex; flex-direction: column; min-height: 490pt; }
+  body { display: flex; flex-direction: column; min-height: 490pt; --closing-height: 100pt; }
   h1 { margin-top: auto; padding-top: 8pt; font-size: 22pt; letter-spacing: 2pt; text-transform: uppercase; color: var(--accent); }
   h1, h1 + div, .holder { text-align: center; }
   .holder { margin: 12pt 0; font-size: 11pt; }
