@@ -49,7 +49,9 @@ function listOrphaningPageHeights(printPage: Page): Promise<number[]> {
     Array.from({ length: 30 }, (_, index) => 450 + index * 20).filter((heightPx) => {
       document.documentElement.style.cssText += `width: 700px; height: ${heightPx}px; columns: 700px; column-fill: auto`;
       return [...document.querySelectorAll('.signatures, footer')].some((element) => {
-        const previousBox = [...(element.previousElementSibling?.getClientRects() ?? [])].at(-1);
+        const previous = element.previousElementSibling;
+        const lastContent = previous?.querySelector('tbody > tr:last-child') ?? previous;
+        const previousBox = [...(lastContent?.getClientRects() ?? [])].at(-1);
         return !previousBox?.height || previousBox.right < element.getBoundingClientRect().left;
       });
     }),

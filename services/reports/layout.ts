@@ -51,14 +51,26 @@ const STYLE_SHEET: Markup = {
     .signatures { display: flex; gap: 32pt; padding-top: 48pt; }
     .signatures > div { position: relative; flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
     .signatures img { position: absolute; bottom: 100%; left: 0; width: 100%; height: 46pt; object-fit: contain; }
-    footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }
+    footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }`,
+};
+
+/**
+ * Keeps the signatures and footer with the preceding content. `break-before: avoid` is not enough: Chromium ignores it
+ * after an element that spans pages, and WebKit always. So the preceding element reserves `--closing-height` for them,
+ * which a negative margin cancels. The `@supports` block matches iOS, which honours only `break-inside` on blocks, so
+ * there each cell of the last row reserves the height of the row and the signatures.
+ */
+const CLOSING_STYLE_SHEET: Markup = {
+  markup: `
+    html { --closing-height: 140pt; }
     .signatures, footer { break-before: avoid; }
-    /* Matches iOS, whose WebKit ignores break-before: avoid. There the content before the signatures gets an
-       unbreakable box that covers them and the footer, and a negative margin that cancels its height. */
+    :is(p, .photos, :has(tbody)):has(+ .signatures) { margin-bottom: calc(-1 * var(--closing-height)); }
+    :is(p, .photos):has(+ .signatures) { padding-bottom: var(--closing-height); }
+    :has(+ .signatures) tbody::after { content: ''; display: table-row; height: var(--closing-height); break-before: avoid; break-inside: avoid; }
     @supports (-webkit-touch-callout: none) {
-      html { --closing-height: 130pt; }
-      :is(p, .photos):has(+ .signatures) { break-inside: avoid; padding-bottom: var(--closing-height); margin-bottom: calc(-1 * var(--closing-height)); }
-      :has(+ .signatures) tbody > tr:last-child > ::before { content: ''; display: block; break-inside: avoid; height: calc(40pt + var(--closing-height)); margin-bottom: calc(-40pt - var(--closing-height)); }
+      :is(p, .photos):has(+ .signatures) { break-inside: avoid; }
+      :has(tbody):has(+ .signatures) { --closing-height: 0pt; }
+      :has(+ .signatures) tbody > tr:last-child > ::before { content: ''; display: block; break-inside: avoid; height: 180pt; margin-bottom: -180pt; }
     }`,
 };
 
@@ -70,7 +82,7 @@ export function renderDocument(report: Report, letterhead: Letterhead, logoDataU
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'" />
         <title>${report.title}</title>
-        <style>@page { size: A4 ${report.orientation ?? 'portrait'}; margin: 40pt; } ${STYLE_SHEET}</style>
+        <style>@page { size: A4 ${report.orientation ?? 'portrait'}; margin: 40pt; } ${STYLE_SHEET} ${CLOSING_STYLE_SHEET}</style>
       </head>
       <body>
         <header>
