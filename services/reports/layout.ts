@@ -21,6 +21,12 @@ export interface Report {
   body: Content;
 }
 
+interface Signer {
+  role: string;
+  name?: string | null;
+  signatureDataUri?: string | null;
+}
+
 const { text, secondaryText, border, background, tones } = PALETTE.light;
 
 const STYLE_SHEET: Markup = {
@@ -42,9 +48,30 @@ const STYLE_SHEET: Markup = {
     .muted { color: ${secondaryText}; }
     .badge { padding: 1pt 6pt; border-radius: 8pt; font-weight: bold; white-space: nowrap; }
     .photos img { max-width: 100%; height: 120pt; margin: 4pt 6pt 0 0; border-radius: 4pt; object-fit: contain; }
-    .signatures { display: flex; gap: 32pt; margin-top: 48pt; }
-    .signatures > div { flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
+    .signatures { display: flex; gap: 32pt; padding-top: 48pt; }
+    .signatures > div { position: relative; flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
+    .signatures img { position: absolute; bottom: 100%; left: 0; width: 100%; height: 46pt; object-fit: contain; }
     footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }`,
+};
+
+/**
+ * Keeps the signatures and footer with the preceding content. `break-before: avoid` is not enough: Chromium ignores it
+ * after an element that spans pages, and WebKit always. So the preceding element reserves `--closing-height` for them,
+ * which a negative margin cancels. The `@supports` block matches iOS, which honours only `break-inside` on blocks, so
+ * there each cell of the last row reserves the height of the row and the signatures.
+ */
+const CLOSING_STYLE_SHEET: Markup = {
+  markup: `
+    html { --closing-height: 140pt; }
+    .signatures, footer { break-before: avoid; }
+    :is(p, .photos, :has(tbody)):has(+ .signatures) { margin-bottom: calc(-1 * var(--closing-height)); }
+    :is(p, .photos):has(+ .signatures) { padding-bottom: var(--closing-height); }
+    :has(+ .signatures) tbody::after { content: ''; display: table-row; height: var(--closing-height); break-before: avoid; break-inside: avoid; }
+    @supports (-webkit-touch-callout: none) {
+      :is(p, .photos):has(+ .signatures) { break-inside: avoid; }
+      :has(tbody):has(+ .signatures) { --closing-height: 0pt; }
+      :has(+ .signatures) tbody > tr:last-child > ::before { content: ''; display: block; break-inside: avoid; height: 180pt; margin-bottom: -180pt; }
+    }`,
 };
 
 /** The complete HTML document. Images are data URIs, because iOS drops local files from a PDF. */
@@ -55,7 +82,7 @@ export function renderDocument(report: Report, letterhead: Letterhead, logoDataU
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'" />
         <title>${report.title}</title>
-        <style>@page { size: A4 ${report.orientation ?? 'portrait'}; margin: 40pt; } ${STYLE_SHEET}</style>
+        <style>@page { size: A4 ${report.orientation ?? 'portrait'}; margin: 40pt; } ${STYLE_SHEET} ${CLOSING_STYLE_SHEET}</style>
       </head>
       <body>
         <header>
@@ -100,7 +127,9 @@ export function renderBadge(label: string, tone: Tone): Markup {
 }
 
 /** A null entry is a photo that the phone does not have, which the report says. */
-export function renderPhotos(dataUris: (string | null)[]): Markup {
+export function renderPhotos(dataUris: (string | null)[]): Content {
+  // Signatures stay with the preceding element, so an empty one would leave them alone on a page.
+  if (dataUris.length === 0) return null;
   const missingCount = dataUris.filter((dataUri) => dataUri === null).length;
   const images = dataUris.map((dataUri) => dataUri && buildHtml`<img src="${dataUri}" alt="" />`);
   const note =
@@ -109,6 +138,12 @@ export function renderPhotos(dataUris: (string | null)[]): Markup {
   return buildHtml`<div class="photos">${images}${note}</div>`;
 }
 
-export function renderSignatureLines(signers: { role: string; name?: string | null }[]): Markup {
-  return buildHtml`<div class="signatures">${signers.map(({ role, name }) => buildHtml`<div><strong>${name}</strong><div class="muted">${role}</div></div>`)}</div>`;
+function renderSignatureLine({ role, name, signatureDataUri }: Signer): Markup {
+  const image = signatureDataUri && buildHtml`<img src="${signatureDataUri}" alt="" />`;
+  return buildHtml`<div>${image}<strong>${name}</strong><div class="muted">${role}</div></div>`;
+}
+
+/** The last entry of a report's body. It shares its page with the preceding row, paragraph or photos. */
+export function renderSignatureLines(signers: Signer[]): Markup {
+  return buildHtml`<div class="signatures">${signers.map(renderSignatureLine)}</div>`;
 }
