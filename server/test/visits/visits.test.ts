@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Test } from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { buildNewAction } from '../actions/factories.js';
 import { createFirm } from '../organization/factories.js';
@@ -119,6 +120,41 @@ describe('delivered minutes', () => {
     const response = await admin.put(`/contracts/${id}`, { ...CONTRACT_FIELDS, firmId: otherFirm.id });
 
     expect(response.body.deliveredMinutes).toEqual({});
+  });
+
+  it("exclude the specialist's visits once the service is corrected to physician", async () => {
+    const { id } = await createContract(admin, { firmId, kind: 'safety' });
+    await createVisit(await createMemberClient(admin, 'safety'), { firmId, minutes: 240 });
+    await createVisit(await createMemberClient(admin, 'physician'), { firmId, minutes: 60 });
+
+    const response = await admin.put(`/contracts/${id}`, { ...CONTRACT_FIELDS, firmId, kind: 'physician' });
+
+    expect(response.body.deliveredMinutes).toEqual({ '2027-01': 60 });
+  });
+
+  it('keep a visit whose user chose the contract through an edit of its minutes', async () => {
+    const { id } = await createContract(admin, { firmId, kind: 'safety' });
+    await createVisit(await createMemberClient(admin, 'physician'), { firmId, contractId: id, minutes: 60 });
+
+    const response = await admin.put(`/contracts/${id}`, { ...CONTRACT_FIELDS, firmId, monthlyMinutes: 480 });
+
+    expect(response.body.deliveredMinutes).toEqual({ '2027-01': 60 });
+  });
+
+  it.each<[string, (path: string) => Test]>([
+    ['is deleted', (path) => admin.delete(path)],
+    ['moves to the next term', (path) => admin.put(path, { ...CONTRACT_FIELDS, firmId, ...NEXT_TERM })],
+  ])('include a visit that two contracts covered once the other one %s', async (_name, correctContract) => {
+    const contract = await createContract(admin, { firmId });
+    const duplicate = await createContract(admin, { firmId });
+    await createVisit(admin, { firmId, minutes: 90 });
+    const { cursor } = await admin.pullChanges();
+
+    await correctContract(`/contracts/${duplicate.id}`);
+
+    expect((await admin.pullChanges(cursor)).records.contract).toContainEqual(
+      expect.objectContaining({ id: contract.id, deliveredMinutes: { '2027-01': 90 } }),
+    );
   });
 
   it('are synced again when a visit is deleted', async () => {

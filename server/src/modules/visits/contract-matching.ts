@@ -2,7 +2,13 @@ import type { Schemas } from '../../api.js';
 import { ValidationError } from '../../http/errors.js';
 import type { WriteContext } from '../../sync/context.js';
 import { markRecordsChanged } from '../../sync/queries.js';
-import { type CoveringContract, listCoveringContracts, listMismatchedVisits, updateVisitContract } from './queries.js';
+import {
+  type CoveringContract,
+  listCoveringContracts,
+  listUnmatchedVisits,
+  releaseVisits,
+  updateVisitContract,
+} from './queries.js';
 
 // Both a role and a contract kind. The minutes of one do not discharge the contract for the other.
 const PROFESSIONS = ['safety', 'physician'];
@@ -40,13 +46,22 @@ export function refreshDeliveredMinutes(
   return markRecordsChanged(context, 'contract', [...uniqueIds]);
 }
 
-/** Call after storing a contract, whose term and unit may include other visits than before. */
-export async function rematchVisits(context: WriteContext, contractId: string): Promise<void> {
-  const matchedIds: (string | undefined)[] = [];
-  for (const visit of await listMismatchedVisits(context, contractId)) {
-    const matchedId = findDefaultContractId(await listCoveringContracts(context, visit));
-    await updateVisitContract(context, visit.id, matchedId);
-    matchedIds.push(matchedId);
+/** Call after an edit of `previous` that stored `kind`. */
+export function releaseMismatchedVisits(
+  context: WriteContext,
+  previous: Schemas['Contract'],
+  kind: string,
+): Promise<void> {
+  // While the kind is unchanged, a visit of the other profession has this contract because its user chose it.
+  const hasNewProfession = kind !== previous.kind && PROFESSIONS.includes(kind);
+  const otherProfessions = hasNewProfession ? PROFESSIONS.filter((profession) => profession !== kind) : [];
+  return releaseVisits(context, previous.id, otherProfessions);
+}
+
+/** Gives the firms' visits that have no contract their default one. */
+export async function matchVisits(context: WriteContext, firmIds: string[]): Promise<void> {
+  for (const visit of await listUnmatchedVisits(context, firmIds)) {
+    const contractId = findDefaultContractId(await listCoveringContracts(context, visit));
+    if (contractId) await updateVisitContract(context, visit.id, contractId);
   }
-  await refreshDeliveredMinutes(context, matchedIds);
 }

@@ -59,29 +59,44 @@ export function listCoveringContracts(
     WHERE contracts.org_id = ${member.orgId} AND ${isCoveringContract(visit)}`);
 }
 
-/** The contract's visits that it does not cover, and the visits without a contract that it covers. Ignores visibility. */
-export function listMismatchedVisits(
-  { database, member }: ReadContext,
+const COVERS_VISIT_ROW = isCoveringContract({
+  module: sql`visits.module`,
+  firmId: sql`visits.firm_id`,
+  unitId: sql`visits.unit_id`,
+  date: sql`visits.date`,
+});
+
+/** Unlinks the contract's visits that it does not cover, and those whose visitor has one of `visitorRoles`. */
+export async function releaseVisits(
+  { database, member }: WriteContext,
   contractId: string,
+  visitorRoles: string[],
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE visits SET contract_id = NULL
+    FROM contracts, memberships AS visitor
+    WHERE visits.org_id = ${member.orgId} AND contract_id = ${contractId}
+      AND contracts.org_id = visits.org_id AND contracts.id = contract_id
+      AND visitor.org_id = visits.org_id AND visitor.id = visitor_user_id
+      AND (NOT ${COVERS_VISIT_ROW} OR visitor.role = ANY (${visitorRoles}))`);
+}
+
+/** The firms' visits that have no contract although one covers them. Ignores visibility. */
+export function listUnmatchedVisits(
+  { database, member }: ReadContext,
+  firmIds: string[],
 ): Promise<(VisitTerms & { id: string })[]> {
-  const isCovered = isCoveringContract({
-    module: sql`visits.module`,
-    firmId: sql`visits.firm_id`,
-    unitId: sql`visits.unit_id`,
-    date: sql`visits.date`,
-  });
   return database.listRows(sql`
-    SELECT visits.id, visits.module, visits.firm_id AS "firmId", visits.unit_id AS "unitId", date,
-      visitor_user_id AS "visitorUserId"
-    FROM contracts JOIN visits USING (org_id)
-    WHERE org_id = ${member.orgId} AND contracts.id = ${contractId}
-      AND ((contract_id IS NULL AND ${isCovered}) OR (contract_id = contracts.id AND NOT ${isCovered}))`);
+    SELECT id, module, firm_id AS "firmId", unit_id AS "unitId", date, visitor_user_id AS "visitorUserId"
+    FROM visits
+    WHERE org_id = ${member.orgId} AND firm_id = ANY (${firmIds}) AND contract_id IS NULL
+      AND EXISTS (SELECT FROM contracts WHERE contracts.org_id = visits.org_id AND ${COVERS_VISIT_ROW})`);
 }
 
 export async function updateVisitContract(
   { database, member }: WriteContext,
   visitId: string,
-  contractId: string | undefined,
+  contractId: string,
 ): Promise<void> {
   await database.execute(sql`
     UPDATE visits SET contract_id = ${contractId} WHERE org_id = ${member.orgId} AND id = ${visitId}`);
