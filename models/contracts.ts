@@ -4,12 +4,14 @@ import type { Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { addToDate } from '@/utils/dates';
-import { countPeople } from './people';
+import { findOrganization } from './organization';
+import { buildPersonFilter } from './people';
 import { formatFieldValue } from './recordText';
-import { findHazardClassRules } from './regulations';
+import { findRegulations } from './regulations';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Contract = LocalRecord<'contract'>;
+type HazardClass = Schemas['HazardClassRules']['hazardClass'];
 type ContractTerms = Pick<
   Contract,
   'startAt' | 'endAt' | 'monthlyMinutes' | 'deliveredMinutes' | 'proratedMinutes' | 'syncState'
@@ -70,18 +72,36 @@ export async function listActiveContracts(replica: Replica, module: ServiceModul
   );
 }
 
-/** The monthly minutes that the hazard class requires of a specialist or physician. Null for any other service. */
+/**
+ * The monthly minutes that the law requires of a specialist or physician, by the hazard class of each employee's branch.
+ * Null for any other service, and while an employee has no hazard class.
+ */
 export async function findLegalMinutes(
   replica: Replica,
   kind: string,
   unitId: string | null,
 ): Promise<{ minutes: number; employeeCount: number } | null> {
-  const rules = await findHazardClassRules(replica, unitId);
-  const employeeCount = await countPeople(replica, { status: 'employed', unitId });
-  if (!rules || employeeCount === 0) return null;
-  if (kind === 'safety') return { minutes: employeeCount * rules.specialistMinutesPerEmployee, employeeCount };
-  if (kind === 'physician') return { minutes: employeeCount * rules.physicianMinutesPerEmployee, employeeCount };
-  return null;
+  if (kind !== 'safety' && kind !== 'physician') return null;
+  const { where } = await buildPersonFilter(replica, { status: 'employed', unitId });
+  const headCounts = await replica.listRows<{ branchHazardClass: HazardClass | null; count: number }>(sql`
+    SELECT unit.body ->> 'branchHazardClass' AS branchHazardClass, count
+    FROM (
+      SELECT body ->> 'unitId' AS unit_id, count(*) AS count FROM ${replica.selectRecords('person')} WHERE ${where} GROUP BY 1
+    )
+    LEFT JOIN ${replica.selectRecords('unit')} AS unit ON unit.id = unit_id`);
+  const organization = await findOrganization(replica);
+  const regulations = await findRegulations(replica);
+
+  const total = { minutes: 0, employeeCount: 0 };
+  for (const { branchHazardClass, count } of headCounts) {
+    const hazardClass = branchHazardClass ?? organization?.hazardClass;
+    const rules = hazardClass && regulations?.hazardClasses[hazardClass];
+    if (!rules) return null;
+    total.minutes +=
+      count * (kind === 'safety' ? rules.specialistMinutesPerEmployee : rules.physicianMinutesPerEmployee);
+    total.employeeCount += count;
+  }
+  return total.employeeCount > 0 ? total : null;
 }
 
 export function buildContractSave(target: EditTarget<'contract'>, fields: Schemas['ContractFields']): WriteRequest {

@@ -1,4 +1,10 @@
-import { findMonthMinutes, listContractMonths } from '@/models/contracts';
+import { findLegalMinutes, findMonthMinutes, listContractMonths } from '@/models/contracts';
+import type { Replica } from '@/services/database/replica';
+import type { Schemas } from '@/types/api';
+import { createId } from '@/utils/ids';
+import { FakeServer } from '../support/fakeServer';
+import { TestPhone } from '../support/testPhone';
+import { putPerson } from './safetyRecords';
 
 const CONTRACT = {
   startAt: '2026-11-16',
@@ -34,4 +40,35 @@ it.each([
 
 it('has no minutes while an edit is pending', () => {
   expect(findMonthMinutes({ ...CONTRACT, syncState: 'pending' }, '2026-11-20')).toBeNull();
+});
+
+describe('the legal minutes for one employee at the head office and two at a very hazardous branch', () => {
+  const branchId = createId();
+
+  async function openReplica(hazardClass: Schemas['Organization']['hazardClass']): Promise<Replica> {
+    const server = new FakeServer();
+    server.putRecord('organization', { id: server.orgId, hazardClass });
+    server.putRecord('unit', { id: branchId, name: 'Plant', pathIds: [branchId], branchHazardClass: 'veryHazardous' });
+    for (const unitId of [null, branchId, branchId]) putPerson(server, { unitId });
+    putPerson(server, { unitId: branchId, status: 'terminated' });
+    return (await new TestPhone(server).signIn()).replica;
+  }
+
+  it.each([
+    ['safety', 10 + 2 * 40],
+    ['physician', 5 + 2 * 15],
+  ])("use each employee's own hazard class in a company-wide %s contract", async (kind, minutes) => {
+    expect(await findLegalMinutes(await openReplica('low'), kind, null)).toEqual({ minutes, employeeCount: 3 });
+  });
+
+  it("count only the branch in the branch's contract", async () => {
+    expect(await findLegalMinutes(await openReplica(null), 'safety', branchId)).toEqual({
+      minutes: 80,
+      employeeCount: 2,
+    });
+  });
+
+  it('are null while an employee has no hazard class', async () => {
+    expect(await findLegalMinutes(await openReplica(null), 'safety', null)).toBeNull();
+  });
 });
