@@ -28,13 +28,15 @@ export interface TopicScope {
 function selectCells(replica: Replica, condition: Sql): Sql {
   const today = getToday();
   // Materializing parses each body once, and lets `condition` choose the index instead of GROUP BY.
-  // SQLite takes the bare columns of a group from the row with its max().
+  // SQLite takes the bare columns of a group from the row with its max(). Of two trainings at one time, the one
+  // that is valid longer counts, as on the server.
   return sql`(
     WITH attended AS MATERIALIZED (
       SELECT id, body ->> 'personId' AS personId, body ->> 'topicId' AS topicId, body ->> 'plannedAt' AS plannedAt,
         body ->> 'validUntil' AS validUntil
       FROM ${replica.selectRecords('attendance')} WHERE ${condition} AND body ->> 'present')
-    SELECT id AS attendanceId, personId, topicId, validUntil, max(plannedAt) AS plannedAt,
+    SELECT id AS attendanceId, personId, topicId, plannedAt, validUntil,
+      max(plannedAt || coalesce(validUntil, '9999')) AS sortKey,
       CASE WHEN validUntil < ${today} THEN 'expired' WHEN validUntil <= ${getWarningLimit(today)} THEN 'expiring'
         ELSE 'valid' END AS state
     FROM attended GROUP BY personId, topicId)`;
@@ -52,7 +54,9 @@ function isInView(replica: Replica, topicId: string, view: MatrixView): Sql {
 }
 
 export function listMatrixCells(replica: Replica, personIds: string[]): Promise<MatrixCell[]> {
-  return replica.listRows(sql`SELECT * FROM ${selectCells(replica, isOneOf(sql`body ->> 'personId'`, personIds))}`);
+  return replica.listRows(sql`
+    SELECT attendanceId, personId, topicId, plannedAt, validUntil, state
+    FROM ${selectCells(replica, isOneOf(sql`body ->> 'personId'`, personIds))}`);
 }
 
 /** Employees in name order. `view` is their state in `topicId`. */

@@ -1,4 +1,10 @@
-import { countMatrixStates, listDuePersonIds, listMatrixRows, type TopicScope } from '@/models/trainingMatrix';
+import {
+  countMatrixStates,
+  listDuePersonIds,
+  listMatrixCells,
+  listMatrixRows,
+  type TopicScope,
+} from '@/models/trainingMatrix';
 import type { Replica } from '@/services/database/replica';
 import type { Schemas } from '@/types/api';
 import { addToDate, getStartInstant, getToday } from '@/utils/dates';
@@ -47,6 +53,21 @@ describe('the matrix', () => {
 
     expect(await countMatrixStates(await openReplica(), scope)).toMatchObject({ valid: 1, expired: 0 });
   });
+
+  it.each([
+    [['2026-03-10', '2099-03-10', '2025-09-10'], '2099-03-10'],
+    [['2026-03-10', null, '2099-03-10'], null],
+  ])(
+    'takes the longest of the validities %j of trainings at one time, as the server does',
+    async (dates, expectedDate) => {
+      for (const [index, validUntil] of dates.entries()) {
+        const id = `0000000${index}-0000-4000-8000-000000000000`;
+        putAttendance(server, putTraining(server, { id, topicId: scope.topicId, validUntil }), personId);
+      }
+
+      expect(await listMatrixCells(await openReplica(), [personId])).toMatchObject([{ validUntil: expectedDate }]);
+    },
+  );
 
   it('counts an absent attendee as never trained', async () => {
     addAttendance(200, { present: false });
