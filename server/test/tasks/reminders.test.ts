@@ -2,9 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createTask as createFollowUpTask } from '../../src/modules/tasks/service.js';
 import { createServer } from '../../src/server.js';
 import { executeWrite } from '../../src/sync/write-path.js';
+import { createFirm } from '../organization/factories.js';
+import { createMeasurement } from '../safety/factories.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
 import { clock, getRuntime, runQueuedJobs, runScheduledJob } from '../support/test-server.js';
+import { createContract } from '../visits/factories.js';
 import { createTask, editTask, TASK_FIELDS } from './factories.js';
 
 // Tasks are due on 15 March at 14:00 in Istanbul.
@@ -223,5 +226,34 @@ describe('a synced deadline', () => {
     await editTask(admin, task, { assigneeId: admin.userId });
 
     expect((await field.pullChanges(cursor)).removedIds.deadline).toEqual([records.deadline![0]!.id]);
+  });
+});
+
+describe("a deadline's title", () => {
+  it('follows a renamed unit', async () => {
+    const { id, type } = await createUnit(admin, { name: 'Warehouse' });
+    await createMeasurement(admin, { unitId: id });
+
+    await admin.put(`/units/${id}`, { name: 'Paint shop', type }).expect(200);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ title: 'Paint shop' }]);
+  });
+
+  it('follows a renamed firm', async () => {
+    const { id, kind, taxNo } = await createFirm(admin);
+    await createContract(admin, { firmId: id });
+
+    await admin.put(`/firms/${id}`, { name: 'Marmara OSGB', kind, taxNo }).expect(200);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ title: 'Marmara OSGB' }]);
+  });
+
+  it('follows a renamed organization', async () => {
+    await admin.put('', { name: 'Test Kimya' }).expect(200);
+    await createMeasurement(admin);
+
+    await admin.put('', { name: 'Marmara Kimya' }).expect(200);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ title: 'Marmara Kimya' }]);
   });
 });
