@@ -1,4 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
+import { pickSchemaFields } from '@/services/api/schemas';
 import type { Overlay } from '@/services/database/overlays';
 import { isOneOf, type Page, type Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
@@ -139,9 +140,18 @@ export function buildCertificateIssue({ id, topic }: Training): WriteRequest {
   return buildCommand(TRAININGS, id, { command: 'issue-certificates', title: topic, changes: { status: 'certified' } });
 }
 
-export function buildCertificateAttachment({ id, person }: Attendee, certificateUrl: string): WriteRequest {
-  const body = { certificateUrl };
-  return buildCommand(ATTENDANCES, id, { command: 'attach-certificate', body, title: person.fullName, changes: body });
+/** It names what the PDF shows, so that the server can discard one that a correction has outdated meanwhile. */
+export function buildCertificateAttachment(
+  training: Training,
+  { id, person, certificateNo }: Attendee,
+  certificateUrl: string,
+): WriteRequest {
+  return buildCommand(ATTENDANCES, id, {
+    command: 'attach-certificate',
+    body: { certificateUrl, certificateNo, training: pickSchemaFields('CertifiedTraining', training) },
+    title: person.fullName,
+    changes: { certificateUrl },
+  });
 }
 
 export function buildAttendanceDeletion({ id, person }: Attendee): WriteRequest {

@@ -65,6 +65,7 @@ paths:
     post:
       operationId: attachCertificate
       summary: Store the PDF of a numbered certificate that has none
+      description: A PDF whose `certificateNo` or `training` is outdated is discarded, and the request succeeds.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/CertificateFile' } } }
@@ -110,6 +111,21 @@ components:
       required: [certificateUrl]
       properties:
         certificateUrl: { $ref: '#/components/schemas/FileUrl' }
+        certificateNo: { $ref: '#/components/schemas/NullableShortText', description: The number that the PDF shows. }
+        training: { $ref: '#/components/schemas/CertifiedTraining' }
+    CertifiedTraining:
+      type: object
+      description: The values of the Training that the PDF shows.
+      additionalProperties: false
+      required: [topicId, plannedAt, durationHours, delivery, trainer, provider, validUntil]
+      properties:
+        topicId: { $ref: '#/components/schemas/Id' }
+        plannedAt: { $ref: '#/components/schemas/Instant' }
+        durationHours: { type: number }
+        delivery: { type: string, enum: [faceToFace, remote] }
+        trainer: { $ref: '#/components/schemas/ShortText' }
+        provider: { $ref: '#/components/schemas/NullableShortText' }
+        validUntil: { $ref: '#/components/schemas/NullableCalendarDate' }
     Attendance:
       type: object
       allOf:

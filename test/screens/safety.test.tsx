@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { measurementsFeature } from '@/app/safety/measurements/manifest';
 import { trainingsFeature } from '@/app/safety/trainings/manifest';
+import type { Schemas } from '@/types/api';
+import { createId } from '@/utils/ids';
 import { putAttendance, putPerson, putTraining } from '../models/safetyRecords';
 import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
@@ -72,4 +74,29 @@ it('resumes an interrupted certificate batch after a restart', async () => {
 
   await screen.findByText('2 certificates are ready');
   expect((await phone.listUnsentWrites()).map(({ request }) => request.path)).toEqual(expectedPaths);
+});
+
+it('sends a certificate with the number and the training that its PDF shows', async () => {
+  const server = new FakeServer({ permissions: ['training:write'] });
+  const shownFields: Schemas['CertifiedTraining'] = {
+    topicId: createId(),
+    plannedAt: '2027-01-04T06:00:00.000Z',
+    durationHours: 8,
+    delivery: 'remote',
+    trainer: 'Elif Demir',
+    provider: null,
+    validUntil: '2028-01-04',
+  };
+  const training = putTraining(server, { ...shownFields, status: 'certified' });
+  putAttendance(server, training, putPerson(server).id, { certificateNo: '2027-00001' });
+  const phone = await new TestPhone(server).signIn();
+  await phone.setOnline(false);
+  renderScreen(phone, trainingsFeature, 'TrainingDetail', { id: training.id });
+
+  fireEvent.press(await screen.findByText('Create certificates (1)'));
+
+  await screen.findByText('1 certificate is ready');
+  expect((await phone.listUnsentWrites()).map(({ request }) => request.body)).toEqual([
+    { certificateUrl: expect.any(String), certificateNo: '2027-00001', training: shownFields },
+  ]);
 });

@@ -103,6 +103,18 @@ describe('the SGK notice', () => {
     expect(accident.sgkDueAt).toBe(expectedDate);
   });
 
+  it("falls due from the accident's day in a new time zone", async () => {
+    const admin = await createAdminClient();
+    await createIncident(admin, { type: 'accident', occurredAt: '2027-01-04T21:30:00Z' });
+
+    await admin.put('', { name: 'Test Kimya', timeZone: 'Europe/London' }).expect(200);
+
+    expect((await admin.pullChanges()).records).toMatchObject({
+      incident: [{ sgkDueAt: '2027-01-07' }],
+      deadline: [{ dueDate: '2027-01-07' }],
+    });
+  });
+
   it('cannot be dated before the accident', async () => {
     const admin = await createAdminClient();
     const { id } = await createIncident(admin, { type: 'accident', occurredAt: '2027-01-04T09:00:00Z' });

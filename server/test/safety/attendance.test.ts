@@ -181,3 +181,43 @@ describe('certificates', () => {
     expect(await getAttendance(person)).toMatchObject({ certificateNo: '2025-00001', certificateUrl });
   });
 });
+
+describe('a PDF that was rendered offline', () => {
+  let attendance: Schemas['Attendance'];
+  let file: Schemas['CertificateFile'];
+
+  beforeEach(async () => {
+    attendance = await createCertifiedAttendance(admin, person);
+    const { topicId, plannedAt, durationHours, delivery, trainer, provider, validUntil } = (
+      await admin.listRecords('training')
+    )[0]!;
+    file = {
+      certificateUrl: await admin.uploadFile(),
+      certificateNo: attendance.certificateNo,
+      training: { topicId, plannedAt, durationHours, delivery, trainer, provider, validUntil },
+    };
+  });
+
+  async function sendFile(): Promise<Schemas['Attendance']> {
+    return (await admin.post(`/attendances/${attendance.id}/attach-certificate`, file).expect(200)).body;
+  }
+
+  it.each([
+    ['discarded', { trainer: 'Can Aksu' }, null],
+    ['discarded', { validMonths: 24 }, null],
+    ['stored', { location: 'Room 2' }, expect.any(String)],
+  ])('is %s if it arrives after the edit %j', async (_outcome, changes, certificateUrl) => {
+    await admin.put(`/trainings/${attendance.trainingId}`, { ...TRAINING_FIELDS, ...changes }).expect(200);
+
+    expect(await sendFile()).toMatchObject({ certificateUrl });
+  });
+
+  it('is discarded if it shows a revoked number', async () => {
+    const training = { id: attendance.trainingId };
+    await admin.delete(`/attendances/${attendance.id}`).expect(204);
+    await markAttendance(admin, training, [person]).expect(200);
+    await issueCertificates(admin, training).expect(200);
+
+    expect(await sendFile()).toMatchObject({ certificateNo: '2025-00002', certificateUrl: null });
+  });
+});

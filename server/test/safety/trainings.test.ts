@@ -5,7 +5,15 @@ import { createPerson, setEmployment } from '../personnel/factories.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
 import { clock } from '../support/test-server.js';
-import { createHeldTraining, createTraining, fetchDashboard, markAttendance, TRAINING_FIELDS } from './factories.js';
+import {
+  attachCertificate,
+  createHeldTraining,
+  createTraining,
+  fetchDashboard,
+  issueCertificates,
+  markAttendance,
+  TRAINING_FIELDS,
+} from './factories.js';
 
 const RETRAINING = { plannedAt: '2026-05-20T06:00:00.000Z' };
 
@@ -203,6 +211,17 @@ describe('training deadlines', () => {
     expect(await admin.listRecords('deadline')).toMatchObject([{ kind: 'trainingExpiry', dueDate: '2027-05-20' }]);
   });
 
+  it('drops the expiry when the only attendee without a retraining is removed', async () => {
+    const [retrained, removed] = [await createPerson(admin), await createPerson(admin)];
+    await createHeldTraining(admin, [retrained, removed]);
+    const retraining = await createHeldTraining(admin, [retrained], RETRAINING);
+    const attendance = (await admin.listRecords('attendance')).find(({ personId }) => personId === removed.id)!;
+
+    await admin.delete(`/attendances/${attendance.id}`).expect(204);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ linkId: retraining.id }]);
+  });
+
   it('drops the expiry when the last attendee leaves', async () => {
     const person = await createPerson(admin);
     await createHeldTraining(admin, [person]);
@@ -210,5 +229,38 @@ describe('training deadlines', () => {
     await setEmployment(admin, person.id, { status: 'terminated' });
 
     expect(await admin.listRecords('deadline')).toEqual([]);
+  });
+});
+
+describe('a change of time zone', () => {
+  const AFTER_MIDNIGHT = { plannedAt: '2026-03-10T01:00:00+03:00' };
+
+  async function moveToLondon(): Promise<void> {
+    await admin.put('', { name: 'Test Kimya', timeZone: 'Europe/London' }).expect(200);
+  }
+
+  it('moves the end of validity with the day of the training', async () => {
+    await createHeldTraining(admin, [await createPerson(admin)], AFTER_MIDNIGHT);
+    const { cursor } = await admin.pullChanges();
+
+    await moveToLondon();
+
+    expect((await admin.pullChanges(cursor)).records).toMatchObject({
+      training: [{ validUntil: '2027-03-09' }],
+      attendance: [{ validUntil: '2027-03-09' }],
+      deadline: [{ dueDate: '2027-03-09' }],
+    });
+  });
+
+  it.each([
+    ['clears', AFTER_MIDNIGHT, null],
+    ['keeps', RETRAINING, expect.any(String)],
+  ])('%s the certificate PDF of a training with %j', async (_outcome, fields, certificateUrl) => {
+    await issueCertificates(admin, await createHeldTraining(admin, [await createPerson(admin)], fields)).expect(200);
+    await attachCertificate(admin, (await admin.listRecords('attendance'))[0]!);
+
+    await moveToLondon();
+
+    expect(await admin.listRecords('attendance')).toMatchObject([{ certificateUrl }]);
   });
 });

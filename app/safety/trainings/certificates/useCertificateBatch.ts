@@ -45,7 +45,7 @@ export function useCertificateBatch(training: Training): Operation<void> {
 
   async function attachPdf(attendee: Attendee): Promise<void> {
     const pdf = await createPdf(({ replica }) => buildCertificateReport(replica, training, attendee));
-    await queueWrite(buildCertificateAttachment(attendee, await files.importFile(training.orgId, pdf)));
+    await queueWrite(buildCertificateAttachment(training, attendee, await files.importFile(training.orgId, pdf)));
   }
 
   return useOperation(async () => {

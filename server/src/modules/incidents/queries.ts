@@ -102,6 +102,25 @@ export async function updateIncidentStatus(
     WHERE org_id = ${member.orgId} AND id = ${id}`);
 }
 
+/** `date` is in the member's time zone. Ignores visibility. */
+export function listAccidentDates({
+  database,
+  member,
+}: ReadContext): Promise<{ id: string; date: string; sgkDueAt: string }[]> {
+  return database.listRows(sql`
+    SELECT id, date(occurred_at AT TIME ZONE ${member.timeZone}) AS date, sgk_due_at AS "sgkDueAt"
+    FROM incidents WHERE org_id = ${member.orgId} AND sgk_due_at IS NOT NULL`);
+}
+
+export async function updateSgkDueDate(
+  { database, member }: WriteContext,
+  id: string,
+  sgkDueAt: string,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE incidents SET sgk_due_at = ${sgkDueAt} WHERE org_id = ${member.orgId} AND id = ${id}`);
+}
+
 export async function updateSgkNotice(
   { database, member }: WriteContext,
   id: string,

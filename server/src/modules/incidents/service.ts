@@ -11,7 +11,7 @@ import { attachFiles } from '../files/service.js';
 import { notifyMembers } from '../notifications/service.js';
 import { personType } from '../personnel/people/queries.js';
 import { accidentMailJob } from './accident-mail/jobs.js';
-import { incidentType, upsertIncident } from './queries.js';
+import { incidentType, listAccidentDates, updateSgkDueDate, upsertIncident } from './queries.js';
 import { calculateSgkDueDate } from './sgk-deadline.js';
 
 const NOTIFICATION_TITLES = {
@@ -62,6 +62,14 @@ export async function saveIncident(
     if (!existing || isNewAccident) notifyNewIncident(context, id, input.type);
     if (isNewAccident) await enqueueJob(context, accidentMailJob, id);
   });
+}
+
+/** Call after a change of time zone, which can move an accident to another day. */
+export async function recalculateSgkDueDates(context: WriteContext): Promise<void> {
+  for (const accident of await listAccidentDates(context)) {
+    const sgkDueAt = calculateSgkDueDate(accident.date);
+    if (sgkDueAt !== accident.sgkDueAt) await updateSgkDueDate(context, accident.id, sgkDueAt);
+  }
 }
 
 export async function deleteIncident(context: WriteContext, id: string): Promise<void> {

@@ -11,6 +11,8 @@ import { type Saved, saveRecord } from '../../../sync/records.js';
 import { executeWrite } from '../../../sync/write-path.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import type { NewUser } from '../../accounts/account/queries.js';
+import { recalculateSgkDueDates } from '../../incidents/service.js';
+import { recalculateValidities } from '../../safety/trainings/service.js';
 import { addStatutoryTopics } from '../../safety/trainings/topics/service.js';
 import { addMember } from '../members/service.js';
 import {
@@ -40,6 +42,8 @@ async function applyTimeZoneChange(context: WriteContext, timeZone: string): Pro
   // The deadlines are recomputed at the end of this write, in the member's time zone.
   context.member.timeZone = timeZone;
   await markDeadlineRecordsChanged(context);
+  await recalculateSgkDueDates(context);
+  await recalculateValidities(context);
 }
 
 /** Creates an organization with no name or profile, and resolves to its first admin. */

@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { isInScope, isPermitted } from '../../../access/queries.js';
 import { isInViewerScope } from '../../../access/viewer-queries.js';
 import type { Schemas } from '../../../api.js';
-import type { WriteContext } from '../../../sync/context.js';
+import type { ReadContext, WriteContext } from '../../../sync/context.js';
 import {
   EDIT_ASSIGNMENTS,
   EDIT_COLUMNS,
@@ -84,6 +84,25 @@ export async function upsertTraining(
       planned_at = excluded.planned_at, duration_hours = excluded.duration_hours, delivery = excluded.delivery,
       location = excluded.location, trainer = excluded.trainer, provider = excluded.provider,
       assignee_id = excluded.assignee_id, valid_months = excluded.valid_months, valid_until = excluded.valid_until`);
+}
+
+/** Ignores visibility. */
+export function listTrainingValidities({
+  database,
+  member,
+}: ReadContext): Promise<Pick<Schemas['Training'], 'id' | 'plannedAt' | 'validMonths' | 'validUntil'>[]> {
+  return database.listRows(sql`
+    SELECT id, format_instant(planned_at) AS "plannedAt", valid_months AS "validMonths", valid_until AS "validUntil"
+    FROM trainings WHERE org_id = ${member.orgId}`);
+}
+
+export async function updateValidUntil(
+  { database, member }: WriteContext,
+  id: string,
+  validUntil: string | null,
+): Promise<void> {
+  await database.execute(sql`
+    UPDATE trainings SET valid_until = ${validUntil} WHERE org_id = ${member.orgId} AND id = ${id}`);
 }
 
 /** Derives the training's status from its attendance rows. */

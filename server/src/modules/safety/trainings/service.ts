@@ -3,18 +3,18 @@ import { requireAssignee, requireWritableUnit } from '../../../access/scope.js';
 import type { Schemas } from '../../../api.js';
 import { ValidationError } from '../../../http/errors.js';
 import type { WriteContext } from '../../../sync/context.js';
-import { findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
+import { markChildRecordsChanged } from '../../../sync/queries.js';
 import { deleteRecord, type Saved, saveRecord } from '../../../sync/records.js';
 import { addToCalendarDate, getCalendarDate } from '../../../utils/dates.js';
 import { notifyMembers } from '../../notifications/service.js';
 import { deleteAttendances, listAttendeeIds, updateLatestAttendances } from './attendances/queries.js';
-import { clearCertificateFiles } from './certificates/queries.js';
-import { trainingType, upsertTraining } from './queries.js';
+import { clearCertificateFiles, getCertifiedTraining } from './certificates/queries.js';
+import { listTrainingValidities, trainingType, updateValidUntil, upsertTraining } from './queries.js';
 import { resolveTopic } from './topics/service.js';
 
 type Training = Schemas['Training'];
 
-const CERTIFICATE_FIELDS = [
+const CERTIFICATE_FIELDS: (keyof Schemas['CertifiedTraining'])[] = [
   'topicId',
   'plannedAt',
   'durationHours',
@@ -22,7 +22,22 @@ const CERTIFICATE_FIELDS = [
   'trainer',
   'provider',
   'validUntil',
-] as const;
+];
+
+export function hasSameCertificateFields(
+  first: Schemas['CertifiedTraining'],
+  second: Schemas['CertifiedTraining'],
+): boolean {
+  return CERTIFICATE_FIELDS.every((field) => first[field] === second[field]);
+}
+
+function calculateValidUntil(
+  { plannedAt, validMonths }: Pick<Training, 'plannedAt' | 'validMonths'>,
+  timeZone: string,
+): string | null {
+  if (validMonths === null) return null;
+  return addToCalendarDate(getCalendarDate(new Date(plannedAt), timeZone), validMonths, 'month');
+}
 
 /** A training with people present counts as held, so it cannot be on a later day than today. */
 export function requireStarted({ member, now }: WriteContext, plannedAt: string): void {
@@ -59,8 +74,7 @@ function notifyAssignee(context: WriteContext, id: string, assigneeId: string, t
 
 /** After a correction, certificates keep their numbers and need new PDFs. */
 async function applyEditToAttendances(context: WriteContext, existing: Training): Promise<void> {
-  const updated = await findRecord(context, trainingType, existing.id);
-  if (CERTIFICATE_FIELDS.every((field) => existing[field] === updated?.[field])) return;
+  if (hasSameCertificateFields(existing, await getCertifiedTraining(context, existing.id))) return;
   await clearCertificateFiles(context, existing.id);
   await updateLatestAttendances(context, await listAttendeeIds(context, existing.id));
   await markChildRecordsChanged(context, 'training', [existing.id]);
@@ -74,8 +88,7 @@ export async function saveTraining(
   requirePermission(context.member, 'training:write');
   const unitId = input.unitId ?? null;
   await requireWritableUnit(context, unitId);
-  const startDate = getCalendarDate(new Date(input.plannedAt), context.member.timeZone);
-  const validUntil = input.validMonths === null ? null : addToCalendarDate(startDate, input.validMonths, 'month');
+  const validUntil = calculateValidUntil(input, context.member.timeZone);
 
   return saveRecord(context, trainingType, id, input, async (edit, existing) => {
     if (existing && existing.status !== 'planned') requireStarted(context, input.plannedAt);
@@ -89,6 +102,17 @@ export async function saveTraining(
     if (existing) await applyEditToAttendances(context, existing);
     if (isReassigned) notifyAssignee(context, id, assigneeId, topic.name);
   });
+}
+
+/** Call after a change of time zone, which can move a training to another day. */
+export async function recalculateValidities(context: WriteContext): Promise<void> {
+  for (const training of await listTrainingValidities(context)) {
+    const validUntil = calculateValidUntil(training, context.member.timeZone);
+    if (validUntil === training.validUntil) continue;
+    await updateValidUntil(context, training.id, validUntil);
+    await clearCertificateFiles(context, training.id);
+    await markChildRecordsChanged(context, 'training', [training.id]);
+  }
 }
 
 export async function deleteTraining(context: WriteContext, id: string): Promise<void> {

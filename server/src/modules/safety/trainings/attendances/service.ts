@@ -2,7 +2,7 @@ import { requirePermission } from '../../../../access/permissions.js';
 import type { Schemas } from '../../../../api.js';
 import { ConflictError } from '../../../../http/errors.js';
 import type { WriteContext } from '../../../../sync/context.js';
-import { findRecord } from '../../../../sync/queries.js';
+import { findRecord, markRecordsChanged } from '../../../../sync/queries.js';
 import { applyCommand, deleteRecord, getRecord } from '../../../../sync/records.js';
 import { capInstant } from '../../../../utils/dates.js';
 import { requireEditablePeople } from '../../../personnel/people/service.js';
@@ -62,4 +62,6 @@ export async function deleteAttendance(context: WriteContext, id: string): Promi
   if (!attendance) return;
   await updateLatestAttendances(context, [attendance.personId]);
   await updateTrainingStatus(context, attendance.trainingId);
+  // The attendee may have been the last one for whom the training has an expiry deadline.
+  await markRecordsChanged(context, 'training', [attendance.trainingId]);
 }

@@ -1,6 +1,18 @@
 import sql from 'sql-template-tag';
 import { isInScope } from '../../../../access/queries.js';
-import type { WriteContext } from '../../../../sync/context.js';
+import type { Schemas } from '../../../../api.js';
+import type { ReadContext, WriteContext } from '../../../../sync/context.js';
+
+/** Ignores visibility, because a transferred person's certificate can belong to a training outside the unit scope. */
+export function getCertifiedTraining(
+  { database, member }: ReadContext,
+  trainingId: string,
+): Promise<Schemas['CertifiedTraining']> {
+  return database.getRow(sql`
+    SELECT topic_id AS "topicId", format_instant(planned_at) AS "plannedAt", duration_hours AS "durationHours", delivery,
+      trainer, provider, valid_until AS "validUntil"
+    FROM trainings WHERE org_id = ${member.orgId} AND id = ${trainingId}`);
+}
 
 /** Gives the next numbers of the year, such as 2027-00042, to the people in scope who were present and have none. */
 export async function assignCertificateNumbers(
