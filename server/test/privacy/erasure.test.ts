@@ -133,7 +133,9 @@ describe('a candidate', () => {
 
     const { records } = await admin.pullChanges();
     expect(
-      [records.candidate, records.application, records.offer, records.approvalRequest].flatMap((list) => list ?? []),
+      [records.candidate, records.application, records.offer, records.approvalRequest].flatMap<unknown>(
+        (list) => list ?? [],
+      ),
     ).toEqual([]);
     expect(await listNames(admin)).toEqual([fullName]);
   });
