@@ -31,6 +31,11 @@ export function getItemDueDate(item: PersonItem): string | null {
   return 'kind' in item ? item.expiresAt : (item.replaceBy ?? null);
 }
 
+/** Whether it is equipment of an employment that has ended. Such an item is also superseded. */
+export function hasItemEnded(item: PersonItem): boolean {
+  return 'endedAt' in item && item.endedAt !== null;
+}
+
 function selectExpiryState(today: string): Sql {
   return sql`CASE WHEN ${DUE_DATE} < ${today} THEN 'expired' WHEN ${DUE_DATE} <= ${getWarningLimit(today)} THEN 'expiring' ELSE 'valid' END`;
 }

@@ -87,7 +87,12 @@ export const emergency = {
   plan,
   drill,
   records: {
-    emergencyTeam: { name: team.detailTitle, fields: team.fields, values: team.kinds },
+    emergencyTeam: {
+      name: team.detailTitle,
+      fields: team.fields,
+      values: team.kinds,
+      events: { endMembership: 'Membership from a past employment ended' },
+    },
     emergencyPlan: { name: plan.detailTitle, fields: plan.fields },
     drill: { name: drill.detailTitle, fields: drill.fields, values: drill.kinds },
   },

@@ -10,6 +10,7 @@ const ppeFields = {
   issues: 'Issued to',
   item: 'Item',
   issuedAt: 'Issue date',
+  endedAt: 'Ended on',
   replaceBy: 'Replace by',
 };
 
@@ -40,6 +41,7 @@ export const personItems = {
     search: 'Search item or name',
     valid: 'In use',
     superseded: 'Since replaced',
+    ended: 'From a past employment',
     count_one: '{{count}} item in use',
     count_other: '{{count, number}} items in use',
     issuedOn: 'Issued {{date}}',
@@ -52,6 +54,6 @@ export const personItems = {
   errors: { replacement_before_issue: 'Choose a date on or after the issue date.' },
   records: {
     qualification: { name: 'Qualification', fields: qualificationFields },
-    ppeIssue: { name: 'Protective equipment', fields: ppeFields },
+    ppeIssue: { name: 'Protective equipment', fields: ppeFields, events: { end: 'Ended with the employment' } },
   },
 };

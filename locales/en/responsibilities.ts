@@ -13,6 +13,7 @@ const fields = {
   kind: 'Duty',
   duty: 'Name of the duty',
   assignedAt: 'Assigned on',
+  endedAt: 'Ended on',
   notes: 'Notes',
   letterUrl: 'Letter of appointment',
 };
@@ -29,10 +30,14 @@ export const responsibilities = {
   emptyMessage: 'Name your employee representatives, the safety committee and anyone else with a safety duty.',
   views: { all: 'All', employeeRepresentative: 'Representatives', safetyCommitteeMember: 'Committee' },
   since: 'Since {{date}}',
+  assignedOn: 'Assigned {{date}}',
+  endedOn: 'Ended on leaving, {{date}}',
   noDuties: 'No duties are assigned to this person.',
   hasLeft: 'No longer employed',
   kinds,
   fields,
-  records: { responsibility: { name: 'Responsibility', fields, values: kinds } },
+  records: {
+    responsibility: { name: 'Responsibility', fields, values: kinds, events: { end: 'Ended with the employment' } },
+  },
   errors: { duty_already_assigned: 'This person already has this duty.' },
 };

@@ -89,7 +89,12 @@ export const emergency: typeof english = {
   plan,
   drill,
   records: {
-    emergencyTeam: { name: team.detailTitle, fields: team.fields, values: team.kinds },
+    emergencyTeam: {
+      name: team.detailTitle,
+      fields: team.fields,
+      values: team.kinds,
+      events: { endMembership: 'Geçmiş çalışma dönemindeki üyelik sona erdi' },
+    },
     emergencyPlan: { name: plan.detailTitle, fields: plan.fields },
     drill: { name: drill.detailTitle, fields: drill.fields, values: drill.kinds },
   },

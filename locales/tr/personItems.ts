@@ -12,6 +12,7 @@ const ppeFields = {
   issues: 'Teslim alanlar',
   item: 'Donanım',
   issuedAt: 'Teslim tarihi',
+  endedAt: 'Bitiş tarihi',
   replaceBy: 'Değişim tarihi',
 };
 
@@ -43,6 +44,7 @@ export const personItems: typeof english = {
     search: 'Donanım veya ad ara',
     valid: 'Kullanımda',
     superseded: 'Değiştirilenler',
+    ended: 'Geçmiş çalışma döneminden',
     count_one: '{{count}} donanım kullanımda',
     count_other: '{{count, number}} donanım kullanımda',
     issuedOn: 'Teslim {{date}}',
@@ -55,6 +57,6 @@ export const personItems: typeof english = {
   errors: { replacement_before_issue: 'Teslim tarihinden önce olmayan bir tarih seçin.' },
   records: {
     qualification: { name: 'Yeterlilik', fields: qualificationFields },
-    ppeIssue: { name: 'KKD zimmeti', fields: ppeFields },
+    ppeIssue: { name: 'KKD zimmeti', fields: ppeFields, events: { end: 'İşten ayrılışla sona erdi' } },
   },
 };

@@ -15,6 +15,7 @@ const fields = {
   kind: 'Görev',
   duty: 'Görevin adı',
   assignedAt: 'Atama tarihi',
+  endedAt: 'Bitiş tarihi',
   notes: 'Notlar',
   letterUrl: 'Atama yazısı',
 };
@@ -31,10 +32,14 @@ export const responsibilities: typeof english = {
   emptyMessage: 'Çalışan temsilcilerini, İSG kurulu üyelerini ve diğer sorumluları belirleyin.',
   views: { all: 'Tümü', employeeRepresentative: 'Temsilciler', safetyCommitteeMember: 'İSG kurulu' },
   since: 'Atama: {{date}}',
+  assignedOn: 'Atama: {{date}}',
+  endedOn: 'Ayrılışla sona erdi: {{date}}',
   noDuties: 'Bu çalışana atanmış bir görev yok.',
   hasLeft: 'İşten ayrıldı',
   kinds,
   fields,
-  records: { responsibility: { name: 'Sorumluluk', fields, values: kinds } },
+  records: {
+    responsibility: { name: 'Sorumluluk', fields, values: kinds, events: { end: 'İşten ayrılışla sona erdi' } },
+  },
   errors: { duty_already_assigned: 'Bu görev bu çalışana zaten atanmış.' },
 };

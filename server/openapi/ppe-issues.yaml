@@ -93,4 +93,9 @@ components:
         - type: object
           required: [isSuperseded]
           properties:
-            isSuperseded: { type: boolean, description: The person has since been issued the same item again. }
+            isSuperseded:
+              type: boolean
+              description: Not current. The person has since been issued the same item again, or `endedAt` is set.
+            endedAt:
+              $ref: '#/components/schemas/NullableCalendarDate'
+              description: The termination date of the employment in which it was issued.

@@ -67,4 +67,11 @@ components:
     Responsibility:
       type: object
       required: [kind, assignedAt, notes, letterUrl]
-      allOf: [$ref: '#/components/schemas/RecordMetadata', $ref: '#/components/schemas/ResponsibilityFields']
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/ResponsibilityFields'
+        - type: object
+          properties:
+            endedAt:
+              $ref: '#/components/schemas/NullableCalendarDate'
+              description: The termination date of the employment in which it was assigned.

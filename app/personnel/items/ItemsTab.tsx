@@ -7,7 +7,13 @@ import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useCanEdit } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { getExpiryState } from '@/models/expiry';
-import { getItemDueDate, listItemsOfPerson, type PersonItem, type PersonItemType } from '@/models/personItems';
+import {
+  getItemDueDate,
+  hasItemEnded,
+  listItemsOfPerson,
+  type PersonItem,
+  type PersonItemType,
+} from '@/models/personItems';
 import { ItemRow } from './ItemRow';
 import { ITEM_TYPES } from './itemTypes';
 import { useAddItemAction } from './useAddItemAction';
@@ -42,7 +48,11 @@ function ItemsTab({ type, personId }: Props & { type: PersonItemType }): ReactEl
   const sections = [
     { title: t('personItems.needsAttention'), items: currentItems.filter(isDue) },
     { title: t(`personItems.${type}.valid`), items: currentItems.filter((item) => !isDue(item)) },
-    { title: t(`personItems.${type}.superseded`), items: query.data.filter((item) => item.isSuperseded) },
+    {
+      title: t(`personItems.${type}.superseded`),
+      items: query.data.filter((item) => item.isSuperseded && !hasItemEnded(item)),
+    },
+    { title: t('personItems.ppeIssue.ended'), items: query.data.filter(hasItemEnded) },
   ].filter(({ items }) => items.length > 0);
 
   return (

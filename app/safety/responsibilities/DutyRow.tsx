@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { SyncBadge } from '@/components/SyncBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { useTranslate } from '@/hooks/useTranslate';
+import { translateKey } from '@/locales/i18n';
 import { getDutyName, type Responsibility } from '@/models/responsibilities';
 import { formatDate } from '@/utils/format';
+import { joinLines } from '@/utils/text';
 
 const KIND_ICONS = {
   employeeRepresentative: 'chatbubbles-outline',
@@ -15,6 +16,14 @@ const KIND_ICONS = {
   other: 'id-card-outline',
 } as const;
 
+function describePeriod({ assignedAt, endedAt }: Responsibility): string | null {
+  if (!endedAt) return assignedAt && translateKey('responsibilities.since', { date: formatDate(assignedAt) });
+  return joinLines(
+    assignedAt && translateKey('responsibilities.assignedOn', { date: formatDate(assignedAt) }),
+    translateKey('responsibilities.endedOn', { date: formatDate(endedAt) }),
+  );
+}
+
 export function DutyRow({
   responsibility,
   onPress,
@@ -22,14 +31,13 @@ export function DutyRow({
   responsibility: Responsibility;
   onPress?(): void;
 }): ReactElement {
-  const t = useTranslate();
-  const { kind, assignedAt, syncState } = responsibility;
+  const { kind, syncState } = responsibility;
   return (
     <ListRow
       icon={KIND_ICONS[kind]}
       iconTone="neutral"
       title={getDutyName(responsibility)}
-      subtitle={assignedAt && t('responsibilities.since', { date: formatDate(assignedAt) })}
+      subtitle={describePeriod(responsibility)}
       badges={syncState !== 'synced' && <SyncBadge state={syncState} />}
       onPress={onPress}
     />

@@ -38,9 +38,10 @@ const SELECT_COUNTED_PEOPLE = sql`
   FROM emergency_team_members AS members
   JOIN emergency_teams AS teams ON teams.org_id = members.org_id AND teams.id = team_id
   WHERE members.org_id = viewer.org_id AND kind <> 'evacuation' AND ${isInViewerScope(sql`teams.unit_id`)}
+    AND ended_at IS NULL
   UNION
   SELECT person_id, kind FROM responsibilities
-  WHERE org_id = viewer.org_id AND kind IN ('employeeRepresentative', 'safetyCommitteeMember')
+  WHERE org_id = viewer.org_id AND kind IN ('employeeRepresentative', 'safetyCommitteeMember') AND ended_at IS NULL
   UNION
   SELECT person_id, 'basicTraining' FROM attendances
   WHERE org_id = viewer.org_id AND is_latest AND training_id = ANY (ARRAY(

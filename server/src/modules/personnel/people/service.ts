@@ -16,6 +16,7 @@ import {
 } from '../../../sync/records.js';
 import { normalizeEmail } from '../../../utils/text.js';
 import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
+import { endPastHoldings } from '../holdings/service.js';
 import { splitPersonEvent } from './audit.js';
 import {
   type Employment,
@@ -121,8 +122,10 @@ export async function changeEmployment(
   changes: Partial<Employment>,
 ): Promise<Schemas['Person']> {
   const person = await getRecord(context, personType, id);
-  return applyCommand(context, personType, person, 'changeEmployment', async () => {
+  const updated = await applyCommand(context, personType, person, 'changeEmployment', async () => {
     await updateEmployment(context, id, { ...person, ...changes });
     await markChildRecordsChanged(context, 'person', [id]);
   });
+  await endPastHoldings(context, person, updated);
+  return updated;
 }

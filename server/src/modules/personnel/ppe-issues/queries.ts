@@ -16,7 +16,7 @@ import { updateSupersededRows } from '../supersession-queries.js';
 const ISSUES_WITH_PEOPLE = sql`ppe_issues JOIN people ON people.org_id = ppe_issues.org_id AND people.id = person_id`;
 const ISSUE_COLUMNS = sql`
   ${listMetadataColumns('ppe_issues')}, person_id AS "personId", item, issued_at AS "issuedAt", replace_by AS "replaceBy",
-  is_superseded AS "isSuperseded"`;
+  is_superseded OR ended_at IS NOT NULL AS "isSuperseded", ended_at AS "endedAt"`;
 
 export const ppeIssueType: RecordType<Schemas['PpeIssue']> = {
   name: 'ppeIssue',
@@ -39,7 +39,7 @@ export const ppeDeadlineSource: DeadlineSource = {
     SELECT ppe_issues.org_id, ppe_issues.id AS record_id, people.unit_id, item || ' · ' || full_name AS title,
       ppe_issues.created_by AS recipient_id, replace_by AS due_date, NULL::timestamptz AS due_at
     FROM ${ISSUES_WITH_PEOPLE}
-    WHERE replace_by IS NOT NULL AND NOT is_superseded AND is_employed`,
+    WHERE replace_by IS NOT NULL AND NOT is_superseded AND ended_at IS NULL AND is_employed`,
 };
 
 export async function upsertPpeIssue(
@@ -51,7 +51,8 @@ export async function upsertPpeIssue(
     INSERT INTO ppe_issues (${EDIT_COLUMNS}, person_id, item, issued_at, replace_by)
     VALUES (${listEditValues(edit)}, ${fields.personId}, ${fields.item.trim()}, ${fields.issuedAt}, ${fields.replaceBy})
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, person_id = excluded.person_id, item = excluded.item,
-      issued_at = excluded.issued_at, replace_by = excluded.replace_by`);
+      issued_at = excluded.issued_at, replace_by = excluded.replace_by,
+      ended_at = CASE WHEN ppe_issues.person_id = excluded.person_id THEN ppe_issues.ended_at END`);
 }
 
 /** Skips ids that exist, and resolves to the created records. */
@@ -69,11 +70,11 @@ export function insertPpeIssues(
     RETURNING ${ISSUE_COLUMNS}`);
 }
 
-/** Of each person's issues of one item, only the newest is current. */
+/** Of each person's issues of one item in one employment, only the newest is current. */
 export function updateSupersededPpeIssues(context: WriteContext, personIds: string[]): Promise<void> {
   const rule = {
     table: 'ppe_issues',
-    partitionBy: sql`person_id, lower(item COLLATE "tr-x-icu")`,
+    partitionBy: sql`person_id, ended_at, lower(item COLLATE "tr-x-icu")`,
     orderBy: sql`issued_at DESC`,
   };
   return updateSupersededRows(context, rule, personIds);

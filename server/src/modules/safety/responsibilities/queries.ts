@@ -19,14 +19,14 @@ export const responsibilityType: RecordType<Schemas['Responsibility']> = {
   getTitle: (responsibility) => responsibility.duty,
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('responsibilities')}, person_id AS "personId", kind, duty, assigned_at AS "assignedAt",
-      responsibilities.notes, letter_url AS "letterUrl"
+      responsibilities.notes, letter_url AS "letterUrl", ended_at AS "endedAt"
     FROM responsibilities
     JOIN people ON people.org_id = responsibilities.org_id AND people.id = person_id
     WHERE responsibilities.org_id = ${member.orgId} AND ${isInScope(member, sql`people.unit_id`)}
       AND ${isPermitted(member, 'responsibility:read')}`,
 };
 
-/** Whether a responsibility other than `id` gives the person the same common duty. */
+/** Whether a current responsibility other than `id` gives the person the same common duty. */
 export async function hasDuplicateDuty(
   { database, member }: ReadContext,
   id: string,
@@ -34,7 +34,8 @@ export async function hasDuplicateDuty(
 ): Promise<boolean> {
   const rowCount = await database.execute(sql`
     SELECT 1 FROM responsibilities
-    WHERE org_id = ${member.orgId} AND person_id = ${personId} AND kind = ${kind} AND kind <> 'other' AND id <> ${id}`);
+    WHERE org_id = ${member.orgId} AND person_id = ${personId} AND kind = ${kind} AND kind <> 'other' AND id <> ${id}
+      AND ended_at IS NULL`);
   return rowCount > 0;
 }
 
@@ -48,5 +49,6 @@ export async function upsertResponsibility(
     VALUES (${listEditValues(edit)}, ${fields.personId}, ${fields.kind ?? 'other'}, ${fields.duty}, ${fields.assignedAt},
       ${fields.notes}, ${fields.letterUrl})
     ON CONFLICT (org_id, id) DO UPDATE SET ${EDIT_ASSIGNMENTS}, person_id = excluded.person_id, kind = excluded.kind,
-      duty = excluded.duty, assigned_at = excluded.assigned_at, notes = excluded.notes, letter_url = excluded.letter_url`);
+      duty = excluded.duty, assigned_at = excluded.assigned_at, notes = excluded.notes, letter_url = excluded.letter_url,
+      ended_at = CASE WHEN responsibilities.person_id = excluded.person_id THEN responsibilities.ended_at END`);
 }

@@ -14,15 +14,16 @@ export async function saveResponsibility(
 ): Promise<Saved<Schemas['Responsibility']>> {
   requirePermission(context.member, 'responsibility:write');
   await requireEditablePeople(context, [input.personId]);
-  if (await hasDuplicateDuty(context, id, input)) {
-    throw new ValidationError({
-      field: 'kind',
-      code: 'duty_already_assigned',
-      message: `person ${input.personId} already has a responsibility of kind ${input.kind}`,
-    });
-  }
   return saveRecord(context, responsibilityType, id, input, async (edit, existing) => {
     if (existing) await requireEditablePeople(context, [existing.personId]);
+    const isEnded = Boolean(existing?.endedAt) && existing?.personId === input.personId;
+    if (!isEnded && (await hasDuplicateDuty(context, id, input))) {
+      throw new ValidationError({
+        field: 'kind',
+        code: 'duty_already_assigned',
+        message: `person ${input.personId} already has a responsibility of kind ${input.kind}`,
+      });
+    }
     await upsertResponsibility(context, edit, input);
     await attachFiles(context, responsibilityType, id, [input.letterUrl]);
   });

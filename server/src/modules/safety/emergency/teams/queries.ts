@@ -24,7 +24,7 @@ export const emergencyTeamType: RecordType<Schemas['EmergencyTeam']> = {
         array_agg(person_id) FILTER (WHERE is_leader) AS leader_ids
       FROM emergency_team_members AS members
       JOIN people ON people.org_id = members.org_id AND people.id = person_id
-      WHERE members.org_id = emergency_teams.org_id AND team_id = emergency_teams.id
+      WHERE members.org_id = emergency_teams.org_id AND team_id = emergency_teams.id AND ended_at IS NULL
         AND ${isInScope(member, sql`people.unit_id`)}
     ) AS visible_members
     WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)} AND ${isPermitted(member, 'emergency:read')}`,
@@ -51,7 +51,7 @@ export async function replaceTeamMembers(
 ): Promise<void> {
   await database.execute(sql`
     DELETE FROM emergency_team_members AS members USING people
-    WHERE members.org_id = ${member.orgId} AND team_id = ${teamId}
+    WHERE members.org_id = ${member.orgId} AND team_id = ${teamId} AND ended_at IS NULL
       AND people.org_id = members.org_id AND people.id = person_id AND ${isInScope(member, sql`people.unit_id`)}`);
   if (leaderId) {
     await database.execute(sql`
@@ -60,5 +60,6 @@ export async function replaceTeamMembers(
   await database.execute(sql`
     INSERT INTO emergency_team_members (org_id, team_id, person_id, is_leader)
     SELECT org_id, ${teamId}, id, id IS NOT DISTINCT FROM ${leaderId}
-    FROM people WHERE org_id = ${member.orgId} AND id = ANY (${memberIds})`);
+    FROM people WHERE org_id = ${member.orgId} AND id = ANY (${memberIds})
+    ON CONFLICT (org_id, team_id, person_id) DO UPDATE SET is_leader = excluded.is_leader, ended_at = NULL`);
 }
