@@ -27,6 +27,11 @@ export function isEmployed(personBody: Sql = sql`body`): Sql {
   return sql`${personBody} ->> 'status' NOT IN ('candidate', 'terminated')`;
 }
 
+/** Whether a hire request opened the file, and its person has never been employed. */
+export function isCandidateFile({ status, terminationDate }: Person): boolean {
+  return status === 'candidate' && !terminationDate;
+}
+
 function hasStatus(status: PersonFilter['status']): Sql {
   if (status === 'all') return sql`true`;
   return status === 'employed' ? isEmployed() : sql`body ->> 'status' = ${status}`;

@@ -31,6 +31,7 @@ export const people = {
   setupTitle: 'Add your employees',
   setupDescription: 'One by one, or from a spreadsheet',
   nationalIdHolder: '{{name}} already has this national ID.',
+  candidateFileHolder: '{{name}} has a personnel file from a hire request. That file is reused.',
   missingRecipients_one: '{{count}} person was left out: their file was deleted or moved out of your units.',
   missingRecipients_other: '{{count}} people were left out: their files were deleted or moved out of your units.',
   tabs: { identity: 'Identity', job: 'Job' },
@@ -42,7 +43,13 @@ export const people = {
   },
   statuses,
   fields,
-  errors: { national_id_taken: 'Another personnel file already has this national ID.' },
+  errors: {
+    national_id_taken: 'Another personnel file already has this national ID.',
+    national_id_name_mismatch:
+      'This national ID is in a personnel file under another name. Check the number, or correct that file first.',
+    hire_after_termination:
+      'This is after the person’s last working day. To rehire someone, request a hire under Human resources.',
+  },
   records: {
     person: {
       name: 'Employee',

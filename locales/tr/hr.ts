@@ -159,6 +159,7 @@ export const hr: typeof english = {
     pending: 'İşe alım onayda',
     carriedOver: 'Özlük dosyasına aktarılacaklar',
     formerEmployee: '{{name}} daha önce burada çalışmış. Eski özlük dosyası kullanılacak.',
+    newerDetailsStay: 'Dosyadaki telefon veya e-posta daha güncelse değiştirilmez.',
     showFile: 'Özlük dosyasını aç',
   },
   letter: {

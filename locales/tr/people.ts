@@ -33,6 +33,7 @@ export const people: typeof english = {
   setupTitle: 'Çalışanlarınızı ekleyin',
   setupDescription: 'Tek tek ya da Excel listesinden',
   nationalIdHolder: 'Bu kimlik numarası {{name}} adına kayıtlı.',
+  candidateFileHolder: '{{name}} için işe alım talebiyle açılmış bir özlük dosyası var. O dosya kullanılacak.',
   missingRecipients_one: '{{count}} kişi listeden çıkarıldı: dosyası silinmiş veya birimlerinizin dışına taşınmış.',
   missingRecipients_other: '{{count}} kişi listeden çıkarıldı: dosyaları silinmiş veya birimlerinizin dışına taşınmış.',
   tabs: { identity: 'Kimlik', job: 'İş bilgileri' },
@@ -44,7 +45,13 @@ export const people: typeof english = {
   },
   statuses,
   fields,
-  errors: { national_id_taken: 'Bu kimlik numarası başka bir özlük dosyasında kayıtlı.' },
+  errors: {
+    national_id_taken: 'Bu kimlik numarası başka bir özlük dosyasında kayıtlı.',
+    national_id_name_mismatch:
+      'Bu kimlik numarası başka bir adla kayıtlı. Numarayı kontrol edin ya da önce o özlük dosyasını düzeltin.',
+    hire_after_termination:
+      'Bu tarih, işten çıkış tarihinden sonra. Yeniden işe almak için İnsan kaynakları’ndan işe alım talebi açın.',
+  },
   records: {
     person: {
       name: 'Çalışan',

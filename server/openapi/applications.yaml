@@ -122,8 +122,8 @@ components:
       type: object
       additionalProperties: false
       description: >-
-        What the personnel file lacks. `nationalId` is required unless an earlier request opened the file. `hireDate`
-        defaults to the offer's start date, and `unitId` and `jobTitle` to the posting's.
+        What the personnel file lacks. `nationalId` is required unless an earlier request opened the file, and then
+        corrects it. `hireDate` defaults to the offer's start date, and `unitId` and `jobTitle` to the posting's.
       properties:
         nationalId: { $ref: '#/components/schemas/NationalId' }
         birthDate: { $ref: '#/components/schemas/NullableCalendarDate' }

@@ -8,6 +8,9 @@ paths:
     put:
       operationId: savePerson
       summary: Create or edit a person and their identity details
+      description: >-
+        If a new person has the national ID and given name of a file that a rejected or withdrawn hire opened, that file
+        is updated and activated instead, and the response has its `id`.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PersonInput' } } }
@@ -20,13 +23,14 @@ paths:
     delete:
       operationId: deletePerson
       summary: Delete a person whom no record refers to
+      description: The application and closed hire requests of a candidate who was never employed stay, without `personId`.
       responses:
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     Permission: { enum: ['person:write', 'personIdentity:read'] }
-    ErrorCode: { enum: [national_id_taken] }
+    ErrorCode: { enum: [national_id_taken, national_id_name_mismatch, hire_after_termination] }
     FeedRecords:
       properties:
         person:

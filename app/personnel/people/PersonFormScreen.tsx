@@ -13,7 +13,7 @@ import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useDefaultUnitId } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { buildPersonSave, findPersonByNationalId } from '@/models/people';
+import { buildPersonSave, findPersonByNationalId, isCandidateFile } from '@/models/people';
 import type { EditTarget } from '@/models/writes';
 import type { Schemas } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
@@ -49,6 +49,8 @@ function PersonForm({ title, target, identity, unitId }: Props): ReactElement {
   const { control } = form;
   const nationalId = useWatch({ control, name: 'nationalId' });
   const holder = useReplicaQuery(findPersonByNationalId, nationalId, target.id).data;
+  const isFileReused = !target.existing && holder && isCandidateFile(holder);
+  const holderKey = isFileReused ? 'people.candidateFileHolder' : 'people.nationalIdHolder';
   const checksumWarning = hasChecksumError(nationalId) && nationalId.length === 11 && t('common.validation.checksum');
 
   return (
@@ -65,7 +67,7 @@ function PersonForm({ title, target, identity, unitId }: Props): ReactElement {
         name="nationalId"
         kind="digits"
         label={t('people.fields.nationalId')}
-        warning={holder ? t('people.nationalIdHolder', { name: holder.fullName }) : checksumWarning}
+        warning={holder ? t(holderKey, { name: holder.fullName }) : checksumWarning}
       />
       <TextField control={control} name="jobTitle" label={t('people.fields.jobTitle')} />
       <FieldRow>

@@ -64,6 +64,14 @@ describe('a termination', () => {
     expect(await admin.listRecords('ppeIssue')).toMatchObject([{ endedAt: TERMINATION_DATE, isSuperseded: true }]);
   });
 
+  it('still lists the ended equipment for the handover', async () => {
+    const { item } = await createPpeIssue(admin, personId);
+
+    await terminatePerson();
+
+    expect((await admin.get(`/people/${personId}/termination-summary`)).body).toMatchObject({ equipment: [item] });
+  });
+
   it('ends nothing if it is cancelled', async () => {
     await createDuty();
     await createEmergencyTeam(admin, { memberIds: [personId] });

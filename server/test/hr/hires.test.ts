@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api.js';
 import { configureModule } from '../organization/factories.js';
 import { createDocument, createNationalId, createPerson, setEmployment } from '../personnel/factories.js';
+import { formatCsv, importFile } from '../personnel/spreadsheets.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
 import { getRuntime } from '../support/test-server.js';
@@ -25,7 +26,7 @@ async function createFormerEmployee(
   admin: TestClient,
   fields: Partial<Schemas['PersonInput']> = {},
 ): Promise<Schemas['PersonWithIdentity']> {
-  const person = await createPerson(admin, fields);
+  const person = await createPerson(admin, { fullName: OLD_DETAILS.fullName, ...fields });
   await setEmployment(admin, person.id, { status: 'terminated', terminationDate: '2025-06-30' });
   return person;
 }
@@ -274,6 +275,39 @@ describe('rehiring a former employee', () => {
     await approveRequest(admin, await getPendingRequest(admin, applicationId));
 
     expect(await admin.listRecords('personIdentity')).toMatchObject([{ phone, email: NEW_DETAILS.email }]);
+  });
+
+  it("keeps a stored value that was imported after the candidate's", async () => {
+    const admin = await createAdminClient();
+    const { fullName, nationalId } = await createFormerEmployee(admin, OLD_DETAILS);
+    const { applicationId } = await createOffer(admin, NEW_DETAILS);
+    const phone = '0534 333 33 33';
+    await importFile(
+      admin,
+      formatCsv([
+        ['Full name', 'National ID', 'Phone'],
+        [fullName, nationalId!, phone],
+      ]),
+    ).expect(200);
+    await admin.post(`/applications/${applicationId}/request-hire`, { nationalId }).expect(200);
+
+    await approveRequest(admin, await getPendingRequest(admin, applicationId));
+
+    expect(await admin.listRecords('personIdentity')).toMatchObject([{ phone, email: NEW_DETAILS.email }]);
+  });
+
+  it('keeps the new job when an edit from before the rehire is synced', async () => {
+    const admin = await createAdminClient();
+    const hr = await createMemberClient(admin, 'hr');
+    const { id, fullName, nationalId, jobTitle, hireDate, version } = await createFormerEmployee(admin);
+    await approveRequest(admin, await createHireRequest(admin, { fullName }, nationalId!));
+    const edit = { baseVersion: version, updatedAt: '2025-06-01T09:00:00.000Z' };
+
+    await hr.put(`/people/${id}`, { fullName, nationalId, jobTitle, hireDate, ...edit }).expect(200);
+
+    expect(await admin.listRecords('person')).toMatchObject([
+      { jobTitle: 'Process technician', hireDate: OFFER_FIELDS.startAt },
+    ]);
   });
 
   it('keeps the stored phone and e-mail on rejection', async () => {

@@ -232,7 +232,7 @@ describe.each(['after', 'before'])('cancelling a termination that was approved %
 
   it("keeps the exit notice task of the person's earlier employment", async () => {
     const admin = await createAdminClient();
-    const { id: personId, nationalId } = await createPerson(admin);
+    const { id: personId, nationalId } = await createPerson(admin, { fullName: 'Zeynep Arslan' });
     await approveRequest(admin, await createTerminationRequest(admin, { personId, terminationDate: PAST_DATE }));
     const [earlierNotice] = await admin.listRecords('task');
     await approveRequest(admin, await createHireRequest(admin, {}, nationalId!));

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
-import { createPerson, createQualification } from './factories.js';
+import { createPerson, createQualification, setEmployment } from './factories.js';
 import { formatCsv, HEADER, importFile, listStoredRows, previewFile, ROWS } from './spreadsheets.js';
 
 const CSV = formatCsv([HEADER, ...ROWS]);
@@ -94,6 +94,16 @@ describe('an import', () => {
     expect(await admin.listRecords('person')).toMatchObject([{ jobTitle: 'Operator' }]);
   });
 
+  it("refuses a hire date after a former employee's last day", async () => {
+    const admin = await createAdminClient();
+    const { id, fullName, nationalId } = await createPerson(admin);
+    await setEmployment(admin, id, { status: 'terminated', terminationDate: '2025-06-30' });
+
+    const response = await importFile(admin, formatRow(fullName, nationalId, '', '', '01.07.2025'));
+
+    expect(response.body.errors).toMatchObject([{ field: 'rows.2.hireDate', code: 'hire_after_termination' }]);
+  });
+
   it("removes a moved person's records from the replicas of the old unit", async () => {
     const admin = await createAdminClient();
     const unit = await createUnit(admin);
@@ -125,6 +135,23 @@ describe('the unit column', () => {
     expect(await admin.listRecords('unit')).toContainEqual(
       expect.objectContaining({ name: 'Depo', parentId: branch.id }),
     );
+  });
+
+  it.each([
+    ['Gebze', 'Gebze / Depo'],
+    ['Gebze / Depo', 'Gebze'],
+  ])('creates a missing unit below another missing unit, from the rows %s and %s', async (firstUnit, secondUnit) => {
+    const admin = await createAdminClient();
+    const rows = [
+      ['Ada Ak', '12345678901', '', firstUnit],
+      ['Can Ak', '12345678902', '', secondUnit],
+    ];
+
+    await importFile(admin, formatCsv([HEADER, ...rows])).expect(200);
+
+    const units = await admin.listRecords('unit');
+    const parentId = units.find(({ name }) => name === 'Gebze')?.id;
+    expect(units.filter(({ id }) => id !== parentId)).toMatchObject([{ name: 'Depo', parentId }]);
   });
 
   it('refuses a name that two units have', async () => {

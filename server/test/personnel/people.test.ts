@@ -11,6 +11,7 @@ import {
   createPpeIssue,
   createQualification,
   movePerson,
+  setEmployment,
 } from './factories.js';
 
 describe('the national ID', () => {
@@ -117,4 +118,14 @@ it('refuses to delete a unit that holds a person', async () => {
   await createPerson(admin, { unitId: unit.id });
 
   expect((await admin.delete(`/units/${unit.id}`)).body).toMatchObject({ status: 409, code: 'unit_has_people' });
+});
+
+it('refuses a hire date after the termination date', async () => {
+  const admin = await createAdminClient();
+  const { id, fullName, nationalId } = await createPerson(admin);
+  await setEmployment(admin, id, { status: 'terminated', terminationDate: '2025-06-30' });
+
+  const response = await admin.put(`/people/${id}`, { fullName, nationalId, hireDate: '2025-07-01', baseVersion: 1 });
+
+  expect(response.body.errors).toMatchObject([{ field: 'hireDate', code: 'hire_after_termination' }]);
 });

@@ -1,4 +1,4 @@
-import type { Language } from '../../api.js';
+import type { Language, Schemas } from '../../api.js';
 
 export const SHEET_NAMES: Record<Language, string> = { en: 'Employees', tr: 'Çalışanlar' };
 
@@ -13,3 +13,9 @@ export const COLUMN_TITLES = {
   phone: { en: 'Phone', tr: 'Telefon' },
   email: { en: 'E-mail', tr: 'E-posta' },
 } satisfies Record<string, Record<Language, string>>;
+
+/** The cells of an export's status column. */
+export const STATUS_LABELS: Record<Language, Record<Schemas['PersonStatus'], string>> = {
+  en: { candidate: 'Candidate', active: 'Active', terminationPending: 'Leaving', terminated: 'Left' },
+  tr: { candidate: 'Aday', active: 'Aktif', terminationPending: 'Ayrılıyor', terminated: 'Ayrıldı' },
+};

@@ -7,13 +7,13 @@ import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
 import { type ApprovalOutcomes, type RequestedChange, submitForApproval } from '../../approvals/requests/submission.js';
 import { hasPersonDocument } from '../../documents/queries.js';
 import { createDocument } from '../../documents/service.js';
-import { personType } from '../../personnel/people/queries.js';
-import { changeEmployment, findOrCreateCandidatePerson } from '../../personnel/people/service.js';
+import { findPersonIdByNationalId, personType } from '../../personnel/people/queries.js';
+import { changeEmployment, editPerson, findOrCreateCandidatePerson } from '../../personnel/people/service.js';
 import { candidateType } from '../candidates/queries.js';
 import { createHireTasks } from '../follow-up-tasks.js';
 import { findCurrentOffer, offerType, updateOfferStatus } from '../offers/queries.js';
 import { postingType } from '../postings/queries.js';
-import { getNewestDetails, savePersonalDetails } from './personal-details.js';
+import { getNewestDetails } from './personal-details.js';
 import { applicationType, updateApplicationPerson, updateApplicationStage } from './queries.js';
 import { getChangeableApplication } from './service.js';
 
@@ -60,7 +60,7 @@ export const hireOutcomes: ApprovalOutcomes = {
     const candidate = await getRecord(context, candidateType, application.candidateId);
     const details = await getNewestDetails(context, candidate, person.id);
     // The approvers signed subjectName, and the candidate can have been renamed since.
-    await savePersonalDetails(context, person.id, { ...details, fullName: change.subjectName });
+    await editPerson(context, person.id, { ...details, fullName: change.subjectName });
     if (candidate.cvUrl) await addCvDocument(context, person.id, candidate.cvUrl);
     await createHireTasks(context, person.id, change);
   },
@@ -72,16 +72,23 @@ export const hireOutcomes: ApprovalOutcomes = {
   },
 };
 
-/** Resolves to the file that an earlier request opened, a former employee's file, or a new one. */
+/**
+ * Resolves to the file that has `input.nationalId`, else to the file that an earlier request opened, with its national
+ * ID corrected, else to a new one.
+ */
 async function openPersonnelFile(
   context: WriteContext,
   application: Application,
   input: Schemas['HireInput'],
 ): Promise<Schemas['Person']> {
   const linkedPerson = application.personId && (await getRecord(context, personType, application.personId));
-  if (linkedPerson && linkedPerson.status === 'candidate') return linkedPerson;
-
   const { nationalId } = input;
+  if (linkedPerson && linkedPerson.status === 'candidate') {
+    const holderId = nationalId ? await findPersonIdByNationalId(context, nationalId) : linkedPerson.id;
+    if (!holderId) await editPerson(context, linkedPerson.id, { nationalId });
+    if (!holderId || holderId === linkedPerson.id) return linkedPerson;
+  }
+
   if (!nationalId)
     throw new ValidationError({
       field: 'nationalId',

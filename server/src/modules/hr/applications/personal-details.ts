@@ -1,8 +1,7 @@
 import type { Schemas } from '../../../api.js';
-import type { ReadContext, WriteContext } from '../../../sync/context.js';
+import type { ReadContext } from '../../../sync/context.js';
 import { getRecord } from '../../../sync/records.js';
 import { personWithIdentityType } from '../../personnel/people/queries.js';
-import { savePerson } from '../../personnel/people/service.js';
 import { filterNewerCandidateFields } from '../candidates/queries.js';
 
 const DETAIL_FIELDS = ['fullName', 'phone', 'email'] as const;
@@ -29,23 +28,4 @@ export async function getNewestDetails(
     if (value) details[field] = value;
   }
   return details;
-}
-
-/** Saved as an edit, so that an older edit that is still queued on a phone loses to it. */
-export async function savePersonalDetails(
-  context: WriteContext,
-  personId: string,
-  details: PersonalDetails,
-): Promise<void> {
-  const person = await getRecord(context, personWithIdentityType, personId);
-  if (DETAIL_FIELDS.every((field) => details[field] === person[field])) return;
-  const { nationalId, version } = person;
-  if (!nationalId) throw new Error(`Person ${personId} has no nationalId.`);
-  await savePerson(context, personId, {
-    ...person,
-    ...details,
-    nationalId,
-    baseVersion: version,
-    updatedAt: context.now.toISOString(),
-  });
 }

@@ -45,7 +45,9 @@ export async function filterNewerCandidateFields<Field extends string>(
   const selectLastEventId = (recordTypes: RecordTypeName[], recordId: string): Sql => sql`
     SELECT coalesce(max(id), 0) FROM audit_events
     WHERE org_id = ${member.orgId} AND record_type = ANY (${recordTypes}) AND record_id = ${recordId}
-      AND (action = 'create' OR (action = 'update' AND field_changes ? field))`;
+      AND (action = 'create' OR (action IN ('update', 'import') AND field_changes ? field)
+        -- An import that creates a person lists no fields.
+        OR (action = 'import' AND field_changes = '{}'))`;
   const rows = await database.listRows<{ field: Field }>(sql`
     SELECT field FROM unnest(${fields}::text[]) AS field
     WHERE (${selectLastEventId(['candidate'], candidateId)}) > (${selectLastEventId(['person', 'personIdentity'], personId)})`);

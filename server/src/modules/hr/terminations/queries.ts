@@ -10,21 +10,26 @@ export function getHoldings(
   personId: string,
 ): Promise<Omit<Schemas['TerminationSummary'], 'noticeWeeks'>> {
   const hasSafetyModule = member.modules.includes('safety');
+  const isOfLatestEmployment = sql`(ended_at IS NULL
+    OR ended_at = (SELECT termination_date FROM people WHERE org_id = ${member.orgId} AND id = ${personId}))`;
   return database.getRow(sql`
     SELECT
       ARRAY(
         SELECT item FROM ppe_issues
-        WHERE org_id = ${member.orgId} AND person_id = ${personId} AND NOT is_superseded AND ended_at IS NULL ORDER BY item
+        WHERE org_id = ${member.orgId} AND person_id = ${personId} AND NOT is_superseded AND ${isOfLatestEmployment}
+        ORDER BY item
       ) AS equipment,
       ARRAY(
         SELECT teams.kind FROM emergency_team_members AS members
         JOIN emergency_teams AS teams ON teams.org_id = members.org_id AND teams.id = members.team_id
-        WHERE members.org_id = ${member.orgId} AND members.person_id = ${personId} AND ended_at IS NULL AND ${hasSafetyModule}
+        WHERE members.org_id = ${member.orgId} AND members.person_id = ${personId}
+          AND ${isOfLatestEmployment} AND ${hasSafetyModule}
         ORDER BY teams.kind
       ) AS "teamKinds",
       ARRAY(
         SELECT duty FROM responsibilities
-        WHERE org_id = ${member.orgId} AND person_id = ${personId} AND ended_at IS NULL AND ${hasSafetyModule} ORDER BY duty
+        WHERE org_id = ${member.orgId} AND person_id = ${personId} AND ${isOfLatestEmployment} AND ${hasSafetyModule}
+        ORDER BY duty
       ) AS duties`);
 }
 

@@ -3,22 +3,14 @@ import type { Language } from '../../../api.js';
 import { toDateValue, type Workbook, type WorkbookColumn } from '../../../spreadsheets/write.js';
 import type { ReadContext } from '../../../sync/context.js';
 import { foldText } from '../../../utils/text.js';
-import { COLUMN_TITLES, SHEET_NAMES } from '../columns.js';
+import { COLUMN_TITLES, SHEET_NAMES, STATUS_LABELS } from '../columns.js';
 import { listVisibleUnits } from '../people/queries.js';
 import { UnitDirectory } from '../unit-directory.js';
 import { type ExportedPerson, listExportedPeople, type PersonFilter } from './queries.js';
 
 const TEXTS = {
-  en: {
-    status: 'Status',
-    terminationDate: 'Last working day',
-    statuses: { candidate: 'Candidate', active: 'Active', terminationPending: 'Leaving', terminated: 'Left' },
-  },
-  tr: {
-    status: 'Durum',
-    terminationDate: 'İşten çıkış tarihi',
-    statuses: { candidate: 'Aday', active: 'Aktif', terminationPending: 'Ayrılıyor', terminated: 'Ayrıldı' },
-  },
+  en: { status: 'Status', terminationDate: 'Last working day' },
+  tr: { status: 'Durum', terminationDate: 'İşten çıkış tarihi' },
 };
 
 /** The search of the app's list: the first digits of a national ID, or terms of the name and job title. */
@@ -45,7 +37,7 @@ export async function buildPeopleWorkbook(
     { title: COLUMN_TITLES.jobTitle[language], width: 28, getValue: (person) => person.jobTitle },
     { title: COLUMN_TITLES.unit[language], width: 24, getValue: (person) => units.findLabel(person.unitId) },
     { title: COLUMN_TITLES.hireDate[language], getValue: (person) => toDateValue(person.hireDate) },
-    { title: texts.status, width: 12, getValue: (person) => texts.statuses[person.status] },
+    { title: texts.status, width: 12, getValue: (person) => STATUS_LABELS[language][person.status] },
     { title: texts.terminationDate, getValue: (person) => toDateValue(person.terminationDate) },
   ];
   const identityColumns: WorkbookColumn<ExportedPerson>[] = [

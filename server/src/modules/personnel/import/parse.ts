@@ -7,6 +7,7 @@ import {
   type SheetRow,
   SpreadsheetError,
 } from '../../../spreadsheets/sheet.js';
+import { STATUS_LABELS } from '../columns.js';
 import { cleanCell, parseCell } from './cells.js';
 import { findHeaderIndex, matchColumns, scoreHeader } from './headers.js';
 
@@ -29,6 +30,8 @@ export interface ParsedRow {
   /** Without the empty and the invalid cells. */
   values: Partial<Record<ImportField, string>>;
   errors: RowError[];
+  /** A column that is not imported marks the person as a candidate, as an export's status column does. */
+  isCandidate: boolean;
 }
 
 export interface ParsedFile extends Pick<Schemas['ImportReport'], 'sheetName' | 'columns' | 'missingFields'> {
@@ -49,6 +52,7 @@ export const IMPORTED_FIELDS = [
 const REQUIRED_FIELDS: ImportField[] = ['fullName', 'nationalId'];
 const ROWS_PER_TICK = 500;
 const EXAMPLE_ROW_COUNT = 20;
+const CANDIDATE_LABELS = Object.values(STATUS_LABELS).map((labels) => labels.candidate);
 const TOTAL_LABEL_PATTERN = /^((genel|ara|grand|sub) ?)?(toplam|totals?)\b/i;
 
 /** A, B, ..., Z, AA, ... */
@@ -84,7 +88,8 @@ function isPersonRow(cells: string[], titles: string[], fields: ImportField[]): 
 function parseRow({ rowNumber, cells }: SheetRow, fields: ImportField[], currentYear: number): ParsedRow {
   const getText = (field: ImportField): string => cells[fields.indexOf(field)] ?? '';
   const fullName = getText('fullName') || `${getText('firstName')} ${getText('lastName')}`.trim();
-  const row: ParsedRow = { rowNumber, values: {}, errors: [] };
+  const isCandidate = cells.some((cell, index) => fields[index] === 'ignored' && CANDIDATE_LABELS.includes(cell));
+  const row: ParsedRow = { rowNumber, values: {}, errors: [], isCandidate };
 
   for (const field of IMPORTED_FIELDS) {
     const text = field === 'fullName' ? fullName : getText(field);

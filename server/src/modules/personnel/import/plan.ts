@@ -3,6 +3,7 @@ import type { Member } from '../../../access/members.js';
 import type { ErrorCode, Schemas } from '../../../api.js';
 import type { ReadContext } from '../../../sync/context.js';
 import { listVisibleUnits } from '../people/queries.js';
+import { hasSameGivenName, isCandidateFile, isHireMovedPastTermination } from '../people/rules.js';
 import { UnitDirectory } from '../unit-directory.js';
 import { IMPORTED_FIELDS, type ParsedRow } from './parse.js';
 import { listPeopleByNationalIds, type PersonValues, type StoredPerson } from './queries.js';
@@ -11,7 +12,9 @@ import { type MissingUnit, type MissingUnitPolicy, UnitResolver } from './unit-r
 export interface PlannedRow extends ParsedRow {
   personId: string;
   stored: StoredPerson | undefined;
-  /** The values that differ from `stored`. */
+  /** `stored` is the file of a rejected or withdrawn hire, and becomes active. */
+  isActivation: boolean;
+  /** The values that differ from `stored`, or all values of an activation. */
   changedValues: Partial<PersonValues>;
 }
 
@@ -32,7 +35,9 @@ function findEditRefusal({ unitIds }: Member, { unitId, hasPendingRequest }: Sto
 function planRow(member: Member, units: UnitResolver, row: ParsedRow, stored: StoredPerson | undefined): PlannedRow {
   const { values } = row;
   const changedValues: Partial<PersonValues> = {};
-  const planned = { ...row, errors: [...row.errors], personId: stored?.id ?? randomUUID(), stored, changedValues };
+  const isActivation = stored !== undefined && isCandidateFile(stored) && !stored.hasPendingRequest && !row.isCandidate;
+  const personId = stored?.id ?? randomUUID();
+  const planned = { ...row, errors: [...row.errors], personId, stored, isActivation, changedValues };
   const addError = (field: Schemas['ImportField'], code: ErrorCode | undefined): void => {
     if (code) planned.errors.push({ field, code, value: values[field] ?? '' });
   };
@@ -47,9 +52,15 @@ function planRow(member: Member, units: UnitResolver, row: ParsedRow, stored: St
   const lacksRequiredUnit = !stored && !unit.unitId && member.unitIds !== null;
   addError('unit', unit.code ?? (lacksRequiredUnit ? 'unit_required' : undefined));
 
-  if (unit.unitId && unit.unitId !== stored?.unitId) changedValues.unitId = unit.unitId;
+  if (isActivation && values.fullName && !hasSameGivenName(stored.fullName, values.fullName)) {
+    addError('nationalId', 'national_id_name_mismatch');
+  }
+  if (stored && isHireMovedPastTermination(stored, values.hireDate)) addError('hireDate', 'hire_after_termination');
+
+  const previous = isActivation ? undefined : stored;
+  if (unit.unitId && unit.unitId !== previous?.unitId) changedValues.unitId = unit.unitId;
   for (const field of IMPORTED_FIELDS) {
-    if (field !== 'unit' && values[field] && values[field] !== stored?.[field]) changedValues[field] = values[field];
+    if (field !== 'unit' && values[field] && values[field] !== previous?.[field]) changedValues[field] = values[field];
   }
   if (stored && Object.keys(changedValues).length > 0) addError('nationalId', findEditRefusal(member, stored));
   return planned;
@@ -71,7 +82,7 @@ export async function planImport(
   for (const row of rows) {
     const planned = planRow(context.member, units, row, storedByNationalId.get(row.values.nationalId ?? ''));
     if (planned.errors.length > 0) plan.faulty.push(planned);
-    else if (!planned.stored) plan.new.push(planned);
+    else if (!planned.stored || planned.isActivation) plan.new.push(planned);
     else if (Object.keys(planned.changedValues).length > 0) plan.changed.push(planned);
     else plan.unchangedCount++;
   }

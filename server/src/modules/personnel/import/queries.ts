@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
 import { EDIT_COLUMNS } from '../../../sync/queries.js';
+import type { Employment } from '../people/queries.js';
 
 export interface PersonValues {
   unitId: string | null;
@@ -13,7 +14,7 @@ export interface PersonValues {
   email: string | null;
 }
 
-export interface StoredPerson extends PersonValues {
+export interface StoredPerson extends PersonValues, Pick<Employment, 'status' | 'terminationDate'> {
   id: string;
   hasPendingRequest: boolean;
 }
@@ -25,7 +26,7 @@ export function listPeopleByNationalIds(
 ): Promise<StoredPerson[]> {
   return database.listRows(sql`
     SELECT id, unit_id AS "unitId", full_name AS "fullName", national_id AS "nationalId", job_title AS "jobTitle",
-      hire_date AS "hireDate", birth_date AS "birthDate", phone, email,
+      hire_date AS "hireDate", birth_date AS "birthDate", phone, email, status, termination_date AS "terminationDate",
       id IN (
         SELECT person_id FROM approval_requests WHERE org_id = ${member.orgId} AND status = 'pending' AND person_id IS NOT NULL
       ) AS "hasPendingRequest"

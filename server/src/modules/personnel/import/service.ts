@@ -9,6 +9,7 @@ import { markChildRecordsChanged } from '../../../sync/queries.js';
 import { saveUnit } from '../../organization/units/service.js';
 import { COLUMN_TITLES, SHEET_NAMES } from '../columns.js';
 import { splitPersonEvent } from '../people/audit.js';
+import { changeEmployment } from '../people/service.js';
 import { type ParsedFile, type ParseOptions, parsePeopleFile } from './parse.js';
 import { planImport, type PlannedRow } from './plan.js';
 import { upsertPeople } from './queries.js';
@@ -52,6 +53,10 @@ async function storePeople(context: WriteContext, rows: PlannedRow[]): Promise<v
     .filter(({ stored, changedValues }) => stored && (changedValues.unitId || changedValues.fullName))
     .map((row) => row.personId);
   await markChildRecordsChanged(context, 'person', movedOrRenamedIds);
+
+  for (const { personId, isActivation } of rows) {
+    if (isActivation) await changeEmployment(context, personId, { status: 'active' });
+  }
 }
 
 export function readImportFile(context: ReadContext, bytes: Buffer, options: ImportOptions): Promise<ParsedFile> {

@@ -3,6 +3,7 @@ import type { ErrorCode } from '../../../api.js';
 import { toUnitKey, type UnitDirectory } from '../unit-directory.js';
 
 const MAX_MISSING_UNIT_COUNT = 200;
+const PATH_PATTERN = /^(.+) \/ (.+)$/;
 
 /** What becomes of a row whose unit does not exist. */
 export type MissingUnitPolicy = 'create' | 'omit' | 'refuse';
@@ -24,8 +25,11 @@ export class UnitResolver {
     private readonly policy: MissingUnitPolicy,
   ) {}
 
+  /** A parent precedes the units below it. */
   listMissingUnits(): MissingUnit[] {
-    return [...this.missingUnitsByKey.values()];
+    return [...this.missingUnitsByKey.values()]
+      .map((unit) => this.attachToMissingParent(unit))
+      .sort((first, second) => first.text.split('/').length - second.text.split('/').length);
   }
 
   /** Has neither property if the unit is omitted. Among units of one name, a person stays in their current one. */
@@ -49,9 +53,16 @@ export class UnitResolver {
     return this.missingUnitsByKey.get(key);
   }
 
+  /** Runs after all rows are resolved, because the parent can be in a later row. */
+  private attachToMissingParent(unit: MissingUnit): MissingUnit {
+    const [, parentText, name] = PATH_PATTERN.exec(unit.text) ?? [];
+    const parent = parentText && this.missingUnitsByKey.get(toUnitKey(parentText));
+    return name && parent ? { ...unit, name, parentId: parent.id } : unit;
+  }
+
   /** `Gebze / Depo` is Depo below Gebze if that unit exists. Any other text is the name of a top-level unit. */
   private splitPath(text: string): Pick<MissingUnit, 'name' | 'parentId'> {
-    const [, parentText, name] = /^(.+) \/ (.+)$/.exec(text) ?? [];
+    const [, parentText, name] = PATH_PATTERN.exec(text) ?? [];
     const parentIds = parentText ? this.directory.listMatchingIds(parentText) : [];
     return name && parentIds.length === 1 ? { name, parentId: parentIds[0] } : { name: text.replace(/^\/ /, '') };
   }

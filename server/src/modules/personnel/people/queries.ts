@@ -94,3 +94,11 @@ export function listVisiblePeople({ database, member }: ReadContext, ids: string
 export function listVisibleUnits({ database, member }: ReadContext): Promise<Schemas['Unit'][]> {
   return database.listRows(unitType.selectVisible(member));
 }
+
+/** Clears the references from applications and hire requests to the person. */
+export async function unlinkHireRecords({ database, member }: WriteContext, personId: string): Promise<void> {
+  await database.execute(sql`
+    UPDATE applications SET person_id = NULL WHERE org_id = ${member.orgId} AND person_id = ${personId}`);
+  await database.execute(sql`
+    UPDATE approval_requests SET person_id = NULL WHERE org_id = ${member.orgId} AND person_id = ${personId} AND kind = 'hire'`);
+}

@@ -4,7 +4,7 @@ import type { Schemas } from '../../../api.js';
 import { NotFoundError, ValidationError } from '../../../http/errors.js';
 import { addAuditEvent, type AuditEvent, calculateFieldChanges } from '../../../sync/audit.js';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
-import { findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
+import { findEditState, findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
 import {
   applyCommand,
   createRecordEdit,
@@ -24,12 +24,24 @@ import {
   listVisiblePeople,
   personType,
   personWithIdentityType,
+  unlinkHireRecords,
   updateEmployment,
   upsertPerson,
 } from './queries.js';
+import { hasSameGivenName, isCandidateFile, isHireMovedPastTermination } from './rules.js';
 
 function createNationalIdTakenError(): ValidationError {
   return new ValidationError({ field: 'nationalId', code: 'national_id_taken', message: 'belongs to another person' });
+}
+
+/** Keeps a mistyped national ID from giving `holder`'s file, with its health records, to another person. */
+function requireSameGivenName(holder: Schemas['Person'], fullName: string): void {
+  if (hasSameGivenName(holder.fullName, fullName)) return;
+  throw new ValidationError({
+    field: 'nationalId',
+    code: 'national_id_name_mismatch',
+    message: `belongs to person ${holder.id}, who has another given name`,
+  });
 }
 
 function normalizePersonFields(fields: Schemas['PersonFields']): Schemas['PersonFields'] {
@@ -42,14 +54,11 @@ function normalizePersonFields(fields: Schemas['PersonFields']): Schemas['Person
   };
 }
 
-export async function savePerson(
+async function storePerson(
   context: WriteContext,
   id: string,
   input: Schemas['PersonInput'],
 ): Promise<Saved<Schemas['PersonWithIdentity']>> {
-  requirePermission(context.member, 'person:write');
-  await requireWritableUnit(context, input.unitId);
-
   const auditEvents: AuditEvent[] = [];
   const saved = await saveRecord(
     { ...context, auditEvents },
@@ -60,6 +69,13 @@ export async function savePerson(
       if (existing) await requireNoPendingRequest(context, id);
       const holderId = await findPersonIdByNationalId(context, input.nationalId);
       if (holderId && holderId !== id) throw createNationalIdTakenError();
+      if (existing && isHireMovedPastTermination(existing, input.hireDate)) {
+        throw new ValidationError({
+          field: 'hireDate',
+          code: 'hire_after_termination',
+          message: `must not follow terminationDate ${existing.terminationDate}`,
+        });
+      }
       await upsertPerson(context, edit, normalizePersonFields(input), 'active');
       // The unit decides who reads the person's records, and the name is part of their deadlines.
       if (existing && (existing.unitId !== (input.unitId ?? null) || existing.fullName !== input.fullName)) {
@@ -71,10 +87,69 @@ export async function savePerson(
   return saved;
 }
 
-/** For a file opened by mistake: foreign keys refuse it once any record refers to the person. */
+async function findCandidateFile(
+  context: ReadContext,
+  nationalId: string,
+): Promise<Schemas['PersonWithIdentity'] | undefined> {
+  const holderId = await findPersonIdByNationalId(context, nationalId);
+  const holder = holderId ? await findRecord(context, personWithIdentityType, holderId) : undefined;
+  return holder && isCandidateFile(holder) ? holder : undefined;
+}
+
+/** Saved as an edit of the current version, so that an older edit that is still queued on a phone loses to it. */
+export async function editPerson(
+  context: WriteContext,
+  id: string,
+  changes: Partial<Schemas['PersonFields']>,
+): Promise<void> {
+  const person = await getRecord(context, personWithIdentityType, id);
+  const nationalId = changes.nationalId ?? person.nationalId;
+  if (!nationalId) throw new Error(`Person ${id} has no nationalId.`);
+  const metadata = { baseVersion: person.version, updatedAt: context.now.toISOString() };
+  await storePerson(context, id, { ...person, ...changes, nationalId, ...metadata });
+}
+
+/** An empty identity field of `input` keeps the stored value. */
+async function activateCandidateFile(
+  context: WriteContext,
+  file: Schemas['PersonWithIdentity'],
+  input: Schemas['PersonFields'],
+): Promise<Schemas['PersonWithIdentity']> {
+  requireSameGivenName(file, input.fullName);
+  await editPerson(context, file.id, {
+    ...input,
+    birthDate: input.birthDate ?? file.birthDate,
+    phone: input.phone ?? file.phone,
+    email: input.email ?? file.email,
+  });
+  await changeEmployment(context, file.id, { status: 'active' });
+  return getRecord(context, personWithIdentityType, file.id);
+}
+
+/** A new employee who already has a candidate file keeps that file, so the result can have another id than `id`. */
+export async function savePerson(
+  context: WriteContext,
+  id: string,
+  input: Schemas['PersonInput'],
+): Promise<Saved<Schemas['PersonWithIdentity']>> {
+  requirePermission(context.member, 'person:write');
+  await requireWritableUnit(context, input.unitId);
+  const file = await findCandidateFile(context, input.nationalId);
+  if (file && !(await findEditState(context, personType, id))) return activateCandidateFile(context, file, input);
+  return storePerson(context, id, input);
+}
+
+/**
+ * For a file opened by mistake: foreign keys refuse it once any record refers to the person, except those of a
+ * rejected or withdrawn hire.
+ */
 export async function deletePerson(context: WriteContext, id: string): Promise<void> {
   requirePermission(context.member, 'person:write');
-  await deleteRecord(context, personType, id);
+  await deleteRecord(context, personType, id, async (person) => {
+    if (!isCandidateFile(person)) return;
+    await requireNoPendingRequest(context, id);
+    await unlinkHireRecords(context, id);
+  });
 }
 
 /** Throws 404 unless the member may read every person of `ids`. */
@@ -105,6 +180,7 @@ export async function findOrCreateCandidatePerson(
   if (holderId) {
     const holder = await findRecord(context, personType, holderId);
     if (holder?.status !== 'terminated' && holder?.status !== 'candidate') throw createNationalIdTakenError();
+    requireSameGivenName(holder, fields.fullName);
     return holder;
   }
 

@@ -1,0 +1,185 @@
+import { randomUUID } from 'node:crypto';
+import type { Test } from 'supertest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import type { Schemas } from '../../src/api.js';
+import { createNationalId, createPerson, createQualification, setEmployment } from '../personnel/factories.js';
+import { downloadWorkbook, formatCsv, HEADER, importFile, previewFile } from '../personnel/spreadsheets.js';
+import type { TestClient } from '../support/client.js';
+import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
+import { createHireRequest, createOffer, getPendingRequest, rejectRequest } from './factories.js';
+
+const CANDIDATE_FIELDS = { fullName: 'Zeynep Arslan', phone: '0533 222 22 22' };
+const NAME_MISMATCH = { errors: [{ field: 'nationalId', code: 'national_id_name_mismatch' }] };
+
+let admin: TestClient;
+let nationalId: string;
+
+beforeEach(async () => {
+  admin = await createAdminClient();
+  nationalId = createNationalId();
+});
+
+async function createRejectedHire(unitId?: string): Promise<Schemas['ApprovalRequest']> {
+  const request = await createHireRequest(admin, { ...CANDIDATE_FIELDS, unitId }, nationalId);
+  await rejectRequest(admin, request).expect(200);
+  return request;
+}
+
+async function createFormerEmployee(fullName: string): Promise<Schemas['PersonWithIdentity']> {
+  const person = await createPerson(admin, { fullName });
+  await setEmployment(admin, person.id, { status: 'terminated', terminationDate: '2025-06-30' });
+  return person;
+}
+
+function addEmployee(fields: Partial<Schemas['PersonFields']> = {}, client = admin): Test {
+  return client.put(`/people/${randomUUID()}`, { fullName: CANDIDATE_FIELDS.fullName, nationalId, ...fields });
+}
+
+function formatEmployeeCsv(fullName = CANDIDATE_FIELDS.fullName): string {
+  return formatCsv([HEADER, [fullName, nationalId]]);
+}
+
+describe('adding an employee who has a candidate file', () => {
+  it('activates that file with the entered job', async () => {
+    const { personId } = await createRejectedHire();
+    const job = { jobTitle: 'Welder', hireDate: '2027-01-04' };
+
+    await addEmployee(job).expect(200);
+
+    expect(await admin.listRecords('person')).toMatchObject([{ id: personId, status: 'active', ...job }]);
+  });
+
+  it('keeps a stored phone when none is entered', async () => {
+    await createRejectedHire();
+
+    expect((await addEmployee({ phone: null })).body).toMatchObject({ phone: CANDIDATE_FIELDS.phone });
+  });
+
+  it('is refused while the hire is pending', async () => {
+    await createHireRequest(admin, CANDIDATE_FIELDS, nationalId);
+
+    expect((await addEmployee()).body).toMatchObject({ status: 409, code: 'subject_locked' });
+  });
+
+  it('is refused under another given name', async () => {
+    await createRejectedHire();
+
+    expect((await addEmployee({ fullName: 'Ali Arslan' })).body).toMatchObject(NAME_MISMATCH);
+  });
+
+  it('is refused if the file is outside the unit scope', async () => {
+    await createRejectedHire((await createUnit(admin)).id);
+    const { id: unitId } = await createUnit(admin);
+    const hr = await createMemberClient(admin, 'hr', { unitScope: [unitId] });
+
+    expect((await addEmployee({ unitId }, hr)).body).toMatchObject({ errors: [{ code: 'national_id_taken' }] });
+  });
+});
+
+it("refuses an edit that gives an employee a candidate file's national ID", async () => {
+  await createRejectedHire();
+  const { id } = await createPerson(admin);
+
+  const response = await admin.put(`/people/${id}`, { ...CANDIDATE_FIELDS, nationalId, baseVersion: 1 });
+
+  expect(response.body).toMatchObject({ errors: [{ code: 'national_id_taken' }] });
+});
+
+describe('importing an employee who has a candidate file', () => {
+  it('activates that file', async () => {
+    const { personId } = await createRejectedHire();
+
+    await importFile(admin, formatEmployeeCsv()).expect(200);
+
+    expect(await admin.listRecords('person')).toMatchObject([{ id: personId, status: 'active' }]);
+  });
+
+  it('starts the deadlines of their records', async () => {
+    const { personId } = await createRejectedHire();
+    const { id } = await createQualification(admin, personId!, { expiresAt: '2032-01-01' });
+
+    await importFile(admin, formatEmployeeCsv()).expect(200);
+
+    expect(await admin.listRecords('deadline')).toMatchObject([{ linkId: id }]);
+  });
+
+  it('previews them as new', async () => {
+    await createRejectedHire();
+
+    expect(await previewFile(admin, formatEmployeeCsv())).toMatchObject({ new: { count: 1 }, unchangedCount: 0 });
+  });
+
+  it('changes nothing while the hire is pending', async () => {
+    await createHireRequest(admin, CANDIDATE_FIELDS, nationalId);
+
+    expect(await previewFile(admin, formatEmployeeCsv())).toMatchObject({ unchangedCount: 1 });
+  });
+
+  it.each(['en', 'tr'])('changes nothing if the row is a candidate of an export in %s', async (language) => {
+    await createRejectedHire();
+    const workbook = await downloadWorkbook(admin, '/exports/people', { language });
+
+    expect(await previewFile(admin, workbook)).toMatchObject({ unchangedCount: 1 });
+  });
+
+  it('is refused under another given name', async () => {
+    await createRejectedHire();
+
+    expect((await previewFile(admin, formatEmployeeCsv('Ali Arslan'))).faulty.rows).toMatchObject([NAME_MISMATCH]);
+  });
+});
+
+describe('deleting a candidate file', () => {
+  it('frees the national ID and keeps the application and request', async () => {
+    const { personId } = await createRejectedHire();
+
+    await admin.delete(`/people/${personId}`).expect(204);
+
+    await addEmployee({ fullName: 'Ali Yılmaz' }).expect(200);
+    expect((await admin.pullChanges()).records).toMatchObject({
+      application: [{ personId: null }],
+      approvalRequest: [{ personId: null, status: 'rejected' }],
+    });
+  });
+
+  it('is refused while the hire is pending', async () => {
+    const { personId } = await createHireRequest(admin);
+
+    expect((await admin.delete(`/people/${personId}`)).body).toMatchObject({ status: 409, code: 'subject_locked' });
+  });
+});
+
+describe('a hire request with a mistyped national ID', () => {
+  it("is refused if the ID is a former employee's with another given name", async () => {
+    const { nationalId } = await createFormerEmployee('Ali Arslan');
+    const { applicationId } = await createOffer(admin, CANDIDATE_FIELDS);
+
+    const response = await admin.post(`/applications/${applicationId}/request-hire`, { nationalId });
+
+    expect(response.body).toMatchObject(NAME_MISMATCH);
+  });
+
+  it('is corrected by the next request', async () => {
+    const { subjectId, personId } = await createRejectedHire();
+    const correctedId = createNationalId();
+
+    await admin.post(`/applications/${subjectId}/request-hire`, { nationalId: correctedId }).expect(200);
+
+    expect(await admin.listRecords('personIdentity')).toMatchObject([{ id: personId, nationalId: correctedId }]);
+  });
+
+  it("is corrected to a former employee's file by the next request", async () => {
+    const { subjectId } = await createRejectedHire();
+    const { id, nationalId } = await createFormerEmployee(CANDIDATE_FIELDS.fullName);
+
+    await admin.post(`/applications/${subjectId}/request-hire`, { nationalId }).expect(200);
+
+    expect(await getPendingRequest(admin, subjectId)).toMatchObject({ personId: id });
+  });
+});
+
+it.each(['ZEYNEP KAYA', 'Ayşe Zeynep Kaya', 'Kaya, Zeynep'])('rehires %s as Zeynep Arslan', async (fullName) => {
+  const { id, nationalId } = await createFormerEmployee(fullName);
+
+  expect(await createHireRequest(admin, CANDIDATE_FIELDS, nationalId!)).toMatchObject({ personId: id });
+});
