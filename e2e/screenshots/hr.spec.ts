@@ -94,3 +94,67 @@ test('recruitment forms', async ({ api, openPhone }) => {
   await expect(phone.getText(t('approvals.waitingFor', { name: admin.name }))).toBeVisible();
   await captureScreen(phone, 'hr-19-locked-application');
 });
+
+test('a rehire, and an employee whose hire was withdrawn', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const postingId = await api.createRecord(admin, 'postings', { title: 'Proses teknisyeni' });
+  await api.send(admin, 'POST', `/postings/${postingId}/open`);
+
+  async function createApplicationAtOffer(fullName: string): Promise<string> {
+    const candidateId = await api.createRecord(admin, 'candidates', { fullName, phone: '0555 000 01 10' });
+    const applicationId = await api.createRecord(admin, 'applications', { postingId, candidateId });
+    await api.send(admin, 'POST', `/applications/${applicationId}/move`, { stage: 'offer' });
+    return applicationId;
+  }
+
+  const hire = { nationalId: '10000000214', hireDate: '2031-02-03' };
+  await api.send(admin, 'POST', `/applications/${await createApplicationAtOffer('Şule Ünal')}/request-hire`, hire);
+  const [request] = await api.listRecords(admin, 'approvalRequest');
+  await api.send(admin, 'POST', `/approval-requests/${request?.id}/withdraw`);
+  await api.send(admin, 'POST', '/modules/approvals/configure', { isEnabled: false });
+  const personId = await api.createRecord(admin, 'people', { fullName: 'Zeynep Kaya', nationalId: '10000000146' });
+  await api.createRecord(admin, 'ppe-issues', {
+    personId,
+    item: 'Baret',
+    issuedAt: '2024-06-01',
+    replaceBy: '2025-06-01',
+  });
+  await api.createRecord(admin, 'responsibilities', { personId, duty: 'Sıcak iş izinleri', assignedAt: '2024-06-01' });
+  const termination = { terminationDate: '2025-03-31', reason: 'resignation' };
+  await api.send(admin, 'POST', `/people/${personId}/request-termination`, termination);
+  await createApplicationAtOffer('Zeynep Arslan');
+
+  const phone = await openPhone(admin);
+  await phone.openTile('hr', t('hr.candidates.title'));
+  await phone.tap('Zeynep Arslan');
+  await phone.tap('Proses teknisyeni');
+  await expect(phone.getText(t('hr.applications.appliedOn'))).toBeVisible();
+  await phone.chooseAction(t('hr.hire.start'));
+  await phone.fillField(t('people.fields.nationalId'), hire.nationalId);
+  await phone.tap(t('hr.hire.start'));
+  await expect(phone.getText(t('people.errors.national_id_name_mismatch'))).toBeVisible();
+  await captureScreen(phone, 'hr-24-mistyped-national-id');
+  await phone.fillField(t('people.fields.nationalId'), '10000000146');
+  await expect(phone.getText(t('hr.hire.formerEmployee', { name: 'Zeynep Kaya' }))).toBeVisible();
+  await captureScreen(phone, 'hr-25-rehire-form');
+  await phone.tap(t('hr.hire.start'));
+  await phone.tap(t('hr.hire.showFile'));
+  await phone.tap(t('personItems.ppeIssue.tab'));
+  await expect(phone.getText(t('personItems.ppeIssue.ended'))).toBeVisible();
+  await captureScreen(phone, 'hr-26-past-equipment');
+  await phone.page.getByRole('tab', { name: t('people.tabs.job'), exact: true }).click();
+  await phone.getText('Sıcak iş izinleri').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'hr-27-past-duty');
+  for (let screenCount = 0; screenCount < 3; screenCount++) await phone.goBack();
+
+  await phone.openTile('personnel', t('people.title'));
+  await phone.tap(t('people.add'));
+  await phone.fillField(t('people.fields.fullName'), 'Şule Ünal');
+  await phone.fillField(t('people.fields.nationalId'), hire.nationalId);
+  await expect(phone.getText(t('people.candidateFileHolder', { name: 'Şule Ünal' }))).toBeVisible();
+  await captureScreen(phone, 'hr-28-candidate-file');
+  await phone.tap(t('common.save'));
+  await expect(phone.getText(t('people.count', { count: 2 }))).toBeVisible();
+  await expect(phone.getControl(t('people.statuses.candidate'))).toBeHidden();
+  await captureScreen(phone, 'hr-29-activated-file');
+});

@@ -149,7 +149,7 @@ export const hr = {
     start: 'Hire this candidate',
     pending: 'Hire pending approval',
     carriedOver: 'Goes into the personnel file',
-    formerEmployee: '{{name}} has worked here before. That personnel file is reused.',
+    formerEmployee: '{{name}} has worked here before. If this is the same person, their personnel file is reused.',
     newerDetailsStay: 'A phone number or e-mail that was changed in the file more recently stays as it is.',
     showFile: 'Open personnel file',
   },

@@ -31,7 +31,7 @@ export const people = {
   setupTitle: 'Add your employees',
   setupDescription: 'One by one, or from a spreadsheet',
   nationalIdHolder: '{{name}} already has this national ID.',
-  candidateFileHolder: '{{name}} has a personnel file from a hire request. That file is reused.',
+  candidateFileHolder: '{{name}} has a personnel file from a hire request. If this is the same person, it is reused.',
   missingRecipients_one: '{{count}} person was left out: their file was deleted or moved out of your units.',
   missingRecipients_other: '{{count}} people were left out: their files were deleted or moved out of your units.',
   tabs: { identity: 'Identity', job: 'Job' },

@@ -158,7 +158,7 @@ export const hr: typeof english = {
     start: 'Adayı işe al',
     pending: 'İşe alım onayda',
     carriedOver: 'Özlük dosyasına aktarılacaklar',
-    formerEmployee: '{{name}} daha önce burada çalışmış. Eski özlük dosyası kullanılacak.',
+    formerEmployee: '{{name}} daha önce burada çalışmış. Aynı kişiyse eski özlük dosyası kullanılacak.',
     newerDetailsStay: 'Dosyadaki telefon veya e-posta daha güncelse değiştirilmez.',
     showFile: 'Özlük dosyasını aç',
   },

@@ -33,7 +33,8 @@ export const people: typeof english = {
   setupTitle: 'Çalışanlarınızı ekleyin',
   setupDescription: 'Tek tek ya da Excel listesinden',
   nationalIdHolder: 'Bu kimlik numarası {{name}} adına kayıtlı.',
-  candidateFileHolder: '{{name}} için işe alım talebiyle açılmış bir özlük dosyası var. O dosya kullanılacak.',
+  candidateFileHolder:
+    '{{name}} için işe alım talebiyle açılmış bir özlük dosyası var. Aynı kişiyse o dosya kullanılacak.',
   missingRecipients_one: '{{count}} kişi listeden çıkarıldı: dosyası silinmiş veya birimlerinizin dışına taşınmış.',
   missingRecipients_other: '{{count}} kişi listeden çıkarıldı: dosyaları silinmiş veya birimlerinizin dışına taşınmış.',
   tabs: { identity: 'Kimlik', job: 'İş bilgileri' },

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { approvalsFeature } from '@/app/approvals/manifest';
+import { hrFeature } from '@/app/hr/manifest';
+import { putPerson } from '../models/safetyRecords';
 import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { TestPhone, USER_EMAIL } from '../support/testPhone';
@@ -73,4 +75,38 @@ it('offers no decision to a later approver', async () => {
   await openRequest({ isOwnStep: false });
 
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+describe('the hire form after a rejected request', () => {
+  const NATIONAL_ID = '10000000146';
+
+  async function openHireForm(status: 'candidate' | 'terminated'): Promise<FakeServer> {
+    const server = new FakeServer({ permissions: ['recruitment:manage'] });
+    const { id: personId } = putPerson(server, { status });
+    server.putRecord('personIdentity', { id: personId, nationalId: NATIONAL_ID });
+    const { id: applicationId } = server.putRecord('application', {
+      postingId: server.putRecord('posting', { title: 'Welder', unitId: null }).id,
+      candidateId: server.putRecord('candidate', { fullName: 'Ali Yılmaz', email: 'ali@example.com' }).id,
+      stage: 'offer',
+      personId,
+    });
+    renderScreen(await new TestPhone(server).signIn(), hrFeature, 'HireForm', { applicationId });
+    return server;
+  }
+
+  it('sends a corrected national ID', async () => {
+    const server = await openHireForm('candidate');
+
+    fireEvent.changeText(await screen.findByDisplayValue(NATIONAL_ID), '10000000214');
+    fireEvent.press(screen.getByRole('button', { name: 'Send for approval' }));
+
+    await waitFor(() => expect(server.writes).toMatchObject([{ body: { nationalId: '10000000214' } }]));
+  });
+
+  it("lists the candidate's e-mail for a former employee's file", async () => {
+    await openHireForm('terminated');
+
+    await screen.findByText(/has worked here before/);
+    expect(screen.getByText('ali@example.com')).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { measurementsFeature } from '@/app/safety/measurements/manifest';
+import { responsibilitiesFeature } from '@/app/safety/responsibilities/manifest';
 import { trainingsFeature } from '@/app/safety/trainings/manifest';
 import { putAttendance, putPerson, putTraining } from '../models/safetyRecords';
 import { FakeServer } from '../support/fakeServer';
@@ -72,4 +73,17 @@ it('resumes an interrupted certificate batch after a restart', async () => {
 
   await screen.findByText('2 certificates are ready');
   expect((await phone.listUnsentWrites()).map(({ request }) => request.path)).toEqual(expectedPaths);
+});
+
+it('lists an ended duty only until its holder is rehired', async () => {
+  const server = new FakeServer({ permissions: ['responsibility:read'] });
+  const fields = { kind: 'other', endedAt: '2026-12-31' } as const;
+  server.putRecord('responsibility', { ...fields, duty: 'Hot work', personId: putPerson(server).id });
+  const leaver = putPerson(server, { status: 'terminated' });
+  server.putRecord('responsibility', { ...fields, duty: 'Ladders', personId: leaver.id });
+
+  renderScreen(await new TestPhone(server).signIn(), responsibilitiesFeature, 'ResponsibilityList');
+
+  await screen.findByText('Ladders');
+  expect(screen.queryByText('Hot work')).toBeNull();
 });

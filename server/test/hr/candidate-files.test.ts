@@ -178,6 +178,15 @@ describe('a hire request with a mistyped national ID', () => {
   });
 });
 
+it('moves a candidate file to the unit and job of the next request', async () => {
+  const { subjectId } = await createRejectedHire();
+  const job = { unitId: (await createUnit(admin)).id, jobTitle: 'Welder' };
+
+  await admin.post(`/applications/${subjectId}/request-hire`, job).expect(200);
+
+  expect(await admin.listRecords('person')).toMatchObject([job]);
+});
+
 it.each(['ZEYNEP KAYA', 'Ayşe Zeynep Kaya', 'Kaya, Zeynep'])('rehires %s as Zeynep Arslan', async (fullName) => {
   const { id, nationalId } = await createFormerEmployee(fullName);
 

@@ -73,20 +73,22 @@ export const hireOutcomes: ApprovalOutcomes = {
 };
 
 /**
- * Resolves to the file that has `input.nationalId`, else to the file that an earlier request opened, with its national
- * ID corrected, else to a new one.
+ * Resolves to the id of the file that an earlier request opened, which takes the values of `input`, unless another file
+ * has `input.nationalId`. With neither, it opens a new one.
  */
 async function openPersonnelFile(
   context: WriteContext,
   application: Application,
   input: Schemas['HireInput'],
-): Promise<Schemas['Person']> {
+): Promise<string> {
   const linkedPerson = application.personId && (await getRecord(context, personType, application.personId));
   const { nationalId } = input;
   if (linkedPerson && linkedPerson.status === 'candidate') {
-    const holderId = nationalId ? await findPersonIdByNationalId(context, nationalId) : linkedPerson.id;
-    if (!holderId) await editPerson(context, linkedPerson.id, { nationalId });
-    if (!holderId || holderId === linkedPerson.id) return linkedPerson;
+    const holderId = nationalId ? await findPersonIdByNationalId(context, nationalId) : undefined;
+    if (!holderId || holderId === linkedPerson.id) {
+      await editPerson(context, linkedPerson.id, input);
+      return linkedPerson.id;
+    }
   }
 
   if (!nationalId)
@@ -97,7 +99,8 @@ async function openPersonnelFile(
     });
   const { fullName, phone, email } = await getRecord(context, candidateType, application.candidateId);
   const person = await findOrCreateCandidatePerson(context, { ...input, nationalId, fullName, phone, email });
-  return person.status === 'candidate' ? person : changeEmployment(context, person.id, { status: 'candidate' });
+  if (person.status !== 'candidate') await changeEmployment(context, person.id, { status: 'candidate' });
+  return person.id;
 }
 
 export async function requestHire(
@@ -120,19 +123,19 @@ export async function requestHire(
   if (!hireDate)
     throw new ValidationError({ field: 'hireDate', code: 'required', message: 'is required without an offer' });
 
-  const person = await openPersonnelFile(context, application, { ...input, unitId, jobTitle, hireDate });
-  await requireNoPendingRequest(context, person.id);
+  const personId = await openPersonnelFile(context, application, { ...input, unitId, jobTitle, hireDate });
+  await requireNoPendingRequest(context, personId);
   await applyCommand(context, applicationType, application, 'requestHire', () =>
-    updateApplicationPerson(context, id, person.id),
+    updateApplicationPerson(context, id, personId),
   );
   const candidate = await getRecord(context, candidateType, application.candidateId);
-  const { fullName } = await getNewestDetails(context, candidate, person.id);
+  const { fullName } = await getNewestDetails(context, candidate, personId);
   await submitForApproval(context, hireOutcomes, {
     kind: 'hire',
     subjectId: id,
     subjectName: fullName,
     applicationId: id,
-    personId: person.id,
+    personId,
     unitId,
     jobTitle,
     effectiveDate: hireDate,
