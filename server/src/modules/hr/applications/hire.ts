@@ -7,13 +7,13 @@ import { requireNoPendingRequest } from '../../approvals/requests/lock.js';
 import { type ApprovalOutcomes, type RequestedChange, submitForApproval } from '../../approvals/requests/submission.js';
 import { hasPersonDocument } from '../../documents/queries.js';
 import { createDocument } from '../../documents/service.js';
-import { personType } from '../../personnel/people/queries.js';
-import { changeEmployment, findOrCreateCandidatePerson } from '../../personnel/people/service.js';
+import { findPersonIdByNationalId, personType } from '../../personnel/people/queries.js';
+import { changeEmployment, editPerson, findOrCreateCandidatePerson } from '../../personnel/people/service.js';
 import { candidateType } from '../candidates/queries.js';
 import { createHireTasks } from '../follow-up-tasks.js';
 import { findCurrentOffer, offerType, updateOfferStatus } from '../offers/queries.js';
 import { postingType } from '../postings/queries.js';
-import { getNewestDetails, savePersonalDetails } from './personal-details.js';
+import { getNewestDetails } from './personal-details.js';
 import { applicationType, updateApplicationPerson, updateApplicationStage } from './queries.js';
 import { getChangeableApplication } from './service.js';
 
@@ -60,7 +60,7 @@ export const hireOutcomes: ApprovalOutcomes = {
     const candidate = await getRecord(context, candidateType, application.candidateId);
     const details = await getNewestDetails(context, candidate, person.id);
     // The approvers signed subjectName, and the candidate can have been renamed since.
-    await savePersonalDetails(context, person.id, { ...details, fullName: change.subjectName });
+    await editPerson(context, person.id, { ...details, fullName: change.subjectName });
     if (candidate.cvUrl) await addCvDocument(context, person.id, candidate.cvUrl);
     await createHireTasks(context, person.id, change);
   },
@@ -72,16 +72,25 @@ export const hireOutcomes: ApprovalOutcomes = {
   },
 };
 
-/** Resolves to the file that an earlier request opened, a former employee's file, or a new one. */
+/**
+ * Resolves to the id of the file that an earlier request opened, which takes the values of `input`, unless another file
+ * has `input.nationalId`. With neither, it opens a new one.
+ */
 async function openPersonnelFile(
   context: WriteContext,
   application: Application,
   input: Schemas['HireInput'],
-): Promise<Schemas['Person']> {
+): Promise<string> {
   const linkedPerson = application.personId && (await getRecord(context, personType, application.personId));
-  if (linkedPerson && linkedPerson.status === 'candidate') return linkedPerson;
-
   const { nationalId } = input;
+  if (linkedPerson && linkedPerson.status === 'candidate') {
+    const holderId = nationalId ? await findPersonIdByNationalId(context, nationalId) : undefined;
+    if (!holderId || holderId === linkedPerson.id) {
+      await editPerson(context, linkedPerson.id, input);
+      return linkedPerson.id;
+    }
+  }
+
   if (!nationalId)
     throw new ValidationError({
       field: 'nationalId',
@@ -90,7 +99,8 @@ async function openPersonnelFile(
     });
   const { fullName, phone, email } = await getRecord(context, candidateType, application.candidateId);
   const person = await findOrCreateCandidatePerson(context, { ...input, nationalId, fullName, phone, email });
-  return person.status === 'candidate' ? person : changeEmployment(context, person.id, { status: 'candidate' });
+  if (person.status !== 'candidate') await changeEmployment(context, person.id, { status: 'candidate' });
+  return person.id;
 }
 
 export async function requestHire(
@@ -113,19 +123,19 @@ export async function requestHire(
   if (!hireDate)
     throw new ValidationError({ field: 'hireDate', code: 'required', message: 'is required without an offer' });
 
-  const person = await openPersonnelFile(context, application, { ...input, unitId, jobTitle, hireDate });
-  await requireNoPendingRequest(context, person.id);
+  const personId = await openPersonnelFile(context, application, { ...input, unitId, jobTitle, hireDate });
+  await requireNoPendingRequest(context, personId);
   await applyCommand(context, applicationType, application, 'requestHire', () =>
-    updateApplicationPerson(context, id, person.id),
+    updateApplicationPerson(context, id, personId),
   );
   const candidate = await getRecord(context, candidateType, application.candidateId);
-  const { fullName } = await getNewestDetails(context, candidate, person.id);
+  const { fullName } = await getNewestDetails(context, candidate, personId);
   await submitForApproval(context, hireOutcomes, {
     kind: 'hire',
     subjectId: id,
     subjectName: fullName,
     applicationId: id,
-    personId: person.id,
+    personId,
     unitId,
     jobTitle,
     effectiveDate: hireDate,
