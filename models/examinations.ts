@@ -47,7 +47,7 @@ function isInCategory(replica: Replica, category: FitnessCategory): Sql {
 
 async function buildFitnessFilter(replica: Replica, { category, ...filter }: FitnessFilter): Promise<RecordFilter> {
   const status = category === 'candidates' ? 'candidate' : 'employed';
-  const { where, search } = await buildPersonFilter(replica, { ...filter, status });
+  const { where, search } = await buildPersonFilter(replica, { ...filter, status, excludesAnonymized: true });
   return { where: sql`${where} AND ${isInCategory(replica, category)}`, search };
 }
 

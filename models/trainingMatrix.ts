@@ -25,6 +25,8 @@ export interface TopicScope {
   unitId: string | null;
 }
 
+const TRAINABLE_EMPLOYEES = { status: 'employed', excludesAnonymized: true } as const;
+
 function selectCells(replica: Replica, condition: Sql): Sql {
   const today = getToday();
   // Materializing parses each body once, and lets `condition` choose the index instead of GROUP BY.
@@ -65,7 +67,7 @@ export async function listMatrixRows(
   { topicId, unitId, view, search }: TopicScope & { view: MatrixView; search: string },
   page: Page,
 ): Promise<MatrixRow[]> {
-  const filter = await buildPersonFilter(replica, { status: 'employed', unitId, search });
+  const filter = await buildPersonFilter(replica, { ...TRAINABLE_EMPLOYEES, unitId, search });
   const where = sql`${isInView(replica, topicId, view)} AND ${filter.where}`;
   const people = await replica.listRecords('person', { ...filter, where, page });
   const cells = await listMatrixCells(
@@ -79,7 +81,7 @@ export async function countMatrixStates(
   replica: Replica,
   { topicId, unitId }: TopicScope,
 ): Promise<Record<MatrixView, number>> {
-  const { where } = await buildPersonFilter(replica, { status: 'employed', unitId });
+  const { where } = await buildPersonFilter(replica, { ...TRAINABLE_EMPLOYEES, unitId });
   const all = await replica.countRecords('person', { where });
   const counts = await replica.getRow<Record<ExpiryState, number>>(sql`
     SELECT count(*) FILTER (WHERE state = 'valid') AS valid, count(*) FILTER (WHERE state = 'expiring') AS expiring,
@@ -95,7 +97,7 @@ export async function countMatrixStates(
  */
 export async function listDuePersonIds(replica: Replica, { topicId, unitId }: TopicScope): Promise<string[]> {
   const topic = await replica.findRecord('trainingTopic', topicId);
-  const { where } = await buildPersonFilter(replica, { status: 'employed', unitId, excludesAnonymized: true });
+  const { where } = await buildPersonFilter(replica, { ...TRAINABLE_EMPLOYEES, unitId });
   const trainedIds = sql`SELECT personId FROM ${selectTopicCells(replica, topicId)}`;
   const isDue = topic?.isRequiredForAll
     ? sql`id NOT IN (${trainedIds} WHERE state = 'valid')`

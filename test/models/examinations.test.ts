@@ -51,6 +51,12 @@ it.each(['terminated', 'candidate'] as const)('does not list a person with statu
   expect(await listNames('due')).toEqual([]);
 });
 
+it('does not list an anonymized employee as due', async () => {
+  putPerson(server, { isAnonymized: true });
+
+  expect(await listNames('due')).toEqual([]);
+});
+
 it.each(['fitWithRestrictions', 'unfit'] as const)('lists the result %s as restricted', async (result) => {
   putExamination(putPerson(server, { fullName: 'Ali' }), 200, result);
 

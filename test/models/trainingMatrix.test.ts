@@ -81,6 +81,20 @@ describe('the matrix', () => {
 
     expect(await countMatrixStates(await openReplica(), scope)).toMatchObject({ all: 0, expired: 0 });
   });
+
+  it('does not count an anonymized employee', async () => {
+    addAttendance(-100);
+    putPerson(server, { id: personId, isAnonymized: true });
+
+    expect(await countMatrixStates(await openReplica(), scope)).toMatchObject({ all: 0, expired: 0 });
+  });
+
+  it('does not list an anonymized employee', async () => {
+    putPerson(server, { id: personId, isAnonymized: true });
+    const filter = { ...scope, view: 'never', search: '' } as const;
+
+    expect(await listMatrixRows(await openReplica(), filter, { limit: 50, offset: 0 })).toEqual([]);
+  });
 });
 
 describe('everyone who is due', () => {

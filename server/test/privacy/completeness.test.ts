@@ -20,7 +20,13 @@ import { createIncident } from '../incidents/factories.js';
 import { createFirm } from '../organization/factories.js';
 import { createDocument, createPerson, createPpeIssue, createQualification } from '../personnel/factories.js';
 import { createRiskAnalysis } from '../risks/factories.js';
-import { createCertifiedAttendance, createEmergencyTeam, createTraining, fetchDashboard } from '../safety/factories.js';
+import {
+  createCertifiedAttendance,
+  createEmergencyTeam,
+  createTraining,
+  fetchDashboard,
+  markAttendance,
+} from '../safety/factories.js';
 import { JPEG_BYTES, type TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
 import { getRuntime, runQueuedJobs } from '../support/test-server.js';
@@ -129,6 +135,8 @@ async function createOwnRecords(admin: TestClient, physician: TestClient, person
   await admin
     .post(`/attendances/${attendance.id}/attach-certificate`, { certificateUrl: await uploadPersonalFile(admin) })
     .expect(200);
+  // The expired training stays in the score only through an attendee who is not anonymized.
+  await markAttendance(admin, { id: attendance.trainingId }, [await createPerson(admin)]).expect(200);
   await createExamination(physician, personId, { result: 'fitWithRestrictions', restrictions: 'ilkay must not lift' });
   await physician.createRecord('medical-notes', {
     ...MEDICAL_NOTE_FIELDS,

@@ -5,6 +5,7 @@ import type { Schemas } from '../../../api.js';
 export type TotalName =
   | Exclude<Schemas['ObligationKind'], PeriodicRecord['kind']>
   | 'employees'
+  | 'identifiedEmployees'
   | 'previousEmployees'
   | 'previousSpecialistMinutes'
   | 'previousPhysicianMinutes';
@@ -52,6 +53,7 @@ const SELECT_COUNTED_PEOPLE = sql`
   SELECT person_id, 'examination' FROM examinations
   WHERE org_id = viewer.org_id AND NOT is_superseded AND next_due_at >= viewer.today`;
 
+/** `identifiedEmployees` excludes anonymized people, for whom no training or examination can be recorded. */
 const SELECT_EMPLOYEE_TOTALS = sql`
   SELECT unit_id, name, count(*) AS value
   FROM (
@@ -59,14 +61,16 @@ const SELECT_EMPLOYEE_TOTALS = sql`
     SELECT (array_agg(unit_id) FILTER (WHERE name = 'employees'))[1] AS unit_id, array_agg(name) AS names
     FROM (
       SELECT id AS person_id, name, unit_id
-      FROM people, unnest(ARRAY['employees', 'previousEmployees']) AS name
+      FROM people, unnest(ARRAY['employees', 'identifiedEmployees', 'previousEmployees']) AS name
       WHERE org_id = viewer.org_id AND is_employed
-        AND (name = 'employees' OR hire_date IS NULL OR hire_date < month.first_date)
+        AND (name <> 'identifiedEmployees' OR is_identified_employee)
+        AND (name <> 'previousEmployees' OR hire_date IS NULL OR hire_date < month.first_date)
       UNION ALL
       SELECT person_id, name, NULL FROM (${SELECT_COUNTED_PEOPLE}) AS counted_people
     ) AS person_rows
     GROUP BY person_id HAVING bool_or(name = 'employees')
   ) AS employees, unnest(names) AS name
+  WHERE name NOT IN ('basicTraining', 'examination') OR 'identifiedEmployees' = ANY (names)
   GROUP BY unit_id, name`;
 
 const SELECT_MINUTE_TOTALS = sql`

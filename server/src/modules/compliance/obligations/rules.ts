@@ -89,13 +89,14 @@ function listHazardClassObligations(facts: WorkplaceFacts, employeeCount: number
 /** Omits an obligation that requires nothing at the workplace's head count. */
 export function calculateObligations(facts: WorkplaceFacts): Obligation[] {
   const employeeCount = sumTotals(facts.totals, 'employees');
+  const identifiedEmployeeCount = sumTotals(facts.totals, 'identifiedEmployees');
   const band = REGULATIONS.representativeBands.findLast(({ minEmployeeCount }) => employeeCount >= minEmployeeCount);
   return [
     evaluateDocuments(facts, 'riskAnalysis'),
     evaluateDocuments(facts, 'emergencyPlan'),
     evaluateDrill(facts),
-    evaluateCount(facts, 'basicTraining', employeeCount),
-    evaluateCount(facts, 'examination', employeeCount),
+    evaluateCount(facts, 'basicTraining', identifiedEmployeeCount),
+    evaluateCount(facts, 'examination', identifiedEmployeeCount),
     evaluateCount(facts, 'employeeRepresentative', band?.representativeCount ?? 0),
     evaluateCount(facts, 'safetyCommitteeMember', employeeCount >= REGULATIONS.committeeMinEmployeeCount ? 1 : 0),
     ...listHazardClassObligations(facts, employeeCount),

@@ -38,7 +38,7 @@ export const examinationDeadlineSource: DeadlineSource = {
     SELECT examinations.org_id, examinations.id AS record_id, people.unit_id, full_name AS title,
       examinations.created_by AS recipient_id, next_due_at AS due_date, NULL::timestamptz AS due_at
     FROM ${EXAMINATIONS_WITH_PEOPLE}
-    WHERE NOT is_superseded AND is_employed`,
+    WHERE NOT is_superseded AND is_identified_employee`,
 };
 
 export async function upsertExamination(

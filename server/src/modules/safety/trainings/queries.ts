@@ -31,11 +31,11 @@ export const trainingType: RecordType<Schemas['Training']> = {
       AND ${isPermitted(member, 'training:read')}`,
 };
 
-/** The unit of each employed person who attended the row of `trainings`, and has no later training of the topic. */
+/** The unit of each employee who attended the row of `trainings`, is not anonymized and has no later training of the topic. */
 export const SELECT_HOLDER_UNITS = sql`
   SELECT people.unit_id FROM attendances
   JOIN people ON people.org_id = attendances.org_id AND people.id = attendances.person_id
-  WHERE attendances.org_id = trainings.org_id AND training_id = trainings.id AND is_latest AND people.is_employed`;
+  WHERE attendances.org_id = trainings.org_id AND training_id = trainings.id AND is_latest AND is_identified_employee`;
 
 /** SQL condition: one of the people of `SELECT_HOLDER_UNITS` meets `personCondition`. */
 function hasCurrentHolder(personCondition: Sql = sql`true`): Sql {
