@@ -4,14 +4,11 @@ import type { Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas, ServiceModule } from '@/types/api';
 import { addToDate } from '@/utils/dates';
-import { findOrganization } from './organization';
-import { buildPersonFilter } from './people';
 import { formatFieldValue } from './recordText';
-import { findRegulations } from './regulations';
+import { findWorkplaceHeadCounts } from './workplaces';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Contract = LocalRecord<'contract'>;
-type HazardClass = Schemas['HazardClassRules']['hazardClass'];
 type ContractTerms = Pick<
   Contract,
   'startAt' | 'endAt' | 'monthlyMinutes' | 'deliveredMinutes' | 'proratedMinutes' | 'syncState'
@@ -82,24 +79,11 @@ export async function findLegalMinutes(
   unitId: string | null,
 ): Promise<{ minutes: number; employeeCount: number } | null> {
   if (kind !== 'safety' && kind !== 'physician') return null;
-  const { where } = await buildPersonFilter(replica, { status: 'employed', unitId });
-  const headCounts = await replica.listRows<{ branchHazardClass: HazardClass | null; count: number }>(sql`
-    SELECT unit.body ->> 'branchHazardClass' AS branchHazardClass, count
-    FROM (
-      SELECT body ->> 'unitId' AS unit_id, count(*) AS count FROM ${replica.selectRecords('person')} WHERE ${where} GROUP BY 1
-    )
-    LEFT JOIN ${replica.selectRecords('unit')} AS unit ON unit.id = unit_id`);
-  const organization = await findOrganization(replica);
-  const regulations = await findRegulations(replica);
-
   const total = { minutes: 0, employeeCount: 0 };
-  for (const { branchHazardClass, count } of headCounts) {
-    const hazardClass = branchHazardClass ?? organization?.hazardClass;
-    const rules = hazardClass && regulations?.hazardClasses[hazardClass];
-    if (!rules) return null;
+  for (const { employeeCount, rules } of (await findWorkplaceHeadCounts(replica, unitId)) ?? []) {
     total.minutes +=
-      count * (kind === 'safety' ? rules.specialistMinutesPerEmployee : rules.physicianMinutesPerEmployee);
-    total.employeeCount += count;
+      employeeCount * (kind === 'safety' ? rules.specialistMinutesPerEmployee : rules.physicianMinutesPerEmployee);
+    total.employeeCount += employeeCount;
   }
   return total.employeeCount > 0 ? total : null;
 }

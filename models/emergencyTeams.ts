@@ -3,9 +3,9 @@ import { translateKey } from '@/locales/i18n';
 import type { Page, Replica } from '@/services/database/replica';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
-import { countPeople, listPeopleByIds, type Person } from './people';
+import { listPeopleByIds, type Person } from './people';
 import { matchesSearch } from './recordSearch';
-import { findHazardClassRules } from './regulations';
+import { findWorkplaceHeadCounts } from './workplaces';
 import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type EmergencyTeam = LocalRecord<'emergencyTeam'>;
@@ -31,16 +31,20 @@ export function listEmergencyTeams(replica: Replica, search: string, page: Page)
   return replica.listRecords('emergencyTeam', { where, orderBy: sql`body ->> 'createdAt', id`, page });
 }
 
-/** Null for an evacuation team, which has no statutory size, and while no hazard class is set. */
+/**
+ * The sum of the sizes that the workplaces in and below `unitId` require.
+ * Null for an evacuation team, which has no statutory size, and while an employee has no hazard class.
+ */
 export async function findRequiredTeamSize(
   replica: Replica,
   kind: TeamKind,
   unitId: string | null,
 ): Promise<number | null> {
-  const rules = await findHazardClassRules(replica, unitId);
-  if (!rules || kind === 'evacuation') return null;
-  const employeeCount = await countPeople(replica, { status: 'employed', unitId });
-  return Math.ceil(employeeCount / (kind === 'firstAid' ? rules.employeesPerFirstAider : rules.employeesPerTeamMember));
+  if (kind === 'evacuation') return null;
+  const headCounts = await findWorkplaceHeadCounts(replica, unitId);
+  if (!headCounts) return null;
+  const ruleName = kind === 'firstAid' ? 'employeesPerFirstAider' : 'employeesPerTeamMember';
+  return headCounts.reduce((size, { employeeCount, rules }) => size + Math.ceil(employeeCount / rules[ruleName]), 0);
 }
 
 export async function getTeamStaffing(replica: Replica, team: Schemas['EmergencyTeam']): Promise<TeamStaffing> {

@@ -1,4 +1,6 @@
 import { findRequiredTeamSize, getTeamStaffing } from '@/models/emergencyTeams';
+import type { Schemas } from '@/types/api';
+import { createId } from '@/utils/ids';
 import { FakeServer } from '../support/fakeServer';
 import { TestPhone } from '../support/testPhone';
 import { putPerson } from './safetyRecords';
@@ -19,6 +21,48 @@ it.each([
     expect(await findRequiredTeamSize(replica, kind, null)).toBe(expectedSize);
   },
 );
+
+describe('a company-wide rescue team of a low-hazard organization', () => {
+  const VERY_HAZARDOUS = { hazardClass: 'veryHazardous', branchHazardClass: 'veryHazardous' } as const;
+
+  let server: FakeServer;
+
+  beforeEach(() => {
+    server = new FakeServer();
+    server.putRecord('organization', { id: server.orgId, hazardClass: 'low' });
+  });
+
+  function putStaffedUnit(employeeCount: number, fields: Partial<Schemas['Unit']> = {}): string {
+    const id = createId();
+    server.putRecord('unit', { id, name: 'Plant', pathIds: fields.parentId ? [fields.parentId, id] : [id], ...fields });
+    for (let index = 0; index < employeeCount; index += 1) putPerson(server, { unitId: id });
+    return id;
+  }
+
+  async function findTeamSize(): Promise<number | null> {
+    return findRequiredTeamSize((await new TestPhone(server).signIn()).replica, 'rescue', null);
+  }
+
+  it("is sized by each branch's own hazard class", async () => {
+    putStaffedUnit(50);
+    putStaffedUnit(31, VERY_HAZARDOUS);
+
+    expect(await findTeamSize()).toBe(1 + 2);
+  });
+
+  it('is rounded up for each workplace, as on the server', async () => {
+    putStaffedUnit(1, VERY_HAZARDOUS);
+    putStaffedUnit(1, VERY_HAZARDOUS);
+
+    expect(await findTeamSize()).toBe(2);
+  });
+
+  it('is rounded up once for a branch and its department', async () => {
+    putStaffedUnit(1, { parentId: putStaffedUnit(1, VERY_HAZARDOUS), branchHazardClass: 'veryHazardous' });
+
+    expect(await findTeamSize()).toBe(1);
+  });
+});
 
 it('does not count a member who has left', async () => {
   const server = new FakeServer();
