@@ -98,6 +98,7 @@ export const incidents = {
     incident_not_accident: 'Only an accident is reported to SGK.',
     investigation_required: 'Record the root cause before closing an accident.',
     notice_before_accident: 'The notice cannot be dated before the accident.',
+    accident_after_notice: 'The accident cannot be dated after its SGK notice.',
     sgk_reference_required: 'Record the SGK reference before closing an accident.',
   },
   types,

@@ -100,6 +100,7 @@ export const incidents: typeof english = {
     incident_not_accident: 'SGK’ye yalnızca iş kazaları bildirilir.',
     investigation_required: 'Kazayı kapatmadan önce kök nedeni kaydedin.',
     notice_before_accident: 'Bildirim tarihi kaza tarihinden önce olamaz.',
+    accident_after_notice: 'Kaza tarihi SGK bildirim tarihinden sonra olamaz.',
     sgk_reference_required: 'Kazayı kapatmadan önce SGK referansını kaydedin.',
   },
   types,

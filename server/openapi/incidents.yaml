@@ -114,6 +114,7 @@ components:
         - investigation_required
         - sgk_reference_required
         - notice_before_accident
+        - accident_after_notice
     NotificationCategory: { enum: [incident] }
     FeedRecords:
       properties:

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
 import { clock } from '../support/test-server.js';
 import { createIncident, INCIDENT_FIELDS, INVESTIGATION, SGK_NOTICE } from './factories.js';
@@ -134,5 +135,49 @@ describe('the SGK notice', () => {
     const response = await admin.post(`/incidents/${id}/record-sgk-notice`, SGK_NOTICE);
 
     expect(response.body).toMatchObject({ status: 409, code: 'incident_not_accident' });
+  });
+});
+
+describe('editing an accident whose SGK notice is dated 5 January', () => {
+  const ACCIDENT = { ...INCIDENT_FIELDS, type: 'accident', occurredAt: '2027-01-04T09:00:00Z' } as const;
+  const END_OF_NOTICE_DAY = '2027-01-05T20:59:00Z';
+  const START_OF_NEXT_DAY = '2027-01-05T21:00:00Z';
+
+  let admin: TestClient;
+  let path: string;
+
+  beforeEach(async () => {
+    admin = await createAdminClient();
+    path = `/incidents/${(await createIncident(admin, ACCIDENT)).id}`;
+    await admin.post(`${path}/record-sgk-notice`, { ...SGK_NOTICE, sgkReportedAt: '2027-01-05' }).expect(200);
+  });
+
+  it('accepts the day of the notice', async () => {
+    const response = await admin.put(path, { ...ACCIDENT, occurredAt: END_OF_NOTICE_DAY });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('refuses a later day', async () => {
+    const response = await admin.put(path, { ...ACCIDENT, occurredAt: START_OF_NEXT_DAY });
+
+    expect(response.body.errors).toMatchObject([{ field: 'occurredAt', code: 'accident_after_notice' }]);
+  });
+
+  it('refuses a later day that was set while the incident was a near miss', async () => {
+    await admin.put(path, { ...ACCIDENT, type: 'nearMiss', occurredAt: START_OF_NEXT_DAY }).expect(200);
+
+    const response = await admin.put(path, { ...ACCIDENT, occurredAt: START_OF_NEXT_DAY });
+
+    expect(response.body.errors).toMatchObject([{ field: 'occurredAt', code: 'accident_after_notice' }]);
+  });
+
+  it('accepts an unchanged date that a new time zone moved after the notice', async () => {
+    await admin.put(path, { ...ACCIDENT, occurredAt: END_OF_NOTICE_DAY }).expect(200);
+    await admin.put('', { name: 'Test Kimya', timeZone: 'Asia/Baku' }).expect(200);
+
+    const response = await admin.put(path, { ...ACCIDENT, occurredAt: END_OF_NOTICE_DAY, lostDays: 3 });
+
+    expect(response.body.lostDays).toBe(3);
   });
 });

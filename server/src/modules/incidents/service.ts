@@ -2,7 +2,7 @@ import type { Member } from '../../access/members.js';
 import { hasPermission, requirePermission } from '../../access/permissions.js';
 import { requireWritableUnit } from '../../access/scope.js';
 import type { Schemas } from '../../api.js';
-import { ConflictError } from '../../http/errors.js';
+import { ConflictError, ValidationError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/queries.js';
 import type { WriteContext } from '../../sync/context.js';
 import { deleteRecord, getRecord, type Saved, saveRecord } from '../../sync/records.js';
@@ -38,6 +38,18 @@ function requireChangeable(member: Member, { id, status }: Schemas['Incident']):
   throw new ConflictError('incident_not_open', `Incident ${id} has status ${status}; expected open.`);
 }
 
+/** An unchanged date is accepted, because a change of time zone can move an accident after its notice. */
+function requireNotAfterSgkNotice(member: Member, existing: Schemas['Incident'], accidentDate: string): void {
+  const { type, occurredAt, sgkReportedAt } = existing;
+  if (!sgkReportedAt || accidentDate <= sgkReportedAt) return;
+  if (type === 'accident' && accidentDate === getCalendarDate(new Date(occurredAt), member.timeZone)) return;
+  throw new ValidationError({
+    field: 'occurredAt',
+    code: 'accident_after_notice',
+    message: `${accidentDate} is after sgkReportedAt ${sgkReportedAt}`,
+  });
+}
+
 export async function saveIncident(
   context: WriteContext,
   id: string,
@@ -55,6 +67,7 @@ export async function saveIncident(
 
     const isAccident = input.type === 'accident';
     const date = getCalendarDate(new Date(input.occurredAt), context.member.timeZone);
+    if (existing && isAccident) requireNotAfterSgkNotice(context.member, existing, date);
     await upsertIncident(context, edit, { ...input, sgkDueAt: isAccident ? calculateSgkDueDate(date) : null });
     if (existing || input.photoUrls?.length) await attachFiles(context, incidentType, id, input.photoUrls ?? []);
 
