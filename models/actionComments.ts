@@ -16,6 +16,11 @@ export function listActionComments(replica: Replica, actionId: string): Promise<
   return replica.listRecords('actionComment', { where, orderBy: sql`body ->> 'createdAt'` });
 }
 
+export async function findLatestReturnReason(replica: Replica, actionId: string): Promise<string | null> {
+  const comments = await listActionComments(replica, actionId);
+  return comments.findLast(({ kind }) => kind === 'returnReason')?.text ?? null;
+}
+
 export function hasCommentContent({ text, photoUrls = [] }: CommentContent): boolean {
   return Boolean(text) || photoUrls.length > 0;
 }

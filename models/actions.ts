@@ -140,7 +140,7 @@ export function buildActionStart({ id, description }: Action): WriteRequest {
 }
 
 export function buildActionCompletion(
-  { id, description }: Action,
+  { id, description, returnCount = 0 }: Action,
   commentId: string,
   evidence: Schemas['ActionCommentContent'],
   now: Date,
@@ -148,7 +148,7 @@ export function buildActionCompletion(
   const completedAt = toCalendarDate(now);
   const request = buildCommand(ACTIONS, id, {
     command: 'complete',
-    body: { commentId, completedAt, ...evidence },
+    body: { commentId, completedAt, returnCount, ...evidence },
     title: description,
     changes: { status: 'done', completedAt },
   });
@@ -168,13 +168,13 @@ export function buildActionVerification({ id, description }: Action, now: Date):
   });
 }
 
-export function buildActionReturn({ id, description }: Action, reason: string): WriteRequest {
+export function buildActionReturn({ id, description, returnCount = 0 }: Action, reason: string): WriteRequest {
   const commentId = createId();
   const request = buildCommand(ACTIONS, id, {
     command: 'return',
     body: { commentId, reason },
     title: description,
-    changes: { status: 'inProgress', completedAt: null },
+    changes: { status: 'inProgress', completedAt: null, returnCount: returnCount + 1 },
   });
   request.overlays.push(buildCommentOverlay(commentId, { text: reason, actionId: id, kind: 'returnReason' }));
   return request;

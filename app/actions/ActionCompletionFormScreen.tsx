@@ -4,12 +4,13 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PhotoField } from '@/components/form/PhotoField';
 import { TextField } from '@/components/form/TextField';
 import { FallbackScreen } from '@/components/screen/FallbackScreen';
+import { Banner } from '@/components/ui/Banner';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useRecord } from '@/hooks/useReplicaQuery';
+import { useRecord, useReplicaQuery } from '@/hooks/useReplicaQuery';
 import { useSession } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
-import { buildCommentSave, hasCommentContent } from '@/models/actionComments';
+import { buildCommentSave, findLatestReturnReason, hasCommentContent } from '@/models/actionComments';
 import { type Action, buildActionCompletion } from '@/models/actions';
 import type { EditTarget } from '@/models/writes';
 import type { QueuedWrite } from '@/services/database/writeQueue';
@@ -27,6 +28,7 @@ function ActionCompletionForm({ target, action, refusedCommand }: Props): ReactE
   const t = useTranslate();
   const { queueWrite } = useWrites();
   const { getNow } = useSession().workspace;
+  const returnReason = useReplicaQuery(findLatestReturnReason, action.id).data;
   // Another member can complete the action first. The evidence is then kept as a comment.
   const [isAlreadyDone] = useState(action.completedAt !== null);
   const form = useRecordForm<Schemas['ActionCommentContent']>({
@@ -54,6 +56,14 @@ function ActionCompletionForm({ target, action, refusedCommand }: Props): ReactE
       subtitle={action.description}
       submitLabel={isAlreadyDone ? t('actions.comments.saveAs') : title}
     >
+      {returnReason && !isAlreadyDone ? (
+        <Banner
+          tone="warning"
+          icon="arrow-undo-outline"
+          title={t('actions.steps.returnReason')}
+          message={returnReason}
+        />
+      ) : null}
       <PhotoField
         control={form.control}
         name="photoUrls"

@@ -66,3 +66,30 @@ test('action workflow offline', async ({ api, openPhone }) => {
   await expect(phone.getText(t('sync.pending'))).toBeHidden();
   await captureScreen(phone, 'actions-14-verified');
 });
+
+test('the correction of a completion that predates a return', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const safety = await api.createMember(admin, 'safety');
+  const fields = { module: 'safety', description: DESCRIPTION, ownerUserId: admin.userId, dueAt: '2099-01-20' };
+  const id = await api.createRecord(admin, 'actions', fields);
+  const reason = 'Topuk levhası takılmamış.';
+  const phone = await openPhone(admin);
+  await phone.tap(DESCRIPTION);
+  await phone.setOffline(true);
+  await phone.tap(t('actions.steps.complete'));
+  await phone.fillField(t('actions.fields.text'), 'Dört bağlantı cıvatası değiştirildi.');
+  await phone.tap(t('actions.steps.complete'));
+  await expect(phone.getText(t('actions.steps.awaitingVerification'))).toBeVisible();
+  await api.send(safety, 'POST', `/actions/${id}/complete`);
+  await api.send(safety, 'POST', `/actions/${id}/return`, { reason });
+  await phone.setOffline(false);
+  await phone.tap(t('sync.seeReason'));
+  await expect(phone.getText(t('actions.errors.action_returned'))).toBeVisible();
+  await captureScreen(phone, 'actions-16-refused-completion');
+  await phone.tap(t('sync.correct'));
+  await expect(phone.getText(t('actions.steps.returnReason'))).toBeVisible();
+  await captureScreen(phone, 'actions-17-correction');
+  await phone.tap(t('actions.steps.complete'));
+
+  await expect.poll(() => api.listRecords(admin, 'action')).toMatchObject([{ status: 'done' }]);
+});

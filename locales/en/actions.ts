@@ -77,6 +77,7 @@ export const actions = {
     verifyMessage: 'You confirm that the work is done and effective. The action is then closed and cannot be changed.',
     return: 'Return',
     returnTitle: 'Return to owner',
+    returnReason: 'Why it was returned',
     awaitingVerification: 'A safety specialist verifies the work and closes the action.',
     evidencePhotos: 'Evidence photos',
     evidenceHint: 'A photo of the finished work helps the specialist verify it.',
@@ -101,6 +102,7 @@ export const actions = {
     action_not_open: 'This action has already been started.',
     action_not_active: 'This action is already done.',
     action_not_done: 'Only an action that is done can be verified or returned.',
+    action_returned: 'This action was returned in the meantime. Read why before you mark it as done again.',
     action_verified: 'This action is verified and can no longer be changed.',
   },
   records: {

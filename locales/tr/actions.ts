@@ -79,6 +79,7 @@ export const actions: typeof english = {
     verifyMessage: 'Faaliyetin yapıldığını ve etkili olduğunu onaylıyorsunuz. DÖF kapanır ve artık değiştirilemez.',
     return: 'İade et',
     returnTitle: 'Sorumluya iade et',
+    returnReason: 'İade gerekçesi',
     awaitingVerification: 'İSG uzmanı yapılan işi doğrulayınca DÖF kapanır.',
     evidencePhotos: 'Kanıt fotoğrafları',
     evidenceHint: 'Biten işin fotoğrafı uzmanın doğrulamasını kolaylaştırır.',
@@ -103,6 +104,7 @@ export const actions: typeof english = {
     action_not_open: 'Bu DÖF zaten başlatılmış.',
     action_not_active: 'Bu DÖF zaten tamamlanmış.',
     action_not_done: 'Yalnızca tamamlanan bir DÖF doğrulanabilir ya da iade edilebilir.',
+    action_returned: 'DÖF bu arada iade edilmiş. Yeniden tamamlamadan önce iade gerekçesini okuyun.',
     action_verified: 'Bu DÖF doğrulandığı için artık değiştirilemez.',
   },
   records: {

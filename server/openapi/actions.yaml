@@ -102,7 +102,7 @@ components:
         - 'hazmatAction:readOwn'
         - 'hazmatAction:write'
         - 'action:verify'
-    ErrorCode: { enum: [action_not_open, action_not_active, action_not_done, action_verified] }
+    ErrorCode: { enum: [action_not_open, action_not_active, action_not_done, action_returned, action_verified] }
     NotificationCategory: { enum: [action] }
     FeedRecords:
       properties:
@@ -163,6 +163,7 @@ components:
             status: { $ref: '#/components/schemas/ActionStatus' }
             completedAt: { $ref: '#/components/schemas/NullableCalendarDate' }
             closedAt: { $ref: '#/components/schemas/NullableCalendarDate' }
+            returnCount: { type: integer, description: Incremented by each return. 0 if absent. }
     ActionCommentContent:
       type: object
       properties:
@@ -177,6 +178,12 @@ components:
           properties:
             commentId: { $ref: '#/components/schemas/Id' }
             completedAt: { $ref: '#/components/schemas/CalendarDate', description: Today if absent or in the future. }
+            returnCount:
+              type: integer
+              minimum: 0
+              description: >-
+                The action's `returnCount` as the client knew it. A value below the stored one is refused with
+                `action_returned`. Not checked if absent.
         - $ref: '#/components/schemas/ActionCommentContent'
     ActionVerification:
       type: object

@@ -82,6 +82,59 @@ it.each([
   expect(server.writes).toMatchObject([{ body: { actionId: action.id, text: 'Bolts checked.' } }]);
 });
 
+describe('completion of a returned action', () => {
+  const EVIDENCE = { text: 'Bolts checked.' };
+
+  /** The action has no returnCount, like one that was synced before the field existed. */
+  async function createPhoneWithAction(status: Action['status']): Promise<{ phone: TestPhone; action: Action }> {
+    const server = new FakeServer();
+    const action = server.putRecord('action', { description: 'Fit a guard', status, completedAt: null });
+    return { phone: await new TestPhone(server).signIn(), action: { ...action, ...SYNCED } };
+  }
+
+  async function createOutdatedCompletion(): Promise<{ phone: TestPhone; request: WriteRequest }> {
+    const { phone, action } = await createPhoneWithAction('open');
+    phone.server.putRecord('action', { ...action, status: 'inProgress', returnCount: 1 });
+    phone.server.putRecord('actionComment', { actionId: action.id, kind: 'returnReason', text: 'The guard is loose.' });
+    return { phone, request: buildActionCompletion(action, randomUUID(), EVIDENCE, new Date()) };
+  }
+
+  it('has returnCount 0 if it was made before the first return', async () => {
+    const { request } = await createOutdatedCompletion();
+
+    expect(request.body).toMatchObject({ returnCount: 0 });
+  });
+
+  it('shows the return reason in its correction form', async () => {
+    const { phone, request } = await createOutdatedCompletion();
+
+    await openCorrection(phone, actionsFeature, request);
+
+    expect(await screen.findByText('The guard is loose.')).toBeOnTheScreen();
+  });
+
+  it('is sent again with its evidence and the current returnCount', async () => {
+    const { phone, request } = await createOutdatedCompletion();
+    await openCorrection(phone, actionsFeature, request);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Mark as done' }));
+
+    await screen.findByText('Nothing is waiting');
+    expect(phone.server.writes).toMatchObject([{ body: { ...EVIDENCE, returnCount: 1 } }]);
+  });
+
+  it('counts a return that is still queued on the same phone', async () => {
+    const { phone, action } = await createPhoneWithAction('done');
+    await phone.setOnline(false);
+    await phone.queueWrite(buildActionReturn(action, 'The guard is loose.'));
+    const returnedAction = (await phone.replica.findRecord('action', action.id))!;
+
+    const request = buildActionCompletion(returnedAction, randomUUID(), EVIDENCE, new Date());
+
+    expect(request.body).toMatchObject({ returnCount: 1 });
+  });
+});
+
 it('sends attendance marks again without a deleted person, and keeps their time', async () => {
   const server = new FakeServer();
   const training = putTraining(server);

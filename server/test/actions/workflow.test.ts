@@ -159,6 +159,44 @@ describe('returning an action', () => {
   });
 });
 
+describe('completing a returned action', () => {
+  let id: string;
+
+  beforeEach(async () => {
+    id = await createActionWithStatus('done');
+    await safety.post(`/actions/${id}/return`, REASON).expect(200);
+  });
+
+  it('returns 409 for a returnCount from before the return', async () => {
+    const response = await admin.post(`/actions/${id}/complete`, { returnCount: 0 });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'action_returned' });
+  });
+
+  it('returns 409 for a returnCount from before a second return', async () => {
+    await safety.post(`/actions/${id}/complete`).expect(200);
+    await safety.post(`/actions/${id}/return`, REASON).expect(200);
+
+    const response = await admin.post(`/actions/${id}/complete`, { returnCount: 1 });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'action_returned' });
+  });
+
+  it("accepts the feed's returnCount with a completedAt from before the return", async () => {
+    const { returnCount } = (await admin.listRecords('action')).find((action) => action.id === id)!;
+
+    const response = await admin.post(`/actions/${id}/complete`, { returnCount, completedAt: '2020-01-01' });
+
+    expect(response.body).toMatchObject({ status: 'done', returnCount: 1 });
+  });
+
+  it('accepts a body without returnCount, as an earlier app version sends it', async () => {
+    const response = await admin.post(`/actions/${id}/complete`, { completedAt: '2020-01-01', text: 'Fitted.' });
+
+    expect(response.body.status).toBe('done');
+  });
+});
+
 describe('a verified action', () => {
   it('has a closing date', async () => {
     const response = await safety.post(`/actions/${await createActionWithStatus('done')}/verify`);

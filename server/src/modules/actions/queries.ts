@@ -13,7 +13,7 @@ import {
 } from '../../sync/queries.js';
 import type { RecordType } from '../../sync/record-type.js';
 
-export type ActionProgress = Pick<Schemas['Action'], 'status' | 'completedAt' | 'closedAt'>;
+export type ActionProgress = Pick<Schemas['Action'], 'status' | 'completedAt' | 'closedAt' | 'returnCount'>;
 
 const IS_UNFINISHED = sql`status IN ('open', 'inProgress')`;
 
@@ -31,7 +31,8 @@ export const actionType: RecordType<Schemas['Action']> = {
   selectVisible: (member) => sql`
     SELECT ${listMetadataColumns('actions')}, module, unit_id AS "unitId", source_type AS "sourceType",
       source_id AS "sourceId", description, kind, priority, owner_user_id AS "ownerUserId", due_at AS "dueAt",
-      photo_urls AS "photoUrls", status, completed_at AS "completedAt", closed_at AS "closedAt"
+      photo_urls AS "photoUrls", status, completed_at AS "completedAt", closed_at AS "closedAt",
+      return_count AS "returnCount"
     FROM actions
     WHERE org_id = ${member.orgId} AND ${isInScope(member, sql`unit_id`)}
       AND (${isReadableInModule(member, 'safety')} OR ${isReadableInModule(member, 'hazmat')})`,
@@ -70,9 +71,10 @@ export async function upsertAction(
 export async function updateActionProgress(
   { database, member }: WriteContext,
   id: string,
-  { status, completedAt, closedAt }: ActionProgress,
+  { status, completedAt, closedAt, returnCount }: ActionProgress,
 ): Promise<void> {
   await database.execute(sql`
-    UPDATE actions SET status = ${status}, completed_at = ${completedAt}, closed_at = ${closedAt}
+    UPDATE actions SET status = ${status}, completed_at = ${completedAt}, closed_at = ${closedAt},
+      return_count = ${returnCount}
     WHERE org_id = ${member.orgId} AND id = ${id}`);
 }

@@ -20,6 +20,15 @@ function requireStatus(action: Action, expectedStatuses: Action['status'][], cod
   );
 }
 
+/** Compares counts instead of times, so the result does not depend on the client's clock. */
+function requireNoUnseenReturn({ id, returnCount = 0 }: Action, seenReturnCount: number | undefined): void {
+  if (seenReturnCount === undefined || seenReturnCount >= returnCount) return;
+  throw new ConflictError(
+    'action_returned',
+    `Action ${id} has returnCount ${returnCount}; expected ${seenReturnCount}.`,
+  );
+}
+
 function applyProgress(
   context: WriteContext,
   action: Action,
@@ -55,10 +64,11 @@ export async function startAction(context: WriteContext, id: string): Promise<Ac
 export async function completeAction(
   context: WriteContext,
   id: string,
-  { commentId, completedAt: requestedDate, ...evidence }: Schemas['ActionCompletion'] = {},
+  { commentId, completedAt: requestedDate, returnCount, ...evidence }: Schemas['ActionCompletion'] = {},
 ): Promise<Action> {
   const action = await getOwnedOrEditableAction(context, id);
   requireStatus(action, ['open', 'inProgress'], 'action_not_active');
+  requireNoUnseenReturn(action, returnCount);
   await createWorkflowComment(context, { ...evidence, actionId: id, kind: 'evidence' }, commentId);
   notifyActionEvent(context, 'completed', action, { roles: ['safety'] });
   const completedAt = resolveStepDate(context, action, requestedDate);
@@ -84,5 +94,6 @@ export async function returnAction(
   const action = await getActionToVerify(context, id);
   await createWorkflowComment(context, { actionId: id, kind: 'returnReason', text: reason }, commentId);
   notifyActionEvent(context, 'returned', action, { userIds: [action.ownerUserId] });
-  return applyProgress(context, action, 'return', { status: 'inProgress', completedAt: null });
+  const returnCount = (action.returnCount ?? 0) + 1;
+  return applyProgress(context, action, 'return', { status: 'inProgress', completedAt: null, returnCount });
 }
