@@ -3,8 +3,9 @@ import { isOneOf, type Page, type RecordFilter, type Replica } from '@/services/
 import type { Overlay } from '@/services/database/overlays';
 import type { WriteRequest } from '@/services/database/writeQueue';
 import type { LocalRecord, Schemas } from '@/types/api';
+import { foldText } from '@/utils/text';
 import { listSubtreeIds } from './units';
-import { buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
+import { buildCommand, buildDeletion, buildSave, type Collection, type EditTarget } from './writes';
 
 export type Person = LocalRecord<'person'>;
 
@@ -30,6 +31,20 @@ export function isEmployed(personBody: Sql = sql`body`): Sql {
 /** Whether a hire request opened the file, and its person has never been employed. */
 export function isCandidateFile({ status, terminationDate }: Person): boolean {
   return status === 'candidate' && !terminationDate;
+}
+
+function splitName(fullName: string): string[] {
+  const unaccentedName = foldText(fullName)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+  return unaccentedName.match(/[^\s,.]+/g) ?? [];
+}
+
+/** The server's condition for reusing a file: the first word of either name occurs in the other. */
+export function hasSameGivenName(firstFullName: string, secondFullName: string): boolean {
+  const firstWords = splitName(firstFullName);
+  const secondWords = splitName(secondFullName);
+  return secondWords.includes(firstWords[0] ?? '') || firstWords.includes(secondWords[0] ?? '');
 }
 
 function hasStatus(status: PersonFilter['status']): Sql {
@@ -120,6 +135,25 @@ export function buildPersonSave(target: EditTarget<'person'>, fields: Schemas['P
     fields: identityFields,
   };
   return { ...request, body: { ...request.body, ...identityFields }, overlays: [...request.overlays, identity] };
+}
+
+/** Employs `person` with their existing file. An empty identity field keeps the stored value. */
+export function buildPersonActivation(person: Person, fields: Schemas['PersonFields'], now: Date): WriteRequest {
+  const { fullName, unitId = null, jobTitle = null, hireDate = null, ...identityFields } = fields;
+  const jobFields = { fullName, unitId, jobTitle, hireDate };
+  const request = buildCommand(PEOPLE, person.id, {
+    command: 'activate',
+    body: { ...jobFields, ...identityFields, baseVersion: person.version, updatedAt: now.toISOString() },
+    title: fullName,
+    changes: { ...jobFields, status: 'active', terminationDate: null },
+  });
+  const identity: Overlay = {
+    type: 'personIdentity',
+    id: person.id,
+    kind: 'update',
+    fields: Object.fromEntries(Object.entries(identityFields).filter(([, value]) => value)),
+  };
+  return { ...request, overlays: [...request.overlays, identity] };
 }
 
 export function buildPersonDeletion(person: Person): WriteRequest {

@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import { type Draft, listDrafts } from '@/services/database/drafts';
 import { findFeedState } from '@/services/database/feed';
 import type { Replica } from '@/services/database/replica';
-import { listUnsentWrites, type QueuedWrite } from '@/services/database/writeQueue';
+import { listUnsentWrites, listWritesOfRecord, type QueuedWrite } from '@/services/database/writeQueue';
+import { listCreatedIds } from '@/services/sync/enqueue';
 
 /** Over all of the user's organizations. */
 export function listQueueEntries(replica: Replica): Promise<QueuedWrite[]> {
@@ -15,6 +16,12 @@ export async function countQueueEntries(replica: Replica): Promise<{ pending: nu
     SELECT count(*) FILTER (WHERE state = 'pending') AS pending, count(*) FILTER (WHERE state = 'rejected') AS rejected
     FROM write_queue`);
   return counts ?? { pending: 0, rejected: 0 };
+}
+
+/** The refused write that would have created record `id`. */
+export async function findRefusedCreation(replica: Replica, id: string): Promise<QueuedWrite | undefined> {
+  const writes = await listWritesOfRecord(replica.readTable('write_queue'), replica.orgId, id);
+  return writes.find(({ state, request }) => state === 'rejected' && listCreatedIds(request).includes(id));
 }
 
 /** Null until the organization's first download is complete. */

@@ -26,7 +26,7 @@ declare module '@/types/navigation' {
     PersonList: { unitId?: string } | undefined;
     /** `tab` is the `titleKey` of the tab to open. */
     PersonFile: { id: string; tab?: TranslationKey };
-    PersonForm: { id?: string; unitId?: string | null };
+    PersonForm: { id?: string; unitId?: string | null; refusedCommand?: QueuedWrite };
     PersonItem: { type: PersonItemType; id: string };
     PersonItemRegister: { type: PersonItemType };
     QualificationForm: ItemFormParameters;
@@ -113,6 +113,9 @@ export const personnelFeature: FeatureManifest = {
       icon: 'person-outline',
       open: (navigation, id) => navigation.navigate('PersonFile', { id }),
       edit: (navigation, id) => navigation.navigate('PersonForm', { id }),
+      commandForms: {
+        activate: (navigation, refusedCommand) => navigation.navigate('PersonForm', { refusedCommand }),
+      },
     },
     {
       type: 'personIdentity',

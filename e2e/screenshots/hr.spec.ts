@@ -158,3 +158,30 @@ test('a rehire, and an employee whose hire was withdrawn', async ({ api, openPho
   await expect(phone.getControl(t('people.statuses.candidate'))).toBeHidden();
   await captureScreen(phone, 'hr-29-activated-file');
 });
+
+test('adding a former employee, with the HR module on and off', async ({ api, openPhone }) => {
+  const admin = await api.createOrganization();
+  const name = 'Zeynep Kaya';
+  await api.send(admin, 'POST', '/modules/approvals/configure', { isEnabled: false });
+  const personId = await api.createRecord(admin, 'people', { fullName: name, nationalId: '10000000146' });
+  const termination = { terminationDate: '2025-03-31', reason: 'resignation' };
+  await api.send(admin, 'POST', `/people/${personId}/request-termination`, termination);
+
+  const phone = await openPhone(admin);
+  await phone.openTile('personnel', t('people.title'));
+  await phone.tap(t('people.add'));
+  await phone.fillField(t('people.fields.fullName'), name);
+  await phone.fillField(t('people.fields.nationalId'), '10000000146');
+  await expect(phone.getText(t('people.formerEmployeeNeedsHire', { name }))).toBeVisible();
+  await captureScreen(phone, 'hr-30-former-employee-needs-hire');
+
+  await api.send(admin, 'POST', '/modules/hr/configure', { isEnabled: false });
+  await expect(phone.getText(t('people.formerEmployeeHolder', { name }))).toBeVisible();
+  await phone.pickDate(t('people.fields.hireDate'), termination.terminationDate);
+  await phone.tap(t('common.save'));
+  await captureScreen(phone, 'hr-31-rehire-without-hr');
+  await phone.pickDate(t('people.fields.hireDate'), '2025-04-01');
+  await phone.tap(t('common.save'));
+  await expect(phone.getControl(name)).toBeVisible();
+  await expect.poll(() => api.listRecords(admin, 'person')).toMatchObject([{ id: personId, status: 'active' }]);
+});

@@ -32,6 +32,10 @@ export const people = {
   setupDescription: 'One by one, or from a spreadsheet',
   nationalIdHolder: '{{name}} already has this national ID.',
   candidateFileHolder: '{{name}} has a personnel file from a hire request. If this is the same person, it is reused.',
+  activatedFileHolder: '{{name}} has been added in the meantime. These details are saved to that file.',
+  formerEmployeeHolder: '{{name}} has worked here before. Saving rehires them with that personnel file.',
+  formerEmployeeNeedsHire: '{{name}} has worked here before. To rehire them, request a hire under Human resources.',
+  rehireTooEarly: 'Choose a date after the last working day, {{date}}.',
   missingRecipients_one: '{{count}} person was left out: their file was deleted or moved out of your units.',
   missingRecipients_other: '{{count}} people were left out: their files were deleted or moved out of your units.',
   tabs: { identity: 'Identity', job: 'Job' },
@@ -48,7 +52,9 @@ export const people = {
     national_id_name_mismatch:
       'This national ID is in a personnel file under another name. Check the number, or correct that file first.',
     hire_after_termination:
-      'This is after the person’s last working day. To rehire someone, request a hire under Human resources.',
+      'This is after the person’s last working day. To rehire someone, request a hire under Human resources, or use “Add employee” if that module is off.',
+    hire_request_required: 'This person has worked here before. To rehire them, request a hire under Human resources.',
+    rehire_too_early: 'Choose a date after the person’s last working day.',
   },
   records: {
     person: {

@@ -35,6 +35,11 @@ export const people: typeof english = {
   nationalIdHolder: 'Bu kimlik numarası {{name}} adına kayıtlı.',
   candidateFileHolder:
     '{{name}} için işe alım talebiyle açılmış bir özlük dosyası var. Aynı kişiyse o dosya kullanılacak.',
+  activatedFileHolder: '{{name}} bu arada çalışan olarak eklenmiş. Bu bilgiler o dosyaya kaydedilecek.',
+  formerEmployeeHolder: '{{name}} daha önce burada çalışmış. Kaydederseniz eski özlük dosyasıyla yeniden işe alınır.',
+  formerEmployeeNeedsHire:
+    '{{name}} daha önce burada çalışmış. Yeniden işe almak için İnsan kaynakları’ndan işe alım talebi açın.',
+  rehireTooEarly: 'İşten çıkış tarihinden ({{date}}) sonraki bir gün seçin.',
   missingRecipients_one: '{{count}} kişi listeden çıkarıldı: dosyası silinmiş veya birimlerinizin dışına taşınmış.',
   missingRecipients_other: '{{count}} kişi listeden çıkarıldı: dosyaları silinmiş veya birimlerinizin dışına taşınmış.',
   tabs: { identity: 'Kimlik', job: 'İş bilgileri' },
@@ -51,7 +56,10 @@ export const people: typeof english = {
     national_id_name_mismatch:
       'Bu kimlik numarası başka bir adla kayıtlı. Numarayı kontrol edin ya da önce o özlük dosyasını düzeltin.',
     hire_after_termination:
-      'Bu tarih, işten çıkış tarihinden sonra. Yeniden işe almak için İnsan kaynakları’ndan işe alım talebi açın.',
+      'Bu tarih, işten çıkış tarihinden sonra. Yeniden işe almak için İnsan kaynakları’ndan işe alım talebi açın; bu modül kapalıysa “Çalışan ekle”yi kullanın.',
+    hire_request_required:
+      'Bu kişi daha önce burada çalışmış. Yeniden işe almak için İnsan kaynakları’ndan işe alım talebi açın.',
+    rehire_too_early: 'İşten çıkış tarihinden sonraki bir gün seçin.',
   },
   records: {
     person: {

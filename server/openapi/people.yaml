@@ -1,6 +1,6 @@
 paths:
   /organizations/{orgId}/people/{id}:
-    parameters:
+    parameters: &recordParameters
       - $ref: '#/components/parameters/OrgId'
       - $ref: '#/components/parameters/Id'
       - $ref: '#/components/parameters/IdempotencyKey'
@@ -9,8 +9,8 @@ paths:
       operationId: savePerson
       summary: Create or edit a person and their identity details
       description: >-
-        If a new person has the national ID and given name of a file that a rejected or withdrawn hire opened, that file
-        is updated and activated instead, and the response has its `id`.
+        A `nationalId` that another file has is refused with `national_id_taken`, whatever that file's status.
+        `activatePerson` employs someone who already has a file.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PersonInput' } } }
@@ -27,10 +27,46 @@ paths:
       responses:
         '204': { $ref: '#/components/responses/NoContent' }
         default: { $ref: '#/components/responses/Problem' }
+  /organizations/{orgId}/people/{id}/activate:
+    parameters: *recordParameters
+    post:
+      operationId: activatePerson
+      summary: Employ a person who already has a personnel file
+      description: |
+        Activates the file of a rejected or withdrawn hire with the given fields. An empty `birthDate`, `phone` or
+        `email` keeps the stored value. `nationalId` must be the file's, and `fullName` must have the file's given name
+        (`national_id_name_mismatch`). A pending request refuses it with `subject_locked`, and an anonymized person with
+        `record_anonymized`.
+
+        While module `hr` is disabled it also rehires a terminated person: `hireDate` must follow `terminationDate`
+        (`rehire_too_early`), which is cleared, and the equipment, duties and team memberships of the earlier employment
+        end. While `hr` is enabled the answer is `hire_request_required`.
+
+        It succeeds for a person who is already employed, because two clients can queue it. Then no empty field erases a
+        value, a field that the file lacks is added, and the later `updatedAt` wins the others, as in a PUT.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PersonInput' } } }
+      responses:
+        '200':
+          description: The stored person.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PersonWithIdentity' } } }
+        '204': { $ref: '#/components/responses/NoContent' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     Permission: { enum: ['person:write', 'personIdentity:read'] }
-    ErrorCode: { enum: [national_id_taken, national_id_name_mismatch, hire_after_termination] }
+    ErrorCode:
+      {
+        enum:
+          [
+            national_id_taken,
+            national_id_name_mismatch,
+            hire_after_termination,
+            hire_request_required,
+            rehire_too_early,
+          ],
+      }
     FeedRecords:
       properties:
         person:

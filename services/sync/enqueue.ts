@@ -1,9 +1,12 @@
+import type { Transaction } from '@/services/database/database';
 import type { Overlay } from '@/services/database/overlays';
 import {
   deleteWrite,
   findWrite,
   insertWrite,
+  listUnsentWrites,
   listWritesOfRecord,
+  type QueuedWrite,
   type WriteRequest,
 } from '@/services/database/writeQueue';
 import type { SyncContext } from './context';
@@ -17,6 +20,10 @@ interface EnqueuedWrite {
 
 export function listCreatedIds(request: WriteRequest): string[] {
   return request.overlays.filter((overlay) => overlay.kind === 'create').map((overlay) => overlay.id);
+}
+
+function isCreatingPut(request: WriteRequest): boolean {
+  return request.method === 'PUT' && listCreatedIds(request).includes(request.recordId);
 }
 
 /** Adds the edit time to a PUT, and the RecordMetadata fields to each record that the write creates. */
@@ -52,9 +59,26 @@ function mergeRequests(earlier: WriteRequest, later: WriteRequest): WriteRequest
 }
 
 /**
+ * Makes the writes that were held back behind `refusedPut` name `recordId`, the record of its correction. Later PUTs to
+ * the same path are deleted, because the correction's form started from their values.
+ */
+async function redirectHeldWrites(transaction: Transaction, refusedPut: QueuedWrite, recordId: string): Promise<void> {
+  const refusedId = refusedPut.request.recordId;
+  for (const { orgId, position, request, createdAt } of await listUnsentWrites(transaction)) {
+    const requestJson = JSON.stringify(request);
+    if (orgId !== refusedPut.orgId || position <= refusedPut.position || !requestJson.includes(refusedId)) continue;
+    await deleteWrite(transaction, position);
+    if (request.path === refusedPut.request.path) continue;
+    const redirected: WriteRequest = JSON.parse(requestJson.replaceAll(refusedId, recordId));
+    await insertWrite(transaction, orgId, redirected, new Date(createdAt), position);
+  }
+}
+
+/**
  * Appends a write to the queue. If the server refused a PUT to the same path, a new PUT takes its position, so that
  * dependent writes still follow it, and a DELETE withdraws it. Two commands to one path can be independent, so a
- * refused command is replaced only if `refusedPosition` names it.
+ * refused command is replaced only if `refusedPosition` names it. `refusedPosition` can also name the refused PUT of a
+ * new record, which `request` replaces even if it concerns another record.
  */
 export function enqueueWrite(
   context: SyncContext,
@@ -66,8 +90,10 @@ export function enqueueWrite(
   const now = context.getNow();
 
   return context.database.runTransaction(async (transaction) => {
-    if (refusedPosition !== undefined && (await findWrite(transaction, refusedPosition))?.state === 'rejected') {
-      await deleteWrite(transaction, refusedPosition);
+    const replaced = refusedPosition === undefined ? undefined : await findWrite(transaction, refusedPosition);
+    if (replaced?.state === 'rejected') {
+      await deleteWrite(transaction, replaced.position);
+      if (isCreatingPut(replaced.request)) await redirectHeldWrites(transaction, replaced, request.recordId);
       return { position: await insertWrite(transaction, orgId, request, now, refusedPosition), isCorrection: true };
     }
 
@@ -84,7 +110,7 @@ export function enqueueWrite(
       const merged = [...superseded.map((write) => write.request), request].reduce(mergeRequests);
       return { position: await insertWrite(transaction, orgId, merged, now, refused.position), isCorrection: true };
     }
-    if (listCreatedIds(refused.request).includes(request.recordId)) return { isCorrection: false };
+    if (isCreatingPut(refused.request)) return { isCorrection: false };
     return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };
   });
 }

@@ -1,9 +1,17 @@
 import { readFile } from 'node:fs/promises';
+import type { Test } from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api.js';
 import { createClassifiedOrganization, fetchObligations, insertEmployees } from '../compliance/factories.js';
 import { configureModule } from '../organization/factories.js';
-import { createPerson, createPpeIssue, createQualification, PPE_ITEM_FIELDS } from '../personnel/factories.js';
+import {
+  activatePerson,
+  createPerson,
+  createPpeIssue,
+  createQualification,
+  PPE_ITEM_FIELDS,
+} from '../personnel/factories.js';
+import { buildPersonSubject, eraseSubject } from '../privacy/factories.js';
 import { createEmergencyTeam } from '../safety/factories.js';
 import type { TestClient } from '../support/client.js';
 import { createMemberClient } from '../support/organization.js';
@@ -206,6 +214,75 @@ it('lists nothing of an earlier employment for the next handover', async () => {
 
   const response = await admin.get(`/people/${personId}/termination-summary`);
   expect(response.body).toMatchObject({ equipment: [], teamKinds: [], duties: [] });
+});
+
+describe('activating a former employee', () => {
+  function activateFormerEmployee(hireDate: string | null = '2027-01-01'): Test {
+    return activatePerson(admin, personId, { fullName: 'Zeynep Kaya', nationalId, jobTitle: 'Welder', hireDate });
+  }
+
+  it('is refused while the HR module is enabled', async () => {
+    await terminatePerson();
+
+    expect((await activateFormerEmployee()).body).toMatchObject({ status: 409, code: 'hire_request_required' });
+  });
+
+  describe('with the HR module disabled', () => {
+    beforeEach(async () => {
+      await configureModule(admin, 'hr', { isEnabled: false });
+    });
+
+    it('starts the entered job and clears the termination date', async () => {
+      await terminatePerson();
+
+      await activateFormerEmployee().expect(200);
+
+      expect(await admin.listRecords('person')).toMatchObject([
+        { id: personId, status: 'active', terminationDate: null, jobTitle: 'Welder', hireDate: '2027-01-01' },
+      ]);
+    });
+
+    it('ends the equipment, duties and team memberships of the earlier employment', async () => {
+      await createDuty();
+      await createEmergencyTeam(admin, { memberIds: [personId] });
+      await terminatePerson();
+      await createPpeIssue(admin, personId);
+
+      await activateFormerEmployee().expect(200);
+
+      expect((await admin.pullChanges()).records).toMatchObject({
+        ppeIssue: [{ endedAt: TERMINATION_DATE }],
+        responsibility: [{ endedAt: TERMINATION_DATE }],
+        emergencyTeam: [{ memberIds: [] }],
+      });
+    });
+
+    it('keeps a new team membership when it is repeated', async () => {
+      await terminatePerson();
+      await activateFormerEmployee().expect(200);
+      await createEmergencyTeam(admin, { memberIds: [personId] });
+
+      await activateFormerEmployee().expect(200);
+
+      expect(await admin.listRecords('emergencyTeam')).toMatchObject([{ memberIds: [personId] }]);
+    });
+
+    it.each([
+      [TERMINATION_DATE, 'rehire_too_early'],
+      [null, 'required'],
+    ])('refuses hireDate %s with %s', async (hireDate, code) => {
+      await terminatePerson();
+
+      expect((await activateFormerEmployee(hireDate)).body).toMatchObject({ errors: [{ field: 'hireDate', code }] });
+    });
+
+    it('is refused for an anonymized person', async () => {
+      await terminatePerson();
+      await eraseSubject(admin, buildPersonSubject({ id: personId }));
+
+      expect((await activateFormerEmployee()).body).toMatchObject({ status: 409, code: 'record_anonymized' });
+    });
+  });
 });
 
 describe('migration 0191', () => {

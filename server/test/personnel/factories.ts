@@ -1,9 +1,10 @@
+import type { Test } from 'supertest';
 import type { Schemas } from '../../src/api.js';
 import type { Employment } from '../../src/modules/personnel/people/queries.js';
 import { changeEmployment } from '../../src/modules/personnel/people/service.js';
 import { executeWrite } from '../../src/sync/write-path.js';
 import type { TestClient } from '../support/client.js';
-import { getRuntime } from '../support/test-server.js';
+import { clock, getRuntime } from '../support/test-server.js';
 
 let lastNationalId = 20_000_000_000;
 
@@ -37,6 +38,15 @@ export async function movePerson(
   await client
     .put(`/people/${id}`, { fullName, nationalId, jobTitle, hireDate, unitId, baseVersion: version })
     .expect(200);
+}
+
+/** `updatedAt` defaults to the test clock's time. */
+export function activatePerson(
+  client: TestClient,
+  personId: string | null,
+  input: Partial<Schemas['PersonInput']>,
+): Test {
+  return client.post(`/people/${personId}/activate`, { updatedAt: clock.getNow().toISOString(), ...input });
 }
 
 /** Sets the status without going through an approval. */

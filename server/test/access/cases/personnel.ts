@@ -8,6 +8,7 @@ import {
   createPpeIssue,
   createQualification,
   PPE_ITEM_FIELDS,
+  setEmployment,
 } from '../../personnel/factories.js';
 import { type AccessCases, ALL_ROLES, type OperationCase, type Scenario } from '../matrix.js';
 
@@ -33,6 +34,12 @@ export default {
       path: `/people/${randomUUID()}`,
       body: buildPersonFields({ unitId, birthDate: '1990-05-17', phone: '0555 000 00 00', email: 'ali@example.com' }),
     })),
+    buildWriteCase('activatePerson', async ({ owner, unitId }) => {
+      const fields = buildPersonFields({ unitId });
+      const { id, updatedAt } = await createPerson(owner, fields);
+      await setEmployment(owner, id, { status: 'candidate' });
+      return { method: 'post', path: `/people/${id}/activate`, body: { ...fields, updatedAt } };
+    }),
     buildWriteCase('deletePerson', async (scenario) => ({
       method: 'delete',
       path: `/people/${await createPersonId(scenario)}`,

@@ -42,7 +42,8 @@ export async function endPastHoldings(
   if (after.status === 'terminated' && after.terminationDate && before.status !== 'candidate') {
     await endEquipmentAndDuties(context, { personId, endedAt: after.terminationDate });
   }
-  if (before.status === 'candidate' && after.status === 'active' && before.terminationDate) {
+  const wasEmployed = before.status === 'active' || before.status === 'terminationPending';
+  if (!wasEmployed && after.status === 'active' && before.terminationDate) {
     const endedAt = before.terminationDate;
     // A record of the earlier employment can have been synced after the termination.
     await endEquipmentAndDuties(context, { personId, endedAt, maxDate: endedAt });

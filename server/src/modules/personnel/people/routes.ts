@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { handleRecordWrite } from '../../../http/handlers.js';
+import { activatePerson } from './activation.js';
 import { personType, personWithIdentityType } from './queries.js';
 import { deletePerson, savePerson } from './service.js';
 
@@ -7,3 +8,4 @@ export const personRouter = Router();
 
 personRouter.put('/people/:id', handleRecordWrite(personWithIdentityType, savePerson));
 personRouter.delete('/people/:id', handleRecordWrite(personType, deletePerson));
+personRouter.post('/people/:id/activate', handleRecordWrite(personWithIdentityType, activatePerson));

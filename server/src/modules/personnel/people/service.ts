@@ -4,7 +4,7 @@ import type { Schemas } from '../../../api.js';
 import { NotFoundError, ValidationError } from '../../../http/errors.js';
 import { addAuditEvent, type AuditEvent, calculateFieldChanges } from '../../../sync/audit.js';
 import type { ReadContext, WriteContext } from '../../../sync/context.js';
-import { findEditState, findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
+import { findRecord, markChildRecordsChanged } from '../../../sync/queries.js';
 import {
   applyCommand,
   createRecordEdit,
@@ -35,7 +35,7 @@ function createNationalIdTakenError(): ValidationError {
 }
 
 /** Keeps a mistyped national ID from giving `holder`'s file, with its health records, to another person. */
-function requireSameGivenName(holder: Schemas['Person'], fullName: string): void {
+export function requireSameGivenName(holder: Schemas['Person'], fullName: string): void {
   if (hasSameGivenName(holder.fullName, fullName)) return;
   throw new ValidationError({
     field: 'nationalId',
@@ -54,7 +54,8 @@ function normalizePersonFields(fields: Schemas['PersonFields']): Schemas['Person
   };
 }
 
-async function storePerson(
+/** Applies `input` under the later-write-wins rule. The caller checks the permission and the unit. */
+export async function storePerson(
   context: WriteContext,
   id: string,
   input: Schemas['PersonInput'],
@@ -87,15 +88,6 @@ async function storePerson(
   return saved;
 }
 
-async function findCandidateFile(
-  context: ReadContext,
-  nationalId: string,
-): Promise<Schemas['PersonWithIdentity'] | undefined> {
-  const holderId = await findPersonIdByNationalId(context, nationalId);
-  const holder = holderId ? await findRecord(context, personWithIdentityType, holderId) : undefined;
-  return holder && isCandidateFile(holder) ? holder : undefined;
-}
-
 /** Saved as an edit of the current version, so that an older edit that is still queued on a phone loses to it. */
 export async function editPerson(
   context: WriteContext,
@@ -109,24 +101,6 @@ export async function editPerson(
   await storePerson(context, id, { ...person, ...changes, nationalId, ...metadata });
 }
 
-/** An empty identity field of `input` keeps the stored value. */
-async function activateCandidateFile(
-  context: WriteContext,
-  file: Schemas['PersonWithIdentity'],
-  input: Schemas['PersonFields'],
-): Promise<Schemas['PersonWithIdentity']> {
-  requireSameGivenName(file, input.fullName);
-  await editPerson(context, file.id, {
-    ...input,
-    birthDate: input.birthDate ?? file.birthDate,
-    phone: input.phone ?? file.phone,
-    email: input.email ?? file.email,
-  });
-  await changeEmployment(context, file.id, { status: 'active' });
-  return getRecord(context, personWithIdentityType, file.id);
-}
-
-/** A new employee who already has a candidate file keeps that file, so the result can have another id than `id`. */
 export async function savePerson(
   context: WriteContext,
   id: string,
@@ -134,8 +108,6 @@ export async function savePerson(
 ): Promise<Saved<Schemas['PersonWithIdentity']>> {
   requirePermission(context.member, 'person:write');
   await requireWritableUnit(context, input.unitId);
-  const file = await findCandidateFile(context, input.nationalId);
-  if (file && !(await findEditState(context, personType, id))) return activateCandidateFile(context, file, input);
   return storePerson(context, id, input);
 }
 
