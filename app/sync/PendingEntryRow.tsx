@@ -9,7 +9,7 @@ import { useEntrySummary } from './useEntrySummary';
 
 interface Props {
   write: QueuedWrite;
-  /** It depends on a refused write. */
+  /** It depends on a refused write, directly or indirectly. */
   isBlocked: boolean;
 }
 

@@ -16,7 +16,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { listQueueEntries } from '@/models/syncQueue';
 import { ConnectionError } from '@/services/api/errors';
 import { describeError } from '@/services/api/errorText';
-import { dependsOn } from '@/services/sync/push';
+import { listBlockedWrites } from '@/services/sync/push';
 import { PendingEntryRow } from './PendingEntryRow';
 import { RejectedEntryCard } from './RejectedEntryCard';
 
@@ -34,6 +34,10 @@ export function SyncScreen(): ReactElement {
   const writes = query.data ?? [];
   const rejected = writes.filter((write) => write.state === 'rejected');
   const pending = writes.filter((write) => write.state === 'pending');
+  const shownPending = pending.slice(0, MAX_PENDING_ROW_COUNT);
+  const blocked = listBlockedWrites(
+    writes.filter((write) => write.state === 'rejected' || shownPending.includes(write)),
+  );
   // After a reconnect, pullError keeps the outage's error until the whole download has ended.
   const isOutageError = pullError instanceof ConnectionError && pullError.reason === 'unreachable';
   const syncError = pushError ?? (isOutageError ? null : pullError);
@@ -85,12 +89,8 @@ export function SyncScreen(): ReactElement {
 
         {pending.length > 0 && <SectionHeader title={t('sync.pending')} note={String(pending.length)} />}
         <RowGroup>
-          {pending.slice(0, MAX_PENDING_ROW_COUNT).map((write) => (
-            <PendingEntryRow
-              key={write.position}
-              write={write}
-              isBlocked={rejected.some((earlier) => dependsOn(write, earlier))}
-            />
+          {shownPending.map((write) => (
+            <PendingEntryRow key={write.position} write={write} isBlocked={blocked.includes(write)} />
           ))}
         </RowGroup>
       </ScreenContent>

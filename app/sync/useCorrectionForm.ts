@@ -2,9 +2,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecordLinks } from '@/hooks/useContributions';
 import { useRecord } from '@/hooks/useReplicaQuery';
 import { useSession } from '@/hooks/useSession';
-import type { QueuedWrite } from '@/services/database/writeQueue';
+import { listCreatedIds, type QueuedWrite } from '@/services/database/writeQueue';
 import { findActiveMembership } from '@/services/session/sessionManager';
-import { listCreatedIds } from '@/services/sync/enqueue';
 
 /** Returns a function that opens the form for correcting the refused `write`, or undefined if it has none. */
 export function useCorrectionForm(write: QueuedWrite): (() => void) | undefined {

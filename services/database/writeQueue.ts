@@ -32,6 +32,10 @@ interface WriteRow extends Omit<QueuedWrite, 'request' | 'problem'> {
   problem: string | null;
 }
 
+export function listCreatedIds(request: WriteRequest): string[] {
+  return request.overlays.filter((overlay) => overlay.kind === 'create').map((overlay) => overlay.id);
+}
+
 async function listWritesWhere(reader: Reader, condition: Sql): Promise<QueuedWrite[]> {
   const rows = await reader.listRows<WriteRow>(sql`
     SELECT position, idempotency_key AS idempotencyKey, org_id AS orgId, state, request, problem, created_at AS createdAt

@@ -3,20 +3,18 @@ import {
   deleteWrite,
   findWrite,
   insertWrite,
+  listCreatedIds,
   listWritesOfRecord,
   type WriteRequest,
 } from '@/services/database/writeQueue';
 import type { SyncContext } from './context';
+import { buildCorrection, rebaseBlockedWrites } from './corrections';
 
 interface EnqueuedWrite {
   /** Undefined if nothing needs sending. */
   position?: number;
   /** The write replaced a refused one. */
   isCorrection: boolean;
-}
-
-export function listCreatedIds(request: WriteRequest): string[] {
-  return request.overlays.filter((overlay) => overlay.kind === 'create').map((overlay) => overlay.id);
 }
 
 /** Adds the edit time to a PUT, and the RecordMetadata fields to each record that the write creates. */
@@ -37,17 +35,6 @@ function stampRequest({ userId, getNow }: SyncContext, orgId: string, request: W
     ...request,
     body: method === 'PUT' ? { ...body, updatedAt: now } : body,
     overlays: request.overlays.map(stampOverlay),
-  };
-}
-
-/** Keeps what only the earlier request carries, such as a record that it creates alongside. */
-function mergeRequests(earlier: WriteRequest, later: WriteRequest): WriteRequest {
-  const recreatedIds = listCreatedIds(later);
-  const isKept = (overlay: Overlay): boolean => !recreatedIds.includes(overlay.id);
-  return {
-    ...later,
-    body: { ...earlier.body, ...later.body },
-    overlays: [...earlier.overlays.filter(isKept), ...later.overlays],
   };
 }
 
@@ -81,8 +68,11 @@ export function enqueueWrite(
     for (const write of superseded) await deleteWrite(transaction, write.position);
 
     if (request.method === 'PUT') {
-      const merged = [...superseded.map((write) => write.request), request].reduce(mergeRequests);
-      return { position: await insertWrite(transaction, orgId, merged, now, refused.position), isCorrection: true };
+      const blockedWrites = superseded.filter((write) => write !== refused);
+      const correction = buildCorrection(refused, blockedWrites, request);
+      for (const write of rebaseBlockedWrites(blockedWrites, correction))
+        await insertWrite(transaction, orgId, write.request, now, write.position);
+      return { position: await insertWrite(transaction, orgId, correction, now, refused.position), isCorrection: true };
     }
     if (listCreatedIds(refused.request).includes(request.recordId)) return { isCorrection: false };
     return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };

@@ -1,15 +1,39 @@
 import { hasErrorCode, isRefusal, ProblemError } from '@/services/api/errors';
 import { listFileUrls } from '@/services/database/files';
-import { findWrite, listUnsentWrites, type QueuedWrite, updateWriteState } from '@/services/database/writeQueue';
+import {
+  findWrite,
+  listCreatedIds,
+  listUnsentWrites,
+  type QueuedWrite,
+  updateWriteState,
+  type WriteRequest,
+} from '@/services/database/writeQueue';
 import type { SyncContext } from './context';
-import { listCreatedIds } from './enqueue';
+
+/** A command also changes records other than its own, such as a training's attendance rows. */
+function hasCommonRecord(first: WriteRequest, second: WriteRequest): boolean {
+  if (first.recordId === second.recordId) return true;
+  const firstKeys = new Set(first.overlays.map(({ type, id }) => type + id));
+  return second.overlays.some(({ type, id }) => firstKeys.has(type + id));
+}
 
 /** A write depends on an earlier one that changes the same record, or creates a record that it names. */
-export function dependsOn(write: QueuedWrite, earlier: QueuedWrite): boolean {
+function dependsOn(write: QueuedWrite, earlier: QueuedWrite): boolean {
   if (write.orgId !== earlier.orgId || write.position <= earlier.position) return false;
-  if (write.request.recordId === earlier.request.recordId) return true;
+  if (hasCommonRecord(write.request, earlier.request)) return true;
   const requestText = write.request.path + JSON.stringify(write.request.body);
   return listCreatedIds(earlier.request).some((id) => requestText.includes(id));
+}
+
+function isHeld(write: QueuedWrite, heldWrites: QueuedWrite[]): boolean {
+  return write.state === 'rejected' || heldWrites.some((earlier) => dependsOn(write, earlier));
+}
+
+/** Those of the unsent `writes` that wait for a refused write, directly or through another blocked one. */
+export function listBlockedWrites(writes: QueuedWrite[]): QueuedWrite[] {
+  const heldWrites: QueuedWrite[] = [];
+  for (const write of writes) if (isHeld(write, heldWrites)) heldWrites.push(write);
+  return heldWrites.filter((write) => write.state === 'pending');
 }
 
 async function sendWrite({ api, files }: SyncContext, { orgId, idempotencyKey, request }: QueuedWrite): Promise<void> {
@@ -43,7 +67,7 @@ export async function pushWrites(context: SyncContext, onAcknowledged: (orgId: s
     // Read again: the user may have corrected or discarded it while earlier writes were being sent.
     const write = await findWrite(database, position);
     if (!write) continue;
-    if (write.state === 'rejected' || heldWrites.some((earlier) => dependsOn(write, earlier))) {
+    if (isHeld(write, heldWrites)) {
       heldWrites.push(write);
       continue;
     }

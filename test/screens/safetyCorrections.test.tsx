@@ -6,7 +6,13 @@ import { risksFeature } from '@/app/safety/risks/manifest';
 import { trainingsFeature } from '@/app/safety/trainings/manifest';
 import { syncFeature } from '@/app/sync/manifest';
 import { visitsFeature } from '@/app/visits/manifest';
-import { type Action, buildActionCompletion, buildActionReturn } from '@/models/actions';
+import {
+  type Action,
+  buildActionCompletion,
+  buildActionReturn,
+  buildActionSave,
+  buildActionStart,
+} from '@/models/actions';
 import { buildAttendanceMarks } from '@/models/attendances';
 import { buildInvestigation } from '@/models/incidents';
 import { findRiskAnalysis } from '@/models/riskAnalyses';
@@ -19,6 +25,7 @@ import { putPerson, putTraining } from '../models/safetyRecords';
 import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { TestPhone } from '../support/testPhone';
+import { createOfflinePhone, saveIncident } from '../sync/incidentWrites';
 
 const SYNCED = { syncState: 'synced' } as const;
 
@@ -112,4 +119,19 @@ it("sends a recommendation's action again with its id and plan", async () => {
   await submitCorrection(phone, visitsFeature, request, 'Save action');
 
   expect(server.writes).toMatchObject([{ body: request.body }]);
+});
+
+it("shows the start of a refused incident's action as blocked, like the action", async () => {
+  const phone = await createOfflinePhone();
+  const source = { module: 'safety', sourceType: 'incident', sourceId: await saveIncident(phone) } as const;
+  const plan = { description: 'Fit a guard', ownerUserId: phone.replica.userId, dueAt: '2026-03-16' };
+  const id = randomUUID();
+  await phone.queueWrite(buildActionSave({ id, existing: null }, { ...source, ...plan }));
+  await phone.queueWrite(buildActionStart((await phone.replica.findRecord('action', id))!));
+  phone.server.failOnce(/^PUT .*incidents/, { status: 404, code: 'not_found' });
+  await phone.setOnline(true);
+
+  renderScreen(phone, syncFeature, 'Sync');
+
+  expect(await screen.findAllByText('Waits for an entry that needs your attention')).toHaveLength(2);
 });
