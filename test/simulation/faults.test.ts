@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
 import { listViolations } from './invariants';
+import { Organization } from './organization';
 import { type ServerApi, startServer } from './serverApi';
 import { Simulation } from './simulation';
 import { stepSequence } from './steps';
@@ -33,13 +34,15 @@ it(
   'loses no saved entry in any history of faults',
   async () => {
     const property = fc.asyncProperty(stepSequence, async (steps) => {
-      const simulation = new Simulation(server, await server.createAccount({}));
+      const simulation = new Simulation(server, new Organization(server, await server.createAccount({})));
       try {
         await simulation.start();
         for (const step of steps) await simulation.runStep(step);
 
         await simulation.restoreConnectivity();
+        expect(await waitForConvergence(simulation)).toEqual([]);
 
+        await simulation.drainQueues();
         expect(await waitForConvergence(simulation)).toEqual([]);
       } finally {
         await simulation.close();

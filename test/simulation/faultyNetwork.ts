@@ -1,11 +1,17 @@
 import axios, { type AxiosAdapter, AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 export const FAULT_KINDS = ['lostRequest', 'lostReply', 'duplicate', 'portal', 'unauthorized', 'serverError'] as const;
-export const FAULT_TARGETS = ['/incidents/', '/files/', '/changes'] as const;
+export const FAULT_TARGETS = ['write', 'file', 'feed'] as const;
+
+const URL_PATTERNS: Record<Fault['target'], RegExp> = {
+  write: /\/(incidents|actions|risk-items|trainings|attendances)\//,
+  file: /\/files\//,
+  feed: /\/changes$/,
+};
 
 export interface Fault {
   kind: (typeof FAULT_KINDS)[number];
-  /** It hits the next request whose URL includes this. */
+  /** It hits the next request of this kind. */
   target: (typeof FAULT_TARGETS)[number];
 }
 
@@ -21,16 +27,29 @@ export class FaultyNetwork {
   faults: Fault[] = [];
   /** Replaces the app's feed page size, which a history's few records would never fill. */
   pageSize: number | undefined;
-  /** The URLs for which the real server refused a request. */
-  readonly refusedUrls = new Set<string | undefined>();
+  /** Every response of the real server, including those that the phone did not receive. */
+  private readonly responses: AxiosResponse[] = [];
 
   constructor(private readonly token: string) {}
+
+  wasPutRefused(path: string): boolean {
+    return this.responses.some(
+      ({ config, status }) => status >= 400 && config.method === 'put' && config.url?.endsWith(path),
+    );
+  }
+
+  wasBodyAccepted(body: object | undefined): boolean {
+    const json = JSON.stringify(body);
+    return this.responses.some(({ config, status }) => status < 300 && config.data === json);
+  }
 
   readonly adapter: AxiosAdapter = async (config) => {
     // Answered here, because thousands of sign-ins would meet the server's rate limit.
     if (config.url === '/auth/login') return buildResponse(config, 200, { token: this.token });
 
-    const fault = this.isOnline ? this.faults.find(({ target }) => config.url?.includes(target)) : undefined;
+    const fault = this.isOnline
+      ? this.faults.find(({ target }) => URL_PATTERNS[target].test(config.url ?? ''))
+      : undefined;
     this.faults = this.faults.filter((candidate) => candidate !== fault);
     if (!this.isOnline || fault?.kind === 'lostRequest') throw new AxiosError('The request was lost.');
     if (fault?.kind === 'portal') return { config, status: 200, statusText: '', headers: {}, data: '<html></html>' };
@@ -42,8 +61,8 @@ export class FaultyNetwork {
       sendOverHttp(config),
       fault?.kind === 'duplicate' && sendOverHttp({ ...config, headers: config.headers.concat() }),
     ]);
+    this.responses.push(response);
     if (fault?.kind === 'lostReply') throw new AxiosError('The reply was lost.');
-    if (response.status >= 400) this.refusedUrls.add(config.url);
     return response;
   };
 }

@@ -15,7 +15,7 @@ export interface ServerHistory {
     action: string;
     recordType: string;
     recordId: string;
-    fieldChanges: { description?: { from: string | null; to: string } };
+    fieldChanges: Partial<Record<'description' | 'hazard', { from: string | null; to: string }>>;
   }[];
   notifications: Pick<Schemas['Notification'], 'userId' | 'category' | 'linkId'>[];
 }
@@ -43,6 +43,11 @@ export async function startServer() {
       (await fetchResponse('POST', '/test/accounts', options)).json(),
     fetchHistory: async (orgId: string): Promise<ServerHistory> =>
       (await fetchResponse('GET', `/test/history/${orgId}`)).json(),
+    /** A first download, which one page holds. */
+    async fetchRecords({ orgId, token }: Account): Promise<Schemas['FeedPage']['records']> {
+      const path = `/organizations/${orgId}/changes?limit=2000`;
+      return (await (await fetchResponse('GET', path, undefined, token)).json()).records;
+    },
     send: ({ orgId, token }: Account, method: string, path: string, body?: object) =>
       fetchResponse(method, `/organizations/${orgId}${path}`, body, token),
     async stop() {

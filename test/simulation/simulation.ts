@@ -1,52 +1,46 @@
-import { randomBytes, randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { buildIncidentDeletion, buildIncidentSave } from '@/models/incidents';
 import { ConnectionError, ProblemError } from '@/services/api/errors';
-import { submitWrite } from '@/services/sync/writes';
-import type { Account, ServerApi } from './serverApi';
-import { ProcessKilledError, SimulatedPhone } from './simulatedPhone';
-import { PHONE_ROLES, type Step, UNIT_COUNT } from './steps';
+import type { Replica } from '@/services/database/replica';
+import { listUnsentWrites, type WriteRequest } from '@/services/database/writeQueue';
+import { discardWrite, retryWrite, submitWrite } from '@/services/sync/writes';
+import type { Organization } from './organization';
+import { REQUEST_BUILDERS, type ScreenContext } from './requests';
+import type { ServerApi } from './serverApi';
+import { type Entry, ProcessKilledError, SimulatedPhone } from './simulatedPhone';
+import { PHONE_ROLES, type SaveStep, type Step } from './steps';
 
-const JPEG_SIGNATURE = [0xff, 0xd8, 0xff, 0xe0];
-const SMALL_PAGE_SIZE = 3;
-const BASE_FIELDS = { type: 'nearMiss', occurredAt: '2027-01-04T06:35:00.000Z' } as const;
+const SMALL_PAGE_SIZE = 10;
 
-export interface Entry {
-  phone: SimulatedPhone;
-  recordId: string;
-  /** Unique to the entry; null for a deletion. */
-  description: string | null;
-  /** What the user saw before editing. */
-  previousDescription?: string;
+async function selectRecordId(
+  phone: SimulatedPhone,
+  replica: Replica,
+  type: WriteRequest['recordType'],
+  recordIndex: number | null,
+): Promise<string | undefined> {
+  if (recordIndex === null) {
+    const overlays = phone.entries.flatMap(({ request }) => request.overlays);
+    return overlays.findLast((overlay) => overlay.type === type && overlay.kind === 'create')?.id;
+  }
+  const records = await replica.listRecords(type, { orderBy: sql`body ->> 'createdAt'` });
+  return records[recordIndex % records.length]?.id;
 }
-
-type SaveStep = Extract<Step, { name: 'create' | 'edit' | 'delete' }>;
 
 /** One organization with five phones. */
 export class Simulation {
   readonly phones: SimulatedPhone[] = [];
-  readonly attemptedEntries: Entry[] = [];
-  /** The entries for which the app said "Saved". */
-  readonly savedEntries: Entry[] = [];
-  readonly photosByUrl = new Map<string, Uint8Array>();
-  /** The users who could not read every incident at some time. */
-  readonly restrictedUserIds = new Set<string>();
-  private readonly photosByName = new Map<string, Uint8Array<ArrayBuffer>>();
-  private readonly unitIds = Array.from({ length: UNIT_COUNT }, () => randomUUID());
+  /** The description that the user saw before each edit of an incident, by the edit's description. */
+  readonly previousDescriptions = new Map<string, string>();
 
   constructor(
     readonly server: ServerApi,
-    readonly admin: Account,
+    readonly organization: Organization,
   ) {}
 
   async start(): Promise<void> {
-    for (const unitId of this.unitIds) {
-      await this.putAsAdmin(`/units/${unitId}`, { name: unitId, type: 'department' });
-      await this.putAsAdmin(`/incidents/${randomUUID()}`, { ...BASE_FIELDS, unitId, description: randomUUID() });
-    }
+    await this.organization.createRecords();
     for (const [phoneIndex, role] of PHONE_ROLES.entries()) {
-      const account = await this.server.createAccount({ orgId: this.admin.orgId, role });
-      const phone = new SimulatedPhone(account, this.server.url, this.photosByName);
+      const account = await this.server.createAccount({ orgId: this.organization.admin.orgId, role });
+      const phone = new SimulatedPhone(account, this.server.url);
       if (phoneIndex % 2 === 1) phone.network.pageSize = SMALL_PAGE_SIZE;
       this.phones.push(phone);
     }
@@ -68,25 +62,43 @@ export class Simulation {
       phone.killAfter(Infinity);
       phone.network.faults = [];
     }
-    await Promise.all(
-      this.phones.map((_phone, phoneIndex) => this.runStep({ name: 'setOnline', phoneIndex, isOnline: true })),
-    );
+    await this.reconnectPhones();
+  }
+
+  /** Discards refused writes until none is left. A write that one of them blocked is then sent, or refused in turn. */
+  async drainQueues(): Promise<void> {
+    for (const phone of this.phones) {
+      const { workspace } = (await phone.openApp())!;
+      while ((await listUnsentWrites(workspace.database)).some(({ state }) => state === 'rejected')) {
+        await this.resolveRefusal(phone, 'discardRefused');
+        await workspace.sync.requestPush();
+      }
+    }
   }
 
   async close(): Promise<void> {
     await Promise.all(this.phones.map((phone) => phone.close()));
   }
 
-  private async putAsAdmin(path: string, body: object): Promise<void> {
-    await this.server.send(this.admin, 'PUT', path, { ...body, updatedAt: new Date() });
+  private async reconnectPhones(): Promise<void> {
+    await Promise.all(
+      this.phones.map((_phone, phoneIndex) => this.runStep({ name: 'setOnline', phoneIndex, isOnline: true })),
+    );
   }
 
   private async applyStep(step: Step, phone: SimulatedPhone): Promise<void> {
+    const { phoneIndex } = step;
+    const { userId } = phone.account;
+    const role = PHONE_ROLES[phoneIndex]!;
     switch (step.name) {
+      case 'save':
+        return this.saveEntry(step, phone);
       case 'setOnline':
         phone.network.isOnline = step.isOnline;
         // What the phone's network listener does.
         return (await phone.openApp())?.workspace.sync.syncAll();
+      case 'reconnectAll':
+        return this.reconnectPhones();
       case 'restart':
         phone.killAfter(0);
         await phone.openApp();
@@ -94,63 +106,50 @@ export class Simulation {
       case 'setClock':
         phone.clockOffsetMs = step.offsetMs;
         return;
-      case 'setScope': {
-        const unitScope = step.unitIndex === null ? [] : [this.unitIds[step.unitIndex]];
-        if (unitScope.length > 0) this.restrictedUserIds.add(phone.account.userId);
-        return this.putAsAdmin(`/members/${phone.account.userId}`, { role: PHONE_ROLES[step.phoneIndex], unitScope });
-      }
-      case 'setModule':
-        if (!step.isEnabled) this.phones.forEach(({ account }) => this.restrictedUserIds.add(account.userId));
-        await this.server.send(this.admin, 'POST', '/modules/safety/configure', { isEnabled: step.isEnabled });
-        return;
-      default:
-        return this.saveEntry(step, phone);
+      case 'narrowAccess':
+        return this.organization.narrowAccess(userId, role, step.restriction);
+      case 'restoreAccess':
+        return this.organization.restoreAccess(userId, role);
+      case 'interruptAccess':
+        phone.injectInterference(step);
+        await this.organization.narrowAccess(userId, role, step.restriction);
+        await this.runStep({ name: 'setOnline', phoneIndex, isOnline: true });
+        return this.organization.restoreAccess(userId, role);
+      case 'retryRefused':
+      case 'discardRefused':
+        return this.resolveRefusal(phone, step.name);
     }
+  }
+
+  /** Acts on the first card under "Needs your attention". */
+  private async resolveRefusal(phone: SimulatedPhone, resolution: 'retryRefused' | 'discardRefused'): Promise<void> {
+    const workspace = (await phone.openApp())?.workspace;
+    const write = workspace && (await listUnsentWrites(workspace.database)).find(({ state }) => state === 'rejected');
+    if (!write) return;
+    if (resolution === 'retryRefused') return retryWrite(workspace, write.position);
+    phone.discardedRequests.push(write.request);
+    await discardWrite(workspace, write.position);
   }
 
   private async saveEntry(step: SaveStep, phone: SimulatedPhone): Promise<void> {
     const app = await phone.openApp();
     if (!app) return;
     const { workspace, replica } = app;
-    const incidents = await replica.listRecords('incident', { orderBy: sql`body ->> 'createdAt'` });
-    const existing = step.name === 'create' ? null : incidents[step.recordIndex % incidents.length];
-    if (existing === undefined) return;
-
-    if (step.fault) phone.network.faults.push(step.fault);
-    if (step.killAfterStatementCount) phone.killAfter(step.killAfterStatementCount);
-    const recordId = existing?.id ?? randomUUID();
-    const description = randomUUID();
-    const entry = {
-      phone,
-      recordId,
-      description: step.name === 'delete' ? null : description,
-      previousDescription: existing?.description,
+    const context: ScreenContext = {
+      organization: this.organization,
+      replica,
+      previousDescriptions: this.previousDescriptions,
+      now: workspace.getNow(),
+      selectRecordId: (type) => selectRecordId(phone, replica, type, step.recordIndex),
+      takePhoto: () => phone.takePhoto(workspace),
     };
-    this.attemptedEntries.push(entry);
-    if (step.name === 'delete') {
-      await submitWrite(workspace, replica.orgId, buildIncidentDeletion(existing!));
-      this.savedEntries.push(entry);
-      return;
-    }
+    const request = await REQUEST_BUILDERS[step.type](context, step);
+    if (!request) return;
 
-    const photoUrls = [...(existing?.photoUrls ?? [])];
-    if (step.hasPhoto) {
-      const bytes = new Uint8Array([...JPEG_SIGNATURE, ...randomBytes(64)]);
-      this.photosByName.set(description, bytes);
-      const url = await workspace.files.importFile(replica.orgId, {
-        uri: '',
-        name: description,
-        contentType: 'image/jpeg',
-      });
-      this.photosByUrl.set(url, bytes);
-      photoUrls.push(url);
-    }
-    const unitId = step.name === 'create' ? this.unitIds[step.unitIndex] : existing?.unitId;
-    await submitWrite(
-      workspace,
-      replica.orgId,
-      buildIncidentSave({ id: recordId, existing }, { ...BASE_FIELDS, description, unitId, photoUrls }),
-    );
-    this.savedEntries.push(entry);
+    const entry: Entry = { request, attemptedAt: new Date(), isSaved: false };
+    phone.entries.push(entry);
+    phone.injectInterference(step);
+    await submitWrite(workspace, replica.orgId, request);
+    entry.isSaved = true;
   }
 }
