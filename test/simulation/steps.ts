@@ -27,7 +27,8 @@ export type SaveStep = WriteKind &
     /** Selects the record, or a new action's incident. Null selects the one that the phone created last. */
     recordIndex: number | null;
     unitIndex: number;
-    hasPhoto: boolean;
+    /** Adds a photo to an incident, or a further action to a risk item. */
+    hasAttachment: boolean;
   };
 
 type PhoneStep =
@@ -51,9 +52,12 @@ const restriction = fc.constantFrom(...RESTRICTIONS);
 
 // Each save carries its own chance of a fault or a kill, so that most of them hit a write in flight.
 const interference = {
-  fault: fc.option(fc.record({ kind: fc.constantFrom(...FAULT_KINDS), target: fc.constantFrom(...FAULT_TARGETS) }), {
-    freq: 3,
-  }),
+  fault: fc.option(
+    fc.record({ kind: fc.constantFrom(...FAULT_KINDS), target: fc.constantFrom('write', ...FAULT_TARGETS) }),
+    {
+      freq: 3,
+    },
+  ),
   killAfterStatementCount: fc.oneof(
     { weight: 4, arbitrary: fc.constant(null) },
     { weight: 1, arbitrary: fc.integer({ min: 1, max: 40 }) },
@@ -61,13 +65,14 @@ const interference = {
 };
 
 const disconnection = fc.constant<PhoneStep>({ name: 'setOnline', isOnline: false });
+const connection = fc.constant<PhoneStep>({ name: 'setOnline', isOnline: true });
 const reconnection = fc.constant<PhoneStep>({ name: 'reconnectAll' });
 const retry = fc.constant<PhoneStep>({ name: 'retryRefused' });
 const accessInterruption = fc.record({ name: fc.constant('interruptAccess'), restriction, ...interference });
 
 function defineSave(kind: WriteKind, recordIndex: number | null = null): fc.Arbitrary<PhoneStep> {
   return fc
-    .record({ ...interference, unitIndex, hasPhoto: fc.boolean() })
+    .record({ ...interference, unitIndex, hasAttachment: fc.boolean() })
     .map((fields) => ({ name: 'save', ...kind, recordIndex, ...fields }));
 }
 
@@ -119,7 +124,7 @@ function defineOfflineSaves(
   return fc.oneof(
     defineSequence(phoneIndex, [disconnection, ...saves]),
     defineSequence(phoneIndex, [disconnection, ...saves, accessInterruption]),
-    defineSequence(phoneIndex, [disconnection, ...saves, accessInterruption, response]),
+    defineSequence(phoneIndex, [disconnection, ...saves, accessInterruption, connection, response]),
   );
 }
 
@@ -133,7 +138,7 @@ function defineActionWorkflow(phoneIndex: number, type: 'incident' | 'riskItem')
     defineSave({ type: 'action', operation: 'start' }),
     defineSave({ type: 'action', operation: 'complete' }),
   ];
-  return defineOfflineSaves(phoneIndex, saves, fc.oneof(edit, defineSave({ type, operation: 'delete' }), retry));
+  return defineOfflineSaves(phoneIndex, saves, fc.oneof(edit, edit, defineSave({ type, operation: 'delete' }), retry));
 }
 
 /** Two phones save offline, and reconnect at the same time. */
