@@ -38,9 +38,11 @@ export class FaultyNetwork {
     );
   }
 
-  wasBodyAccepted(body: object | undefined): boolean {
-    const json = JSON.stringify(body);
-    return this.responses.some(({ config, status }) => status < 300 && config.data === json);
+  /** The JSON bodies of the requests that the server accepted. */
+  listAcceptedBodies(): string[] {
+    return this.responses.flatMap(({ config, status }) =>
+      status < 300 && typeof config.data === 'string' ? config.data : [],
+    );
   }
 
   readonly adapter: AxiosAdapter = async (config) => {

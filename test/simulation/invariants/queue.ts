@@ -12,9 +12,10 @@ export function listUnexplainedWrites(writes: QueuedWrite[]): string[] {
     .map(({ request }) => `${request.method} ${request.path} is neither sent nor shown with a reason.`);
 }
 
-export function listMissingPhotos({ photos, device }: SimulatedPhone, writes: QueuedWrite[]): string[] {
+/** An edit also names its record's earlier photos. The server has those, so the phone need not. */
+export function listMissingPhotos({ photos, device, network }: SimulatedPhone, writes: QueuedWrite[]): string[] {
   const queuedUrls = listFileUrls(writes);
-  const storedUrls = listFileUrls([...device.storedFilePaths]);
+  const storedUrls = listFileUrls([...device.storedFilePaths, ...network.listAcceptedBodies()]);
   return photos
     .filter(({ url }) => queuedUrls.includes(url) && !storedUrls.includes(url))
     .map(({ url }) => `Photo ${url} of an unsent write was deleted.`);

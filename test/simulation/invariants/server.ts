@@ -8,7 +8,10 @@ type ServerRecords = Schemas['FeedPage']['records'];
 
 function listAcceptedCommands({ phones }: Simulation, command: string): Entry[] {
   return phones.flatMap(({ entries, network }) =>
-    entries.filter(({ request }) => request.path.endsWith(`/${command}`) && network.wasBodyAccepted(request.body)),
+    entries.filter(
+      ({ request }) =>
+        request.path.endsWith(`/${command}`) && network.listAcceptedBodies().includes(JSON.stringify(request.body)),
+    ),
   );
 }
 
