@@ -2,8 +2,7 @@ import sql from 'sql-template-tag';
 import { type Draft, listDrafts } from '@/services/database/drafts';
 import { findFeedState } from '@/services/database/feed';
 import type { Replica } from '@/services/database/replica';
-import { listUnsentWrites, listWritesOfRecord, type QueuedWrite } from '@/services/database/writeQueue';
-import { listCreatedIds } from '@/services/sync/enqueue';
+import { listCreatedIds, listUnsentWrites, listWritesOfRecord, type QueuedWrite } from '@/services/database/writeQueue';
 
 /** Over all of the user's organizations. */
 export function listQueueEntries(replica: Replica): Promise<QueuedWrite[]> {

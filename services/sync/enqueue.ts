@@ -4,22 +4,20 @@ import {
   deleteWrite,
   findWrite,
   insertWrite,
+  listCreatedIds,
   listUnsentWrites,
   listWritesOfRecord,
   type QueuedWrite,
   type WriteRequest,
 } from '@/services/database/writeQueue';
 import type { SyncContext } from './context';
+import { buildCorrection, rebaseBlockedWrites } from './corrections';
 
 interface EnqueuedWrite {
   /** Undefined if nothing needs sending. */
   position?: number;
   /** The write replaced a refused one. */
   isCorrection: boolean;
-}
-
-export function listCreatedIds(request: WriteRequest): string[] {
-  return request.overlays.filter((overlay) => overlay.kind === 'create').map((overlay) => overlay.id);
 }
 
 function isCreatingPut(request: WriteRequest): boolean {
@@ -47,22 +45,15 @@ function stampRequest({ userId, getNow }: SyncContext, orgId: string, request: W
   };
 }
 
-/** Keeps what only the earlier request carries, such as a record that it creates alongside. */
-function mergeRequests(earlier: WriteRequest, later: WriteRequest): WriteRequest {
-  const recreatedIds = listCreatedIds(later);
-  const isKept = (overlay: Overlay): boolean => !recreatedIds.includes(overlay.id);
-  return {
-    ...later,
-    body: { ...earlier.body, ...later.body },
-    overlays: [...earlier.overlays.filter(isKept), ...later.overlays],
-  };
-}
-
 /**
- * Makes the writes that were held back behind `refusedPut` name `recordId`, the record of its correction. Later PUTs to
+ * Makes the writes that `refusedPut` blocks name `recordId`, the record of its correction. Later PUTs to
  * the same path are deleted, because the correction's form started from their values.
  */
-async function redirectHeldWrites(transaction: Transaction, refusedPut: QueuedWrite, recordId: string): Promise<void> {
+async function redirectBlockedWrites(
+  transaction: Transaction,
+  refusedPut: QueuedWrite,
+  recordId: string,
+): Promise<void> {
   const refusedId = refusedPut.request.recordId;
   for (const { orgId, position, request, createdAt } of await listUnsentWrites(transaction)) {
     const requestJson = JSON.stringify(request);
@@ -93,7 +84,7 @@ export function enqueueWrite(
     const replaced = refusedPosition === undefined ? undefined : await findWrite(transaction, refusedPosition);
     if (replaced?.state === 'rejected') {
       await deleteWrite(transaction, replaced.position);
-      if (isCreatingPut(replaced.request)) await redirectHeldWrites(transaction, replaced, request.recordId);
+      if (isCreatingPut(replaced.request)) await redirectBlockedWrites(transaction, replaced, request.recordId);
       return { position: await insertWrite(transaction, orgId, request, now, refusedPosition), isCorrection: true };
     }
 
@@ -107,8 +98,11 @@ export function enqueueWrite(
     for (const write of superseded) await deleteWrite(transaction, write.position);
 
     if (request.method === 'PUT') {
-      const merged = [...superseded.map((write) => write.request), request].reduce(mergeRequests);
-      return { position: await insertWrite(transaction, orgId, merged, now, refused.position), isCorrection: true };
+      const blockedWrites = superseded.filter((write) => write !== refused);
+      const correction = buildCorrection(refused, blockedWrites, request);
+      for (const write of rebaseBlockedWrites(blockedWrites, correction))
+        await insertWrite(transaction, orgId, write.request, now, write.position);
+      return { position: await insertWrite(transaction, orgId, correction, now, refused.position), isCorrection: true };
     }
     if (isCreatingPut(refused.request)) return { isCorrection: false };
     return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };
