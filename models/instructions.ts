@@ -43,7 +43,12 @@ async function buildAudienceFilter(
   search?: string,
 ): Promise<Required<RecordFilter>> {
   const instruction = await replica.findRecord('instruction', instructionId);
-  return buildPersonFilter(replica, { status: 'employed', unitId: instruction?.unitId, search });
+  return buildPersonFilter(replica, {
+    status: 'employed',
+    unitId: instruction?.unitId,
+    search,
+    excludesAnonymized: true,
+  });
 }
 
 async function buildRecipientFilter(

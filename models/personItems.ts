@@ -44,7 +44,8 @@ function selectExpiryState(today: string): Sql {
 function selectCurrentItems(replica: Replica, type: PersonItemType): Sql {
   return sql`
     ${replica.selectRecords(type)} AS item CROSS JOIN ${replica.selectRecords('person')} AS person
-    WHERE person.id = item.body ->> 'personId' AND ${IS_CURRENT} AND ${isEmployed(sql`person.body`)}`;
+    WHERE person.id = item.body ->> 'personId' AND ${IS_CURRENT} AND ${isEmployed(sql`person.body`)}
+      AND person.body ->> 'isAnonymized' IS NOT TRUE`;
 }
 
 async function countByExpiryState(replica: Replica, items: Sql, today: string): Promise<ExpiryCounts> {

@@ -17,4 +17,7 @@ WHERE kind = 'trainingExpiry' AND NOT EXISTS (
   WHERE attendances.org_id = deadlines.org_id AND training_id = deadlines.link_id AND is_latest AND is_identified_employee);
 
 DELETE FROM deadlines
-WHERE kind = 'examinationDue' AND (org_id, link_id) IN (SELECT org_id, id FROM examinations WHERE is_anonymized);
+WHERE (org_id, link_type, link_id) IN (
+  SELECT org_id, 'examination', id FROM examinations WHERE is_anonymized
+  UNION ALL SELECT org_id, 'qualification', id FROM qualifications WHERE is_anonymized
+  UNION ALL SELECT org_id, 'ppeIssue', id FROM ppe_issues WHERE is_anonymized);

@@ -93,6 +93,12 @@ describe('the qualification register', () => {
     expect(await listKinds()).toEqual(['Welding', 'First aid', 'Crane']);
   });
 
+  it("leaves out an anonymized employee's qualification", async () => {
+    addQualification(addPerson('Anonymous', { isAnonymized: true }), 'Welding', { expiresAt: '2026-12-01' });
+
+    expect(await listKinds()).toEqual([]);
+  });
+
   it('searches the kind and the name, and not the job title', async () => {
     const personId = addPerson('Ada', { jobTitle: 'Forklift operator' });
     addQualification(personId, 'Forklift licence');
@@ -150,4 +156,13 @@ it('leaves an anonymized employee out of a picker', async () => {
   addPerson('Anonymous', { isAnonymized: true });
 
   expect(await listNames({ excludesAnonymized: true })).toEqual(['Ali Kaya']);
+});
+
+it('expects no acknowledgement from an anonymized employee', async () => {
+  addPerson('Ali Kaya');
+  addPerson('Anonymous', { isAnonymized: true });
+  const instruction = phone.server.putRecord('instruction', { title: 'Lockout', unitId: null });
+  await phone.signIn();
+
+  expect(await countRecipients(phone.replica, instruction.id)).toEqual({ audience: 1, acknowledged: 0, pending: 1 });
 });

@@ -39,7 +39,7 @@ export const ppeDeadlineSource: DeadlineSource = {
     SELECT ppe_issues.org_id, ppe_issues.id AS record_id, people.unit_id, item || ' · ' || full_name AS title,
       ppe_issues.created_by AS recipient_id, replace_by AS due_date, NULL::timestamptz AS due_at
     FROM ${ISSUES_WITH_PEOPLE}
-    WHERE replace_by IS NOT NULL AND NOT is_superseded AND ended_at IS NULL AND is_employed`,
+    WHERE replace_by IS NOT NULL AND NOT is_superseded AND ended_at IS NULL AND is_identified_employee`,
 };
 
 export async function upsertPpeIssue(

@@ -38,7 +38,7 @@ export const qualificationDeadlineSource: DeadlineSource = {
     SELECT qualifications.org_id, qualifications.id AS record_id, people.unit_id, kind || ' · ' || full_name AS title,
       qualifications.created_by AS recipient_id, expires_at AS due_date, NULL::timestamptz AS due_at
     FROM ${QUALIFICATIONS_WITH_PEOPLE}
-    WHERE expires_at IS NOT NULL AND NOT is_superseded AND is_employed`,
+    WHERE expires_at IS NOT NULL AND NOT is_superseded AND is_identified_employee`,
 };
 
 export async function upsertQualification(
