@@ -73,7 +73,7 @@ it('keeps an anonymized employee in the head count', async () => {
   expect((await fetchObligations(admin)).specialistMinutes?.required).toBe(2 * 40);
 });
 
-it.each(['trainingExpiry', 'examinationDue', '', ''])(
+it.each(['trainingExpiry', 'examinationDue', 'qualificationExpiry', 'ppeReplacement'])(
   'deletes the %s deadline of an anonymized employee',
   async (kind) => {
     await createCurrentRecords(subject);
