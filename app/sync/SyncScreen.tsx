@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { QueryFallback } from '@/components/screen/QueryFallback';
 import { Screen } from '@/components/screen/Screen';
@@ -34,10 +34,8 @@ export function SyncScreen(): ReactElement {
   const writes = query.data ?? [];
   const rejected = writes.filter((write) => write.state === 'rejected');
   const pending = writes.filter((write) => write.state === 'pending');
-  const shownPending = pending.slice(0, MAX_PENDING_ROW_COUNT);
-  const blocked = listBlockedWrites(
-    writes.filter((write) => write.state === 'rejected' || shownPending.includes(write)),
-  );
+  const blocked = useMemo(() => listBlockedWrites(query.data ?? []), [query.data]);
+  const sendableCount = pending.length - blocked.length;
   // After a reconnect, pullError keeps the outage's error until the whole download has ended.
   const isOutageError = pullError instanceof ConnectionError && pullError.reason === 'unreachable';
   const syncError = pushError ?? (isOutageError ? null : pullError);
@@ -63,8 +61,8 @@ export function SyncScreen(): ReactElement {
             icon="cloud-offline-outline"
             title={writes.length > 0 ? t('sync.savedOnPhone', { count: writes.length }) : undefined}
             message={
-              pending.length > 0
-                ? t('sync.sentOnReconnect', { count: pending.length })
+              sendableCount > 0
+                ? t('sync.sentOnReconnect', { count: sendableCount })
                 : t('common.offlineNotice.cachedRead')
             }
           />
@@ -89,7 +87,7 @@ export function SyncScreen(): ReactElement {
 
         {pending.length > 0 && <SectionHeader title={t('sync.pending')} note={String(pending.length)} />}
         <RowGroup>
-          {shownPending.map((write) => (
+          {pending.slice(0, MAX_PENDING_ROW_COUNT).map((write) => (
             <PendingEntryRow key={write.position} write={write} isBlocked={blocked.includes(write)} />
           ))}
         </RowGroup>

@@ -231,7 +231,8 @@ describe('revision of a risk analysis', () => {
   });
 });
 
-it("shows the start of a refused incident's action as blocked, like the action", async () => {
+/** Queues an incident, an action of it and the action's start, and has the incident refused. */
+async function createPhoneWithBlockedAction(): Promise<TestPhone> {
   const phone = await createOfflinePhone();
   const source = { module: 'safety', sourceType: 'incident', sourceId: await saveIncident(phone) } as const;
   const plan = { description: 'Fit a guard', ownerUserId: phone.replica.userId, dueAt: '2026-03-16' };
@@ -240,8 +241,21 @@ it("shows the start of a refused incident's action as blocked, like the action",
   await phone.queueWrite(buildActionStart((await phone.replica.findRecord('action', id))!));
   phone.server.failOnce(/^PUT .*incidents/, { status: 404, code: 'not_found' });
   await phone.setOnline(true);
+  return phone;
+}
+
+it("shows the start of a refused incident's action as blocked, like the action", async () => {
+  renderScreen(await createPhoneWithBlockedAction(), syncFeature, 'Sync');
+
+  expect(await screen.findAllByText('Waits for an entry that needs your attention')).toHaveLength(2);
+});
+
+it('does not count a blocked entry among those that are sent on reconnecting', async () => {
+  const phone = await createPhoneWithBlockedAction();
+  await phone.setOnline(false);
+  await saveIncident(phone);
 
   renderScreen(phone, syncFeature, 'Sync');
 
-  expect(await screen.findAllByText('Waits for an entry that needs your attention')).toHaveLength(2);
+  expect(await screen.findByText('1 is sent as soon as you reconnect.')).toBeOnTheScreen();
 });
