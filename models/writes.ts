@@ -49,6 +49,8 @@ export function buildSave<Type extends RecordTypeName>(
     recordId: id,
     title,
     overlays: [existing ? { type, id, kind: 'update', fields } : { type, id, kind: 'create', fields: newRecord }],
+    // A draft can predate the refusal.
+    isBasedOnRefusal: existing?.syncState === 'rejected' && !draft,
   };
 }
 

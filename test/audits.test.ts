@@ -3,6 +3,7 @@ import { buildAuditReport } from '@/app/audits/auditReport';
 import { calculateAuditScore, countAnswers } from '@/models/auditAnswers';
 import { buildAuditSave, listRefusedActions } from '@/models/audits';
 import { buildChecklistSave } from '@/models/checklists';
+import type { EditTarget } from '@/models/writes';
 import { SCORE_CASES } from '@/server/test/audits/score-cases';
 import type { Report } from '@/services/reports/layout';
 import type { Schemas } from '@/types/api';
@@ -11,6 +12,7 @@ import type { TestPhone } from './support/testPhone';
 
 const AUDIT_ID = randomUUID();
 const CHECKLIST_ID = randomUUID();
+const DRAFT_METADATA = { key: 'audit', recordId: AUDIT_ID, savedAt: '2027-01-04T08:00:00.000Z' };
 const ANSWERS = ['pass', 'pass', 'fail', 'notApplicable'] as const;
 
 const AUDIT_FIELDS: Required<Schemas['AuditFields']> = {
@@ -67,17 +69,56 @@ it('builds the same report after the checklist is edited', async () => {
   expect(await buildReport(phone)).toEqual(expectedReport);
 });
 
-it("offers a refused audit's actions to its correction", async () => {
-  const phone = await createOfflinePhone();
+describe('a refused audit with an action', () => {
   const action = { id: randomUUID(), description: 'Clear the exit', ownerUserId: randomUUID(), dueAt: '2027-01-20' };
-  const sections = [
-    { title: 'Exits', questions: [{ text: 'Is the exit clear?', answer: 'fail' as const, actionId: action.id }] },
-  ];
-  await saveAudit(phone, { ...AUDIT_FIELDS, sections }, [action]);
-  await phone.syncAll();
-  phone.server.failOnce(/^PUT/, { status: 422, code: 'validation_failed' });
+  const questions = [{ text: 'Is the exit clear?', answer: 'fail' as const, actionId: action.id }];
+  const fields = { ...AUDIT_FIELDS, sections: [{ title: 'Exits', questions }] };
+  let phone: TestPhone;
+  let targetBeforeRefusal: EditTarget<'audit'>;
 
-  await phone.setOnline(true);
+  async function getTarget(): Promise<EditTarget<'audit'>> {
+    return { id: AUDIT_ID, existing: await phone.replica.findRecord('audit', AUDIT_ID) };
+  }
 
-  expect(await listRefusedActions(phone.replica, AUDIT_ID)).toMatchObject([action]);
+  beforeEach(async () => {
+    phone = await createOfflinePhone();
+    await saveAudit(phone, fields, [action]);
+    targetBeforeRefusal = await getTarget();
+    await phone.syncAll();
+    phone.server.failOnce(/^PUT/, { status: 422, code: 'validation_failed' });
+    await phone.setOnline(true);
+    await phone.setOnline(false);
+  });
+
+  it('offers the action to its correction', async () => {
+    expect(await listRefusedActions(phone.replica, AUDIT_ID)).toMatchObject([action]);
+  });
+
+  it('loses the action if the correction removes it', async () => {
+    await phone.queueWrite(buildAuditSave(await getTarget(), AUDIT_FIELDS, []));
+
+    expect(await phone.listUnsentWrites()).toMatchObject([{ state: 'pending', request: { body: { actions: [] } } }]);
+  });
+
+  it('keeps the action when a form that was opened before the refusal is saved', async () => {
+    await phone.queueWrite(buildAuditSave(targetBeforeRefusal, fields, []));
+
+    expect(await listRefusedActions(phone.replica, AUDIT_ID)).toMatchObject([action]);
+  });
+
+  it('keeps the action when a draft without it is saved', async () => {
+    const draft = { ...DRAFT_METADATA, values: { actions: [] } };
+
+    await phone.queueWrite(buildAuditSave({ ...(await getTarget()), draft }, fields, []));
+
+    expect(await listRefusedActions(phone.replica, AUDIT_ID)).toMatchObject([action]);
+  });
+
+  it('is corrected by a draft that has the action', async () => {
+    const draft = { ...DRAFT_METADATA, values: { actions: [action] } };
+
+    await phone.queueWrite(buildAuditSave({ ...(await getTarget()), draft }, fields, [action]));
+
+    expect(await phone.listUnsentWrites()).toMatchObject([{ state: 'pending' }]);
+  });
 });

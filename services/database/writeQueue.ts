@@ -14,6 +14,8 @@ export interface WriteRequest {
   /** Names the entry on the Sync screen. */
   title: string;
   overlays: Overlay[];
+  /** The form of this PUT started from the values of the record's refused write. */
+  isBasedOnRefusal?: boolean;
 }
 
 export interface QueuedWrite {

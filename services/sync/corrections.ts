@@ -32,6 +32,13 @@ function mergeRequests(earlier: WriteRequest, later: WriteRequest): WriteRequest
   };
 }
 
+/** False if `request` lacks a record that `refused` embeds, and its form may never have shown that record. */
+export function canReplaceWrite(request: WriteRequest, refused: QueuedWrite): boolean {
+  if (request.method === 'DELETE' || request.isBasedOnRefusal) return true;
+  const embeddedIds = listEmbeddedIds(request);
+  return listEmbeddedIds(refused.request).every((id) => embeddedIds.includes(id));
+}
+
 /** Merges a refused PUT, the PUTs of the same record that it blocks, and the user's new `request`. */
 export function buildCorrection(
   refused: QueuedWrite,

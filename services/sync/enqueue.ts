@@ -11,7 +11,7 @@ import {
   type WriteRequest,
 } from '@/services/database/writeQueue';
 import type { SyncContext } from './context';
-import { buildCorrection, rebaseBlockedWrites } from './corrections';
+import { buildCorrection, canReplaceWrite, rebaseBlockedWrites } from './corrections';
 
 interface EnqueuedWrite {
   /** Undefined if nothing needs sending. */
@@ -91,7 +91,9 @@ export function enqueueWrite(
     const writes = await listWritesOfRecord(transaction, orgId, request.recordId);
     const puts = writes.filter((write) => write.request.method === 'PUT' && write.request.path === request.path);
     const refused = puts.find((write) => write.state === 'rejected');
-    if (!refused) return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };
+    if (!refused || !canReplaceWrite(request, refused)) {
+      return { position: await insertWrite(transaction, orgId, request, now), isCorrection: false };
+    }
 
     // Later writes of the record were held back behind the refused one, so none of them has reached the server.
     const superseded = (request.method === 'PUT' ? puts : writes).filter((write) => write.position >= refused.position);
