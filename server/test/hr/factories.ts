@@ -1,6 +1,6 @@
 import type { Test } from 'supertest';
 import type { Schemas } from '../../src/api.js';
-import { createNationalId, createPerson } from '../personnel/factories.js';
+import { createNationalId, createPerson, setEmployment } from '../personnel/factories.js';
 import type { TestClient } from '../support/client.js';
 
 type ApprovalRequest = Schemas['ApprovalRequest'];
@@ -90,4 +90,13 @@ export function approveRequest(client: TestClient, { id }: ApprovalRequest, sign
 
 export function rejectRequest(client: TestClient, { id }: ApprovalRequest, reason = 'No budget'): Test {
   return client.post(`/approval-requests/${id}/reject`, { reason });
+}
+
+export async function createFormerEmployee(
+  admin: TestClient,
+  fields: Partial<Schemas['PersonInput']> = {},
+): Promise<Schemas['PersonWithIdentity']> {
+  const person = await createPerson(admin, { fullName: 'Zeynep Kaya', ...fields });
+  await setEmployment(admin, person.id, { status: 'terminated', terminationDate: '2025-06-30' });
+  return person;
 }
