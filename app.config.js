@@ -33,7 +33,7 @@ module.exports = {
   name: 'Baret',
   slug: 'baret',
   scheme: 'baret',
-  version: '0.2.0',
+  version: '0.3.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Baret API
-  version: 0.2.0
+  version: 0.3.0
   description: >-
     Records, workflow commands and the change feed of the Baret app. Every response carries the server's time in the
     `Baret-Server-Time` header.
