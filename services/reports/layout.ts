@@ -50,7 +50,7 @@ const STYLE_SHEET: Markup = {
     .photos img { max-width: 100%; height: 120pt; margin: 4pt 6pt 0 0; border-radius: 4pt; object-fit: contain; }
     .signatures { display: flex; gap: 32pt; padding-top: 48pt; }
     .signatures > div { position: relative; flex: 1; padding-top: 4pt; border-top: 0.5pt solid ${text}; text-align: center; }
-    .signatures img { position: absolute; bottom: 100%; left: 0; width: 100%; height: 46pt; object-fit: contain; }
+    .signatures img { position: absolute; bottom: calc(100% + 2pt); left: 0; width: 100%; height: 46pt; object-fit: contain; }
     footer { display: flex; justify-content: space-between; gap: 12pt; margin-top: 16pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; }`,
 };
 
