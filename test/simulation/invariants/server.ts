@@ -21,15 +21,20 @@ export function listSilentOverwrites(
 ): string[] {
   const incidentEvents = auditEvents.filter(({ recordType }) => recordType === 'incident');
 
+  /** The description that an edit started from. A correction started from the same one as its refused edit. */
+  function getBaseDescription(description: string): string | undefined {
+    const previous = previousDescriptions.get(description);
+    const hasReachedServer = incidentEvents.some(({ fieldChanges }) => fieldChanges.description?.to === previous);
+    return previous && !hasReachedServer ? getBaseDescription(previous) : previous;
+  }
+
   return incidentEvents.flatMap(({ action, actorId, recordId, fieldChanges: { description } }) => {
     if (!description) return [];
     const previousEditorId = incidentEvents.find(
       ({ fieldChanges }) => fieldChanges.description?.to === description.from,
     )?.actorId;
     const isBlindUpdate =
-      action === 'update' &&
-      previousDescriptions.get(description.to) !== description.from &&
-      previousEditorId !== actorId;
+      action === 'update' && getBaseDescription(description.to) !== description.from && previousEditorId !== actorId;
     const loserId = action === 'discardEdit' ? actorId : isBlindUpdate && previousEditorId;
     // Only a reader of the record is notified.
     if (!loserId || organization.wasRestricted(loserId)) return [];
