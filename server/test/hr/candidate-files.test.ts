@@ -192,6 +192,16 @@ describe('importing an employee who has a candidate file', () => {
     expect(await previewFile(admin, workbook)).toMatchObject({ unchangedCount: 1 });
   });
 
+  it.each(['ADAY', 'aday', 'CANDİDATE'])('changes nothing if the status column says %s', async (status) => {
+    await createRejectedHire();
+    const csv = formatCsv([
+      ['Ad Soyad', 'TC Kimlik No', 'Durum'],
+      [CANDIDATE_FIELDS.fullName, nationalId, status],
+    ]);
+
+    expect(await previewFile(admin, csv)).toMatchObject({ unchangedCount: 1 });
+  });
+
   it('is refused under another given name', async () => {
     await createRejectedHire();
 

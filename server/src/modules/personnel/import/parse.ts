@@ -7,6 +7,7 @@ import {
   type SheetRow,
   SpreadsheetError,
 } from '../../../spreadsheets/sheet.js';
+import { foldText } from '../../../utils/text.js';
 import { STATUS_LABELS } from '../columns.js';
 import { cleanCell, parseCell } from './cells.js';
 import { findHeaderIndex, matchColumns, scoreHeader } from './headers.js';
@@ -52,7 +53,7 @@ export const IMPORTED_FIELDS = [
 const REQUIRED_FIELDS: ImportField[] = ['fullName', 'nationalId'];
 const ROWS_PER_TICK = 500;
 const EXAMPLE_ROW_COUNT = 20;
-const CANDIDATE_LABELS = Object.values(STATUS_LABELS).map((labels) => labels.candidate);
+const CANDIDATE_LABELS = Object.values(STATUS_LABELS).map((labels) => foldText(labels.candidate));
 const TOTAL_LABEL_PATTERN = /^((genel|ara|grand|sub) ?)?(toplam|totals?)\b/i;
 
 /** A, B, ..., Z, AA, ... */
@@ -88,7 +89,9 @@ function isPersonRow(cells: string[], titles: string[], fields: ImportField[]): 
 function parseRow({ rowNumber, cells }: SheetRow, fields: ImportField[], currentYear: number): ParsedRow {
   const getText = (field: ImportField): string => cells[fields.indexOf(field)] ?? '';
   const fullName = getText('fullName') || `${getText('firstName')} ${getText('lastName')}`.trim();
-  const isCandidate = cells.some((cell, index) => fields[index] === 'ignored' && CANDIDATE_LABELS.includes(cell));
+  const isCandidate = cells.some(
+    (cell, index) => fields[index] === 'ignored' && CANDIDATE_LABELS.includes(foldText(cell)),
+  );
   const row: ParsedRow = { rowNumber, values: {}, errors: [], isCandidate };
 
   for (const field of IMPORTED_FIELDS) {
