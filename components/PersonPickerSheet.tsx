@@ -7,6 +7,7 @@ import { usePagedReplicaQuery, useReplicaFactory } from '@/hooks/useReplicaQuery
 import { usePermission } from '@/hooks/useSession';
 import { useTranslate } from '@/hooks/useTranslate';
 import { listPeople, type PersonFilter } from '@/models/people';
+import { toggleItem } from '@/utils/arrays';
 import { joinParts } from '@/utils/text';
 import { useUnitOptions } from './form/UnitField';
 import { BottomSheet, type SheetProps } from './ui/BottomSheet';
@@ -47,7 +48,7 @@ function PersonOptions({ selectedIds, isMultiple, unitId, onChange, onClose, onC
 
   function selectPerson(id: string): void {
     if (isMultiple) {
-      onChange(selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]);
+      onChange(toggleItem(selectedIds, id));
     } else {
       onChange([id]);
       onClose();

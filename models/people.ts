@@ -16,7 +16,7 @@ export interface PersonFilter {
   unitId?: string | null;
   /** A name, a job title, or the first digits of a national ID. */
   search?: string;
-  /** For a picker: the server refuses a new record about an anonymized person. */
+  /** The server refuses a new record about an anonymized person. */
   excludesAnonymized?: boolean;
 }
 
@@ -26,6 +26,11 @@ const PEOPLE: Collection<'person'> = { type: 'person', path: '/people' };
 export function isEmployed(personBody: Sql = sql`body`): Sql {
   // The negation keeps SQLite on the name index, so a page needs no sort.
   return sql`${personBody} ->> 'status' NOT IN ('candidate', 'terminated')`;
+}
+
+/** SQL condition: the person whose JSON is `personBody` is not anonymized. */
+export function isIdentified(personBody: Sql = sql`body`): Sql {
+  return sql`${personBody} ->> 'isAnonymized' IS NOT TRUE`;
 }
 
 /** Whether a hire request opened the file, and its person has never been employed. */
@@ -57,7 +62,7 @@ export async function buildPersonFilter(
   { status, unitId, search = '', excludesAnonymized }: PersonFilter,
 ): Promise<Required<RecordFilter>> {
   const isInUnit = unitId ? isOneOf(sql`body ->> 'unitId'`, await listSubtreeIds(replica, unitId)) : sql`true`;
-  const isIncluded = excludesAnonymized ? sql`body ->> 'isAnonymized' IS NOT TRUE` : sql`true`;
+  const isIncluded = excludesAnonymized ? isIdentified() : sql`true`;
   const where = sql`${hasStatus(status)} AND ${isInUnit} AND ${isIncluded}`;
   const digits = search.replace(/\s/g, '');
   if (!/^\d{4,}$/.test(digits)) return { where, search };

@@ -3,7 +3,7 @@ import type { Page, Replica } from '@/services/database/replica';
 import type { LocalRecord, SyncState } from '@/types/api';
 import { splitSearchTerms } from '@/utils/text';
 import { type ExpiryState, getWarningLimit } from './expiry';
-import { isEmployed } from './people';
+import { isEmployed, isIdentified } from './people';
 
 /** What a person holds for a limited time: a qualification or an item of protective equipment. */
 export type PersonItemType = 'qualification' | 'ppeIssue';
@@ -45,7 +45,7 @@ function selectCurrentItems(replica: Replica, type: PersonItemType): Sql {
   return sql`
     ${replica.selectRecords(type)} AS item CROSS JOIN ${replica.selectRecords('person')} AS person
     WHERE person.id = item.body ->> 'personId' AND ${IS_CURRENT} AND ${isEmployed(sql`person.body`)}
-      AND person.body ->> 'isAnonymized' IS NOT TRUE`;
+      AND ${isIdentified(sql`person.body`)}`;
 }
 
 async function countByExpiryState(replica: Replica, items: Sql, today: string): Promise<ExpiryCounts> {

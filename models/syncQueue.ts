@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { type Draft, listDrafts } from '@/services/database/drafts';
 import { findFeedState } from '@/services/database/feed';
 import type { Replica } from '@/services/database/replica';
-import { listCreatedIds, listUnsentWrites, listWritesOfRecord, type QueuedWrite } from '@/services/database/writeQueue';
+import { isCreatingPut, listUnsentWrites, listWritesOfRecord, type QueuedWrite } from '@/services/database/writeQueue';
 
 /** Over all of the user's organizations. */
 export function listQueueEntries(replica: Replica): Promise<QueuedWrite[]> {
@@ -17,10 +17,10 @@ export async function countQueueEntries(replica: Replica): Promise<{ pending: nu
   return counts ?? { pending: 0, rejected: 0 };
 }
 
-/** The refused write that would have created record `id`. */
+/** The refused PUT that would have created record `id`. */
 export async function findRefusedCreation(replica: Replica, id: string): Promise<QueuedWrite | undefined> {
   const writes = await listWritesOfRecord(replica.readTable('write_queue'), replica.orgId, id);
-  return writes.find(({ state, request }) => state === 'rejected' && listCreatedIds(request).includes(id));
+  return writes.find(({ state, request }) => state === 'rejected' && isCreatingPut(request));
 }
 
 /** Null until the organization's first download is complete. */

@@ -38,6 +38,10 @@ export function listCreatedIds(request: WriteRequest): string[] {
   return request.overlays.filter((overlay) => overlay.kind === 'create').map((overlay) => overlay.id);
 }
 
+export function isCreatingPut(request: WriteRequest): boolean {
+  return request.method === 'PUT' && listCreatedIds(request).includes(request.recordId);
+}
+
 async function listWritesWhere(reader: Reader, condition: Sql): Promise<QueuedWrite[]> {
   const rows = await reader.listRows<WriteRow>(sql`
     SELECT position, idempotency_key AS idempotencyKey, org_id AS orgId, state, request, problem, created_at AS createdAt

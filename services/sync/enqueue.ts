@@ -4,7 +4,7 @@ import {
   deleteWrite,
   findWrite,
   insertWrite,
-  listCreatedIds,
+  isCreatingPut,
   listUnsentWrites,
   listWritesOfRecord,
   type QueuedWrite,
@@ -18,10 +18,6 @@ interface EnqueuedWrite {
   position?: number;
   /** The write replaced a refused one. */
   isCorrection: boolean;
-}
-
-function isCreatingPut(request: WriteRequest): boolean {
-  return request.method === 'PUT' && listCreatedIds(request).includes(request.recordId);
 }
 
 /** Adds the edit time to a PUT, and the RecordMetadata fields to each record that the write creates. */

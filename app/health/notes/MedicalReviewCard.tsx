@@ -10,6 +10,7 @@ import { useOperation } from '@/hooks/useOperation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { useWrites } from '@/hooks/useWrites';
 import { buildMedicalReview } from '@/models/medicalNotes';
+import { toggleItem } from '@/utils/arrays';
 
 interface Props {
   noteId: string;
@@ -34,10 +35,6 @@ export function MedicalReviewCard({ noteId, texts }: Props): ReactElement {
   const quotedTexts = (isRedacting ? redactedTexts : keptTexts).map((text) => `“${text}”`).join(', ');
   const label = t(`health.review.${decision}`);
 
-  function toggleText(text: string): void {
-    setSelection(selection.includes(text) ? selection.filter((other) => other !== text) : [...selection, text]);
-  }
-
   return (
     <Card>
       <Banner
@@ -52,7 +49,7 @@ export function MedicalReviewCard({ noteId, texts }: Props): ReactElement {
           isMultiple
           label={text}
           isSelected={selection.includes(text)}
-          onPress={() => toggleText(text)}
+          onPress={() => setSelection(toggleItem(selection, text))}
         />
       ))}
       <OfflineNotice behavior="onlineOnly" />

@@ -26,6 +26,7 @@ import {
   type RecipientFilter,
 } from '@/models/instructions';
 import type { ScreenProps } from '@/types/navigation';
+import { toggleItem } from '@/utils/arrays';
 import { AcknowledgedRecipientRow, PendingRecipientRow } from './RecipientRow';
 import { useAcknowledgement } from './useAcknowledgement';
 
@@ -92,10 +93,7 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
       return <AcknowledgedRecipientRow person={person} acknowledgement={person.acknowledgement} />;
     }
     const isSelected = selectedIds.includes(person.id);
-    const togglePerson = (): void =>
-      setSelectedIds((ids) =>
-        ids.includes(person.id) ? ids.filter((other) => other !== person.id) : [...ids, person.id],
-      );
+    const togglePerson = (): void => setSelectedIds((ids) => toggleItem(ids, person.id));
     return <PendingRecipientRow person={person} isSelected={isSelected} onToggle={togglePerson} />;
   }
 

@@ -5,6 +5,7 @@ import type { QueryState } from '@/hooks/useReplicaQuery';
 import { useSession } from '@/hooks/useSession';
 import { type DeletionRequest, fetchErasurePreview } from '@/models/deletionRequests';
 import type { Schemas } from '@/types/api';
+import { toggleItem } from '@/utils/arrays';
 
 export interface ErasureReview {
   query: QueryState<Schemas['ErasurePreview']>;
@@ -35,8 +36,7 @@ export function useErasureReview(request: DeletionRequest): ErasureReview {
     isCurrent: !isFetching,
     includedIds,
     keptKeys: keptMentions.map(({ key }) => key),
-    toggleProfile: (id) =>
-      setIncludedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    toggleProfile: (id) => setIncludedIds((ids) => toggleItem(ids, id)),
     setMentionsRedacted: (keys, isRedacted) =>
       setChoicesByKey((choices) => ({ ...choices, ...Object.fromEntries(keys.map((key) => [key, isRedacted])) })),
   };
