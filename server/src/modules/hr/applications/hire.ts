@@ -79,6 +79,7 @@ export const hireOutcomes: ApprovalOutcomes = {
 async function openPersonnelFile(
   context: WriteContext,
   application: Application,
+  { fullName, phone, email }: Schemas['Candidate'],
   input: Schemas['HireInput'],
 ): Promise<string> {
   const linkedPerson = application.personId && (await getRecord(context, personType, application.personId));
@@ -97,7 +98,6 @@ async function openPersonnelFile(
       code: 'required',
       message: 'is required for a new personnel file',
     });
-  const { fullName, phone, email } = await getRecord(context, candidateType, application.candidateId);
   const person = await findOrCreateCandidatePerson(context, { ...input, nationalId, fullName, phone, email });
   if (person.status !== 'candidate') await changeEmployment(context, person.id, { status: 'candidate' });
   return person.id;
@@ -123,12 +123,12 @@ export async function requestHire(
   if (!hireDate)
     throw new ValidationError({ field: 'hireDate', code: 'required', message: 'is required without an offer' });
 
-  const personId = await openPersonnelFile(context, application, { ...input, unitId, jobTitle, hireDate });
+  const candidate = await getRecord(context, candidateType, application.candidateId);
+  const personId = await openPersonnelFile(context, application, candidate, { ...input, unitId, jobTitle, hireDate });
   await requireNoPendingRequest(context, personId);
   await applyCommand(context, applicationType, application, 'requestHire', () =>
     updateApplicationPerson(context, id, personId),
   );
-  const candidate = await getRecord(context, candidateType, application.candidateId);
   const { fullName } = await getNewestDetails(context, candidate, personId);
   await submitForApproval(context, hireOutcomes, {
     kind: 'hire',
