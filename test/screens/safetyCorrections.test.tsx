@@ -28,16 +28,13 @@ import { FakeServer } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
 import { TestPhone } from '../support/testPhone';
 import { createOfflinePhone, saveIncident } from '../sync/incidentWrites';
+import { NOT_FOUND, renderRefusedCommand } from './refusals';
 
 const SYNCED = { syncState: 'synced' } as const;
 
 /** Has the server refuse `request`, then opens its correction form. */
 async function openCorrection(phone: TestPhone, feature: FeatureManifest, request: WriteRequest): Promise<void> {
-  await phone.setOnline(false);
-  await phone.queueWrite(request);
-  phone.server.failOnce(/^POST/, { status: 404, code: 'not_found' });
-  await phone.setOnline(true);
-  renderScreen(phone, { ...feature, ...syncFeature }, 'Sync');
+  await renderRefusedCommand(phone, feature, request, NOT_FOUND);
   fireEvent.press(await screen.findByText('Correct and send'));
 }
 

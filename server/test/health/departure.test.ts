@@ -5,7 +5,15 @@ import { createPerson } from '../personnel/factories.js';
 import { buildOwnFields, eraseSubject } from '../privacy/factories.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient } from '../support/organization.js';
-import { createMedicalNote, fetchMedicalAccess, grantNotes, listNoteIds, putMember, revokeNotes } from './factories.js';
+import {
+  createMedicalNote,
+  createSuccessor,
+  fetchMedicalAccess,
+  grantNotes,
+  listNoteIds,
+  putMember,
+  revokeNotes,
+} from './factories.js';
 
 let admin: TestClient;
 let author: TestClient;
@@ -22,14 +30,6 @@ beforeEach(async () => {
 
 function createPhysician(): Promise<TestClient> {
   return createMemberClient(admin, 'physician');
-}
-
-/** Resolves to a third physician, who received the note from `colleague`. */
-async function createSuccessor(): Promise<TestClient> {
-  const successor = await createPhysician();
-  await grantNotes(author, colleague);
-  await grantNotes(colleague, successor);
-  return successor;
 }
 
 async function deactivateMember({ userId }: TestClient): Promise<void> {
@@ -58,7 +58,7 @@ describe('a grant', () => {
     ['deactivated', deactivateMember],
     ['erased', (client: TestClient) => eraseSubject(admin, buildOwnFields(client))],
   ])('stays with a successor after the author and the grantor are %s', async (_name, removeMember) => {
-    const successor = await createSuccessor();
+    const successor = await createSuccessor(admin, author, colleague);
 
     await removeMember(author);
     await removeMember(colleague);
@@ -172,7 +172,7 @@ it('removes the note from a replica that was offline throughout a deactivation',
 });
 
 it('ignores a revocation by a grantor whose own grant has ended', async () => {
-  const successor = await createSuccessor();
+  const successor = await createSuccessor(admin, author, colleague);
   await suspendAndRestoreRole(colleague);
 
   await revokeNotes(colleague, successor);

@@ -1,6 +1,7 @@
 import type { Test } from 'supertest';
 import type { Schemas } from '../../src/api.js';
 import type { TestClient } from '../support/client.js';
+import { createMemberClient } from '../support/organization.js';
 
 export const EXAMINATION_FIELDS: Omit<Schemas['ExaminationFields'], 'personId'> = {
   kind: 'periodic',
@@ -50,4 +51,16 @@ export function revokeNotes(grantor: TestClient, reader: TestClient): Test {
 /** Saves `client` as an unrestricted physician, except for `fields`. */
 export function putMember(admin: TestClient, client: TestClient, fields: Partial<Schemas['MemberInput']> = {}): Test {
   return admin.put(`/members/${client.userId}`, { role: 'physician', unitScope: [], ...fields });
+}
+
+/** Resolves to a third physician, who received the notes of `author` from `colleague`. */
+export async function createSuccessor(
+  admin: TestClient,
+  author: TestClient,
+  colleague: TestClient,
+): Promise<TestClient> {
+  const successor = await createMemberClient(admin, 'physician');
+  await grantNotes(author, colleague);
+  await grantNotes(colleague, successor);
+  return successor;
 }

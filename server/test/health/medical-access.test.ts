@@ -6,6 +6,7 @@ import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
 import {
   createMedicalNote,
+  createSuccessor,
   fetchMedicalAccess,
   grantNotes,
   listNoteIds,
@@ -29,14 +30,6 @@ beforeEach(async () => {
 
 function createPhysician(): Promise<TestClient> {
   return createMemberClient(admin, 'physician');
-}
-
-/** Resolves to a third physician, who received the note from `colleague`. */
-async function createSuccessor(): Promise<TestClient> {
-  const successor = await createPhysician();
-  await grantNotes(author, colleague);
-  await grantNotes(colleague, successor);
-  return successor;
 }
 
 async function scopeToOtherUnit(client: TestClient): Promise<void> {
@@ -198,7 +191,7 @@ describe('a revocation', () => {
   });
 
   it('also applies to those who received the note through the reader', async () => {
-    const successor = await createSuccessor();
+    const successor = await createSuccessor(admin, author, colleague);
 
     await revokeNotes(author, colleague);
 
@@ -206,7 +199,7 @@ describe('a revocation', () => {
   });
 
   it('by the author applies to a note that another physician granted', async () => {
-    const successor = await createSuccessor();
+    const successor = await createSuccessor(admin, author, colleague);
 
     await revokeNotes(author, successor);
 
@@ -214,7 +207,7 @@ describe('a revocation', () => {
   });
 
   it("by a grantor applies to another author's note", async () => {
-    const successor = await createSuccessor();
+    const successor = await createSuccessor(admin, author, colleague);
 
     await revokeNotes(colleague, successor);
 
@@ -222,7 +215,7 @@ describe('a revocation', () => {
   });
 
   it('by a successor does not apply to their grantor', async () => {
-    await revokeNotes(await createSuccessor(), colleague);
+    await revokeNotes(await createSuccessor(admin, author, colleague), colleague);
 
     expect(await listNoteIds(colleague)).toEqual([note.id]);
   });

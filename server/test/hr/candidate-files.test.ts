@@ -2,17 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { Schemas } from '../../src/api.js';
-import {
-  activatePerson,
-  createNationalId,
-  createPerson,
-  createQualification,
-  setEmployment,
-} from '../personnel/factories.js';
+import { activatePerson, createNationalId, createPerson, createQualification } from '../personnel/factories.js';
 import { downloadWorkbook, formatCsv, HEADER, importFile, previewFile } from '../personnel/spreadsheets.js';
 import type { TestClient } from '../support/client.js';
 import { createAdminClient, createMemberClient, createUnit } from '../support/organization.js';
-import { createHireRequest, createOffer, getPendingRequest, rejectRequest } from './factories.js';
+import { createFormerEmployee, createHireRequest, createOffer, getPendingRequest, rejectRequest } from './factories.js';
 
 const CANDIDATE_FIELDS = { fullName: 'Zeynep Arslan', phone: '0533 222 22 22' };
 const NAME_MISMATCH = { errors: [{ field: 'nationalId', code: 'national_id_name_mismatch' }] };
@@ -29,12 +23,6 @@ async function createRejectedHire(unitId?: string): Promise<Schemas['ApprovalReq
   const request = await createHireRequest(admin, { ...CANDIDATE_FIELDS, unitId }, nationalId);
   await rejectRequest(admin, request).expect(200);
   return request;
-}
-
-async function createFormerEmployee(fullName: string): Promise<Schemas['PersonWithIdentity']> {
-  const person = await createPerson(admin, { fullName });
-  await setEmployment(admin, person.id, { status: 'terminated', terminationDate: '2025-06-30' });
-  return person;
 }
 
 function addEmployee(fields: Partial<Schemas['PersonFields']> = {}): Test {
@@ -231,7 +219,7 @@ describe('deleting a candidate file', () => {
 
 describe('a hire request with a mistyped national ID', () => {
   it("is refused if the ID is a former employee's with another given name", async () => {
-    const { nationalId } = await createFormerEmployee('Ali Arslan');
+    const { nationalId } = await createFormerEmployee(admin, { fullName: 'Ali Arslan' });
     const { applicationId } = await createOffer(admin, CANDIDATE_FIELDS);
 
     const response = await admin.post(`/applications/${applicationId}/request-hire`, { nationalId });
@@ -250,7 +238,7 @@ describe('a hire request with a mistyped national ID', () => {
 
   it("is corrected to a former employee's file by the next request", async () => {
     const { subjectId } = await createRejectedHire();
-    const { id, nationalId } = await createFormerEmployee(CANDIDATE_FIELDS.fullName);
+    const { id, nationalId } = await createFormerEmployee(admin, { fullName: CANDIDATE_FIELDS.fullName });
 
     await admin.post(`/applications/${subjectId}/request-hire`, { nationalId }).expect(200);
 
@@ -268,7 +256,7 @@ it('moves a candidate file to the unit and job of the next request', async () =>
 });
 
 it.each(['ZEYNEP KAYA', 'Ayşe Zeynep Kaya', 'Kaya, Zeynep'])('rehires %s as Zeynep Arslan', async (fullName) => {
-  const { id, nationalId } = await createFormerEmployee(fullName);
+  const { id, nationalId } = await createFormerEmployee(admin, { fullName });
 
   expect(await createHireRequest(admin, CANDIDATE_FIELDS, nationalId!)).toMatchObject({ personId: id });
 });
